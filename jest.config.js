@@ -1,0 +1,36 @@
+const ES_MODULE_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/react-native-skia',
+  'uuid',
+];
+const transformIgnorePatterns = [
+  `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+];
+
+module.exports = {
+  // Tests that render audio take several seconds on a two-core machine.
+  testTimeout: 60000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['**/__tests__/**/*.test.ts'],
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'components',
+      preset: '@react-native/jest-preset',
+      testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+      testMatch: ['**/__tests__/**/*.test.tsx'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup.js',
+        '@shopify/react-native-skia/jestSetup.js',
+      ],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpComponentTests.js'],
+      transformIgnorePatterns,
+    },
+  ],
+};

@@ -1,0 +1,19 @@
+import { VELOCITY_RANGE, VOLUME_RANGE } from './beat';
+
+export const GHOST_VELOCITY_RATIO = 0.35;
+
+export function convertVelocityToGain(velocity: number): number {
+  return velocity / VELOCITY_RANGE.max;
+}
+
+export function convertVolumeToGain(volume: number): number {
+  return (volume / VOLUME_RANGE.max) ** 2;
+}
+
+/** The gain of a track or of a drum voice. */
+export function getChannelGain(channel: {
+  volume: number;
+  muted: boolean;
+}): number {
+  return channel.muted ? 0 : convertVolumeToGain(channel.volume);
+}

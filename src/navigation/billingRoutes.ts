@@ -1,0 +1,3 @@
+export type BillingRoutes = {
+  Paywall: undefined;
+};

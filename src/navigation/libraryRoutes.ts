@@ -1,0 +1,6 @@
+export type LibraryRoutes = {
+  Library: undefined;
+  Save: undefined;
+  Settings: undefined;
+  Legal: { document: 'privacy' | 'terms' | 'credits' };
+};

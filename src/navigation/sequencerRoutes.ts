@@ -1,0 +1,3 @@
+export type SequencerRoutes = {
+  DropBar: undefined;
+};

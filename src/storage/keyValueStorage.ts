@@ -1,0 +1,11 @@
+/** The part of AsyncStorage's named-storage API that the app uses. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  getAllKeys(): Promise<string[]>;
+  setItem(key: string, value: string): Promise<void>;
+  /** Writes all entries in one transaction. */
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
