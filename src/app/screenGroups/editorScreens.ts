@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from './screenDefinition';
+
+export const EDITOR_SCREENS: ScreenDefinition[] = [];

@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from './screenDefinition';
+
+export const EXPORT_SCREENS: ScreenDefinition[] = [];

@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from './screenDefinition';
+
+export const LIBRARY_SCREENS: ScreenDefinition[] = [];
