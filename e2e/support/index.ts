@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+export * from './audio';
+export * from './fixtures';
+export * from './navigation';
+export * from './screenshotState';
+export * from './touch';

@@ -1,0 +1,104 @@
+import type { CDPSession, Locator, Page } from '@playwright/test';
+
+const DRAG_MOVE_COUNT = 8;
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+/** The centre of an element, or a point in the viewport. */
+type TouchTarget = Locator | Point;
+
+// Chromium tracks active touches per session, so each page keeps one.
+const sessions = new WeakMap<Page, CDPSession>();
+
+/** `xRatio` and `yRatio` run from 0 (left, top) to 1 (right, bottom). */
+export async function getPoint(
+  locator: Locator,
+  xRatio = 0.5,
+  yRatio = 0.5,
+): Promise<Point> {
+  // Also waits until the element has stopped moving.
+  await locator.scrollIntoViewIfNeeded();
+  const box = await locator.boundingBox();
+  if (box === null) {
+    throw new Error(`${locator} is not visible.`);
+  }
+  return { x: box.x + box.width * xRatio, y: box.y + box.height * yRatio };
+}
+
+async function resolveTarget(target: TouchTarget): Promise<Point> {
+  return 'x' in target ? target : getPoint(target);
+}
+
+async function dispatchTouchEvent(
+  page: Page,
+  type: 'touchStart' | 'touchMove' | 'touchEnd',
+  targets: TouchTarget[],
+): Promise<void> {
+  const points = await Promise.all(targets.map(resolveTarget));
+  const session =
+    sessions.get(page) ?? (await page.context().newCDPSession(page));
+  sessions.set(page, session);
+  await session.send('Input.dispatchTouchEvent', {
+    type,
+    touchPoints: points.map((point, id) => ({ ...point, id })),
+  });
+}
+
+/** Puts one finger on each target, all in one event. */
+export function touchDown(page: Page, ...targets: TouchTarget[]) {
+  return dispatchTouchEvent(page, 'touchStart', targets);
+}
+
+/** Moves the fingers, given in the order of `touchDown`. */
+export function touchMove(page: Page, ...targets: TouchTarget[]) {
+  return dispatchTouchEvent(page, 'touchMove', targets);
+}
+
+/** Lifts every finger. */
+export function touchUp(page: Page) {
+  return dispatchTouchEvent(page, 'touchEnd', []);
+}
+
+/**
+ * Taps all targets at once, by position. Unlike `locator.tap()`, it works on
+ * an accessible element that passes touches to the surface below it.
+ */
+export async function tapTargets(
+  page: Page,
+  ...targets: TouchTarget[]
+): Promise<void> {
+  await touchDown(page, ...targets);
+  await touchUp(page);
+}
+
+export async function dragTouch(
+  page: Page,
+  from: TouchTarget,
+  to: TouchTarget,
+): Promise<void> {
+  const start = await resolveTarget(from);
+  const end = await resolveTarget(to);
+  await touchDown(page, start);
+  for (let index = 1; index <= DRAG_MOVE_COUNT; index++) {
+    const progress = index / DRAG_MOVE_COUNT;
+    await touchMove(page, {
+      x: start.x + (end.x - start.x) * progress,
+      y: start.y + (end.y - start.y) * progress,
+    });
+  }
+  await touchUp(page);
+}
+
+/** Holds `target` until `expectedElement` is visible. */
+export async function longPress(
+  page: Page,
+  target: TouchTarget,
+  expectedElement: Locator,
+): Promise<void> {
+  await touchDown(page, target);
+  await expectedElement.waitFor();
+  await touchUp(page);
+}
