@@ -1,0 +1,190 @@
+import { useNavigation } from '@react-navigation/native';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import {
+  HAIRLINE,
+  MAX_CONTENT_WIDTH,
+  MOTION,
+  PAGE_MARGIN,
+  SPACING,
+  useColors,
+  useWindowLayout,
+} from '../theme';
+import { useElementSize } from './useElementSize';
+import { useSheetTransition } from './useSheetTransition';
+import { useStableCallback } from './useStableCallback';
+
+const BACKDROP_OPACITY = 0.78;
+const DRAG_ACTIVATION_DISTANCE = 12;
+const CLOSE_DISTANCE = 96;
+const CLOSE_VELOCITY_PER_SECOND = 800;
+
+interface BottomSheetProps extends PropsWithChildren {
+  /** Buttons below the content, inside the page margins. */
+  footer?: ReactNode;
+}
+
+/**
+ * The body of a route with the `sheet` presentation. `navigation.goBack()`
+ * closes it with an animation, as do a downward drag, the backdrop and Back.
+ */
+export function BottomSheet({ children, footer }: BottomSheetProps) {
+  const navigation = useNavigation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const window = useWindowLayout();
+  const openFraction = useSheetTransition();
+  const dragOffset = useSharedValue(0);
+  const [sheetSize, onSheetLayout] = useElementSize();
+  const [viewportSize, onViewportLayout] = useElementSize();
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = contentHeight > viewportSize.height + 1;
+  const closeSheet = useStableCallback(() => navigation.goBack());
+
+  const dragConfig = {
+    activeOffsetY: DRAG_ACTIVATION_DISTANCE,
+    onUpdate: ({ translationY }: { translationY: number }) => {
+      'worklet';
+      dragOffset.set(Math.max(0, translationY));
+    },
+    onDeactivate: ({ velocityY }: { velocityY: number }) => {
+      'worklet';
+      if (
+        dragOffset.get() > CLOSE_DISTANCE ||
+        velocityY > CLOSE_VELOCITY_PER_SECOND
+      ) {
+        scheduleOnRN(closeSheet);
+      } else {
+        dragOffset.set(withTiming(0, MOTION.fast));
+      }
+    },
+  };
+  // When the content scrolls, only the handle drags the sheet.
+  const sheetDrag = usePanGesture({ ...dragConfig, enabled: !isScrollable });
+  const handleDrag = usePanGesture(dragConfig);
+
+  const travel = sheetSize.height || window.height;
+  const sheetStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: (1 - openFraction.get()) * travel + dragOffset.get() },
+    ],
+  }));
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: openFraction.get() * BACKDROP_OPACITY,
+  }));
+
+  const fill = { backgroundColor: colors.background };
+  const footerView = footer && <View style={styles.footer}>{footer}</View>;
+  // Above the keyboard in landscape, a fixed footer would leave no room for the content.
+  const isFooterFixed = !(window.isLandscape && window.isShort);
+
+  return (
+    <View style={styles.screen} onAccessibilityEscape={closeSheet}>
+      <Animated.View style={[StyleSheet.absoluteFill, fill, backdropStyle]}>
+        <Pressable
+          testID="sheet-backdrop"
+          accessible={false}
+          tabIndex={-1}
+          onPress={closeSheet}
+          style={styles.screen}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + SPACING.md }]}
+      >
+        <GestureDetector gesture={sheetDrag}>
+          <Animated.View
+            role="dialog"
+            aria-modal
+            onLayout={onSheetLayout}
+            style={[
+              styles.sheet,
+              window.width > MAX_CONTENT_WIDTH && styles.insetSheet,
+              fill,
+              {
+                borderColor: colors.foreground,
+                paddingBottom: insets.bottom + SPACING.md,
+              },
+              sheetStyle,
+            ]}
+          >
+            <ScrollView
+              scrollEnabled={isScrollable}
+              keyboardShouldPersistTaps="handled"
+              onLayout={onViewportLayout}
+              onContentSizeChange={(_, height) => setContentHeight(height)}
+              style={styles.viewport}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+              {!isFooterFixed && footerView}
+            </ScrollView>
+            {isFooterFixed && footerView}
+            {isScrollable && (
+              <GestureDetector gesture={handleDrag}>
+                <View style={styles.handleTarget}>
+                  <View
+                    style={[
+                      styles.handle,
+                      { backgroundColor: colors.disabled },
+                    ]}
+                  />
+                </View>
+              </GestureDetector>
+            )}
+          </Animated.View>
+        </GestureDetector>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    flexShrink: 1,
+    borderTopWidth: HAIRLINE,
+  },
+  insetSheet: { borderLeftWidth: HAIRLINE, borderRightWidth: HAIRLINE },
+  viewport: { flexGrow: 0 },
+  content: { paddingTop: SPACING.sm },
+  footer: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.lg,
+    paddingHorizontal: PAGE_MARGIN,
+  },
+  handleTarget: {
+    position: 'absolute',
+    top: 0,
+    left: '30%',
+    right: '30%',
+    height: SPACING.xl,
+    alignItems: 'center',
+  },
+  handle: { top: 6, width: SPACING.xl, height: 2 },
+});

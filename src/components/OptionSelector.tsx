@@ -1,0 +1,128 @@
+import { useState } from 'react';
+import {
+  type LayoutRectangle,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { HAIRLINE, SPACING, TOUCH_TARGET } from '../theme';
+import { Icon } from './Icon';
+import { SlidingUnderline } from './SlidingUnderline';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const OPTION_PADDING = 10;
+const UNDERLINE_OFFSET = 11;
+const LOCK_SIZE = 12;
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  /** Replaces `label` for screen readers. */
+  accessibleName?: string;
+  /** Shows a lock. The option stays tappable, so that it can open the Paywall. */
+  isLocked?: boolean;
+  testID?: string;
+}
+
+interface OptionSelectorProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange(value: Value): void;
+  /** The minimum side of each touch target. */
+  size?: number;
+  role?: 'radio' | 'tab';
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Words in a row, wrapping when they do not fit, with the selected one underlined. */
+export function OptionSelector<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  size = TOUCH_TARGET,
+  role = 'radio',
+  disabled = false,
+  style,
+}: OptionSelectorProps<Value>) {
+  const [frames, setFrames] = useState<Record<string, LayoutRectangle>>({});
+  const [textWidths, setTextWidths] = useState<Record<string, number>>({});
+  const frame = frames[String(value)];
+  const textWidth = textWidths[String(value)];
+  // A lock changes the position of later options without changing their size.
+  const layoutKey = options.map(option => Boolean(option.isLocked)).join();
+
+  function renderOption(option: Option<Value>) {
+    const isSelected = option.value === value;
+    const name = option.accessibleName ?? option.label;
+    const color = isSelected ? 'foreground' : 'textSecondary';
+    return (
+      <Touchable
+        key={`${option.value} ${layoutKey}`}
+        role={role}
+        aria-label={option.isLocked ? `${name}, locked` : name}
+        aria-checked={role === 'radio' ? isSelected : undefined}
+        aria-selected={role === 'tab' ? isSelected : undefined}
+        testID={option.testID}
+        disabled={disabled}
+        onPress={() => onChange(option.value)}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setFrames(previous => ({ ...previous, [option.value]: layout }))
+        }
+        style={[styles.option, { minWidth: size, minHeight: size }]}
+      >
+        <Text
+          variant="label"
+          color={disabled && !isSelected ? 'disabled' : color}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setTextWidths(previous => ({
+              ...previous,
+              [option.value]: layout.width,
+            }))
+          }
+        >
+          {option.label}
+        </Text>
+        {option.isLocked && <Icon name="lock" size={LOCK_SIZE} color={color} />}
+      </Touchable>
+    );
+  }
+
+  return (
+    <View
+      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.row, style]}
+    >
+      {options.map(renderOption)}
+      {frame !== undefined && textWidth !== undefined && (
+        <SlidingUnderline
+          centerX={frame.x + OPTION_PADDING + textWidth / 2}
+          top={frame.y + frame.height / 2 + UNDERLINE_OFFSET}
+          width={textWidth}
+          thickness={HAIRLINE}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -OPTION_PADDING,
+  },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs / 2,
+    paddingHorizontal: OPTION_PADDING,
+  },
+});

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import type { BeatSummary } from '../core/beatSummary';
+import { SPACING, TOUCH_TARGET } from '../theme';
+import { BeatThumbnail } from './BeatThumbnail';
+import { LabeledRow, useLabelColumnWidth } from './LabeledRow';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+const THUMBNAIL_SIZE = 68;
+/** The part of the close button's touch target that lies above the rule. */
+const TOP_OVERHANG = 12;
+
+export interface SheetHeaderProps {
+  /** The small label above the title. */
+  label: string;
+  title: string;
+  detail?: string;
+  /** Defaults to the app's logo. */
+  summary?: BeatSummary;
+  closeLabel?: string;
+}
+
+/** The first row of a sheet or a page. Its close button navigates back. */
+export function SheetHeader({
+  label,
+  title,
+  detail,
+  summary,
+  closeLabel = 'Close',
+}: SheetHeaderProps) {
+  const navigation = useNavigation();
+  const left = useLabelColumnWidth() - THUMBNAIL_SIZE - 12;
+  return (
+    <View style={styles.header}>
+      <LabeledRow height={THUMBNAIL_SIZE + SPACING.sm}>
+        <View style={styles.text}>
+          <Text variant="label" color="textSecondary" style={styles.label}>
+            {label}
+          </Text>
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          {detail !== undefined && (
+            <Text variant="smallLabel" color="textSecondary">
+              {detail}
+            </Text>
+          )}
+        </View>
+      </LabeledRow>
+      <View style={[styles.thumbnail, { left }]}>
+        <BeatThumbnail summary={summary} size={THUMBNAIL_SIZE} />
+      </View>
+      <TextButton
+        label={closeLabel}
+        onPress={() => navigation.goBack()}
+        style={styles.closeButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: TOP_OVERHANG },
+  text: {
+    flexGrow: 1,
+    gap: SPACING.xs,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+  label: { marginRight: TOUCH_TARGET + SPACING.md, marginBottom: 2 },
+  thumbnail: { position: 'absolute', top: TOP_OVERHANG },
+  closeButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    paddingHorizontal: SPACING.lg - 2,
+  },
+});

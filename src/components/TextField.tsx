@@ -1,0 +1,75 @@
+import type { Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import {
+  HAIRLINE,
+  MAX_FONT_SCALE,
+  SPACING,
+  TOUCH_TARGET,
+  TYPOGRAPHY,
+  useColors,
+} from '../theme';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  /** The accessible name. */
+  label: string;
+  /** A small label at the end of the line, such as a character count or a unit. */
+  suffix?: string;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, suffix, error, ...props }: TextFieldProps) {
+  const colors = useColors();
+  useAnnouncement(error);
+  return (
+    <View>
+      <View style={[styles.line, { borderColor: colors.foreground }]}>
+        <TextInput
+          aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.foreground}
+          selectionColor={colors.disabled}
+          underlineColorAndroid="transparent"
+          disableFullscreenUI
+          {...props}
+          style={[styles.input, { color: colors.foreground }]}
+        />
+        {suffix !== undefined && (
+          <Text variant="smallLabel" color="textSecondary">
+            {suffix}
+          </Text>
+        )}
+      </View>
+      {error !== undefined && (
+        <Text variant="caption" role="alert" style={styles.error}>
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    borderBottomWidth: HAIRLINE,
+  },
+  // A line height would move the text off its baseline in an iOS input.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    height: TOUCH_TARGET,
+    padding: 0,
+    fontFamily: TYPOGRAPHY.heading.fontFamily,
+    fontSize: TYPOGRAPHY.heading.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  error: { marginTop: SPACING.sm },
+});

@@ -1,0 +1,112 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  createContext,
+  type PropsWithChildren,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, PAGE_MARGIN, TOUCH_TARGET } from '../theme';
+import { Banner, type BannerAction } from './Banner';
+
+const DURATION_MS = 3500;
+const ACTION_DURATION_MS = 8000;
+/** Clears the primary button at the bottom of a page or a sheet. */
+const BOTTOM_OFFSET = 80;
+
+interface Toast {
+  message: string;
+  action?: BannerAction;
+}
+
+interface ToastController {
+  /** Replaces the visible toast. */
+  show(message: string, action?: BannerAction): void;
+  hide(): void;
+}
+
+const ToastContext = createContext<Toast | undefined>(undefined);
+const ControllerContext = createContext<ToastController | undefined>(undefined);
+
+export function ToastProvider({ children }: PropsWithChildren) {
+  const [toast, setToast] = useState<Toast>();
+  const controller = useMemo<ToastController>(
+    () => ({
+      show: (message, action) => setToast({ message, action }),
+      hide: () => setToast(undefined),
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    if (toast !== undefined) {
+      const durationMs = toast.action ? ACTION_DURATION_MS : DURATION_MS;
+      const timer = setTimeout(controller.hide, durationMs);
+      return () => clearTimeout(timer);
+    }
+  }, [toast, controller]);
+
+  return (
+    <ControllerContext value={controller}>
+      <ToastContext value={toast}>{children}</ToastContext>
+    </ControllerContext>
+  );
+}
+
+export function useToast(): ToastController {
+  const controller = useContext(ControllerContext);
+  if (controller === undefined) {
+    throw new Error('useToast requires a ToastProvider ancestor.');
+  }
+  return controller;
+}
+
+/**
+ * Draws the toast over the focused route. Every route has an outlet, because
+ * iOS presents sheets above any view outside the navigator.
+ */
+export function ToastOutlet() {
+  const toast = useContext(ToastContext);
+  const { hide } = useToast();
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  if (toast === undefined || !isFocused) {
+    return null;
+  }
+
+  const { message, action } = toast;
+  function runAction() {
+    hide();
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.outlet, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <Banner
+        message={message}
+        action={action && { label: action.label, onPress: runAction }}
+        style={[styles.toast, action === undefined && styles.passiveToast]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outlet: {
+    position: 'absolute',
+    left: PAGE_MARGIN,
+    right: PAGE_MARGIN,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH - 2 * PAGE_MARGIN,
+    minHeight: TOUCH_TARGET,
+  },
+  passiveToast: { pointerEvents: 'none' },
+});

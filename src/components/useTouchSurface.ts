@@ -1,0 +1,65 @@
+import {
+  GestureStateManager,
+  type GestureTouchEvent,
+  useManualGesture,
+} from 'react-native-gesture-handler';
+
+export interface SurfaceTouch {
+  /** Identifies the finger until it lifts. */
+  id: number;
+  /** Relative to the surface's top left corner. */
+  x: number;
+  y: number;
+  /** `Date.now()` on the UI thread when the touch arrived. */
+  timeMs: number;
+}
+
+type TouchWorklet = (touch: SurfaceTouch) => void;
+
+interface TouchSurfaceWorklets {
+  onTouchStart: TouchWorklet;
+  onTouchMove?: TouchWorklet;
+  /** Called for a lifted finger and for a cancelled one. */
+  onTouchEnd: TouchWorklet;
+}
+
+function dispatchTouches(event: GestureTouchEvent, handler?: TouchWorklet) {
+  'worklet';
+  const timeMs = Date.now();
+  for (const { id, x, y } of event.changedTouches) {
+    handler?.({ id, x, y, timeMs });
+  }
+}
+
+/**
+ * One gesture that reports every finger separately, on the UI thread. Android
+ * sends all fingers to the first finger's view, so an instrument is a single
+ * surface that hit-tests each touch.
+ */
+export function useTouchSurface({
+  onTouchStart,
+  onTouchMove,
+  onTouchEnd,
+}: TouchSurfaceWorklets) {
+  return useManualGesture({
+    onTouchesDown: event => {
+      'worklet';
+      dispatchTouches(event, onTouchStart);
+    },
+    onTouchesMove: event => {
+      'worklet';
+      dispatchTouches(event, onTouchMove);
+    },
+    onTouchesUp: event => {
+      'worklet';
+      dispatchTouches(event, onTouchEnd);
+      if (event.numberOfTouches === 0) {
+        GestureStateManager.fail(event.handlerTag);
+      }
+    },
+    onTouchesCancel: event => {
+      'worklet';
+      dispatchTouches(event, onTouchEnd);
+    },
+  });
+}

@@ -1,0 +1,38 @@
+import type { TextStyle } from 'react-native';
+
+/** PostScript names, which are also the file names in assets/fonts. */
+const FONTS = {
+  serif: 'CMUSerif-Roman',
+  sentence: 'Spectral-Regular',
+  mono: 'IBMPlexMono-Regular',
+};
+
+/** The largest system text scale for text in a fixed layout. */
+export const MAX_FONT_SCALE = 1.3;
+/** The largest system text scale for sentences, which wrap. */
+export const MAX_SENTENCE_FONT_SCALE = 2;
+
+export const TYPOGRAPHY = {
+  display: { fontFamily: FONTS.serif, fontSize: 40, lineHeight: 48 },
+  title: { fontFamily: FONTS.serif, fontSize: 26, lineHeight: 32 },
+  heading: { fontFamily: FONTS.serif, fontSize: 22, lineHeight: 28 },
+  action: { fontFamily: FONTS.serif, fontSize: 20, lineHeight: 26 },
+  body: { fontFamily: FONTS.sentence, fontSize: 15, lineHeight: 22 },
+  caption: { fontFamily: FONTS.sentence, fontSize: 13, lineHeight: 18 },
+  label: {
+    fontFamily: FONTS.mono,
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: 1.5,
+    textTransform: 'uppercase',
+  },
+  smallLabel: {
+    fontFamily: FONTS.mono,
+    fontSize: 10,
+    lineHeight: 14,
+    letterSpacing: 1,
+    textTransform: 'uppercase',
+  },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TYPOGRAPHY;
