@@ -1,0 +1,221 @@
+import {
+  type Beat,
+  createBeat,
+  createTrack,
+  type Step,
+  type Track,
+} from '../src/core/beat';
+import { combineHash, convertHashToFraction } from '../src/core/random';
+import {
+  type DrumVoiceId,
+  type InstrumentId,
+  KIT_IDS,
+} from '../src/core/soundIds';
+import { createIndexEntry, sortEntries } from '../src/storage/indexEntry';
+import { serializeIndex } from '../src/storage/indexFormat';
+import type { KeyValueStorage } from '../src/storage/keyValueStorage';
+import { getBeatKey, INDEX_KEY } from '../src/storage/storageKeys';
+
+const HOUR_MS = 60 * 60 * 1000;
+const NEWEST_TIME_MS = Date.UTC(2027, 0, 10, 1, 12);
+
+const NAME_PREFIXES = ['Late', 'Dusty', 'Blue', 'Slow', 'Café', 'Neon', 'Low'];
+const NAME_SUFFIXES = ['Train', 'Groove', 'Sketch', 'Bounce', 'Señal', 'Walk'];
+
+/** One character a step: `x` is a hit, `o` a ghost note and `.` a rest. */
+type DrumRows = Partial<Record<DrumVoiceId, string>>;
+type Note = [index: number, midiNote: number, lengthInSteps: number];
+
+function createDrumTrack(rows: DrumRows): Track {
+  const steps = Object.entries(rows).flatMap(([voice, row]) =>
+    [...row].flatMap((symbol, index): Step[] =>
+      symbol === '.'
+        ? []
+        : [{ index, voice, velocity: 100, ghost: symbol === 'o' }],
+    ),
+  );
+  return { ...createTrack('drums'), steps };
+}
+
+function createMelodicTrack(kind: InstrumentId, notes: Note[]): Track {
+  const steps = notes.map(([index, midiNote, lengthInSteps]) => ({
+    index,
+    voice: String(midiNote),
+    velocity: 100,
+    ghost: false,
+    lengthInSteps,
+  }));
+  return { ...createTrack(kind), steps };
+}
+
+function createSampleBeat(
+  ageHours: number,
+  fields: Pick<Beat, 'id' | 'name' | 'tracks'> & Partial<Beat>,
+): Beat {
+  const createdAt = new Date(NEWEST_TIME_MS - ageHours * HOUR_MS).toISOString();
+  return {
+    ...createBeat({ id: fields.id, name: fields.name, createdAt }),
+    ...fields,
+  };
+}
+
+/** Three beats that use only free sounds, newest first: exactly the free limit. */
+export const FREE_SAMPLE_BEATS: Beat[] = [
+  createSampleBeat(0, {
+    id: 'night-bus',
+    name: 'Night Bus',
+    bpm: 92,
+    bars: 2,
+    swing: 30,
+    tracks: [
+      createDrumTrack({
+        kick: 'x.........x.....x.....x...x.....',
+        snare: '....x.......x..o....x.......x...',
+        hatClosed: 'x.x.x.x.x.x.x.x.x.x.x.x.x.x.x...',
+        hatOpen: '..............................x.',
+      }),
+      createMelodicTrack('bass', [
+        [0, 36, 6],
+        [10, 39, 4],
+        [16, 41, 4],
+        [26, 34, 4],
+      ]),
+    ],
+  }),
+  createSampleBeat(20, {
+    id: 'kitchen-disco',
+    name: 'Kitchen Disco',
+    bpm: 122,
+    tracks: [
+      createDrumTrack({
+        kick: 'x...x...x...x...',
+        snare: '....x.......x...',
+        hatOpen: '..x...x...x...x.',
+        hatPedal: 'x...x...x...x...',
+      }),
+    ],
+  }),
+  createSampleBeat(90, {
+    id: 'stairwell',
+    name: 'Stairwell',
+    bpm: 168,
+    tracks: [
+      createDrumTrack({
+        kick: 'x.x.......xx....',
+        snare: '....x..o.o..x..o',
+        ride: 'x.x.x.x.x.x.x.x.',
+      }),
+    ],
+  }),
+];
+
+/** Trap drums and E-Piano, which are locked without Pro, and a free Bass track. */
+export const LAPSED_PRO_BEAT: Beat = createSampleBeat(60, {
+  id: 'cold-open',
+  name: 'Cold Open',
+  bpm: 140,
+  bars: 2,
+  kitId: 'trap',
+  tracks: [
+    createDrumTrack({
+      kick: 'x......x.....x.....x.....x......',
+      snare: '........x...............x.......',
+      hatClosed: 'x.x.x.x.x.x.xxx.x.x.x.x.x.x.xxxx',
+    }),
+    createMelodicTrack('bass', [
+      [0, 33, 7],
+      [19, 29, 6],
+    ]),
+    createMelodicTrack('epiano', [
+      [0, 57, 12],
+      [0, 60, 12],
+      [0, 64, 12],
+      [16, 53, 12],
+      [16, 57, 12],
+      [16, 60, 12],
+    ]),
+  ],
+});
+
+/** A Pro user's library, with every kit. */
+export const PRO_SAMPLE_BEATS: Beat[] = [
+  ...FREE_SAMPLE_BEATS,
+  LAPSED_PRO_BEAT,
+  createSampleBeat(190, {
+    id: 'sunday-tape',
+    name: 'Sunday Tape',
+    bpm: 78,
+    swing: 55,
+    humanize: true,
+    kitId: 'lofi',
+    tracks: [
+      createDrumTrack({
+        kick: 'x......x.x......',
+        snare: '....x.......x...',
+        hatClosed: 'x.x.x.xox.x.x.xo',
+      }),
+    ],
+  }),
+  createSampleBeat(520, {
+    id: 'low-orbit',
+    name: 'Low Orbit',
+    bpm: 104,
+    kitId: 'electro808',
+    tracks: [
+      createDrumTrack({
+        kick: 'x..x....x..x....',
+        clap: '......x.......x.',
+        hatClosed: 'x.x.x...x.x.x...',
+      }),
+      createMelodicTrack('synth', [
+        [0, 60, 3],
+        [8, 63, 3],
+      ]),
+    ],
+  }),
+];
+
+/** `beatCount` varied beats, newest first. The same `seed` gives the same beats. */
+export function generateBeats(beatCount: number, seed = 1): Beat[] {
+  let hash = seed;
+  function getRandomIndex(length: number): number {
+    hash = combineHash(hash, seed);
+    return Math.floor(convertHashToFraction(hash) * length);
+  }
+  function pickItem<Item>(items: readonly Item[]): Item {
+    return items[getRandomIndex(items.length)] as Item;
+  }
+
+  return Array.from({ length: beatCount }, (_, beatIndex) => {
+    const bars = pickItem([1, 2] as const);
+    const createRow = (...quarters: string[]) =>
+      Array.from({ length: bars * 4 }, () => pickItem(quarters)).join('');
+    return createSampleBeat(beatIndex * 7, {
+      id: `00000000-0000-4000-8000-${String(beatIndex).padStart(12, '0')}`,
+      name: `${pickItem(NAME_PREFIXES)} ${pickItem(NAME_SUFFIXES)} ${beatIndex + 1}`,
+      bpm: 70 + getRandomIndex(100),
+      bars,
+      kitId: pickItem(KIT_IDS),
+      tracks: [
+        createDrumTrack({
+          kick: createRow('x...', 'x...', '..x.', '....'),
+          snare: createRow('x...', '....', '....', '...o'),
+          hatClosed: createRow('x.x.', '..x.', 'x.xx'),
+        }),
+      ],
+    });
+  });
+}
+
+/** Stores `beats` and replaces the index. Call it before the library loads. */
+export function seedBeats(
+  storage: KeyValueStorage,
+  beats: readonly Beat[],
+): Promise<void> {
+  return storage.setMany({
+    ...Object.fromEntries(
+      beats.map(beat => [getBeatKey(beat.id), JSON.stringify(beat)]),
+    ),
+    [INDEX_KEY]: serializeIndex(sortEntries(beats.map(createIndexEntry))),
+  });
+}

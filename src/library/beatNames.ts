@@ -1,0 +1,48 @@
+import { MAX_NAME_LENGTH } from '../core/beat';
+
+const COPY_SUFFIX = ' copy';
+// Up to 15 digits, so that the next number is an exact integer.
+const DEFAULT_NAME_PATTERN = /^Beat (\d{1,15})$/;
+const LINE_BREAK_PATTERN = /[\t\n\v\f\r\u2028\u2029]+/g;
+// White space, zero-width characters and direction marks.
+const INVISIBLE_NAME_PATTERN = /^[\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]*$/;
+// U+200D joins the parts of an emoji and must not end a shortened name.
+const TRAILING_SEPARATOR_PATTERN = /[\s\u200d]+$/;
+
+export type NameError = 'empty' | 'tooLong';
+
+/** Trims `input` and replaces pasted line breaks and tabs with a space. */
+export function normalizeName(input: string): string {
+  return input.replace(LINE_BREAK_PATTERN, ' ').trim();
+}
+
+/** The length of the normalized name in code points. */
+export function getNameLength(input: string): number {
+  return [...normalizeName(input)].length;
+}
+
+export function getNameError(input: string): NameError | undefined {
+  if (INVISIBLE_NAME_PATTERN.test(input)) {
+    return 'empty';
+  }
+  return getNameLength(input) > MAX_NAME_LENGTH ? 'tooLong' : undefined;
+}
+
+/** "Beat N", where N follows the highest number in use. */
+export function getDefaultName(beats: readonly { name: string }[]): string {
+  const highestNumber = beats.reduce(
+    (highest, { name }) =>
+      Math.max(highest, Number(DEFAULT_NAME_PATTERN.exec(name)?.[1] ?? 0)),
+    0,
+  );
+  return `Beat ${highestNumber + 1}`;
+}
+
+/** "<name> copy", with `name` shortened to fit `MAX_NAME_LENGTH`. */
+export function getCopyName(name: string): string {
+  const shortenedName = [...name]
+    .slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length)
+    .join('')
+    .replace(TRAILING_SEPARATOR_PATTERN, '');
+  return shortenedName + COPY_SUFFIX;
+}
