@@ -1,0 +1,264 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { AppLifecycle } from '../core/appLifecycle';
+import { type Beat, findTrack } from '../core/beat';
+import type { CancelTimer, Clock } from '../core/clock';
+import {
+  getOutputLatencyMs,
+  type LatencyCalibration,
+} from '../core/outputRoute';
+import type { ReadonlyStore } from '../core/readonlyStore';
+import {
+  INSTRUMENT_IDS,
+  type InstrumentId,
+  type TrackKind,
+} from '../core/soundIds';
+import { throttle } from '../core/throttle';
+import { createAudioOutput, type OutputState } from './audioOutput';
+import type { AudioBackend, AudioSession, KeepAwake } from './audioPlatform';
+import { createLiveNotes, type LiveNotes } from './liveNotes';
+import type { MeterChannel } from './mixerGraph';
+import { createSampleCache } from './sampleCache';
+import { createSoundLoader, type SoundState } from './soundLoader';
+import { createTransport, type Transport } from './transport';
+
+/** Limits the parameter events that a fader drag queues on the audio thread. */
+const MIX_WRITE_INTERVAL_MS = 20;
+/** Outside the editor, the context is suspended this long after the last sound. */
+const IDLE_SUSPEND_DELAY_MS = 2000;
+
+export interface EngineState {
+  isEditorOpen: boolean;
+  isMetronomeOn: boolean;
+  /** Solo is neither saved nor exported. */
+  soloedTracks: readonly TrackKind[];
+  /** The keyboard's instrument, which stays decoded even without a track. */
+  keyboardInstrumentId: InstrumentId;
+  /** Plays instead of the editor's beat. */
+  previewBeat: Beat | undefined;
+}
+
+export interface AudioEngine extends LiveNotes {
+  store: ReadonlyStore<EngineState>;
+  outputStore: ReadonlyStore<OutputState>;
+  soundStore: ReadonlyStore<SoundState>;
+  transport: Pick<Transport, 'store' | 'subscribeToTicks' | 'getPlayback'>;
+  /** Decodes the beat's sounds and starts the context, so that the first touch is heard at once. */
+  openEditor(): void;
+  /** Stops playback and frees the samples. */
+  closeEditor(): void;
+  /** Tries again after the context or the samples failed. */
+  retry(): void;
+  play(countInBars?: number): void;
+  stop(): void;
+  /** Stops playback and plays `beat` instead, without the metronome or solo. */
+  startPreview(beat: Beat, loopCount?: number): void;
+  /** Leaves the editor's own playback running. */
+  stopPreview(): void;
+  setMetronomeOn(isMetronomeOn: boolean): void;
+  setKeyboardInstrument(instrumentId: InstrumentId): void;
+  toggleSolo(kind: TrackKind): void;
+  /** The channel's recent peak after its fader; 1 is full scale. */
+  readPeak(channel: MeterChannel): number;
+  /** The calibrated or estimated output latency of the current route. */
+  getLatencyMs(): number;
+}
+
+interface EngineDependencies {
+  audio: AudioBackend;
+  audioSession: AudioSession;
+  keepAwake: KeepAwake;
+  lifecycle: AppLifecycle;
+  clock: Clock;
+  createSeed(): number;
+  beatStore: ReadonlyStore<{ beat: Beat }>;
+  settingsStore: ReadonlyStore<{
+    metronomeVolume: number;
+    latencyCalibration: LatencyCalibration;
+  }>;
+}
+
+export function createAudioEngine(
+  dependencies: EngineDependencies,
+): AudioEngine {
+  const { audio, audioSession, clock, beatStore, settingsStore } = dependencies;
+  const store = createStore<EngineState>(() => ({
+    isEditorOpen: false,
+    isMetronomeOn: false,
+    soloedTracks: [],
+    keyboardInstrumentId: 'bass',
+    previewBeat: undefined,
+  }));
+  const output = createAudioOutput(audio, audioSession);
+  const sounds = createSoundLoader(createSampleCache(audio));
+  // Subscribed before the transport, so that the mix is set before anything plays.
+  output.store.subscribe(({ status }, previous) => {
+    if (status !== previous.status) {
+      applyMix('immediate');
+    }
+  });
+  const transport = createTransport({
+    output,
+    sounds,
+    clock,
+    createSeed: dependencies.createSeed,
+    getLatencyMs,
+    getInputs() {
+      const { isMetronomeOn, previewBeat } = store.getState();
+      return { beat: getBeat(), isMetronomeOn: isMetronomeOn && !previewBeat };
+    },
+  });
+  const liveNotes = createLiveNotes(output, sounds, getBeat);
+  const requestMixUpdate = throttle(
+    () => applyMix('smooth'),
+    MIX_WRITE_INTERVAL_MS,
+    clock,
+  );
+  let cancelIdleSuspend: CancelTimer | undefined;
+
+  function getBeat(): Beat {
+    return store.getState().previewBeat ?? beatStore.getState().beat;
+  }
+
+  function getLatencyMs(): number {
+    const { latencyCalibration } = settingsStore.getState();
+    return getOutputLatencyMs(
+      output.store.getState().route,
+      latencyCalibration,
+    );
+  }
+
+  function applyMix(transition: 'smooth' | 'immediate'): void {
+    const { soloedTracks, previewBeat } = store.getState();
+    const beat = getBeat();
+    output.getRunningGraph()?.mixer.applyMix(
+      {
+        beat,
+        soloedTracks: soloedTracks.filter(
+          kind => !previewBeat && findTrack(beat, kind),
+        ),
+        metronomeVolume: settingsStore.getState().metronomeVolume,
+      },
+      transition,
+    );
+  }
+
+  function selectSounds(): void {
+    const { isEditorOpen, previewBeat, keyboardInstrumentId } =
+      store.getState();
+    const beat = getBeat();
+    const instrumentIds = INSTRUMENT_IDS.filter(
+      id =>
+        findTrack(beat, id) || (isEditorOpen && id === keyboardInstrumentId),
+    );
+    const isInUse = isEditorOpen || previewBeat !== undefined;
+    sounds.select(isInUse ? { kitId: beat.kitId, instrumentIds } : undefined);
+  }
+
+  function scheduleIdleSuspend(): void {
+    cancelIdleSuspend?.();
+    cancelIdleSuspend = clock.setTimer(() => {
+      const { isEditorOpen, previewBeat } = store.getState();
+      if (!isEditorOpen && previewBeat === undefined) {
+        output.suspend();
+      }
+    }, IDLE_SUSPEND_DELAY_MS);
+  }
+
+  function applyChanges(): void {
+    selectSounds();
+    requestMixUpdate();
+    transport.refreshInputs();
+  }
+
+  /** Nothing resumes by itself; the next touch does. */
+  function interrupt(): void {
+    transport.stop();
+    output.suspend();
+  }
+
+  store.subscribe(applyChanges);
+  beatStore.subscribe(applyChanges);
+  settingsStore.subscribe(requestMixUpdate);
+  transport.store.subscribe(({ status }, previous) => {
+    const isStopped = status === 'stopped';
+    if (isStopped !== (previous.status === 'stopped')) {
+      dependencies.keepAwake.setEnabled(!isStopped);
+    }
+    if (isStopped && store.getState().previewBeat !== undefined) {
+      store.setState({ previewBeat: undefined });
+      scheduleIdleSuspend();
+    }
+  });
+  dependencies.lifecycle.subscribe(state => {
+    if (state === 'background') {
+      interrupt();
+    }
+  });
+  audioSession.subscribe(event => {
+    if (event !== 'routeChanged') {
+      interrupt();
+    }
+    output.refreshRoute();
+  });
+
+  return {
+    store,
+    outputStore: output.store,
+    soundStore: sounds.store,
+    transport,
+    getLatencyMs,
+    playNote: liveNotes.playNote,
+    playClick() {
+      liveNotes.playClick();
+      scheduleIdleSuspend();
+    },
+    openEditor() {
+      store.setState({ isEditorOpen: true });
+      output.run();
+    },
+    closeEditor() {
+      transport.stop();
+      store.setState({
+        isEditorOpen: false,
+        soloedTracks: [],
+        keyboardInstrumentId: 'bass',
+      });
+      scheduleIdleSuspend();
+    },
+    retry() {
+      if (sounds.store.getState().status === 'failed') {
+        sounds.retry();
+      }
+      output.run();
+    },
+    play(countInBars = 0) {
+      // Android reports no route changes, so the route is read at every start.
+      output.refreshRoute();
+      transport.start({ countInBars, loopCount: Infinity });
+    },
+    stop: transport.stop,
+    startPreview(previewBeat, loopCount = Infinity) {
+      transport.stop();
+      store.setState({ previewBeat });
+      output.refreshRoute();
+      transport.start({ countInBars: 0, loopCount });
+    },
+    stopPreview() {
+      if (store.getState().previewBeat !== undefined) {
+        transport.stop();
+      }
+    },
+    setMetronomeOn: isMetronomeOn => store.setState({ isMetronomeOn }),
+    setKeyboardInstrument: keyboardInstrumentId =>
+      store.setState({ keyboardInstrumentId }),
+    toggleSolo(kind) {
+      store.setState(({ soloedTracks }) => ({
+        soloedTracks: soloedTracks.includes(kind)
+          ? soloedTracks.filter(soloed => soloed !== kind)
+          : [...soloedTracks, kind],
+      }));
+    },
+    readPeak: channel => output.getRunningGraph()?.mixer.readPeak(channel) ?? 0,
+  };
+}

@@ -1,0 +1,140 @@
+import {
+  type AudioBuffer,
+  type AudioNode,
+  type BaseAudioContext,
+  SAMPLE_RATE,
+} from './webAudio';
+
+/** The length of a choke, a voice steal or Stop, to −60 dB. */
+export const CUT_SECONDS = 0.02;
+
+/**
+ * The audio thread may already be rendering this far past `currentTime`, so a
+ * voice that starts sooner can no longer be cancelled without a click.
+ */
+export const RENDER_MARGIN_SECONDS = 0.012;
+
+/** e^−7 is −61 dB. */
+const TIME_CONSTANTS_PER_FADE = 7;
+
+/** Keeps a fade later than the event that sets the voice's gain. */
+const MIN_SUSTAIN_SECONDS = 0.001;
+
+export interface VoiceSpec {
+  buffer: AudioBuffer;
+  gain: number;
+  detuneCents: number;
+  timeSeconds: number;
+  /** When the release starts. Infinity lets the sample ring out. */
+  endTimeSeconds: number;
+  releaseSeconds: number;
+}
+
+export interface Voice {
+  readonly spec: VoiceSpec;
+  /** When the voice starts to fade, or its sample ends. */
+  readonly sustainEndTimeSeconds: number;
+  /** Moves the release, unless it has begun or a cut comes first. */
+  setEndTime(endTimeSeconds: number): void;
+  /** Fades out quickly at `timeSeconds`; cancels a voice that starts later. */
+  cut(timeSeconds: number): void;
+  /** Stops without a fade: for a voice that has not started, or a suspended context. */
+  cancel(): void;
+}
+
+function getSampleEndTime(spec: VoiceSpec): number {
+  const playbackRate = 2 ** (spec.detuneCents / 1200);
+  return spec.timeSeconds + spec.buffer.duration / playbackRate;
+}
+
+/** When a voice started from `spec` falls silent. */
+export function getSilenceTime(spec: VoiceSpec): number {
+  return Math.min(
+    getSampleEndTime(spec),
+    spec.endTimeSeconds + MIN_SUSTAIN_SECONDS + spec.releaseSeconds,
+  );
+}
+
+/** The phone truncates a start time to a frame, so aim at the middle of the nearest one. */
+function alignToFrame(timeSeconds: number): number {
+  return (Math.round(timeSeconds * SAMPLE_RATE) + 0.5) / SAMPLE_RATE;
+}
+
+/** Starts one sample on a live or offline context. */
+export function startVoice(
+  context: BaseAudioContext,
+  destination: AudioNode,
+  spec: VoiceSpec,
+): Voice {
+  const source = context.createBufferSource();
+  const amplifier = context.createGain();
+  const { gain } = amplifier;
+  source.buffer = spec.buffer;
+  if (spec.detuneCents !== 0) {
+    source.detune.value = spec.detuneCents;
+  }
+  gain.value = spec.gain;
+  source.connect(amplifier);
+  amplifier.connect(destination);
+  source.start(alignToFrame(spec.timeSeconds));
+
+  const sampleEndTime = getSampleEndTime(spec);
+  let fadeTime = Infinity;
+  let stopTime = Infinity;
+  let cutTime = Infinity;
+
+  /** Replaces the pending fade, if any. `timeSeconds` may lie past the sample's end. */
+  function scheduleFade(timeSeconds: number, fadeSeconds: number): void {
+    const nowSeconds = context.currentTime;
+    if (fadeTime !== Infinity && fadeTime > nowSeconds) {
+      gain.cancelScheduledValues(fadeTime);
+    }
+    fadeTime = Math.min(
+      Math.max(timeSeconds, nowSeconds, spec.timeSeconds + MIN_SUSTAIN_SECONDS),
+      sampleEndTime,
+    );
+    stopTime = fadeTime + fadeSeconds;
+    gain.setTargetAtTime(0, fadeTime, fadeSeconds / TIME_CONSTANTS_PER_FADE);
+    source.stop(stopTime);
+    voice.sustainEndTimeSeconds = fadeTime;
+  }
+
+  const voice = {
+    spec,
+    sustainEndTimeSeconds: sampleEndTime,
+    setEndTime(endTimeSeconds: number) {
+      const isUnchanged =
+        Math.min(endTimeSeconds, sampleEndTime) === voice.sustainEndTimeSeconds;
+      const hasEnded = voice.sustainEndTimeSeconds <= context.currentTime;
+      const followsCut = cutTime !== Infinity && endTimeSeconds >= cutTime;
+      if (!isUnchanged && !hasEnded && !followsCut) {
+        scheduleFade(endTimeSeconds, spec.releaseSeconds);
+      }
+    },
+    cut(timeSeconds: number) {
+      const canCancel =
+        spec.timeSeconds >= timeSeconds &&
+        spec.timeSeconds > context.currentTime + RENDER_MARGIN_SECONDS;
+      if (canCancel) {
+        voice.cancel();
+      } else if (
+        timeSeconds < Math.min(sampleEndTime, stopTime - CUT_SECONDS) &&
+        // An earlier release that is still pending must keep its time.
+        (timeSeconds <= fadeTime || fadeTime <= context.currentTime)
+      ) {
+        cutTime = timeSeconds;
+        scheduleFade(timeSeconds, CUT_SECONDS);
+      }
+    },
+    cancel() {
+      source.stop(0);
+      stopTime = 0;
+      voice.sustainEndTimeSeconds = 0;
+    },
+  };
+
+  if (spec.endTimeSeconds < sampleEndTime) {
+    scheduleFade(spec.endTimeSeconds, spec.releaseSeconds);
+  }
+  return voice;
+}
