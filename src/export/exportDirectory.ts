@@ -1,0 +1,41 @@
+import type { FileSystem } from './exportPlatform';
+
+/** A recipient may read a shared file long after the share sheet has closed. */
+const RETENTION_MS = 24 * 60 * 60 * 1000;
+
+function getRootDirectory(fileSystem: FileSystem): string {
+  return `${fileSystem.cacheDirectory}/exports`;
+}
+
+/** Each export has its own directory, whose name starts with its creation time. */
+export function getExportDirectory(
+  fileSystem: FileSystem,
+  timeMs: number,
+  id: string,
+): string {
+  return `${getRootDirectory(fileSystem)}/${timeMs}-${id}`;
+}
+
+/** Never rejects: the next launch and the operating system both clear the cache. */
+export async function removeExportDirectory(
+  fileSystem: FileSystem,
+  directory: string,
+): Promise<void> {
+  await fileSystem.removeDirectory(directory).catch(() => undefined);
+}
+
+export async function removeExpiredDirectories(
+  fileSystem: FileSystem,
+  timeMs: number,
+): Promise<void> {
+  const rootDirectory = getRootDirectory(fileSystem);
+  // The root is missing until the first export.
+  const names = await fileSystem.listDirectory(rootDirectory).catch(() => []);
+  for (const name of names) {
+    // The age is negative after the device's clock was set back.
+    const ageMs = timeMs - parseInt(name, 10);
+    if (Math.abs(ageMs) >= RETENTION_MS) {
+      await removeExportDirectory(fileSystem, `${rootDirectory}/${name}`);
+    }
+  }
+}
