@@ -1,0 +1,121 @@
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Text } from '../../components/Text';
+import { formatNoteName } from '../../core/pitch';
+import {
+  isNoteInScale,
+  type ScaleLock,
+  SEMITONES_PER_OCTAVE,
+} from '../../core/scales';
+import {
+  type ColorName,
+  HAIRLINE,
+  SPACING,
+  useColors,
+  useIsDarkMode,
+} from '../../theme';
+import type { KeyFrame } from './keyboardLayout';
+
+const KEY_GAP = 2;
+const ROW_GAP = SPACING.sm;
+
+type Appearance = Record<'fill' | 'outline' | 'label', ColorName>;
+type KeyState =
+  'natural' | 'sharp' | 'dimmedNatural' | 'dimmedSharp' | 'active';
+
+// prettier-ignore
+const LIGHT_APPEARANCES: Record<KeyState, Appearance> = {
+  natural: { fill: 'surface', outline: 'surface', label: 'textSecondary' },
+  sharp: { fill: 'foreground', outline: 'foreground', label: 'background' },
+  dimmedNatural: { fill: 'background', outline: 'divider', label: 'textSecondary' },
+  dimmedSharp: { fill: 'divider', outline: 'divider', label: 'foreground' },
+  active: { fill: 'textSecondary', outline: 'textSecondary', label: 'background' },
+};
+
+/** Not the inverse of the light theme: the naturals stay lighter than the sharps. */
+// prettier-ignore
+const DARK_APPEARANCES: Record<KeyState, Appearance> = {
+  natural: { fill: 'border', outline: 'border', label: 'foreground' },
+  sharp: { fill: 'background', outline: 'textSecondary', label: 'foreground' },
+  dimmedNatural: { fill: 'surface', outline: 'surface', label: 'textSecondary' },
+  dimmedSharp: { fill: 'background', outline: 'divider', label: 'textSecondary' },
+  active: { fill: 'foreground', outline: 'foreground', label: 'background' },
+};
+
+/** Positions a key's view within the keyboard, with the sharps on top. */
+export function getKeyStyle(frame: KeyFrame): ViewStyle {
+  const { left, top, width, height, isSharp } = frame;
+  const zIndex = isSharp ? 1 : 0;
+  return { position: 'absolute', left, top, width, height, zIndex };
+}
+
+function getRestingState(isSharp: boolean, isInScale: boolean): KeyState {
+  if (isInScale) {
+    return isSharp ? 'sharp' : 'natural';
+  }
+  return isSharp ? 'dimmedSharp' : 'dimmedNatural';
+}
+
+interface KeyFaceProps {
+  frame: KeyFrame;
+  scaleLock: ScaleLock | undefined;
+  /** Draws the key as pressed or selected, labeled with this MIDI note. */
+  activeNote?: number;
+}
+
+/** Fills a key's view. Every C is labeled; with a scale lock, every note of the scale is. */
+export function KeyFace({ frame, scaleLock, activeNote }: KeyFaceProps) {
+  const colors = useColors();
+  const appearances = useIsDarkMode() ? DARK_APPEARANCES : LIGHT_APPEARANCES;
+  const { midiNote, isSharp, rowIndex } = frame;
+  const pitchClass = midiNote % SEMITONES_PER_OCTAVE;
+  const isActive = activeNote !== undefined;
+  const isInScale = isNoteInScale(midiNote, scaleLock);
+  const hasLabel = isActive || (scaleLock ? isInScale : pitchClass === 0);
+  const { fill, outline, label } =
+    appearances[isActive ? 'active' : getRestingState(isSharp, isInScale)];
+
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.gap,
+        isSharp && [styles.sharpGap, { backgroundColor: colors.background }],
+        !isSharp && rowIndex > 0 && styles.rowGap,
+      ]}
+    >
+      <View
+        style={[
+          styles.face,
+          { backgroundColor: colors[fill], borderColor: colors[outline] },
+        ]}
+      >
+        {pitchClass === scaleLock?.root && (
+          <View style={[styles.rootMark, { backgroundColor: colors[label] }]} />
+        )}
+        {hasLabel && (
+          <Text variant="smallLabel" color={label} style={styles.label}>
+            {formatNoteName(activeNote ?? midiNote)}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  gap: { flex: 1, paddingHorizontal: KEY_GAP / 2 },
+  sharpGap: { paddingHorizontal: KEY_GAP, paddingBottom: KEY_GAP },
+  rowGap: { paddingBottom: ROW_GAP },
+  face: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+    paddingBottom: SPACING.sm,
+    borderWidth: HAIRLINE,
+  },
+  rootMark: { width: 5, height: 5 },
+  // Capitals would turn the flat sign into a B. The margins let 130 % text exceed a sharp's width.
+  label: { textTransform: 'none', letterSpacing: 0, marginHorizontal: -4 },
+});

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { ScaleLock } from '../../core/scales';
+import { EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
+import { formatScaleName, spellAccidentals } from './keyNames';
+
+interface ScaleLockButtonProps {
+  scaleLock: ScaleLock | undefined;
+  /** False beside a row label that already says "Scale". */
+  hasLabel?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Shows the beat's scale and opens the sheet that changes it. */
+export function ScaleLockButton({
+  scaleLock,
+  hasLabel = true,
+  style,
+}: ScaleLockButtonProps) {
+  const navigation = useNavigation();
+  const name = scaleLock ? formatScaleName(scaleLock) : 'Off';
+  return (
+    <Touchable
+      aria-label={`Scale lock, ${spellAccidentals(name)}`}
+      onPress={() => navigation.navigate('ScaleLock')}
+      style={[styles.button, style]}
+    >
+      {hasLabel && (
+        <Text variant="label" color="textSecondary">
+          Scale
+        </Text>
+      )}
+      <Text variant="action" numberOfLines={1} style={styles.name}>
+        {name}
+      </Text>
+      <Icon name="chevronRight" size={16} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: EDITOR_TOUCH_TARGET,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  name: { flexShrink: 1, marginRight: -SPACING.xs },
+});

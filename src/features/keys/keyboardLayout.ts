@@ -1,0 +1,73 @@
+import type { Size } from '../../components/useElementSize';
+import { SEMITONES_PER_OCTAVE } from '../../core/scales';
+
+const NATURALS_PER_OCTAVE = 7;
+const SHARP_PITCH_CLASSES = [1, 3, 6, 8, 10];
+/** A sharp's size relative to a natural, including the gap around it. */
+const SHARP_WIDTH_RATIO = 0.76;
+const SHARP_HEIGHT_RATIO = 0.58;
+
+/** A key's touch area. The areas of the naturals cover the whole keyboard. */
+export interface KeyFrame {
+  midiNote: number;
+  isSharp: boolean;
+  rowIndex: number;
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+interface KeyboardShape {
+  /** The MIDI note of a C. */
+  lowestNote: number;
+  /** Row 0 is at the bottom. Each row runs from a C to a C, so adjacent rows share a note. */
+  rowCount: number;
+  octavesPerRow: number;
+}
+
+/** The keys of each row in ascending pitch, lowest row first. */
+export function layoutKeys(
+  { lowestNote, rowCount, octavesPerRow }: KeyboardShape,
+  size: Size,
+): KeyFrame[] {
+  const semitonesPerRow = octavesPerRow * SEMITONES_PER_OCTAVE;
+  const naturalWidth = size.width / (octavesPerRow * NATURALS_PER_OCTAVE + 1);
+  const rowHeight = size.height / rowCount;
+  const frames: KeyFrame[] = [];
+
+  for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) {
+    let naturalCount = 0;
+    for (let offset = 0; offset <= semitonesPerRow; offset += 1) {
+      const isSharp = SHARP_PITCH_CLASSES.includes(
+        offset % SEMITONES_PER_OCTAVE,
+      );
+      const width = naturalWidth * (isSharp ? SHARP_WIDTH_RATIO : 1);
+      frames.push({
+        midiNote: lowestNote + rowIndex * semitonesPerRow + offset,
+        isSharp,
+        rowIndex,
+        left: naturalCount * naturalWidth - (isSharp ? width / 2 : 0),
+        top: (rowCount - 1 - rowIndex) * rowHeight,
+        width,
+        height: rowHeight * (isSharp ? SHARP_HEIGHT_RATIO : 1),
+      });
+      naturalCount += isSharp ? 0 : 1;
+    }
+  }
+  return frames;
+}
+
+/** The key under the point, where a sharp covers a natural; undefined outside the keyboard. */
+export function findKeyAt<Key extends KeyFrame>(
+  keys: readonly Key[],
+  x: number,
+  y: number,
+): Key | undefined {
+  'worklet';
+  const hits = keys.filter(
+    ({ left, top, width, height }) =>
+      x >= left && x < left + width && y >= top && y < top + height,
+  );
+  return hits.find(key => key.isSharp) ?? hits[0];
+}
