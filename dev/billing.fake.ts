@@ -14,9 +14,9 @@ import type { Clock } from '../src/core/clock';
 import { createEventEmitter } from '../src/core/eventEmitter';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const PERIODS_MS = { weekly: 7 * DAY_MS, yearly: 365 * DAY_MS };
+export const PERIODS_MS = { weekly: 7 * DAY_MS, yearly: 365 * DAY_MS };
 /** Longer than the Paywall's timeout. */
-export const SLOW_REPLY_DELAY_MS = 10000;
+const SLOW_REPLY_DELAY_MS = 10000;
 
 export const FAKE_PRICES: Record<Plan, string> = {
   weekly: '$2.99',
@@ -24,21 +24,21 @@ export const FAKE_PRICES: Record<Plan, string> = {
   lifetime: '$49.99',
 };
 
-export type BillingCall = Exclude<keyof Billing, 'onEntitlementChange'>;
-export type FakeResult =
-  'success' | 'cancel' | 'refuse' | 'pending' | 'slow' | 'unreachable';
-
-const ERROR_CODES = {
+type BillingCall = Exclude<keyof Billing, 'onEntitlementChange'>;
+export const ERROR_CODES = {
   cancel: 'cancelled',
   refuse: 'refused',
   pending: 'pending',
   unreachable: 'unavailable',
 } as const;
 
+type FakeFailure = keyof typeof ERROR_CODES;
+type FakeResult = FakeFailure | 'success' | 'slow';
+
 /** What happens at the store, outside the app. */
 export interface FakeStoreControls {
   /** Applies to one call. */
-  setNextResult(call: BillingCall, result: FakeResult): void;
+  setNextResult(call: BillingCall, result: FakeFailure): void;
   /** Applies to every call, and suppresses change events. */
   setReachable(isReachable: boolean): void;
   /** Gives the store account `plan`, as a purchase on another phone does. */
@@ -50,6 +50,7 @@ export interface FakeStoreControls {
 }
 
 export interface FakeBilling extends Billing, FakeStoreControls {
+  setNextResult(call: BillingCall, result: FakeResult): void;
   getCallCount(call: BillingCall): number;
 }
 

@@ -19,8 +19,8 @@ export interface NativePurchase {
   state: string;
   /** Whether the store's signature is valid. */
   isVerified: boolean;
-  /** Finished on iOS, acknowledged on Android. */
-  isFinished: boolean;
+  /** Always true on iOS, where the module finishes each verified transaction. */
+  isAcknowledged: boolean;
   /** iOS subscriptions only. Milliseconds since the Unix epoch. */
   expirationTimeMs?: number;
   /** iOS subscriptions in a billing grace period only. */
@@ -44,8 +44,9 @@ export interface Spec extends TurboModule {
   ): Promise<NativePurchase>;
   /** The account's current purchases, without expired and refunded ones. Shows no UI. */
   getPurchases(): Promise<NativePurchase[]>;
-  finishPurchase(token: string): Promise<void>;
-  /** Refreshes the purchases from the store's server. May prompt for a password. */
+  /** Does nothing on iOS. */
+  acknowledgePurchase(token: string): Promise<void>;
+  /** Refreshes the purchases and may prompt for a password. Does nothing on Android. */
   syncPurchases(): Promise<void>;
   showManageSubscriptions(): Promise<void>;
   readonly onPurchasesChange: CodegenTypes.EventEmitter<void>;

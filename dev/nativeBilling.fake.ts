@@ -1,0 +1,171 @@
+import type { EventSubscription } from 'react-native';
+
+import {
+  getPlan,
+  isProductId,
+  PLANS,
+  PRODUCT_IDS,
+} from '../src/billing/billing';
+import type { Clock } from '../src/core/clock';
+import { createEventEmitter } from '../src/core/eventEmitter';
+import type { NativePurchase, Spec } from '../src/platform/specs/NativeBilling';
+import {
+  ERROR_CODES,
+  FAKE_PRICES,
+  type FakeStoreControls,
+  PERIODS_MS,
+} from './billing.fake';
+
+export type StoreName = 'App Store' | 'Google Play';
+
+export interface FakeNativeBilling extends Spec, FakeStoreControls {
+  /** The store's records, which a test may read and edit. */
+  getRecords(): NativePurchase[];
+}
+
+function createNativeError(code: string): Error {
+  return Object.assign(new Error(`Native rejection: ${code}`), { code });
+}
+
+/** Models the Turbo Module as the Swift or the Kotlin implementation behaves. */
+export function createFakeNativeBilling(
+  storeName: StoreName,
+  clock: Clock,
+): FakeNativeBilling {
+  const isPlay = storeName === 'Google Play';
+  const changes = createEventEmitter<void>();
+  const nextErrorCodes = new Map<string, string>();
+  let records: NativePurchase[] = [];
+  let tokenCount = 0;
+  let isReachable = true;
+  let isObserving = false;
+
+  function getExpirationTimeMs(productId: string, startTimeMs: number) {
+    const plan = isProductId(productId) ? getPlan(productId) : 'lifetime';
+    return plan === 'lifetime' ? undefined : startTimeMs + PERIODS_MS[plan];
+  }
+
+  function addRecord(productId: string, state = 'purchased'): NativePurchase {
+    const record = {
+      productId,
+      token: `token-${++tokenCount}`,
+      state,
+      isVerified: true,
+      isAcknowledged: !isPlay,
+      expirationTimeMs: getExpirationTimeMs(productId, clock.getTimeMs()),
+    };
+    records.push(record);
+    return record;
+  }
+
+  function isSubscription(record: NativePurchase): boolean {
+    return record.expirationTimeMs !== undefined;
+  }
+
+  function listCurrentRecords(): NativePurchase[] {
+    return records.filter(
+      record =>
+        (record.gracePeriodEndTimeMs ?? record.expirationTimeMs ?? Infinity) >
+          clock.getTimeMs() &&
+        (isPlay || record.state !== 'pending'),
+    );
+  }
+
+  function serializeRecord(record: NativePurchase): NativePurchase {
+    return isPlay ? { ...record, expirationTimeMs: undefined } : { ...record };
+  }
+
+  function throwIfFailing(call: string): void {
+    const code = isReachable ? nextErrorCodes.get(call) : 'unavailable';
+    nextErrorCodes.delete(call);
+    if (code !== undefined) {
+      throw createNativeError(code);
+    }
+  }
+
+  function setRecords(changed: NativePurchase[]): void {
+    records = changed;
+    if (isObserving && isReachable) {
+      changes.emit();
+    }
+  }
+
+  return {
+    startObserving() {
+      isObserving = true;
+    },
+    onPurchasesChange: listener =>
+      ({ remove: changes.subscribe(listener) }) as EventSubscription,
+    async getProducts(productIds) {
+      throwIfFailing('getProducts');
+      // Neither store promises to keep the requested order.
+      return PLANS.map(plan => ({
+        id: PRODUCT_IDS[plan],
+        price: FAKE_PRICES[plan],
+      }))
+        .filter(product => productIds.includes(product.id))
+        .reverse();
+    },
+    async purchase(productId, _replacedProductId, replacedToken) {
+      if (nextErrorCodes.get('purchase') === 'pending') {
+        const record = addRecord(productId, 'pending');
+        if (isPlay) {
+          nextErrorCodes.delete('purchase');
+          return serializeRecord(record);
+        }
+      }
+      throwIfFailing('purchase');
+      const owned = listCurrentRecords().find(
+        record => record.productId === productId,
+      );
+      if (owned !== undefined && isPlay) {
+        throw createNativeError('alreadyOwned');
+      }
+      const purchased = owned ?? addRecord(productId);
+      const isReplaced = (record: NativePurchase) =>
+        isPlay
+          ? record.token === replacedToken
+          : record !== purchased && [record, purchased].every(isSubscription);
+      records = records.filter(record => !isReplaced(record));
+      return serializeRecord(purchased);
+    },
+    async getPurchases() {
+      throwIfFailing('getEntitlements');
+      return listCurrentRecords().map(serializeRecord);
+    },
+    async acknowledgePurchase(token) {
+      throwIfFailing('acknowledgePurchase');
+      records = records.map(record =>
+        record.token === token ? { ...record, isAcknowledged: true } : record,
+      );
+    },
+    syncPurchases: async () => throwIfFailing('restore'),
+    showManageSubscriptions: async () => throwIfFailing('manageSubscription'),
+
+    getRecords: () => records,
+    setNextResult(call, result) {
+      nextErrorCodes.set(call, ERROR_CODES[result]);
+    },
+    setReachable(value) {
+      isReachable = value;
+    },
+    grantPlan(plan) {
+      addRecord(PRODUCT_IDS[plan]);
+      setRecords(records);
+    },
+    approvePendingPurchase: () =>
+      setRecords(records.map(record => ({ ...record, state: 'purchased' }))),
+    renewSubscription: () =>
+      setRecords(
+        records.map(record => ({
+          ...record,
+          expirationTimeMs:
+            record.expirationTimeMs &&
+            getExpirationTimeMs(record.productId, record.expirationTimeMs),
+        })),
+      ),
+    expireSubscription: () =>
+      setRecords(records.filter(record => !isSubscription(record))),
+    refundPurchases: () => setRecords([]),
+  };
+}

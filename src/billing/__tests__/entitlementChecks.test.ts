@@ -1,0 +1,230 @@
+import { PRODUCT_IDS } from '../billing';
+import {
+  createEntitlementFixture,
+  DAY_MS,
+  flushPromises,
+} from './entitlementFixture';
+
+const CACHED_WEEKLY = {
+  isPro: true,
+  productId: 'com.tactus.app.pro.weekly',
+  expiresAt: '2027-01-12T00:00:00.000Z',
+  lastCheckedAt: '2027-01-05T00:00:00.000Z',
+};
+
+async function launchOffline(cached: object) {
+  const fixture = createEntitlementFixture(JSON.stringify(cached));
+  fixture.billing.setReachable(false);
+  await fixture.launch();
+  return fixture;
+}
+
+async function launchWithPlan(plan: keyof typeof PRODUCT_IDS) {
+  const fixture = createEntitlementFixture();
+  fixture.billing.grantPlan(plan);
+  await fixture.launch();
+  return fixture;
+}
+
+describe('launch', () => {
+  it('starts free on a fresh install and records the check', async () => {
+    const { launch, readCache } = createEntitlementFixture();
+
+    await launch();
+
+    expect(readCache()).toEqual({
+      isPro: false,
+      productId: null,
+      expiresAt: null,
+      lastCheckedAt: '2027-01-10T00:00:00.000Z',
+    });
+  });
+
+  it('starts from the cache without waiting for the store', async () => {
+    const { billing, entitlement, isPro } = createEntitlementFixture(
+      JSON.stringify(CACHED_WEEKLY),
+    );
+    billing.setNextResult('getEntitlements', 'slow');
+
+    await entitlement.start();
+
+    expect(isPro()).toBe(true);
+  });
+
+  it('finds a purchase without calling restore', async () => {
+    const { billing, isPro } = await launchWithPlan('yearly');
+
+    expect(isPro()).toBe(true);
+    expect(billing.getCallCount('restore')).toBe(0);
+  });
+
+  it('removes cached Pro when the store finds no purchase', async () => {
+    const { launch, isPro } = createEntitlementFixture(
+      JSON.stringify(CACHED_WEEKLY),
+    );
+
+    await launch();
+
+    expect(isPro()).toBe(false);
+  });
+
+  it.each(['{"isPro":tr', '{"isPro":true,"expiresAt":"soon"}', 'null'])(
+    'replaces the damaged cache %s with the store’s reply',
+    async cachedValue => {
+      const { billing, launch, readCache } =
+        createEntitlementFixture(cachedValue);
+      billing.grantPlan('lifetime');
+
+      await launch();
+
+      expect(readCache()).toMatchObject({ isPro: true, expiresAt: null });
+    },
+  );
+
+  it('grants Pro when storage can be neither read nor written', async () => {
+    const { billing, storage, launch, isPro } = createEntitlementFixture();
+    billing.grantPlan('lifetime');
+    storage.injectFaults(() => 'fail');
+
+    await launch();
+
+    expect(isPro()).toBe(true);
+  });
+});
+
+describe('offline', () => {
+  it('keeps Pro and lastCheckedAt after a failed check', async () => {
+    const { isPro, readCache } = await launchOffline(CACHED_WEEKLY);
+
+    expect(isPro()).toBe(true);
+    expect(readCache()).toEqual(CACHED_WEEKLY);
+  });
+
+  it('ends Pro at expiresAt and no earlier', async () => {
+    const { isPro, advanceTime } = await launchOffline(CACHED_WEEKLY);
+
+    await advanceTime(2 * DAY_MS - 1);
+    expect(isPro()).toBe(true);
+
+    await advanceTime(1);
+    expect(isPro()).toBe(false);
+  });
+
+  it('starts free when the cached subscription has expired', async () => {
+    const { isPro } = await launchOffline({
+      ...CACHED_WEEKLY,
+      expiresAt: '2027-01-09T00:00:00.000Z',
+    });
+
+    expect(isPro()).toBe(false);
+  });
+
+  it('ends Pro on foreground when the expiry timer was frozen', async () => {
+    const { clock, lifecycle, isPro } = await launchOffline(CACHED_WEEKLY);
+    clock.stall(3 * DAY_MS);
+
+    lifecycle.emit('foreground');
+
+    expect(isPro()).toBe(false);
+  });
+
+  it('keeps Lifetime for ten years', async () => {
+    const { lifecycle, isPro, advanceTime } = await launchOffline({
+      ...CACHED_WEEKLY,
+      productId: 'com.tactus.app.pro.lifetime',
+      expiresAt: null,
+    });
+
+    await advanceTime(3650 * DAY_MS);
+    lifecycle.emit('foreground');
+
+    expect(isPro()).toBe(true);
+  });
+
+  it('times a yearly expiry without a delay above 2^31 − 1 ms', async () => {
+    const { billing, clock, launch, isPro, advanceTime } =
+      createEntitlementFixture();
+    const setTimer = jest.spyOn(clock, 'setTimer');
+    billing.grantPlan('yearly');
+    await launch();
+    billing.setReachable(false);
+
+    await advanceTime(365 * DAY_MS - 1);
+    expect(isPro()).toBe(true);
+    await advanceTime(1);
+    expect(isPro()).toBe(false);
+
+    const delaysMs = setTimer.mock.calls.map(([, delayMs]) => delayMs);
+    expect(Math.max(...delaysMs)).toBe(2_147_483_647);
+  });
+});
+
+describe('changes at the store', () => {
+  it('ends Pro after a refund', async () => {
+    const { billing, isPro, readCache } = await launchWithPlan('lifetime');
+
+    billing.refundPurchases();
+    await flushPromises();
+
+    expect(isPro()).toBe(false);
+    expect(readCache()).toMatchObject({ isPro: false, productId: null });
+  });
+
+  it('extends expiresAt and updates lastCheckedAt on a renewal', async () => {
+    const { billing, readCache, advanceTime } = await launchWithPlan('weekly');
+    await advanceTime(6 * DAY_MS);
+
+    billing.renewSubscription();
+    await flushPromises();
+
+    expect(readCache()).toMatchObject({
+      expiresAt: '2027-01-24T00:00:00.000Z',
+      lastCheckedAt: '2027-01-16T00:00:00.000Z',
+    });
+  });
+
+  it('finds an unreported renewal at the expiry', async () => {
+    const { billing, isPro, advanceTime } = await launchWithPlan('weekly');
+    billing.setReachable(false);
+    billing.renewSubscription();
+    billing.setReachable(true);
+
+    await advanceTime(7 * DAY_MS);
+
+    expect(isPro()).toBe(true);
+  });
+
+  it('finds an unreported refund on foreground', async () => {
+    const { billing, lifecycle, isPro } = await launchWithPlan('yearly');
+    billing.setReachable(false);
+    billing.refundPurchases();
+    billing.setReachable(true);
+
+    lifecycle.emit('foreground');
+    await flushPromises();
+
+    expect(isPro()).toBe(false);
+  });
+
+  it('ranks Lifetime above a subscription', async () => {
+    const { billing, readCache } = await launchWithPlan('yearly');
+
+    billing.grantPlan('lifetime');
+    await flushPromises();
+
+    expect(readCache()).toMatchObject({ productId: PRODUCT_IDS.lifetime });
+  });
+
+  it('ignores a slow check that a later check has superseded', async () => {
+    const { billing, lifecycle, isPro, advanceTime } =
+      await launchWithPlan('lifetime');
+    billing.setNextResult('getEntitlements', 'slow');
+    lifecycle.emit('foreground');
+    billing.refundPurchases();
+    await flushPromises();
+
+    await advanceTime(10_000);
+
+    expect(isPro()).toBe(false);
+  });
+});

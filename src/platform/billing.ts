@@ -1,0 +1,8 @@
+import type { Billing } from '../billing/billing';
+import type { Clock } from '../core/clock';
+import { createBillingAdapter } from './billingAdapter';
+import NativeBilling from './specs/NativeBilling';
+
+export function createPlatformBilling(clock: Clock): Billing {
+  return createBillingAdapter(NativeBilling, clock);
+}
