@@ -19,7 +19,7 @@ import type { SoundBank } from './soundBank';
 export const TICK_INTERVAL_MS = 25;
 const TICK_SECONDS = TICK_INTERVAL_MS / 1000;
 /** Time for the first hits to reach the audio thread. */
-const START_DELAY_SECONDS = 0.04;
+export const START_DELAY_SECONDS = 0.04;
 /** Hits in the last half step of the count-in belong to step 0. */
 const EARLIEST_RECORDED_POSITION = -0.5;
 

@@ -1,0 +1,52 @@
+import type {
+  AudioSession,
+  AudioSessionEvent,
+  Haptics,
+  KeepAwake,
+} from '../src/audio/audioPlatform';
+import { createEventEmitter } from '../src/core/eventEmitter';
+import type { OutputRoute } from '../src/core/outputRoute';
+
+export interface FakeAudioSession extends AudioSession {
+  activationCount: number;
+  emit(event: AudioSessionEvent): void;
+  setRoute(route: OutputRoute): void;
+}
+
+export function createFakeAudioSession(): FakeAudioSession {
+  const events = createEventEmitter<AudioSessionEvent>();
+  let currentRoute: OutputRoute = 'speaker';
+  const session = {
+    ...events,
+    activationCount: 0,
+    activate() {
+      session.activationCount += 1;
+    },
+    getOutputRoute: async () => currentRoute,
+    setRoute(route: OutputRoute) {
+      currentRoute = route;
+      events.emit('routeChanged');
+    },
+  };
+  return session;
+}
+
+export function createFakeHaptics(): Haptics & { impactCount: number } {
+  const haptics = {
+    impactCount: 0,
+    triggerLightImpact() {
+      haptics.impactCount += 1;
+    },
+  };
+  return haptics;
+}
+
+export function createFakeKeepAwake(): KeepAwake & { isEnabled: boolean } {
+  const keepAwake = {
+    isEnabled: false,
+    setEnabled(isEnabled: boolean) {
+      keepAwake.isEnabled = isEnabled;
+    },
+  };
+  return keepAwake;
+}

@@ -1,0 +1,39 @@
+import type { Services } from '../../src/app/services';
+import type { AppLifecycleState } from '../../src/core/appLifecycle';
+import { createEventEmitter } from '../../src/core/eventEmitter';
+import { createSimulatedAudio } from '../audio/simulatedAudio';
+import { createFakeBilling } from '../billing.fake';
+import { createFakeClock } from '../clock.fake';
+import {
+  createFakeAudioSession,
+  createFakeHaptics,
+  createFakeKeepAwake,
+} from '../device.fake';
+import { createFakeFileSystem } from '../fileSystem.fake';
+import { createFakeShare } from '../share.fake';
+import { createFakeStorage } from '../storage.fake';
+
+/** Deterministic fakes of every service. `output` is what the live context played. */
+export function createTestServices() {
+  const clock = createFakeClock();
+  const output = createSimulatedAudio(clock);
+  const fileSystem = createFakeFileSystem();
+  let idCount = 0;
+  const services = {
+    audio: output.backend,
+    audioSession: createFakeAudioSession(),
+    billing: createFakeBilling({ clock }),
+    clock,
+    fileSystem,
+    haptics: createFakeHaptics(),
+    keepAwake: createFakeKeepAwake(),
+    lifecycle: createEventEmitter<AppLifecycleState>(),
+    share: createFakeShare(fileSystem),
+    storage: createFakeStorage(),
+    createId: () => `id-${(idCount += 1)}`,
+    createSeed: () => 1,
+  } satisfies Services;
+  return { ...services, output };
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;

@@ -1,0 +1,35 @@
+// uuid needs `crypto.getRandomValues`, which Hermes lacks.
+import 'react-native-get-random-values';
+
+import React from 'react';
+import { AppRegistry } from 'react-native';
+
+import { name as appName } from './app.json';
+import { App } from './src/app/App';
+import { systemClock } from './src/core/clock';
+import { randomIds } from './src/core/randomIds';
+import { audio } from './src/platform/audio';
+import { audioSession } from './src/platform/audioSession';
+import { createPlatformBilling } from './src/platform/billing';
+import { fileSystem } from './src/platform/fileSystem';
+import { haptics } from './src/platform/haptics';
+import { keepAwake } from './src/platform/keepAwake';
+import { lifecycle } from './src/platform/lifecycle';
+import { share } from './src/platform/share';
+import { storage } from './src/platform/storage';
+
+const services = {
+  ...randomIds,
+  audio,
+  audioSession,
+  billing: createPlatformBilling(systemClock),
+  clock: systemClock,
+  fileSystem,
+  haptics,
+  keepAwake,
+  lifecycle,
+  share,
+  storage,
+};
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);

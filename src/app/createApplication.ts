@@ -1,0 +1,66 @@
+import { createAudioEngine } from '../audio/audioEngine';
+import { createEntitlementService } from '../billing/entitlementService';
+import { createProAccess } from '../billing/proAccess';
+import type { Application } from '../context/ApplicationContext';
+import { createBeat } from '../core/beat';
+import { createBeatEditor } from '../editor/beatEditor';
+import { createExportService } from '../export/exportService';
+import { getDefaultName } from '../library/beatNames';
+import { createLibraryService } from '../library/libraryService';
+import { createRecorder } from '../recording/recorder';
+import { createSettingsService } from '../settings/settingsService';
+import type { Services } from './services';
+
+export function createApplication(services: Services): Application {
+  const { clock } = services;
+  const settings = createSettingsService(services);
+  const entitlement = createEntitlementService(services);
+  const proAccess = createProAccess({ entitlement });
+  const editor = createBeatEditor(
+    createBeat({
+      id: services.createId(),
+      name: getDefaultName([]),
+      createdAt: new Date(clock.getTimeMs()).toISOString(),
+    }),
+    proAccess.isChangeAllowed,
+  );
+  const engine = createAudioEngine({
+    ...services,
+    beatStore: editor.store,
+    settingsStore: settings.store,
+  });
+  // Created after the engine, whose background handler ends the take before
+  // the library's handler writes the draft.
+  const library = createLibraryService({ ...services, editor, proAccess });
+  const recorder = createRecorder({
+    ...services,
+    editor,
+    engine,
+    settingsStore: settings.store,
+  });
+  const exporter = createExportService(services);
+
+  return {
+    clock,
+    editor,
+    engine,
+    entitlement,
+    exporter,
+    library,
+    proAccess,
+    recorder,
+    settings,
+  };
+}
+
+/** Reads what is stored. Each service reports its own failure in its store. */
+export async function startApplication(
+  application: Application,
+): Promise<void> {
+  await Promise.all([
+    application.settings.load(),
+    application.entitlement.start(),
+    application.library.load(),
+    application.exporter.removeExpiredFiles(),
+  ]);
+}

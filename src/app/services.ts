@@ -1,0 +1,28 @@
+import type {
+  AudioBackend,
+  AudioSession,
+  Haptics,
+  KeepAwake,
+} from '../audio/audioPlatform';
+import type { Billing } from '../billing/billing';
+import type { AppLifecycle } from '../core/appLifecycle';
+import type { Clock } from '../core/clock';
+import type { FileSystem, ShareSheet } from '../export/exportPlatform';
+import type { KeyValueStorage } from '../storage/keyValueStorage';
+
+/** Everything outside the app. index.js passes the phone's; dev/ and tests pass fakes. */
+export interface Services {
+  audio: AudioBackend;
+  audioSession: AudioSession;
+  billing: Billing;
+  clock: Clock;
+  fileSystem: FileSystem;
+  haptics: Haptics;
+  keepAwake: KeepAwake;
+  lifecycle: AppLifecycle;
+  share: ShareSheet;
+  storage: KeyValueStorage;
+  createId(): string;
+  /** A random 32-bit integer. */
+  createSeed(): number;
+}

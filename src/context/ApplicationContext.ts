@@ -1,0 +1,36 @@
+import { createContext, useContext } from 'react';
+
+import type { AudioEngine } from '../audio/audioEngine';
+import type { EntitlementService } from '../billing/entitlementService';
+import type { ProAccess } from '../billing/proAccess';
+import type { Clock } from '../core/clock';
+import type { BeatEditor } from '../editor/beatEditor';
+import type { ExportService } from '../export/exportService';
+import type { LibraryService } from '../library/library';
+import type { Recorder } from '../recording/recorder';
+import type { SettingsService } from '../settings/settingsService';
+
+/** The domain services of one app instance. They live outside React. */
+export interface Application {
+  clock: Clock;
+  editor: BeatEditor;
+  engine: AudioEngine;
+  entitlement: EntitlementService;
+  exporter: ExportService;
+  library: LibraryService;
+  proAccess: ProAccess;
+  recorder: Recorder;
+  settings: SettingsService;
+}
+
+export const ApplicationContext = createContext<Application | undefined>(
+  undefined,
+);
+
+export function useApplication(): Application {
+  const application = useContext(ApplicationContext);
+  if (application === undefined) {
+    throw new Error('useApplication requires an ApplicationContext provider');
+  }
+  return application;
+}
