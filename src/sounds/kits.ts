@@ -86,7 +86,6 @@ export const KITS: Record<KitId, Kit> = {
     name: 'Core Drums',
     shortName: 'Core',
     proOnly: false,
-    labels: { snareAlt: 'Rimshot' },
     layeredVoiceIds: [
       'kick',
       'snare',

@@ -1,0 +1,92 @@
+import {
+  combineHash,
+  convertHashToFraction,
+  hashText,
+} from '../../../src/core/random';
+import {
+  convertFramesToMs,
+  convertMsToFrames,
+  SAMPLE_RATE_HZ,
+  type Signal,
+  sumSignals,
+} from './signal';
+
+/** Every generator returns this length; an envelope cuts it shorter. */
+const FRAME_COUNT = convertMsToFrames(4500);
+
+/** Stays below the Nyquist frequency when playback shifts a note up 3 semitones. */
+const MAX_HARMONIC_HZ = 18000;
+
+/** The pitch starts at `fromHz` and approaches the tone's own exponentially. */
+interface PitchSweep {
+  fromHz: number;
+  timeConstantMs: number;
+}
+
+export function generateSine(
+  frequencyHz: number,
+  ...sweeps: PitchSweep[]
+): Signal {
+  let phase = 0;
+  return new Float32Array(FRAME_COUNT).map((_, index) => {
+    const timeMs = convertFramesToMs(index);
+    const currentHz = sweeps.reduce(
+      (sum, { fromHz, timeConstantMs }) =>
+        sum + (fromHz - frequencyHz) * Math.exp(-timeMs / timeConstantMs),
+      frequencyHz,
+    );
+    const value = Math.sin(phase);
+    phase += (2 * Math.PI * currentHz) / SAMPLE_RATE_HZ;
+    return value;
+  });
+}
+
+/** White noise. Equal values of `seed` give equal signals. */
+export function generateNoise(seed: string): Signal {
+  const seedHash = hashText(seed);
+  return new Float32Array(FRAME_COUNT).map(
+    (_, index) => convertHashToFraction(combineHash(seedHash, index)) * 2 - 1,
+  );
+}
+
+/** Sums every `stride`-th harmonic at amplitude 1/n, up to `MAX_HARMONIC_HZ`. */
+function generateHarmonics(
+  frequencyHz: number,
+  stride: number,
+  phaseCycles: number,
+): Signal {
+  const harmonicCount = Math.floor(MAX_HARMONIC_HZ / frequencyHz);
+  return new Float32Array(FRAME_COUNT).map((_, index) => {
+    const phase =
+      2 * Math.PI * (phaseCycles + (frequencyHz * index) / SAMPLE_RATE_HZ);
+    // The Chebyshev recurrence gives each sin(n × phase) from the previous two.
+    const coefficient = 2 * Math.cos(stride * phase);
+    let previous = Math.sin((1 - stride) * phase);
+    let current = Math.sin(phase);
+    let sum = 0;
+    for (let harmonic = 1; harmonic <= harmonicCount; harmonic += stride) {
+      sum += current / harmonic;
+      const next = coefficient * current - previous;
+      previous = current;
+      current = next;
+    }
+    return sum;
+  });
+}
+
+export function generateSawtooth(
+  frequencyHz: number,
+  phaseCycles: number,
+): Signal {
+  return generateHarmonics(frequencyHz, 1, phaseCycles);
+}
+
+/** Square waves of equal amplitude. Inharmonic frequencies sound metallic. */
+export function generateSquares(frequenciesHz: number[]): Signal {
+  return sumSignals(
+    frequenciesHz.map((frequencyHz, index) =>
+      // Staggered phases keep the edges from coinciding in the first frame.
+      generateHarmonics(frequencyHz, 2, index / (2 * frequenciesHz.length)),
+    ),
+  );
+}

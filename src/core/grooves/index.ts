@@ -1,0 +1,2 @@
+export { applyGroove, type Groove } from './groove';
+export { STARTER_GROOVES } from './starterGrooves';
