@@ -1,19 +1,12 @@
-import { useEffect } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 
 import {
   EDITOR_TOUCH_TARGET,
   MAX_FONT_SCALE,
-  MOTION,
   SPACING,
   useColors,
 } from '../theme';
-import { IconButton } from './IconButton';
+import { FadeIn } from './FadeIn';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import { useAnnouncement } from './useAnnouncement';
@@ -26,8 +19,6 @@ export interface BannerAction {
 interface BannerProps {
   message: string;
   action?: BannerAction;
-  /** Adds a close button. */
-  onDismiss?(): void;
   /** An inverted banner stands out from any screen; a subtle one sits within it. */
   variant?: 'inverted' | 'subtle';
   style?: StyleProp<ViewStyle>;
@@ -37,24 +28,17 @@ interface BannerProps {
 export function Banner({
   message,
   action,
-  onDismiss,
   variant = 'inverted',
   style,
 }: BannerProps) {
   const colors = useColors();
-  const opacity = useSharedValue(0);
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => opacity.set(withTiming(1, MOTION.fast)), [opacity]);
   useAnnouncement(message);
 
   const isInverted = variant === 'inverted';
   const color = isInverted ? 'background' : 'foreground';
   const backgroundColor = isInverted ? colors.foreground : colors.surface;
   return (
-    <Animated.View
-      role="status"
-      style={[styles.banner, { backgroundColor }, style, fadeStyle]}
-    >
+    <FadeIn role="status" style={[styles.banner, { backgroundColor }, style]}>
       <Text
         variant={isInverted ? 'body' : 'caption'}
         color={color}
@@ -69,19 +53,10 @@ export function Banner({
           variant="underlined"
           color={color}
           size={EDITOR_TOUCH_TARGET}
-          style={onDismiss === undefined && styles.lastAction}
+          style={styles.action}
         />
       )}
-      {onDismiss && (
-        <IconButton
-          icon="close"
-          label="Dismiss"
-          color={color}
-          size={EDITOR_TOUCH_TARGET}
-          onPress={onDismiss}
-        />
-      )}
-    </Animated.View>
+    </FadeIn>
   );
 }
 
@@ -92,5 +67,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   message: { flex: 1, paddingHorizontal: 12, paddingVertical: SPACING.xs },
-  lastAction: { paddingRight: 12 },
+  action: { paddingRight: 12 },
 });

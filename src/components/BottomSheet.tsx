@@ -91,7 +91,7 @@ export function BottomSheet({ children, footer }: BottomSheetProps) {
   const fill = { backgroundColor: colors.background };
   const footerView = footer && <View style={styles.footer}>{footer}</View>;
   // Above the keyboard in landscape, a fixed footer would leave no room for the content.
-  const isFooterFixed = !(window.isLandscape && window.isShort);
+  const isFooterFixed = !window.isCompact;
 
   return (
     <View style={styles.screen} onAccessibilityEscape={closeSheet}>

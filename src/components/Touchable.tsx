@@ -6,6 +6,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { PRESSED_OPACITY } from '../theme';
+
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
@@ -22,5 +24,5 @@ export function Touchable({ style, ...props }: TouchableProps) {
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: 0.55 },
+  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -22,6 +22,7 @@ export interface Adjustable {
 export function getAdjustableProps(
   { label, value, range, onChange, onChangeEnd, formatValue }: Adjustable,
   increment: number,
+  onActivate?: () => void,
 ): ViewProps {
   return {
     accessible: true,
@@ -32,8 +33,14 @@ export function getAdjustableProps(
     'aria-valuemax': range.max,
     'aria-valuenow': value,
     'aria-valuetext': formatValue?.(value) ?? String(value),
-    accessibilityActions: ADJUST_ACTIONS,
+    accessibilityActions: onActivate
+      ? [...ADJUST_ACTIONS, { name: 'activate' }]
+      : ADJUST_ACTIONS,
     onAccessibilityAction({ nativeEvent: { actionName } }) {
+      if (actionName === 'activate') {
+        onActivate?.();
+        return;
+      }
       const change = actionName === 'increment' ? increment : -increment;
       const nextValue = clamp(value + change, range);
       onChange(nextValue, createUndoGroup());

@@ -10,3 +10,5 @@ export const MOTION = {
 
 /** The fade of a pad or key highlight after its release. */
 export const HIGHLIGHT_FADE_MS = 120;
+
+export const PRESSED_OPACITY = 0.55;

@@ -11,6 +11,8 @@ export interface WindowLayout {
   isShort: boolean;
   /** A tablet, or a phone in landscape. */
   isWide: boolean;
+  /** A phone in landscape, where height is scarce. */
+  isCompact: boolean;
 }
 
 export function useWindowLayout(): WindowLayout {
@@ -21,5 +23,6 @@ export function useWindowLayout(): WindowLayout {
     isLandscape: width > height,
     isShort: height < SHORT_HEIGHT_LIMIT,
     isWide: width >= MIN_WIDE_WIDTH,
+    isCompact: width > height && height < SHORT_HEIGHT_LIMIT,
   };
 }

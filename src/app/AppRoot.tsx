@@ -1,0 +1,63 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+
+import { ToastProvider } from '../components/Toast';
+import {
+  type Application,
+  ApplicationContext,
+} from '../context/ApplicationContext';
+import { useColors, useIsDarkMode } from '../theme';
+import { ErrorBoundary } from './ErrorBoundary';
+import { RootNavigator } from './RootNavigator';
+
+/** The whole user interface of a running application. */
+export function AppRoot({ application }: { application: Application }) {
+  const isDark = useIsDarkMode();
+  const { background } = useColors();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background },
+    }),
+    [isDark, background],
+  );
+
+  function preserveWork() {
+    // Stopping ends the take, so that the draft includes it.
+    application.engine.stop();
+    void application.library.flushDraft();
+  }
+
+  return (
+    <GestureHandlerRootView
+      style={[styles.root, { backgroundColor: background }]}
+    >
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ErrorBoundary onError={preserveWork}>
+          <ApplicationContext value={application}>
+            <ToastProvider>
+              <NavigationContainer
+                theme={theme}
+                documentTitle={{ enabled: false }}
+              >
+                <RootNavigator />
+              </NavigationContainer>
+            </ToastProvider>
+          </ApplicationContext>
+        </ErrorBoundary>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useApplication } from '../../context/ApplicationContext';
+import { EDITOR_MARGIN, EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
+
+/** Undo, Redo, Export and Save, at the end of the header. */
+export function EditorActions() {
+  const navigation = useNavigation();
+  const { editor } = useApplication();
+  const canUndo = useStore(
+    editor.history,
+    state => state.pastStates.length > 0,
+  );
+  const canRedo = useStore(
+    editor.history,
+    state => state.futureStates.length > 0,
+  );
+  return (
+    <>
+      <IconButton
+        icon="undo"
+        label="Undo"
+        size={EDITOR_TOUCH_TARGET}
+        disabled={!canUndo}
+        onPress={() => editor.undo()}
+      />
+      <IconButton
+        icon="redo"
+        label="Redo"
+        size={EDITOR_TOUCH_TARGET}
+        disabled={!canRedo}
+        onPress={() => editor.redo()}
+      />
+      <IconButton
+        icon="export"
+        label="Export"
+        size={EDITOR_TOUCH_TARGET}
+        onPress={() => navigation.navigate('Export')}
+      />
+      <Touchable
+        onPress={() => navigation.navigate('Save')}
+        style={styles.saveButton}
+      >
+        <Text variant="action">Save</Text>
+      </Touchable>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  saveButton: {
+    height: EDITOR_TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingLeft: SPACING.sm,
+    paddingRight: EDITOR_MARGIN,
+  },
+});

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../../components/IconButton';
+import {
+  EDITOR_TOUCH_TARGET,
+  MAX_FONT_SCALE,
+  SPACING,
+  useWindowLayout,
+} from '../../theme';
+import { BeatTitle } from './BeatTitle';
+import { EditorActions } from './EditorActions';
+import {
+  EditorTabs,
+  type EditorTabsProps,
+  InlineEditorTabs,
+} from './EditorTabs';
+import { TempoDisplay } from './TempoDisplay';
+import { TransportButtons } from './TransportButtons';
+
+// The one-row header needs these widths: its buttons, and its text at normal size.
+const ONE_ROW_BUTTON_WIDTH = 420;
+const ONE_ROW_TEXT_WIDTH = 310;
+
+/** In a compact window, the header also holds the transport, and the tabs if they fit. */
+export function EditorHeader(tabs: EditorTabsProps) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { width, isCompact, isShort } = useWindowLayout();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const isOneRow =
+    isCompact &&
+    width - insets.left - insets.right >=
+      ONE_ROW_BUTTON_WIDTH + ONE_ROW_TEXT_WIDTH * fontScale;
+  return (
+    <>
+      <View style={[styles.row, isShort && !isCompact && styles.shortRow]}>
+        <IconButton
+          icon="back"
+          label="Back"
+          size={EDITOR_TOUCH_TARGET}
+          onPress={() => navigation.goBack()}
+        />
+        <BeatTitle />
+        {isOneRow && <InlineEditorTabs {...tabs} />}
+        {isCompact && (
+          <>
+            <TransportButtons
+              width={EDITOR_TOUCH_TARGET}
+              height={EDITOR_TOUCH_TARGET}
+            />
+            <View style={styles.tempo}>
+              <TempoDisplay variant="title" />
+            </View>
+          </>
+        )}
+        <EditorActions />
+      </View>
+      {!isOneRow && <EditorTabs {...tabs} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 54, flexDirection: 'row', alignItems: 'center' },
+  shortRow: { minHeight: EDITOR_TOUCH_TARGET },
+  tempo: { width: 72, marginLeft: SPACING.sm },
+});

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { getAdjustableProps } from '../../components/adjustable';
+import { Text } from '../../components/Text';
+import { useStableCallback } from '../../components/useStableCallback';
+import { createUndoGroup } from '../../editor/beatEditor';
+import { EDITOR_TOUCH_TARGET, PRESSED_OPACITY, SPACING } from '../../theme';
+import { useTempo } from './useTempo';
+
+const DRAG_DISTANCE_PER_BPM = 4;
+
+/** The tempo. Dragging up or right raises it, and a tap opens the Tempo sheet. */
+export function TempoDisplay({ variant }: { variant: 'display' | 'title' }) {
+  const navigation = useNavigation();
+  const tempo = useTempo();
+  const dragRef = useRef({ startBpm: tempo.value, group: createUndoGroup() });
+  const opacity = useSharedValue(1);
+  const pressedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  const openTempoSheet = useStableCallback(() => navigation.navigate('Tempo'));
+  const startDrag = useStableCallback(() => {
+    dragRef.current = { startBpm: tempo.value, group: createUndoGroup() };
+  });
+  const updateDrag = useStableCallback((distance: number) => {
+    const { startBpm, group } = dragRef.current;
+    tempo.onChange(startBpm + distance / DRAG_DISTANCE_PER_BPM, group);
+  });
+
+  const pan = usePanGesture({
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(startDrag);
+    },
+    onUpdate: ({ translationX, translationY }) => {
+      'worklet';
+      scheduleOnRN(updateDrag, translationX - translationY);
+    },
+  });
+  const tap = useTapGesture({
+    onBegin: () => {
+      'worklet';
+      opacity.set(PRESSED_OPACITY);
+    },
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(openTempoSheet);
+    },
+    onFinalize: () => {
+      'worklet';
+      opacity.set(1);
+    },
+  });
+  const gesture = useCompetingGestures(pan, tap);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <Animated.View
+        {...getAdjustableProps(tempo, 1, openTempoSheet)}
+        accessibilityHint="Double tap to type a tempo"
+        style={[styles.target, pressedStyle]}
+      >
+        <View style={styles.row}>
+          <Text variant={variant} maxFontSizeMultiplier={1} testID="bpm-value">
+            {tempo.value}
+          </Text>
+          <Text variant="smallLabel" color="textSecondary">
+            BPM
+          </Text>
+        </View>
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: EDITOR_TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+});

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { LabeledRow } from '../../components/LabeledRow';
+import { SheetHeader } from '../../components/SheetHeader';
+import { StepButton } from '../../components/StepButton';
+import { TextField } from '../../components/TextField';
+import { useBeat } from '../../context/useBeat';
+import { BPM_RANGE } from '../../core/beat';
+import { summarizeBeat } from '../../core/beatSummary';
+import { parseBpm } from '../../core/tempoInput';
+import { createUndoGroup } from '../../editor/beatEditor';
+import { SPACING, TOUCH_TARGET, useWindowLayout } from '../../theme';
+import { TapTempoButton } from './TapTempoButton';
+import { useTempo } from './useTempo';
+
+const { min, max } = BPM_RANGE;
+
+export function TempoSheet() {
+  const navigation = useNavigation();
+  const tempo = useTempo();
+  const beat = useBeat(currentBeat => currentBeat);
+  const [typedText, setTypedText] = useState<string>();
+  const [error, setError] = useState<string>();
+  // The compact header has no −, + or Tap, so the sheet offers them instead.
+  const { isCompact } = useWindowLayout();
+  const text = typedText ?? String(tempo.value);
+
+  function changeText(nextText?: string) {
+    setTypedText(nextText);
+    setError(undefined);
+  }
+
+  function submitText() {
+    const bpm = parseBpm(text);
+    if (bpm === undefined) {
+      setError(`Type a number from ${min} to ${max}.`);
+    } else {
+      tempo.onChange(bpm, createUndoGroup());
+      navigation.goBack();
+    }
+  }
+
+  const stepProps = { ...tempo, onChangeEnd: () => changeText() };
+  return (
+    <BottomSheet footer={<Button label="Set tempo" onPress={submitText} />}>
+      <SheetHeader
+        label="Tempo"
+        title="Set the tempo"
+        summary={summarizeBeat(beat)}
+      />
+      <LabeledRow label="BPM">
+        <TextField
+          label="Tempo in BPM"
+          value={text}
+          onChangeText={changeText}
+          onSubmitEditing={submitText}
+          submitBehavior="submit"
+          inputMode="decimal"
+          autoFocus={!isCompact}
+          selectTextOnFocus
+          suffix={`${min}–${max}`}
+          error={error}
+        />
+      </LabeledRow>
+      <LabeledRow height={SPACING.md} />
+      {isCompact && (
+        <LabeledRow label="Adjust">
+          <View style={styles.adjustRow}>
+            <StepButton {...stepProps} direction={-1} />
+            <TapTempoButton
+              onTempoChange={() => changeText()}
+              style={styles.tapButton}
+            />
+            <StepButton {...stepProps} direction={1} />
+          </View>
+        </LabeledRow>
+      )}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  adjustRow: { flexDirection: 'row', gap: SPACING.sm },
+  tapButton: { flex: 1, height: TOUCH_TARGET },
+});

@@ -1,0 +1,56 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Hint } from '../../components/Hint';
+import { EDITOR_MARGIN, SPACING, useWindowLayout } from '../../theme';
+import { RecordingBar } from '../editor/RecordingBar';
+import { useHint } from '../editor/useHint';
+import { KitPicker } from './KitPicker';
+import { PadGrid } from './PadGrid';
+
+const SIDE_PANEL_WIDTH = 296;
+
+function VelocityHint() {
+  const { isVisible, dismiss } = useHint('padVelocity');
+  return (
+    isVisible && (
+      <Hint
+        message="Tap high on a pad for loud, low for soft."
+        onDismiss={dismiss}
+        style={styles.hint}
+      />
+    )
+  );
+}
+
+/** The pads, with their controls above them, or beside them in a compact window. */
+export function Studio() {
+  const { isCompact } = useWindowLayout();
+  return (
+    <View style={[styles.studio, isCompact && styles.compactStudio]}>
+      <ScrollView
+        scrollEnabled={isCompact}
+        alwaysBounceVertical={false}
+        style={[styles.controls, isCompact && styles.sidePanel]}
+        contentContainerStyle={styles.controlsContent}
+      >
+        <RecordingBar isStacked />
+        <KitPicker />
+        <VelocityHint />
+      </ScrollView>
+      <View style={[styles.pads, isCompact && styles.compactPads]}>
+        <PadGrid />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  studio: { flex: 1, paddingBottom: SPACING.sm },
+  compactStudio: { flexDirection: 'row', paddingTop: SPACING.sm },
+  controls: { flexGrow: 0 },
+  controlsContent: { paddingHorizontal: EDITOR_MARGIN },
+  sidePanel: { width: SIDE_PANEL_WIDTH },
+  hint: { marginBottom: 6 },
+  pads: { flex: 1, marginHorizontal: EDITOR_MARGIN },
+  compactPads: { marginLeft: 0 },
+});

@@ -1,0 +1,5 @@
+import { Studio } from '../features/pads/Studio';
+
+export function StudioScreen() {
+  return <Studio />;
+}

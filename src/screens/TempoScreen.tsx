@@ -1,0 +1,5 @@
+import { TempoSheet } from '../features/editor/TempoSheet';
+
+export function TempoScreen() {
+  return <TempoSheet />;
+}
