@@ -1,8 +1,9 @@
-import type { AudioMonitor } from './browserAudio';
+import type { createPreviewServices } from './previewServices';
 
-/** What end-to-end tests can reach in the page, as `window.preview`. */
-export interface PreviewHandle {
-  audio: AudioMonitor;
+type Controls = Awaited<ReturnType<typeof createPreviewServices>>['controls'];
+
+/** What end-to-end tests and the browser console reach as `window.preview`. */
+interface PreviewHandle extends Controls {
   setFontScale(fontScale: number): void;
 }
 

@@ -1,16 +1,27 @@
-import { AppRegistry } from 'react-native';
-import { createBrowserAudio } from './browserAudio';
+import { AccessibilityInfo, AppRegistry } from 'react-native';
+
+import { name as appName } from '../../app.json';
+import { App } from '../../src/app/App';
 import { setFontScale } from './fontScale';
-import { App } from './Scratch';
+import { createPreviewServices } from './previewServices';
+import { parseScenario } from './scenarios';
 
 export async function renderApp(
   rootElement: HTMLElement,
   query: URLSearchParams,
 ): Promise<void> {
+  const scenario = parseScenario(query.getAll('scenario').join(','));
+  const { services, controls } = await createPreviewServices(scenario);
+  window.preview = { ...controls, setFontScale };
+
   document.body.classList.toggle('system-bars', query.has('systemBars'));
   setFontScale(Number(query.get('fontScale')) || 1);
-  window.preview = { audio: createBrowserAudio().monitor, setFontScale };
+  // A browser cannot detect a screen reader, so react-native-web always reports one.
+  AccessibilityInfo.isScreenReaderEnabled = async () =>
+    scenario.hasScreenReader ?? false;
 
-  AppRegistry.registerComponent('Tactus', () => () => <App />);
-  AppRegistry.runApplication('Tactus', { rootTag: rootElement });
+  AppRegistry.registerComponent(appName, () => () => (
+    <App services={services} />
+  ));
+  AppRegistry.runApplication(appName, { rootTag: rootElement });
 }

@@ -1,0 +1,50 @@
+import type { Services } from '../../src/app/services';
+import { systemClock } from '../../src/core/clock';
+import { randomIds } from '../../src/core/randomIds';
+import { lifecycle } from '../../src/platform/lifecycle';
+import { enforcePhoneLimits } from '../audio/phoneLimits';
+import {
+  createFakeAudioSession,
+  createFakeHaptics,
+  createFakeKeepAwake,
+} from '../device.fake';
+import { createFakeFileSystem } from '../fileSystem.fake';
+import { createBrowserAudio } from './browserAudio';
+import { createDownloadShare } from './downloadShare';
+import { addAudioFaults, addStorageFaults } from './faults';
+import { createPreviewBilling } from './previewBilling';
+import { openPreviewStorage } from './previewStorage';
+import type { Scenario } from './scenarios';
+
+/** Returns the app's services, and the controls that tests use on them. */
+export async function createPreviewServices(scenario: Scenario) {
+  const storage = await openPreviewStorage(scenario);
+  const { backend, monitor } = createBrowserAudio();
+  const faults = {
+    isStorageFull: scenario.isStorageFull ?? false,
+    isStorageUnreadable: scenario.isStorageUnreadable ?? false,
+    isAudioFailing: scenario.isAudioFailing ?? false,
+    isSampleLoadingFailing: scenario.isSampleLoadingFailing ?? false,
+  };
+  const fakes = {
+    audioSession: createFakeAudioSession(),
+    billing: await createPreviewBilling(storage, systemClock, scenario),
+    fileSystem: createFakeFileSystem(),
+    haptics: createFakeHaptics(),
+    keepAwake: createFakeKeepAwake(),
+  };
+  if (faults.isStorageFull) {
+    fakes.fileSystem.setCapacity(0);
+  }
+
+  const services: Services = {
+    ...fakes,
+    ...randomIds,
+    audio: enforcePhoneLimits(addAudioFaults(backend, faults)),
+    clock: systemClock,
+    lifecycle,
+    share: createDownloadShare(fakes.fileSystem),
+    storage: addStorageFaults(storage, faults),
+  };
+  return { services, controls: { ...fakes, audio: monitor, faults, storage } };
+}
