@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+
+import { getPlan, type Plan, PLANS } from '../../billing/billing';
+import { MessageBlock } from '../../components/MessageBlock';
+import { SPACING } from '../../theme';
+import { PlanOption } from './PlanOption';
+import { STORE_UNAVAILABLE_MESSAGE } from './planText';
+import type { Checkout } from './useCheckout';
+import type { ProductsState } from './useProducts';
+
+interface PlanListProps {
+  products: ProductsState;
+  checkout: Checkout;
+  selectedPlan: Plan;
+  onSelect(plan: Plan): void;
+  onRetry(): void;
+}
+
+export function PlanList({
+  products,
+  checkout,
+  selectedPlan,
+  onSelect,
+  onRetry,
+}: PlanListProps) {
+  if (products === 'unavailable') {
+    return (
+      <MessageBlock
+        variant="error"
+        title={STORE_UNAVAILABLE_MESSAGE}
+        message="Your beats and purchases are safe."
+        action={{ label: 'Try again', onPress: onRetry }}
+      />
+    );
+  }
+
+  const options =
+    products === 'loading'
+      ? PLANS.map(plan => ({ plan, price: undefined }))
+      : products.map(({ id, price }) => ({ plan: getPlan(id), price }));
+  return (
+    <View role="radiogroup" aria-label="Plan" style={styles.list}>
+      {options.map(({ plan, price }) => (
+        <PlanOption
+          key={plan}
+          plan={plan}
+          price={price}
+          isSelected={plan === selectedPlan}
+          isCurrent={plan === checkout.currentPlan}
+          disabled={checkout.activeRequest === 'purchase'}
+          onSelect={() => onSelect(plan)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.sm },
+});

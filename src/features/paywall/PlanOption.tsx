@@ -1,0 +1,94 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Plan } from '../../billing/billing';
+import { BusyLine } from '../../components/BusyLine';
+import { CheckboxMark } from '../../components/Checkbox';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import {
+  HAIRLINE,
+  SPACING,
+  TOUCH_TARGET,
+  useColors,
+  useWindowLayout,
+} from '../../theme';
+import { PLAN_TEXT } from './planText';
+
+const OPTION_HEIGHT = 60;
+const PRICE_PLACEHOLDER_SIZE = { width: 56, height: 20 };
+
+interface PlanOptionProps {
+  plan: Plan;
+  /** Undefined while the store's price loads. */
+  price: string | undefined;
+  isSelected: boolean;
+  isCurrent: boolean;
+  disabled: boolean;
+  onSelect(): void;
+}
+
+export function PlanOption({
+  plan,
+  price,
+  isSelected,
+  isCurrent,
+  disabled,
+  onSelect,
+}: PlanOptionProps) {
+  const colors = useColors();
+  const { isShort } = useWindowLayout();
+  const { name, period } = PLAN_TEXT[plan];
+  const priceLabel =
+    price === undefined ? 'loading price' : `${price} ${period}`;
+  return (
+    <Touchable
+      role="radio"
+      aria-label={`${name}, ${priceLabel}${isCurrent ? ', your plan' : ''}`}
+      aria-checked={isSelected}
+      aria-busy={price === undefined}
+      disabled={disabled}
+      onPress={onSelect}
+      style={[
+        styles.option,
+        {
+          minHeight: isShort ? TOUCH_TARGET : OPTION_HEIGHT,
+          borderColor: isSelected ? colors.foreground : colors.border,
+        },
+      ]}
+    >
+      <CheckboxMark isChecked={isSelected} />
+      <View style={styles.name}>
+        <Text variant="action">{name}</Text>
+        {isCurrent && (
+          <Text variant="smallLabel" color="textSecondary">
+            Your plan
+          </Text>
+        )}
+      </View>
+      <View style={styles.price}>
+        {price === undefined ? (
+          <View style={PRICE_PLACEHOLDER_SIZE}>
+            <BusyLine color="textSecondary" />
+          </View>
+        ) : (
+          <Text variant="action">{price}</Text>
+        )}
+        <Text variant="caption" color="textSecondary">
+          {period}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    borderWidth: HAIRLINE,
+  },
+  name: { flex: 1 },
+  price: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { TextButton } from '../../components/TextButton';
+import { useCurrentPlan } from './useCurrentPlan';
+
+/** Opens the Paywall, which shows a Pro user their plan. */
+export function ProBadge() {
+  const navigation = useNavigation();
+  const isPro = useCurrentPlan() !== null;
+  return (
+    <TextButton
+      label={isPro ? 'Pro' : 'Get Pro'}
+      variant={isPro ? 'filled' : 'outlined'}
+      onPress={() => navigation.navigate('Paywall')}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import { Paywall } from '../features/paywall/Paywall';
+
+export function PaywallScreen() {
+  return <Paywall />;
+}
