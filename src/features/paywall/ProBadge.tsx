@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { TextButton } from '../../components/TextButton';
-import { useCurrentPlan } from './useCurrentPlan';
+import { useIsPro } from './useIsPro';
 
 /** Opens the Paywall, which shows a Pro user their plan. */
 export function ProBadge() {
   const navigation = useNavigation();
-  const isPro = useCurrentPlan() !== null;
+  const isPro = useIsPro();
   return (
     <TextButton
       label={isPro ? 'Pro' : 'Get Pro'}

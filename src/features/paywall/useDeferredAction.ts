@@ -4,18 +4,19 @@ import { useStore } from 'zustand';
 
 import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
+import { useIsPro } from './useIsPro';
 
 /**
  * Returns the user to the action that opened the Paywall: closes the Paywall
  * once Pro is unlocked, and runs or drops the action when it has closed.
  */
 export function useDeferredAction(): void {
-  const { engine, entitlement, proAccess } = useApplication();
+  const { engine, proAccess } = useApplication();
   const navigation = useNavigation();
   const toast = useToast();
   // While Terms or Privacy is on top, `goBack` would close that instead.
   const isFocused = useIsFocused();
-  const isPro = useStore(entitlement.store, state => state.isPro);
+  const isPro = useIsPro();
   const hasAction = useStore(
     proAccess.store,
     state => state.paywallRequest?.action !== undefined,
