@@ -14,7 +14,7 @@ export interface IndexEntry {
   id: string;
   name: string;
   updatedAtMs: number;
-  /** Undefined when the beat was unreadable while the index was rebuilt. */
+  /** Undefined for a beat that had no index row and is unreadable. */
   details: BeatDetails | undefined;
 }
 

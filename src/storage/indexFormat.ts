@@ -6,7 +6,6 @@ import type { BeatDetails, IndexEntry } from './indexEntry';
 import { parseJson } from './parseJson';
 
 const FORMAT_VERSION = 1;
-const UNREADABLE_ROW_LENGTH = 3;
 /** The largest magnitude that a Date can represent. */
 const MAX_TIME_MS = 8.64e15;
 const KIT_ID_SET: ReadonlySet<unknown> = new Set(KIT_IDS);
@@ -18,23 +17,21 @@ const indexSchema = z.object({
 });
 
 /** An array without field names keeps 10,000 entries within one 2 MB value. */
-function createRow({ id, name, updatedAtMs, details }: IndexEntry): unknown[] {
-  if (details === undefined) {
-    return [id, name, updatedAtMs];
-  }
-  const { bpm, bars, kitId, summary } = details;
-  return [
-    id,
-    name,
-    updatedAtMs,
-    bpm,
-    bars,
-    kitId,
-    summary.kickMask,
-    summary.snareMask,
-    summary.hatMask,
-    summary.noteMask,
-  ];
+function createRow({ id, name, updatedAtMs, details }: IndexEntry) {
+  return (
+    details && [
+      id,
+      name,
+      updatedAtMs,
+      details.bpm,
+      details.bars,
+      details.kitId,
+      details.summary.kickMask,
+      details.summary.snareMask,
+      details.summary.hatMask,
+      details.summary.noteMask,
+    ]
+  );
 }
 
 function isKitId(value: unknown): value is KitId {
@@ -79,7 +76,7 @@ function parseRow(row: unknown): IndexEntry | undefined {
     typeof name === 'string' &&
     typeof updatedAtMs === 'number' &&
     Math.abs(updatedAtMs) <= MAX_TIME_MS &&
-    (details !== undefined || row.length === UNREADABLE_ROW_LENGTH);
+    details !== undefined;
   return isValid ? { id, name, updatedAtMs, details } : undefined;
 }
 
@@ -89,9 +86,10 @@ export function parseIndex(value: string | null): IndexEntry[] {
   return rows.map(parseRow).filter(entry => entry !== undefined);
 }
 
+/** Omits unreadable beats, so that every launch tries to read them again. */
 export function serializeIndex(entries: readonly IndexEntry[]): string {
   return JSON.stringify({
     formatVersion: FORMAT_VERSION,
-    rows: entries.map(createRow),
+    rows: entries.map(createRow).filter(row => row !== undefined),
   });
 }

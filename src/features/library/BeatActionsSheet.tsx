@@ -1,0 +1,72 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useStore } from 'zustand';
+
+import { ActionRow } from '../../components/ActionRow';
+import { BottomSheet } from '../../components/BottomSheet';
+import { ClosingRule } from '../../components/LabeledRow';
+import { SheetHeader } from '../../components/SheetHeader';
+import { useToast } from '../../components/Toast';
+import { useApplication } from '../../context/ApplicationContext';
+import type { LibraryRoutes } from '../../navigation/libraryRoutes';
+import { FailureRow } from './FailureRow';
+import { useEntryHeader } from './useEntryHeader';
+import { useLibraryOperation } from './useLibraryOperation';
+
+export function BeatActionsSheet({
+  beatId,
+  isUnreadable = false,
+}: LibraryRoutes['BeatActions']) {
+  const { entitlement, library } = useApplication();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const isPro = useStore(entitlement.store, state => state.isPro);
+  const header = useEntryHeader(beatId);
+  const { isBusy, failure, run } = useLibraryOperation();
+
+  function replaceSheet(name: 'RenameBeat' | 'Export' | 'DeleteBeat'): void {
+    navigation.dispatch(StackActions.replace(name, { beatId }));
+  }
+
+  function duplicateBeat(): void {
+    void run(
+      () => library.duplicateBeat(beatId),
+      () => {
+        navigation.goBack();
+        toast.show('Copy added at the top');
+      },
+    );
+  }
+
+  return (
+    <BottomSheet>
+      <SheetHeader label="Beat" {...header} />
+      {isUnreadable ? (
+        <FailureRow failure="unreadableBeat" />
+      ) : (
+        <>
+          <ActionRow
+            title="Rename"
+            onPress={() => replaceSheet('RenameBeat')}
+          />
+          <ActionRow
+            title="Duplicate"
+            isBusy={isBusy}
+            onPress={duplicateBeat}
+          />
+          {failure && <FailureRow label="Not copied" failure={failure} />}
+          <ActionRow
+            title="Export"
+            icon={isPro ? undefined : 'lock'}
+            onPress={() => replaceSheet('Export')}
+          />
+        </>
+      )}
+      <ClosingRule />
+      <ActionRow
+        title="Delete"
+        isDestructive
+        onPress={() => replaceSheet('DeleteBeat')}
+      />
+    </BottomSheet>
+  );
+}

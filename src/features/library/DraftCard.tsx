@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { BeatThumbnail } from '../../components/BeatThumbnail';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useApplication } from '../../context/ApplicationContext';
+import { useBeat } from '../../context/useBeat';
+import { SPACING, useColors } from '../../theme';
+import { BEAT_ROW_HEIGHT } from './BeatRow';
+import { useBeatSummary } from './useBeatSummary';
+import { useIsBeatSaved } from './useIsBeatSaved';
+
+export function DraftCard() {
+  const { library } = useApplication();
+  const navigation = useNavigation();
+  const colors = useColors();
+  const name = useBeat(beat => beat.name);
+  const summary = useBeatSummary();
+  const isSaved = useIsBeatSaved();
+  const draftFailure = useStore(library.store, state => state.draftFailure);
+
+  return (
+    <Touchable
+      testID="draft-card"
+      onPress={() => navigation.navigate('Editor')}
+      style={[styles.card, { backgroundColor: colors.surface }]}
+    >
+      <BeatThumbnail summary={summary} size={56} />
+      <View style={styles.text}>
+        <Text variant="smallLabel" color="textSecondary">
+          {isSaved ? 'Unsaved changes' : 'Not saved yet'}
+        </Text>
+        <Text variant="action" numberOfLines={3}>
+          {`Continue ${name}`}
+        </Text>
+        {draftFailure && (
+          <Text variant="caption" color="textSecondary">
+            Save it before you close Tactus, or your latest edits will be lost.
+          </Text>
+        )}
+      </View>
+      <Icon name="chevronRight" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: BEAT_ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginBottom: SPACING.sm,
+    paddingVertical: 12,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.sm,
+  },
+  text: { flex: 1, gap: SPACING.xs },
+});

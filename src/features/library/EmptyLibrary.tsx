@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, Line } from 'react-native-svg';
+
+import { MessageBlock } from '../../components/MessageBlock';
+import { STEPS_PER_BAR, STEPS_PER_BEAT } from '../../core/beat';
+import { useColors, useWindowLayout } from '../../theme';
+
+const LOOP_RADIUS = 104;
+const RING_RADII = [46, 75, LOOP_RADIUS];
+const MAX_SIZE = 224;
+const HEIGHT_FRACTION = 0.27;
+
+const STEP_MARKERS = Array.from({ length: STEPS_PER_BAR }, (_, index) => {
+  const angle = (2 * Math.PI * index) / STEPS_PER_BAR;
+  return {
+    x: LOOP_RADIUS * Math.sin(angle),
+    y: -LOOP_RADIUS * Math.cos(angle),
+    isOnBeat: index % STEPS_PER_BEAT === 0,
+  };
+});
+
+/** A loop with no notes, and the playhead on its first step. */
+function EmptyLoop() {
+  const { background, border, disabled, foreground } = useColors();
+  const { height } = useWindowLayout();
+  const size = Math.min(MAX_SIZE, height * HEIGHT_FRACTION);
+  return (
+    <Svg width={size} height={size} viewBox="-112 -112 224 224" aria-hidden>
+      {RING_RADII.map(radius => (
+        <Circle key={radius} r={radius} fill="none" stroke={border} />
+      ))}
+      <Line y2={-LOOP_RADIUS} stroke={foreground} />
+      <Circle r={2.5} fill={foreground} />
+      {STEP_MARKERS.map(({ x, y, isOnBeat }, index) => (
+        <Circle
+          key={index}
+          cx={x}
+          cy={y}
+          r={isOnBeat ? 5 : 2.5}
+          fill={background}
+          stroke={isOnBeat ? foreground : disabled}
+        />
+      ))}
+    </Svg>
+  );
+}
+
+export function EmptyLibrary() {
+  return (
+    <MessageBlock
+      illustration={<EmptyLoop />}
+      title="No beats yet"
+      message="Tap out a rhythm and it loops straight away."
+      style={styles.block}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { flexGrow: 1, paddingHorizontal: 0, paddingTop: 0 },
+});

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button } from '../../components/Button';
+import { Page } from '../../components/Page';
+import { useApplication } from '../../context/ApplicationContext';
+import { PAGE_MARGIN, SPACING, useWindowLayout } from '../../theme';
+import { BeatList } from './BeatList';
+import { LibraryHeader } from './LibraryHeader';
+import { LibraryPlaceholder } from './LibraryPlaceholder';
+import { SearchField } from './SearchField';
+import { useDraftProtection } from './useDraftProtection';
+import { useOpenEditor } from './useOpenEditor';
+
+const MIN_SEARCHABLE_BEAT_COUNT = 12;
+const LANDSCAPE_MAX_WIDTH = 960;
+
+export function LibraryPage() {
+  const { library } = useApplication();
+  const { isLandscape } = useWindowLayout();
+  const loadStatus = useStore(library.store, state => state.loadStatus);
+  const entries = useStore(library.store, state => state.entries);
+  const { openNewBeat, openSavedBeat } = useOpenEditor();
+  const [query, setQuery] = useState('');
+  useDraftProtection();
+
+  const isLoaded = loadStatus === 'ready';
+  const beatCount = isLoaded ? entries.length : 0;
+  const isSearchable = beatCount >= MIN_SEARCHABLE_BEAT_COUNT;
+
+  // A beat started before the library has loaded could replace an unread draft.
+  const newBeatButton = (
+    <Button
+      label="New Beat"
+      disabled={!isLoaded}
+      onPress={openNewBeat}
+      style={styles.newBeatButton}
+    />
+  );
+
+  return (
+    <Page maxWidth={isLandscape ? LANDSCAPE_MAX_WIDTH : undefined}>
+      <View style={[styles.layout, isLandscape && styles.landscapeLayout]}>
+        <View style={isLandscape && styles.sidebar}>
+          <LibraryHeader beatCount={beatCount}>
+            {isSearchable && <SearchField query={query} onChange={setQuery} />}
+          </LibraryHeader>
+          {isLandscape && newBeatButton}
+        </View>
+        <View style={[styles.main, isLandscape && styles.landscapeMain]}>
+          {isLoaded ? (
+            <BeatList
+              entries={entries}
+              query={isSearchable ? query : ''}
+              onOpen={openSavedBeat}
+            />
+          ) : (
+            <LibraryPlaceholder hasFailed={loadStatus === 'failed'} />
+          )}
+        </View>
+        {!isLandscape && newBeatButton}
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { flex: 1 },
+  landscapeLayout: { flexDirection: 'row' },
+  sidebar: { flex: 2, justifyContent: 'space-between' },
+  main: { flex: 3 },
+  landscapeMain: { paddingTop: SPACING.md },
+  newBeatButton: { marginHorizontal: PAGE_MARGIN, marginVertical: SPACING.md },
+});

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useApplication } from '../../context/ApplicationContext';
+import { NameSheet } from './NameSheet';
+import { useEntryHeader } from './useEntryHeader';
+
+export function RenameBeatSheet({ beatId }: { beatId: string }) {
+  const { library } = useApplication();
+  const navigation = useNavigation();
+  const { title: name, summary } = useEntryHeader(beatId);
+
+  return (
+    <NameSheet
+      header={{ label: 'Rename', title: 'Name this beat', summary }}
+      initialName={name}
+      autoFocus
+      submitLabel="Rename"
+      failureLabel="Not renamed"
+      reassurance="The beat is unchanged."
+      submitName={newName => library.renameBeat(beatId, newName)}
+      onSuccess={() => navigation.goBack()}
+    />
+  );
+}

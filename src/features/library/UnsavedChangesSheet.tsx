@@ -1,0 +1,63 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { ConfirmationSheet } from '../../components/ConfirmationSheet';
+import { useApplication } from '../../context/ApplicationContext';
+import { summarizeBeat } from '../../core/beatSummary';
+import type { LibraryRoutes } from '../../navigation/libraryRoutes';
+import { FailureRow } from './FailureRow';
+import { useLibraryOperation } from './useLibraryOperation';
+
+export function UnsavedChangesSheet({
+  nextBeatId,
+}: LibraryRoutes['UnsavedChanges']) {
+  const { editor, library } = useApplication();
+  const navigation = useNavigation();
+  const { isBusy, failure, run } = useLibraryOperation();
+  // The editor holds the next beat before this sheet has left the screen.
+  const [draft] = useState(editor.getBeat);
+
+  async function loadNextBeat(): Promise<void> {
+    if (nextBeatId === undefined) {
+      library.startNewBeat();
+    } else {
+      await library.openBeat(nextBeatId);
+    }
+  }
+
+  async function saveDraft(): Promise<void> {
+    await library.saveBeat(draft.name);
+    await loadNextBeat();
+  }
+
+  function showEditor(): void {
+    navigation.dispatch(StackActions.replace('Editor'));
+  }
+
+  return (
+    <ConfirmationSheet
+      label="Not saved yet"
+      title={draft.name}
+      summary={summarizeBeat(draft)}
+      message={
+        nextBeatId === undefined
+          ? 'Save your changes before you start a new beat?'
+          : 'Save your changes before you open another beat?'
+      }
+      confirmLabel="Save"
+      onConfirm={() => run(saveDraft, showEditor)}
+      isBusy={isBusy}
+      alternative={{
+        label: 'Discard',
+        onPress: () => run(loadNextBeat, showEditor),
+      }}
+    >
+      {failure && (
+        <FailureRow
+          failure={failure}
+          reassurance="Your edits are still here."
+        />
+      )}
+    </ConfirmationSheet>
+  );
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+import { useToast } from '../../components/Toast';
+import { useApplication } from '../../context/ApplicationContext';
+import { getLibraryFailure } from '../../library/libraryError';
+import { FAILURE_TEXT } from './libraryText';
+
+export type OperationFailure = keyof typeof FAILURE_TEXT;
+
+interface LibraryOperation {
+  isBusy: boolean;
+  /** The failure of the last run. */
+  failure: OperationFailure | undefined;
+  /** `onSuccess` must close the sheet: after a success, further runs are ignored. */
+  run(operation: () => Promise<void>, onSuccess: () => void): Promise<void>;
+}
+
+/**
+ * Runs a sheet's library operation, ignoring repeated taps. At the free limit
+ * it opens the Paywall and repeats the operation after a purchase.
+ */
+export function useLibraryOperation(): LibraryOperation {
+  const { proAccess } = useApplication();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const [isBusy, setIsBusy] = useState(false);
+  const [failure, setFailure] = useState<OperationFailure>();
+  // A second tap can arrive before the render that disables the button.
+  const isRunningRef = useRef(false);
+
+  async function run(operation: () => Promise<void>, onSuccess: () => void) {
+    if (isRunningRef.current) {
+      return;
+    }
+    isRunningRef.current = true;
+    setIsBusy(true);
+    try {
+      await operation();
+    } catch (error) {
+      isRunningRef.current = false;
+      setIsBusy(false);
+      const newFailure = getLibraryFailure(error);
+      if (newFailure === 'beatLimit') {
+        proAccess.requirePro(() => void run(operation, onSuccess));
+      } else if (navigation.isFocused()) {
+        setFailure(newFailure);
+      } else {
+        toast.show(FAILURE_TEXT[newFailure].title);
+      }
+      return;
+    }
+    // The user may have closed the sheet in the meantime.
+    if (navigation.isFocused()) {
+      onSuccess();
+    }
+  }
+
+  return { isBusy, failure, run };
+}

@@ -1,0 +1,5 @@
+import { LibraryPage } from '../features/library/LibraryPage';
+
+export function LibraryScreen() {
+  return <LibraryPage />;
+}

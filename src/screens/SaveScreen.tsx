@@ -1,0 +1,5 @@
+import { SaveSheet } from '../features/library/SaveSheet';
+
+export function SaveScreen() {
+  return <SaveSheet />;
+}
