@@ -7,32 +7,27 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
-  withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import {
   HAIRLINE,
   MAX_CONTENT_WIDTH,
-  MOTION,
   PAGE_MARGIN,
   SPACING,
   useColors,
   useWindowLayout,
 } from '../theme';
 import { useElementSize } from './useElementSize';
+import { useSheetDrag } from './useSheetDrag';
 import { useSheetTransition } from './useSheetTransition';
 import { useStableCallback } from './useStableCallback';
 
 const BACKDROP_OPACITY = 0.78;
-const DRAG_ACTIVATION_DISTANCE = 12;
-const CLOSE_DISTANCE = 96;
-const CLOSE_VELOCITY_PER_SECOND = 800;
 
 interface BottomSheetProps extends PropsWithChildren {
   /** Buttons below the content, inside the page margins. */
@@ -56,27 +51,9 @@ export function BottomSheet({ children, footer }: BottomSheetProps) {
   const isScrollable = contentHeight > viewportSize.height + 1;
   const closeSheet = useStableCallback(() => navigation.goBack());
 
-  const dragConfig = {
-    activeOffsetY: DRAG_ACTIVATION_DISTANCE,
-    onUpdate: ({ translationY }: { translationY: number }) => {
-      'worklet';
-      dragOffset.set(Math.max(0, translationY));
-    },
-    onDeactivate: ({ velocityY }: { velocityY: number }) => {
-      'worklet';
-      if (
-        dragOffset.get() > CLOSE_DISTANCE ||
-        velocityY > CLOSE_VELOCITY_PER_SECOND
-      ) {
-        scheduleOnRN(closeSheet);
-      } else {
-        dragOffset.set(withTiming(0, MOTION.fast));
-      }
-    },
-  };
   // When the content scrolls, only the handle drags the sheet.
-  const sheetDrag = usePanGesture({ ...dragConfig, enabled: !isScrollable });
-  const handleDrag = usePanGesture(dragConfig);
+  const sheetDrag = useSheetDrag(dragOffset, closeSheet, !isScrollable);
+  const handleDrag = useSheetDrag(dragOffset, closeSheet, isScrollable);
 
   const travel = sheetSize.height || window.height;
   const sheetStyle = useAnimatedStyle(() => ({

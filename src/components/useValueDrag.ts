@@ -77,9 +77,8 @@ export function useValueDrag(options: ValueDragOptions) {
 
   const pan = usePanGesture({
     enabled: trackLength > 0,
-    ...(isHorizontal
-      ? { activeOffsetX: ACTIVATION_OFFSET }
-      : { activeOffsetY: ACTIVATION_OFFSET }),
+    activeOffsetX: isHorizontal ? ACTIVATION_OFFSET : undefined,
+    activeOffsetY: isHorizontal ? undefined : ACTIVATION_OFFSET,
     onActivate: () => {
       'worklet';
       startFraction.set(fraction.get());
