@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { isInstrumentLocked } from '../../billing/gating';
+import { OptionSelector } from '../../components/OptionSelector';
+import { useApplication } from '../../context/ApplicationContext';
+import { INSTRUMENT_IDS, type InstrumentId } from '../../core/soundIds';
+import { INSTRUMENTS } from '../../sounds/catalog';
+import { EDITOR_TOUCH_TARGET } from '../../theme';
+
+export function InstrumentPicker() {
+  const { engine, entitlement, proAccess } = useApplication();
+  const isPro = useStore(entitlement.store, state => state.isPro);
+  const selectedId = useStore(
+    engine.store,
+    state => state.keyboardInstrumentId,
+  );
+
+  // Pro can expire while a Pro instrument is selected.
+  useEffect(() => {
+    if (isInstrumentLocked(selectedId, isPro)) {
+      engine.setKeyboardInstrument('bass');
+    }
+  }, [engine, selectedId, isPro]);
+
+  function selectInstrument(instrumentId: InstrumentId) {
+    const applySelection = () => engine.setKeyboardInstrument(instrumentId);
+    if (isInstrumentLocked(instrumentId, isPro)) {
+      proAccess.requirePro(applySelection);
+    } else {
+      applySelection();
+    }
+  }
+
+  return (
+    <OptionSelector
+      label="Instrument"
+      options={INSTRUMENT_IDS.map(instrumentId => ({
+        value: instrumentId,
+        label: INSTRUMENTS[instrumentId].name,
+        isLocked: isInstrumentLocked(instrumentId, isPro),
+        testID: `instrument-${instrumentId}`,
+      }))}
+      value={selectedId}
+      onChange={selectInstrument}
+      size={EDITOR_TOUCH_TARGET}
+    />
+  );
+}

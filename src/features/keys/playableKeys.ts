@@ -1,0 +1,28 @@
+import { snapToScale } from '../../core/pitch';
+import type { ScaleLock } from '../../core/scales';
+import type { KeyFrame } from './keyboardLayout';
+
+export interface PlayableKey extends KeyFrame {
+  /** The nearest note of the scale. */
+  soundingNote: number;
+  /** `soundingNote`, or the key's own note when that lies beyond the keyboard's ends. */
+  highlightedNote: number;
+  /** True for the top C of a row when the next row starts with the same note. */
+  isDuplicate: boolean;
+}
+
+export function createPlayableKeys(
+  frames: readonly KeyFrame[],
+  scaleLock: ScaleLock | undefined,
+): PlayableKey[] {
+  return frames.map((frame, index) => {
+    const soundingNote = snapToScale(frame.midiNote, scaleLock);
+    const hasKey = frames.some(({ midiNote }) => midiNote === soundingNote);
+    return {
+      ...frame,
+      soundingNote,
+      highlightedNote: hasKey ? soundingNote : frame.midiNote,
+      isDuplicate: frames[index + 1]?.midiNote === frame.midiNote,
+    };
+  });
+}

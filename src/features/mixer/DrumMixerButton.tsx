@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { isKitLocked } from '../../billing/gating';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useApplication } from '../../context/ApplicationContext';
+import { useBeat } from '../../context/useBeat';
+import { EDITOR_TOUCH_TARGET, HAIRLINE, useColors } from '../../theme';
+
+/** The Drums channel's name, which opens the mix of each drum. */
+export function DrumMixerButton() {
+  const navigation = useNavigation();
+  const colors = useColors();
+  const { entitlement, proAccess } = useApplication();
+  const isPro = useStore(entitlement.store, state => state.isPro);
+  const isLocked = useBeat(beat => isKitLocked(beat.kitId, isPro));
+  const openSheet = () => navigation.navigate('DrumMixer');
+
+  return (
+    <Touchable
+      aria-label={isLocked ? 'Mix each drum, locked' : 'Mix each drum'}
+      onPress={() => (isLocked ? proAccess.requirePro(openSheet) : openSheet())}
+      style={styles.target}
+    >
+      <View style={[styles.badge, { borderColor: colors.foreground }]}>
+        <Text variant="smallLabel">Drums</Text>
+        <Icon name={isLocked ? 'lock' : 'chevronRight'} size={12} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { height: EDITOR_TOUCH_TARGET, justifyContent: 'center' },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 2,
+    paddingLeft: 5,
+    paddingRight: 2,
+    borderWidth: HAIRLINE,
+  },
+});

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../components/Text';
+import { useBeat } from '../../context/useBeat';
+import { HAIRLINE, SPACING, useColors } from '../../theme';
+import { ChannelStrip } from './ChannelStrip';
+import { createDragGroups } from './dragGroups';
+import { TrackChannel } from './TrackChannel';
+
+/** One channel for each track, and the master. */
+export function Mixer() {
+  const colors = useColors();
+  const tracks = useBeat(beat => beat.tracks);
+  const masterVolume = useBeat(beat => beat.masterVolume);
+  const [dragGroups] = useState(createDragGroups);
+
+  return (
+    <View style={styles.channels}>
+      {tracks.map(track => (
+        <TrackChannel key={track.kind} track={track} dragGroups={dragGroups} />
+      ))}
+      {tracks.length <= 1 && (
+        <View style={styles.message}>
+          <Text variant="action" style={styles.messageText}>
+            Room for more
+          </Text>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            style={styles.messageText}
+          >
+            Record on Keys or add a row in the Sequencer, and that instrument
+            gets a fader here.
+          </Text>
+        </View>
+      )}
+      <View style={[styles.rule, { backgroundColor: colors.border }]} />
+      <ChannelStrip
+        channel="master"
+        name="Master"
+        volume={masterVolume}
+        dragGroups={dragGroups}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  channels: { flex: 1, flexDirection: 'row' },
+  message: { flex: 2, justifyContent: 'center', gap: SPACING.sm },
+  messageText: { textAlign: 'center', paddingHorizontal: SPACING.md },
+  rule: { width: HAIRLINE, marginTop: SPACING.sm, marginHorizontal: 2 },
+});

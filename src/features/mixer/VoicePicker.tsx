@@ -1,0 +1,93 @@
+import { StyleSheet, View } from 'react-native';
+
+import { getVoiceMix } from '../../audio/mixLevels';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { Beat } from '../../core/beat';
+import type { DrumVoiceId } from '../../core/soundIds';
+import { KITS } from '../../sounds/catalog';
+import {
+  PAGE_MARGIN,
+  SPACING,
+  TOUCH_TARGET,
+  useColors,
+  useWindowLayout,
+} from '../../theme';
+import { PAD_VOICES } from '../pads/padLayout';
+
+const CELL_GAP = 4;
+
+interface VoicePickerProps {
+  beat: Beat;
+  selectedVoiceId: DrumVoiceId;
+  onSelect(voiceId: DrumVoiceId): void;
+}
+
+/** The kit's voices in the order of the pads, each with its volume as a bar. */
+export function VoicePicker({
+  beat,
+  selectedVoiceId,
+  onSelect,
+}: VoicePickerProps) {
+  const colors = useColors();
+  const { isCompact } = useWindowLayout();
+
+  function renderVoice(voiceId: DrumVoiceId) {
+    const { label } = KITS[beat.kitId].voices[voiceId];
+    const { volume, muted } = getVoiceMix(beat, voiceId);
+    const isSelected = voiceId === selectedVoiceId;
+    const tint = isSelected ? 'background' : 'textSecondary';
+    const fill = isSelected ? colors.foreground : colors.surface;
+    return (
+      <Touchable
+        key={voiceId}
+        role="radio"
+        aria-checked={isSelected}
+        aria-label={muted ? `${label}, muted` : label}
+        testID={`voice-${voiceId}`}
+        onPress={() => onSelect(voiceId)}
+        style={[styles.target, isCompact && styles.compactTarget]}
+      >
+        <View style={[styles.cell, { backgroundColor: fill }]}>
+          <Text
+            variant="smallLabel"
+            color={tint}
+            style={[styles.label, muted && styles.mutedLabel]}
+          >
+            {label}
+          </Text>
+          <View
+            style={[
+              styles.volumeBar,
+              {
+                width: `${muted ? 0 : volume}%`,
+                backgroundColor: colors[tint],
+              },
+            ]}
+          />
+        </View>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View role="radiogroup" aria-label="Drum" style={styles.grid}>
+      {PAD_VOICES.map(renderVoice)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: PAGE_MARGIN - CELL_GAP / 2,
+    paddingVertical: SPACING.sm,
+  },
+  target: { width: '25%', minHeight: TOUCH_TARGET, padding: CELL_GAP / 2 },
+  compactTarget: { width: '12.5%' },
+  cell: { flexGrow: 1, justifyContent: 'space-between', gap: 2, padding: 6 },
+  label: { letterSpacing: 0.5 },
+  mutedLabel: { textDecorationLine: 'line-through' },
+  volumeBar: { height: 2 },
+});

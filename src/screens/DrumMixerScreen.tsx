@@ -1,0 +1,5 @@
+import { DrumMixerSheet } from '../features/mixer/DrumMixerSheet';
+
+export function DrumMixerScreen() {
+  return <DrumMixerSheet />;
+}

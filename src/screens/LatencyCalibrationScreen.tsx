@@ -1,0 +1,5 @@
+import { CalibrationPage } from '../features/calibration/CalibrationPage';
+
+export function LatencyCalibrationScreen() {
+  return <CalibrationPage />;
+}

@@ -1,0 +1,5 @@
+import { ScaleLockSheet } from '../features/keys/ScaleLockSheet';
+
+export function ScaleLockScreen() {
+  return <ScaleLockSheet />;
+}
