@@ -1,3 +1,6 @@
+/** Hermes has it, but React Native's types omit it. */
+declare function btoa(data: string): string;
+
 /** Keeps the argument list of `String.fromCharCode` far below Hermes's stack limit. */
 const BYTES_PER_CALL = 8192;
 

@@ -1,3 +1,6 @@
+import { ExportScreen } from '../../screens/ExportScreen';
 import type { ScreenDefinition } from './screenDefinition';
 
-export const EXPORT_SCREENS: ScreenDefinition[] = [];
+export const EXPORT_SCREENS: ScreenDefinition[] = [
+  { name: 'Export', component: ExportScreen, presentation: 'sheet' },
+];

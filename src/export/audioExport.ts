@@ -1,0 +1,113 @@
+import type { AudioBackend } from '../audio/audioPlatform';
+import { createSampleCache } from '../audio/sampleCache';
+import { selectSample } from '../audio/soundBank';
+import type { Beat } from '../core/beat';
+import { type Batch, createBatches } from './batches';
+import { createExportNotes } from './exportNotes';
+import {
+  type ExportRequest,
+  getLoopFrameCount,
+  listAudibleTracks,
+} from './exportPlan';
+import type { ExportTask } from './exportTask';
+import { createConstantGain, createLimiterGain, getSafeGain } from './limiter';
+import { getRenderWork, renderBatches } from './renderBatches';
+import {
+  createSignal,
+  measureBlockPeaks,
+  measureSummingPeak,
+  type Signal,
+} from './signal';
+import { type AppendBytes, writeWav } from './wav';
+
+export interface ExportEnvironment {
+  audio: AudioBackend;
+  task: ExportTask;
+  /** Opens the file at `fileIndex` of `listFileNames`. */
+  openFile(fileIndex: number): AppendBytes;
+}
+
+function isRandom(beat: Beat): boolean {
+  return (
+    beat.humanize ||
+    beat.tracks.some(({ steps }) =>
+      steps.some(({ probability = 100 }) => probability < 100),
+    )
+  );
+}
+
+/** The stretch that is rendered: one loop when all loops are equal, else the whole file. */
+async function preparePeriod(
+  request: ExportRequest,
+  { audio, task }: ExportEnvironment,
+) {
+  const { beat, loops } = request;
+  const loopCount = isRandom(beat) ? loops : 1;
+  const notes = await createExportNotes(request, loopCount, task);
+  const sampleFiles = new Set<string>();
+  for (const { event } of notes) {
+    sampleFiles.add(selectSample(beat.kitId, beat, event).sampleFile);
+    await task.advance();
+  }
+  const samples = await createSampleCache(audio).load([...sampleFiles]);
+  return {
+    notes,
+    source: { beat, bank: { kitId: beat.kitId, samples } },
+    frameCount: loopCount * getLoopFrameCount(beat),
+    repeatCount: loops / loopCount,
+  };
+}
+
+/** Writes the limited mix. */
+export async function exportMix(
+  request: ExportRequest,
+  environment: ExportEnvironment,
+): Promise<void> {
+  const { audio, task, openFile } = environment;
+  const { notes, source, frameCount, repeatCount } = await preparePeriod(
+    request,
+    environment,
+  );
+  const batches = await createBatches(source, notes, task);
+  task.setTotalWork(getRenderWork(batches) + frameCount * (1 + repeatCount));
+
+  const signal = createSignal(2, frameCount);
+  await renderBatches(audio, batches, signal, task);
+  const gains = createLimiterGain(await measureBlockPeaks(signal, task));
+  await writeWav({ signal, gains, repeatCount }, openFile(0), task);
+}
+
+/** Writes one file a track, unlimited, with one gain at which no stem nor their sum clips. */
+export async function exportStems(
+  request: ExportRequest,
+  environment: ExportEnvironment,
+): Promise<void> {
+  const { audio, task, openFile } = environment;
+  const { notes, source, frameCount, repeatCount } = await preparePeriod(
+    request,
+    environment,
+  );
+  const stems: { batches: Batch[]; signal: Signal }[] = [];
+  for (const kind of listAudibleTracks(request.beat)) {
+    const trackNotes = notes.filter(({ event }) => event.trackKind === kind);
+    stems.push({
+      batches: await createBatches(source, trackNotes, task),
+      // Instruments are not panned, and one channel halves their memory.
+      signal: createSignal(kind === 'drums' ? 2 : 1, frameCount),
+    });
+  }
+  task.setTotalWork(
+    getRenderWork(stems.flatMap(stem => stem.batches)) +
+      stems.length * frameCount * (1 + repeatCount),
+  );
+
+  for (const { batches, signal } of stems) {
+    await renderBatches(audio, batches, signal, task);
+  }
+  const signals = stems.map(stem => stem.signal);
+  const gain = getSafeGain(await measureSummingPeak(signals, task));
+  const gains = createConstantGain(gain, frameCount);
+  for (const [fileIndex, signal] of signals.entries()) {
+    await writeWav({ signal, gains, repeatCount }, openFile(fileIndex), task);
+  }
+}

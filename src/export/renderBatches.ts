@@ -1,0 +1,101 @@
+import type { AudioBackend } from '../audio/audioPlatform';
+import { startVoice } from '../audio/voice';
+import type {
+  AudioBuffer,
+  AudioNode,
+  OfflineAudioContext,
+} from '../audio/webAudio';
+import type { Batch } from './batches';
+import type { ExportTask } from './exportTask';
+import { addSamples, CHUNK_FRAME_COUNT, type Signal } from './signal';
+
+/** The phone distorts output above full scale. A power of two divides out exactly. */
+const HEADROOM = 128;
+
+/** Rendering a frame takes about as long as this many passes over it. */
+const RENDER_WORK_PER_FRAME = 4;
+
+/** The phone's render thread does not retain its context. */
+const renderingContexts = new Set<OfflineAudioContext>();
+
+/** The work that `renderBatches` reports. */
+export function getRenderWork(batches: Batch[]): number {
+  return batches.reduce(
+    (work, batch) => work + batch.frameCount * (RENDER_WORK_PER_FRAME + 1),
+    0,
+  );
+}
+
+async function renderBatch(
+  audio: AudioBackend,
+  batch: Batch,
+  task: ExportTask,
+): Promise<AudioBuffer> {
+  const context = audio.createOfflineContext(batch.frameCount);
+  const attenuator = context.createGain();
+  attenuator.gain.value = 1 / HEADROOM;
+  attenuator.connect(context.destination);
+
+  const inputsByPan = new Map<number | undefined, AudioNode>([
+    [undefined, attenuator],
+  ]);
+  for (const { spec, pan } of batch.voices) {
+    if (pan !== undefined && !inputsByPan.has(pan)) {
+      const panner = context.createStereoPanner();
+      panner.pan.value = pan;
+      panner.connect(attenuator);
+      inputsByPan.set(pan, panner);
+    }
+    // On the phone, starting a voice copies its whole sample.
+    startVoice(context, inputsByPan.get(pan)!, spec);
+    await task.advance();
+  }
+
+  renderingContexts.add(context);
+  try {
+    return await context.startRendering();
+  } finally {
+    renderingContexts.delete(context);
+  }
+}
+
+/** Adds modulo the signal's length, since a tail can outlast the loop several times. */
+async function addBatch(
+  signal: Signal,
+  batch: Batch,
+  buffer: AudioBuffer,
+  task: ExportTask,
+): Promise<void> {
+  const sources = signal.channels.map((_, index) =>
+    buffer.getChannelData(index),
+  );
+  let offset = 0;
+  while (offset < batch.frameCount) {
+    const frame = (batch.startFrame + offset) % signal.frameCount;
+    const frameCount = Math.min(
+      CHUNK_FRAME_COUNT,
+      batch.frameCount - offset,
+      signal.frameCount - frame,
+    );
+    for (const [index, channel] of signal.channels.entries()) {
+      const source = sources[index]!.subarray(offset, offset + frameCount);
+      addSamples(channel.subarray(frame), source, HEADROOM);
+    }
+    offset += frameCount;
+    await task.advance(frameCount);
+  }
+}
+
+/** Adds each batch to `signal`. One context for all voices would hang the phone. */
+export async function renderBatches(
+  audio: AudioBackend,
+  batches: Batch[],
+  signal: Signal,
+  task: ExportTask,
+): Promise<void> {
+  for (const batch of batches) {
+    const buffer = await renderBatch(audio, batch, task);
+    await task.advance(batch.frameCount * RENDER_WORK_PER_FRAME);
+    await addBatch(signal, batch, buffer, task);
+  }
+}

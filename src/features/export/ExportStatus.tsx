@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { LabeledRow } from '../../components/LabeledRow';
+import { ProgressBar } from '../../components/ProgressBar';
+import { RowText } from '../../components/RowText';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useApplication } from '../../context/ApplicationContext';
+import type { Beat } from '../../core/beat';
+import { useIsPro } from '../paywall/useIsPro';
+import {
+  BLOCKER_TEXT,
+  EXPORT_FAILURE_TEXT,
+  findExportBlocker,
+  FORMAT_DESCRIPTIONS,
+  STATUS_TEXT,
+  type StatusText,
+} from './exportText';
+
+/** Fits a title and a line of detail, so the sheet keeps its height between states. */
+const MIN_HEIGHT = 72;
+
+function StatusRow({ label, title, detail }: StatusText) {
+  useAnnouncement(`${title}. ${detail}`);
+  return (
+    <LabeledRow label={label}>
+      <View style={styles.content}>
+        <RowText variant="action" title={title} detail={detail} />
+      </View>
+    </LabeledRow>
+  );
+}
+
+/** The last row of the sheet: progress, the outcome, or why export is unavailable. */
+export function ExportStatus({ beat }: { beat: Beat }) {
+  const { job, options } = useStore(useApplication().exporter.store);
+  const isPro = useIsPro();
+
+  switch (job.state) {
+    case 'rendering':
+      return (
+        <LabeledRow label="Rendering">
+          <View style={[styles.content, styles.firstLine]}>
+            <ProgressBar label="Rendering" progress={job.progress} />
+          </View>
+        </LabeledRow>
+      );
+    case 'failed':
+      return <StatusRow {...EXPORT_FAILURE_TEXT[job.failure]} />;
+    case 'done':
+    case 'cancelled':
+      return <StatusRow {...STATUS_TEXT[job.state]} />;
+  }
+  const blocker = findExportBlocker(beat);
+  if (blocker !== undefined) {
+    return <StatusRow {...BLOCKER_TEXT[blocker]} />;
+  }
+  if (!isPro) {
+    return <StatusRow {...STATUS_TEXT.locked} />;
+  }
+  return (
+    <LabeledRow label="Contains">
+      <View style={[styles.content, styles.firstLine]}>
+        <Text color="textSecondary">{FORMAT_DESCRIPTIONS[options.format]}</Text>
+      </View>
+    </LabeledRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { minHeight: MIN_HEIGHT },
+  firstLine: { paddingTop: 12 },
+});
