@@ -24,6 +24,9 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testEnvironment: '@shopify/react-native-skia/jestEnv.js',
       testMatch: ['**/__tests__/**/*.test.tsx'],
+      transform: {
+        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+      },
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: [
         'react-native-gesture-handler/jestSetup.js',

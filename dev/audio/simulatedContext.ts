@@ -92,7 +92,7 @@ export function createSimulatedContext(
   function addNode<Fields extends object>(
     fields: Fields,
     build: (context: BaseAudioContext, fields: Fields) => AudioNode,
-  ): SimulatedNode & Fields {
+  ): SimulatedNode & NoInfer<Fields> {
     const node: SimulatedNode & Fields = {
       ...fields,
       connect(destination: SimulatedNode) {

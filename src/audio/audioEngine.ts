@@ -62,6 +62,8 @@ export interface AudioEngine extends LiveNotes {
   readPeak(channel: MeterChannel): number;
   /** The calibrated or estimated output latency of the current route. */
   getLatencyMs(): number;
+  /** Reads the output route again. Android reports no route changes. */
+  refreshRoute(): void;
 }
 
 interface EngineDependencies {
@@ -182,6 +184,10 @@ export function createAudioEngine(
   settingsStore.subscribe(requestMixUpdate);
   transport.store.subscribe(({ status }, previous) => {
     const isStopped = status === 'stopped';
+    if (status === 'starting') {
+      // A throttled write could still be gliding at the first downbeat.
+      applyMix('smooth');
+    }
     if (isStopped !== (previous.status === 'stopped')) {
       dependencies.keepAwake.setEnabled(!isStopped);
     }
@@ -208,6 +214,7 @@ export function createAudioEngine(
     soundStore: sounds.store,
     transport,
     getLatencyMs,
+    refreshRoute: output.refreshRoute,
     playNote: liveNotes.playNote,
     playClick() {
       liveNotes.playClick();
@@ -233,7 +240,6 @@ export function createAudioEngine(
       output.run();
     },
     play(countInBars = 0) {
-      // Android reports no route changes, so the route is read at every start.
       output.refreshRoute();
       transport.start({ countInBars, loopCount: Infinity });
     },

@@ -13,9 +13,15 @@ export interface LiveNote {
 export interface LiveNotes {
   /**
    * Starts `sound` synchronously while the context runs. A melodic note is held
-   * until it is released or `durationSeconds` has passed.
+   * until it is released or `durationSeconds` has passed. `delaySeconds` spaces
+   * the hits of a roll on the audio clock.
    */
-  playNote(sound: Sound, velocity: number, durationSeconds?: number): LiveNote;
+  playNote(
+    sound: Sound,
+    velocity: number,
+    durationSeconds?: number,
+    delaySeconds?: number,
+  ): LiveNote;
   /** One metronome click, at the metronome's volume. */
   playClick(): void;
 }
@@ -26,12 +32,12 @@ export function createLiveNotes(
   getBeat: () => Beat,
 ): LiveNotes {
   return {
-    playNote(sound, velocity, durationSeconds = Infinity) {
+    playNote(sound, velocity, durationSeconds = Infinity, delaySeconds = 0) {
       let voice: Voice | undefined;
       let isReleased = false;
       output.run(({ context, pool }) => {
         const { bank } = sounds.store.getState();
-        const timeSeconds = context.currentTime;
+        const timeSeconds = context.currentTime + delaySeconds;
         const endTimeSeconds = timeSeconds + durationSeconds;
         const note = { ...sound, velocity, timeSeconds, endTimeSeconds };
         const spec = bank && createVoiceSpec(bank, getBeat(), note);
