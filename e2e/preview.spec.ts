@@ -1,5 +1,5 @@
 import { getBeatKey } from '../src/storage/storageKeys';
-import { expect, openApp, reloadApp, test } from './support';
+import { expect, getPoint, openApp, reloadApp, test } from './support';
 
 test('names the known scenarios when given an unknown one', async ({
   page,
@@ -52,7 +52,15 @@ test.describe('in a desktop window', () => {
 
     await frame.getByRole('button', { name: 'New Beat', exact: true }).click();
 
-    await expect(frame.getByTestId('pad-kick')).toBeVisible();
+    const { x, y } = await getPoint(frame.getByTestId('pad-kick'));
+    // A click makes no sound until the samples have loaded.
+    await expect(async () => {
+      await page.mouse.click(x, y);
+      const voices = await frame
+        .locator('body')
+        .evaluate(() => window.preview.audio.voices);
+      expect(voices[0]?.sampleFile).toMatch(/^core\/kick[-_.]/);
+    }).toPass();
     expect(await frame.locator('body').boundingBox()).toMatchObject({
       width: 390,
       height: 844,

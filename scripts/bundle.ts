@@ -97,11 +97,16 @@ function runCodegen(platform: string, directory: string): void {
   console.log(`${platform}: codegen done`);
 }
 
-rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
-for (const platform of PLATFORMS) {
-  const directory = path.join(OUTPUT_DIRECTORY, platform);
-  mkdirSync(directory, { recursive: true });
-  buildBundle(platform, directory);
-  compileBytecode(platform, directory);
-  runCodegen(platform, directory);
+try {
+  rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+  for (const platform of PLATFORMS) {
+    const directory = path.join(OUTPUT_DIRECTORY, platform);
+    mkdirSync(directory, { recursive: true });
+    buildBundle(platform, directory);
+    compileBytecode(platform, directory);
+    runCodegen(platform, directory);
+  }
+} catch (error) {
+  console.error((error as Error).message);
+  process.exitCode = 1;
 }
