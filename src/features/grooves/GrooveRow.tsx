@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import { BeatThumbnail } from '../../components/BeatThumbnail';
+import { Icon } from '../../components/Icon';
+import { LabeledRow, useLabelColumnWidth } from '../../components/LabeledRow';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { BeatSummary } from '../../core/beatSummary';
+import type { Groove } from '../../core/grooves';
+import { SPACING, useColors } from '../../theme';
+
+const ROW_HEIGHT = 56;
+const THUMBNAIL_SIZE = 48;
+/** Centers the thumbnail below the one in the sheet's header. */
+const THUMBNAIL_MARGIN = 22;
+
+interface GrooveRowProps {
+  groove: Groove;
+  summary: BeatSummary;
+  isSelected: boolean;
+  isPlaying: boolean;
+  onPress(): void;
+}
+
+export function GrooveRow({
+  groove: { name, bpm, swing },
+  summary,
+  isSelected,
+  isPlaying,
+  onPress,
+}: GrooveRowProps) {
+  const colors = useColors();
+  const left = useLabelColumnWidth() - THUMBNAIL_SIZE - THUMBNAIL_MARGIN;
+  const details = [`${bpm} BPM`, ...(swing > 0 ? [`swing ${swing}%`] : [])];
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={[name, ...details].join(', ')}
+      accessibilityHint={isPlaying ? 'Stops playing' : 'Plays this groove'}
+      onPress={onPress}
+      style={[styles.row, isSelected && { backgroundColor: colors.surface }]}
+    >
+      <LabeledRow height={ROW_HEIGHT}>
+        <View style={styles.content}>
+          <View style={styles.text}>
+            <Text variant="action">{name}</Text>
+            <Text variant="smallLabel" color="textSecondary">
+              {details.join(' · ')}
+            </Text>
+          </View>
+          <Icon
+            name={isPlaying ? 'stop' : 'play'}
+            size={16}
+            color={isSelected ? 'foreground' : 'textSecondary'}
+          />
+        </View>
+      </LabeledRow>
+      <View style={[styles.thumbnail, { left }]}>
+        <BeatThumbnail summary={summary} size={THUMBNAIL_SIZE} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center' },
+  content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  text: { flex: 1, paddingVertical: SPACING.xs },
+  thumbnail: { position: 'absolute' },
+});

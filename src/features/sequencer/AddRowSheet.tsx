@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { ActionRow } from '../../components/ActionRow';
+import { BottomSheet } from '../../components/BottomSheet';
+import { ClosingRule } from '../../components/LabeledRow';
+import { SheetHeader } from '../../components/SheetHeader';
+import { useApplication } from '../../context/ApplicationContext';
+import { findTrack } from '../../core/beat';
+import { INSTRUMENT_IDS, type InstrumentId } from '../../core/soundIds';
+import { addTrack } from '../../core/trackEdits';
+import { getTrackName } from '../../sounds/catalog';
+import { useBeatSummary } from '../library/useBeatSummary';
+import { useIsRowLocked } from './useIsRowLocked';
+
+const DESCRIPTIONS: Record<InstrumentId, string> = {
+  bass: 'A bass line, one note at a time',
+  synth: 'Leads and chords',
+  epiano: 'Warm chords and melodies',
+};
+
+function InstrumentRow({ instrumentId }: { instrumentId: InstrumentId }) {
+  const { editor } = useApplication();
+  const navigation = useNavigation();
+  const isLocked = useIsRowLocked(instrumentId);
+  const name = getTrackName(instrumentId);
+
+  function addRow() {
+    navigation.goBack();
+    editor.apply(beat => addTrack(beat, instrumentId));
+  }
+
+  return (
+    <ActionRow
+      label={isLocked ? 'Pro' : undefined}
+      title={name}
+      detail={DESCRIPTIONS[instrumentId]}
+      icon={isLocked ? 'lock' : undefined}
+      aria-label={isLocked ? `${name}, locked` : name}
+      testID={`add-row-${instrumentId}`}
+      onPress={addRow}
+    />
+  );
+}
+
+export function AddRowSheet() {
+  const { editor } = useApplication();
+  // Read once, so that the chosen instrument stays listed while the sheet closes.
+  const [instrumentIds] = useState(() =>
+    INSTRUMENT_IDS.filter(id => !findTrack(editor.getBeat(), id)),
+  );
+  return (
+    <BottomSheet>
+      <SheetHeader
+        label="Sequencer"
+        title="Add a row"
+        summary={useBeatSummary()}
+      />
+      {instrumentIds.map(id => (
+        <InstrumentRow key={id} instrumentId={id} />
+      ))}
+      <ClosingRule />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Checkbox } from '../../components/Checkbox';
+import { Slider } from '../../components/Slider';
+import { Text } from '../../components/Text';
+import { useApplication } from '../../context/ApplicationContext';
+import { useBeat } from '../../context/useBeat';
+import { SWING_RANGE } from '../../core/beat';
+import { setHumanize, setSwing } from '../../core/beatEdits';
+import { EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
+import { formatPercent } from './cellValues';
+
+const MIN_SLIDER_WIDTH = 112;
+
+/** Swing and humanize. They take the free width of their line. */
+export function TimingControls() {
+  const { editor } = useApplication();
+  const swing = useBeat(beat => beat.swing);
+  const humanize = useBeat(beat => beat.humanize);
+  return (
+    <View style={styles.controls}>
+      <Text variant="label" color="textSecondary" aria-hidden>
+        Swing
+      </Text>
+      <Slider
+        label="Swing"
+        value={swing}
+        range={SWING_RANGE}
+        formatValue={formatPercent}
+        onChange={(value, group) =>
+          editor.apply(beat => setSwing(beat, value), group)
+        }
+        size={EDITOR_TOUCH_TARGET}
+        style={styles.slider}
+      />
+      <Checkbox
+        label="Humanize"
+        isChecked={humanize}
+        onChange={value => editor.apply(beat => setHumanize(beat, value))}
+        size={EDITOR_TOUCH_TARGET}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  slider: {
+    flexGrow: 1,
+    flexBasis: MIN_SLIDER_WIDTH,
+    marginRight: SPACING.sm,
+  },
+});

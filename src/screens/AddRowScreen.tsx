@@ -1,0 +1,5 @@
+import { AddRowSheet } from '../features/sequencer/AddRowSheet';
+
+export function AddRowScreen() {
+  return <AddRowSheet />;
+}

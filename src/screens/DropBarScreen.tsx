@@ -1,0 +1,5 @@
+import { DropBarSheet } from '../features/sequencer/DropBarSheet';
+
+export function DropBarScreen() {
+  return <DropBarSheet />;
+}

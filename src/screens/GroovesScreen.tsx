@@ -1,0 +1,5 @@
+import { GroovesSheet } from '../features/grooves/GroovesSheet';
+
+export function GroovesScreen() {
+  return <GroovesSheet />;
+}

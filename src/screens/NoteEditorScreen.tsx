@@ -1,0 +1,6 @@
+import { NoteEditorSheet } from '../features/sequencer/NoteEditorSheet';
+import type { RootScreenProps } from '../navigation/routes';
+
+export function NoteEditorScreen({ route }: RootScreenProps<'NoteEditor'>) {
+  return <NoteEditorSheet {...route.params} />;
+}

@@ -1,0 +1,5 @@
+import { Sequencer } from '../features/sequencer/Sequencer';
+
+export function SequencerScreen() {
+  return <Sequencer />;
+}

@@ -1,0 +1,6 @@
+import { StepEditorSheet } from '../features/sequencer/StepEditorSheet';
+import type { RootScreenProps } from '../navigation/routes';
+
+export function StepEditorScreen({ route }: RootScreenProps<'StepEditor'>) {
+  return <StepEditorSheet {...route.params} />;
+}
