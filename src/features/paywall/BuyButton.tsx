@@ -1,8 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getPlan, type Product } from '../../billing/billing';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
+import { SPACING } from '../../theme';
 import { formatTerms } from './planText';
 import type { Checkout } from './useCheckout';
 
@@ -12,12 +14,12 @@ interface BuyButtonProps {
   checkout: Checkout;
 }
 
-/** The Buy button and the terms of the selected plan. */
+/** The Buy button, the last outcome and the terms of the selected plan. */
 export function BuyButton({ product, checkout }: BuyButtonProps) {
-  const { currentPlan, activeRequest } = checkout;
+  const { currentPlan, activeRequest, message } = checkout;
   const isOwned = product !== undefined && getPlan(product.id) === currentPlan;
   return (
-    <>
+    <View style={styles.column}>
       <Button
         label={isOwned ? 'Your current plan' : 'Buy'}
         disabled={
@@ -26,15 +28,17 @@ export function BuyButton({ product, checkout }: BuyButtonProps) {
         isBusy={activeRequest === 'purchase'}
         onPress={product && (() => checkout.purchase(product.id))}
       />
+      {message !== undefined && <Banner variant="subtle" message={message} />}
       <Text variant="caption" color="textSecondary" style={styles.terms}>
         {product === undefined
-          ? 'Pro is optional. Tactus stays free to play, record and save with, and works offline.'
+          ? 'Pro is optional. Playing and recording stay free, and work offline.'
           : formatTerms(product, currentPlan)}
       </Text>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  column: { gap: SPACING.sm },
   terms: { textAlign: 'center' },
 });

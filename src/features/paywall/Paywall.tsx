@@ -1,9 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { getPlan, type Plan } from '../../billing/billing';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { BuyButton } from './BuyButton';
 import { PaywallLayout } from './PaywallLayout';
 import { PaywallLinks } from './PaywallLinks';
@@ -17,7 +14,6 @@ import { useProducts } from './useProducts';
 const DEFAULT_PLAN: Plan = 'yearly';
 
 export function Paywall() {
-  const navigation = useNavigation();
   const checkout = useCheckout();
   const [products, reloadProducts] = useProducts();
   const [chosenPlan, setChosenPlan] = useState(
@@ -34,32 +30,23 @@ export function Paywall() {
   return (
     <PaywallLayout
       overview={<ProOverview isPro={checkout.currentPlan !== null} />}
-      plans={
+      offer={
         hasOffer ? (
-          <PlanList
-            products={products}
-            checkout={checkout}
-            selectedPlan={product ? getPlan(product.id) : chosenPlan}
-            onSelect={setChosenPlan}
-            onRetry={reloadProducts}
-          />
+          <>
+            <PlanList
+              products={products}
+              checkout={checkout}
+              selectedPlan={product ? getPlan(product.id) : chosenPlan}
+              onSelect={setChosenPlan}
+              onRetry={reloadProducts}
+            />
+            <BuyButton product={product} checkout={checkout} />
+          </>
         ) : (
           <ProStatus checkout={checkout} />
         )
       }
-      actions={
-        <>
-          {checkout.message !== undefined && (
-            <Banner variant="subtle" message={checkout.message} />
-          )}
-          {hasOffer ? (
-            <BuyButton product={product} checkout={checkout} />
-          ) : (
-            <Button label="Done" onPress={() => navigation.goBack()} />
-          )}
-        </>
-      }
-      links={<PaywallLinks checkout={checkout} />}
+      links={<PaywallLinks checkout={checkout} canRestore={hasOffer} />}
     />
   );
 }

@@ -11,14 +11,14 @@ import {
   SPACING,
   useWindowLayout,
 } from '../../theme';
+import { usePaywallMetrics } from './usePaywallMetrics';
 
 const TWO_COLUMN_MAX_WIDTH = 900;
 
 interface PaywallLayoutProps {
   /** Spans the column, without margins. */
   overview: ReactNode;
-  plans: ReactNode;
-  actions: ReactNode;
+  offer: ReactNode;
   links: ReactNode;
 }
 
@@ -38,37 +38,30 @@ function Header() {
   );
 }
 
-/** One column, or two on a phone in landscape. The actions never scroll out of view. */
-export function PaywallLayout({
-  overview,
-  plans,
-  actions,
-  links,
-}: PaywallLayoutProps) {
-  const { isShort, isWide } = useWindowLayout();
-  const hasTwoColumns = isShort && isWide;
-  const gap = isShort ? SPACING.sm : SPACING.lg;
-  const linkRow = <View style={styles.margins}>{links}</View>;
+/** One column, or two on a phone in landscape. */
+export function PaywallLayout({ overview, offer, links }: PaywallLayoutProps) {
+  const { isCompact: hasTwoColumns } = useWindowLayout();
+  const { gap } = usePaywallMetrics();
+  const offerBlock = <View style={[styles.margins, { gap }]}>{offer}</View>;
+
+  const mainColumn = (
+    <ScrollView style={styles.column} contentContainerStyle={styles.content}>
+      <View style={{ gap, paddingTop: gap - SPACING.sm }}>
+        {overview}
+        {!hasTwoColumns && offerBlock}
+      </View>
+      <View style={styles.margins}>{links}</View>
+    </ScrollView>
+  );
+
   return (
     <Page maxWidth={hasTwoColumns ? TWO_COLUMN_MAX_WIDTH : MAX_CONTENT_WIDTH}>
       <Header />
       <View style={styles.columns}>
+        {mainColumn}
         {hasTwoColumns && (
-          <View style={styles.column}>
-            <ScrollView>{overview}</ScrollView>
-            {linkRow}
-          </View>
+          <ScrollView style={styles.column}>{offerBlock}</ScrollView>
         )}
-        <View style={styles.column}>
-          <ScrollView contentContainerStyle={[styles.content, { gap }]}>
-            {!hasTwoColumns && overview}
-            <View style={styles.margins}>{plans}</View>
-          </ScrollView>
-          <View style={[styles.actions, styles.margins, { paddingTop: gap }]}>
-            {actions}
-          </View>
-          {!hasTwoColumns && linkRow}
-        </View>
       </View>
     </Page>
   );
@@ -84,6 +77,5 @@ const styles = StyleSheet.create({
   closeButton: { alignItems: 'flex-end' },
   columns: { flex: 1, flexDirection: 'row' },
   column: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: 'space-evenly' },
-  actions: { gap: SPACING.sm },
+  content: { flexGrow: 1, justifyContent: 'space-between' },
 });

@@ -5,17 +5,24 @@ import { TextButton } from '../../components/TextButton';
 import { SPACING } from '../../theme';
 import type { Checkout } from './useCheckout';
 
-export function PaywallLinks({ checkout }: { checkout: Checkout }) {
+interface PaywallLinksProps {
+  checkout: Checkout;
+  canRestore: boolean;
+}
+
+export function PaywallLinks({ checkout, canRestore }: PaywallLinksProps) {
   const navigation = useNavigation();
   return (
     <View style={styles.row}>
-      <TextButton
-        label="Restore"
-        isBusy={checkout.activeRequest === 'restore'}
-        disabled={checkout.activeRequest === 'purchase'}
-        onPress={checkout.restore}
-        style={styles.restore}
-      />
+      {canRestore && (
+        <TextButton
+          label="Restore"
+          isBusy={checkout.activeRequest === 'restore'}
+          disabled={checkout.activeRequest === 'purchase'}
+          onPress={checkout.restore}
+          style={styles.restore}
+        />
+      )}
       <TextButton
         label="Terms"
         color="textSecondary"
@@ -31,6 +38,6 @@ export function PaywallLinks({ checkout }: { checkout: Checkout }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.lg },
+  row: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.lg },
   restore: { marginRight: 'auto' },
 });

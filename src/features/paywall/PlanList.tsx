@@ -6,7 +6,14 @@ import { SPACING } from '../../theme';
 import { PlanOption } from './PlanOption';
 import { STORE_UNAVAILABLE_MESSAGE } from './planText';
 import type { Checkout } from './useCheckout';
+import { usePaywallMetrics } from './usePaywallMetrics';
 import type { ProductsState } from './useProducts';
+
+/** A panel that replaces the list takes this height, so that the button below does not move. */
+export function usePlanListHeight(): number {
+  const { planHeight } = usePaywallMetrics();
+  return PLANS.length * (planHeight + SPACING.sm) - SPACING.sm;
+}
 
 interface PlanListProps {
   products: ProductsState;
@@ -23,6 +30,7 @@ export function PlanList({
   onSelect,
   onRetry,
 }: PlanListProps) {
+  const minHeight = usePlanListHeight();
   if (products === 'unavailable') {
     return (
       <MessageBlock
@@ -30,6 +38,7 @@ export function PlanList({
         title={STORE_UNAVAILABLE_MESSAGE}
         message="Your beats and purchases are safe."
         action={{ label: 'Try again', onPress: onRetry }}
+        style={{ minHeight }}
       />
     );
   }

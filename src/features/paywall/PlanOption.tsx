@@ -5,16 +5,10 @@ import { BusyLine } from '../../components/BusyLine';
 import { CheckboxMark } from '../../components/Checkbox';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import {
-  HAIRLINE,
-  SPACING,
-  TOUCH_TARGET,
-  useColors,
-  useWindowLayout,
-} from '../../theme';
+import { HAIRLINE, SPACING, useColors } from '../../theme';
 import { PLAN_TEXT } from './planText';
+import { usePaywallMetrics } from './usePaywallMetrics';
 
-const OPTION_HEIGHT = 60;
 const PRICE_PLACEHOLDER_SIZE = { width: 56, height: 20 };
 
 interface PlanOptionProps {
@@ -36,7 +30,7 @@ export function PlanOption({
   onSelect,
 }: PlanOptionProps) {
   const colors = useColors();
-  const { isShort } = useWindowLayout();
+  const { planHeight, priceDirection } = usePaywallMetrics();
   const { name, period } = PLAN_TEXT[plan];
   const priceLabel =
     price === undefined ? 'loading price' : `${price} ${period}`;
@@ -51,7 +45,7 @@ export function PlanOption({
       style={[
         styles.option,
         {
-          minHeight: isShort ? TOUCH_TARGET : OPTION_HEIGHT,
+          minHeight: planHeight,
           borderColor: isSelected ? colors.foreground : colors.border,
         },
       ]}
@@ -65,7 +59,9 @@ export function PlanOption({
           </Text>
         )}
       </View>
-      <View style={styles.price}>
+      <View
+        style={priceDirection === 'row' ? styles.priceRow : styles.priceColumn}
+      >
         {price === undefined ? (
           <View style={PRICE_PLACEHOLDER_SIZE}>
             <BusyLine color="textSecondary" />
@@ -89,6 +85,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderWidth: HAIRLINE,
   },
-  name: { flex: 1 },
-  price: { alignItems: 'flex-end' },
+  name: { flexGrow: 1 },
+  priceColumn: { alignItems: 'flex-end' },
+  // Wraps for a long price, such as "Rp 1.499.000,00".
+  priceRow: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
 });

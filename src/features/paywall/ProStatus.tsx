@@ -1,7 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+
 import type { Plan } from '../../billing/billing';
+import { Button } from '../../components/Button';
 import { MessageBlock } from '../../components/MessageBlock';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useColors } from '../../theme';
+import { usePlanListHeight } from './PlanList';
 import type { Checkout } from './useCheckout';
 import { useManageSubscription } from './useManageSubscription';
 
@@ -32,19 +36,24 @@ function isSubscription(plan: Plan | null): boolean {
 
 /** Replaces the plans after a purchase, and for an owner of Lifetime. */
 export function ProStatus({ checkout }: { checkout: Checkout }) {
+  const navigation = useNavigation();
   const colors = useColors();
+  const minHeight = usePlanListHeight();
   const onPress = useManageSubscription();
   const text = getStatusText(checkout);
   useAnnouncement(checkout.isComplete ? text.title : undefined);
   return (
-    <MessageBlock
-      {...text}
-      action={
-        isSubscription(checkout.initialPlan)
-          ? { label: 'Manage subscription', onPress }
-          : undefined
-      }
-      style={{ backgroundColor: colors.surface }}
-    />
+    <>
+      <MessageBlock
+        {...text}
+        action={
+          isSubscription(checkout.initialPlan)
+            ? { label: 'Manage subscription', onPress }
+            : undefined
+        }
+        style={{ minHeight, backgroundColor: colors.surface }}
+      />
+      <Button label="Done" onPress={() => navigation.goBack()} />
+    </>
   );
 }

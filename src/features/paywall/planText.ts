@@ -25,7 +25,7 @@ export function formatTerms(
   }
   const renewal = `${price} a ${plan === 'weekly' ? 'week' : 'year'}. Renews until you cancel in your store account.`;
   return currentPlan === null || currentPlan === plan
-    ? `${renewal} Your beats stay yours either way.`
+    ? `${renewal} Pro is optional; your beats stay yours.`
     : `${renewal} Replaces your ${currentPlan} plan.`;
 }
 

@@ -1,0 +1,105 @@
+import type { Page } from '@playwright/test';
+
+import {
+  expect,
+  openApp,
+  readOutputPeak,
+  reloadApp,
+  startNewBeat,
+  switchTab,
+  test,
+} from './support';
+
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+function getPaywallTitle(page: Page) {
+  return page.getByText('Tactus Pro', { exact: true });
+}
+
+async function saveFourthBeat(page: Page): Promise<void> {
+  await openApp(page, 'save-limit');
+  await startNewBeat(page);
+  await getButton(page, 'Save').tap();
+  await page.getByRole('textbox').fill('Fourth');
+  await page.getByRole('textbox').press('Enter');
+  await expect(getPaywallTitle(page)).toBeVisible();
+}
+
+async function tapTrapKit(page: Page): Promise<void> {
+  await openApp(page);
+  await startNewBeat(page);
+  await page.getByTestId('kit-trap').tap();
+  await expect(getPaywallTitle(page)).toBeVisible();
+}
+
+test('acceptance check 10: saving a fourth free beat opens the Paywall and the count stays at 3', async ({
+  page,
+}) => {
+  await saveFourthBeat(page);
+
+  await getButton(page, 'Close').last().tap();
+  await expect(page.getByRole('textbox')).toHaveValue('Fourth');
+
+  await reloadApp(page);
+  await expect(
+    page.getByText('3/3 beats – upgrade for unlimited'),
+  ).toBeVisible();
+  await expect(page.getByText('Fourth')).toHaveCount(0);
+});
+
+test('buying at the save limit saves the beat, and Pro survives a restart', async ({
+  page,
+}) => {
+  await saveFourthBeat(page);
+
+  await getButton(page, 'Buy').tap();
+  await expect(page.getByRole('textbox')).toBeHidden();
+  await expect(page.getByText('Beat saved')).toBeVisible();
+
+  await reloadApp(page);
+  await expect(page.getByText('4 beats')).toBeVisible();
+  await expect(page.getByText('Fourth')).toBeVisible();
+  await expect(getButton(page, 'Pro')).toBeVisible();
+});
+
+test('acceptance check 11: tapping the Trap kit as a free user opens the Paywall', async ({
+  page,
+}) => {
+  await tapTrapKit(page);
+
+  await getButton(page, 'Close').tap();
+
+  await expect(page.getByTestId('kit-core')).toBeChecked();
+});
+
+test('a kit preview is audible, and buying selects the kit that was tapped', async ({
+  page,
+}) => {
+  await tapTrapKit(page);
+
+  await getButton(page, 'Hear Trap').tap();
+  await expect.poll(() => readOutputPeak(page)).toBeGreaterThan(0.05);
+  await getButton(page, 'Buy').tap();
+
+  await expect(page.getByTestId('kit-trap')).toBeChecked();
+});
+
+test('after a lapse, a Pro beat plays and a step tap opens the Paywall', async ({
+  page,
+}) => {
+  await openApp(page, 'pro-lapsed');
+  await page.getByText('Cold Open').tap();
+  await getButton(page, 'Play').tap();
+  await expect.poll(() => readOutputPeak(page)).toBeGreaterThan(0.05);
+  await switchTab(page, 'Sequencer');
+  await page.getByTestId('row-label-kick').tap();
+  const step = page.getByTestId('step-button-1');
+
+  await step.tap();
+
+  await expect(getPaywallTitle(page)).toBeVisible();
+  await getButton(page, 'Close').tap();
+  await expect(step).toHaveAccessibleName('Kick, step 2, off');
+});
