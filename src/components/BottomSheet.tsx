@@ -43,7 +43,7 @@ export function BottomSheet({ children, footer }: BottomSheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const window = useWindowLayout();
-  const openFraction = useSheetTransition();
+  const { openFraction, isClosing } = useSheetTransition();
   const dragOffset = useSharedValue(0);
   const [sheetSize, onSheetLayout] = useElementSize();
   const [viewportSize, onViewportLayout] = useElementSize();
@@ -94,6 +94,7 @@ export function BottomSheet({ children, footer }: BottomSheetProps) {
             style={[
               styles.sheet,
               window.width > MAX_CONTENT_WIDTH && styles.insetSheet,
+              isClosing && styles.closingSheet,
               fill,
               {
                 borderColor: colors.foreground,
@@ -148,6 +149,7 @@ const styles = StyleSheet.create({
     borderTopWidth: HAIRLINE,
   },
   insetSheet: { borderLeftWidth: HAIRLINE, borderRightWidth: HAIRLINE },
+  closingSheet: { pointerEvents: 'none' },
   viewport: { flexGrow: 0 },
   content: { paddingTop: SPACING.sm },
   footer: {

@@ -15,6 +15,7 @@ import { Touchable } from './Touchable';
 
 const OPTION_PADDING = 10;
 const UNDERLINE_OFFSET = 11;
+const EDGE_UNDERLINE_THICKNESS = 2;
 const LOCK_SIZE = 12;
 
 export interface Option<Value> {
@@ -36,8 +37,31 @@ interface OptionSelectorProps<Value> {
   /** The minimum side of each touch target. */
   size?: number;
   role?: 'radio' | 'tab';
+  /** Spreads the options over one row and underlines along its bottom edge. */
+  isStretched?: boolean;
+  textVariant?: 'label' | 'smallLabel';
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
+}
+
+function getUnderline(
+  frame: LayoutRectangle,
+  textWidth: number,
+  isStretched: boolean,
+) {
+  return isStretched
+    ? {
+        centerX: frame.x + frame.width / 2,
+        top: frame.height - EDGE_UNDERLINE_THICKNESS,
+        width: textWidth + SPACING.sm,
+        thickness: EDGE_UNDERLINE_THICKNESS,
+      }
+    : {
+        centerX: frame.x + OPTION_PADDING + textWidth / 2,
+        top: frame.y + frame.height / 2 + UNDERLINE_OFFSET,
+        width: textWidth,
+        thickness: HAIRLINE,
+      };
 }
 
 /** Words in a row, wrapping when they do not fit, with the selected one underlined. */
@@ -48,6 +72,8 @@ export function OptionSelector<Value extends string | number>({
   onChange,
   size = TOUCH_TARGET,
   role = 'radio',
+  isStretched = false,
+  textVariant = 'label',
   disabled = false,
   style,
 }: OptionSelectorProps<Value>) {
@@ -55,8 +81,6 @@ export function OptionSelector<Value extends string | number>({
   const [textWidths, setTextWidths] = useState<Record<string, number>>({});
   const frame = frames[String(value)];
   const textWidth = textWidths[String(value)];
-  // A lock changes the position of later options without changing their size.
-  const layoutKey = options.map(option => Boolean(option.isLocked)).join();
 
   function renderOption(option: Option<Value>) {
     const isSelected = option.value === value;
@@ -64,7 +88,7 @@ export function OptionSelector<Value extends string | number>({
     const color = isSelected ? 'foreground' : 'textSecondary';
     return (
       <Touchable
-        key={`${option.value} ${layoutKey}`}
+        key={option.value}
         role={role}
         aria-label={option.isLocked ? `${name}, locked` : name}
         aria-checked={role === 'radio' ? isSelected : undefined}
@@ -75,10 +99,14 @@ export function OptionSelector<Value extends string | number>({
         onLayout={({ nativeEvent: { layout } }) =>
           setFrames(previous => ({ ...previous, [option.value]: layout }))
         }
-        style={[styles.option, { minWidth: size, minHeight: size }]}
+        style={[
+          styles.option,
+          isStretched && styles.stretchedOption,
+          { minWidth: size, minHeight: size },
+        ]}
       >
         <Text
-          variant="label"
+          variant={textVariant}
           color={disabled && !isSelected ? 'disabled' : color}
           onLayout={({ nativeEvent: { layout } }) =>
             setTextWidths(previous => ({
@@ -98,24 +126,19 @@ export function OptionSelector<Value extends string | number>({
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={[styles.row, style]}
+      style={[styles.row, !isStretched && styles.wrappingRow, style]}
     >
       {options.map(renderOption)}
       {frame !== undefined && textWidth !== undefined && (
-        <SlidingUnderline
-          centerX={frame.x + OPTION_PADDING + textWidth / 2}
-          top={frame.y + frame.height / 2 + UNDERLINE_OFFSET}
-          width={textWidth}
-          thickness={HAIRLINE}
-        />
+        <SlidingUnderline {...getUnderline(frame, textWidth, isStretched)} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
+  row: { flexDirection: 'row' },
+  wrappingRow: {
     flexWrap: 'wrap',
     marginHorizontal: -OPTION_PADDING,
   },
@@ -125,4 +148,5 @@ const styles = StyleSheet.create({
     gap: SPACING.xs / 2,
     paddingHorizontal: OPTION_PADDING,
   },
+  stretchedOption: { flexGrow: 1, justifyContent: 'center' },
 });

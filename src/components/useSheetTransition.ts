@@ -1,65 +1,56 @@
 import {
   StackActions,
+  useIsFocused,
   useNavigation,
-  useRoute,
 } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import {
-  type SharedValue,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MOTION } from '../theme';
 
 /**
- * The visible fraction of the current route's sheet. It rises to 1 on mount,
- * and every "go back" action waits for it to fall to 0.
+ * Animates the current route's sheet. `openFraction` rises to 1 on mount, and
+ * a "go back" action waits for it to fall to 0.
  */
-export function useSheetTransition(): SharedValue<number> {
+export function useSheetTransition() {
   const navigation = useNavigation();
-  const { key: routeKey } = useRoute();
+  const isFocused = useIsFocused();
   const openFraction = useSharedValue(0);
+  const [status, setStatus] = useState<'open' | 'closing' | 'closed'>('open');
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', event => {
+        Keyboard.dismiss();
+        if (event.data.action.type === 'GO_BACK') {
+          event.preventDefault();
+          setStatus(previous => (previous === 'open' ? 'closing' : previous));
+        }
+      }),
+    [navigation],
+  );
 
   useEffect(() => {
-    openFraction.set(withTiming(1, MOTION.slow));
-  }, [openFraction]);
-
-  useEffect(() => {
-    let isClosing = false;
-
-    // The action names this route, because another may have opened above it since.
-    function removeRoute() {
-      const state = navigation.getState();
-      if (state?.routes.some(route => route.key === routeKey)) {
-        const target = state.key;
-        navigation.dispatch({
-          ...StackActions.pop(),
-          source: routeKey,
-          target,
-        });
-      }
+    if (status === 'open') {
+      openFraction.set(withTiming(1, MOTION.slow));
+    } else if (status === 'closing') {
+      openFraction.set(
+        withTiming(0, MOTION.fast, () => {
+          'worklet';
+          scheduleOnRN(setStatus, 'closed');
+        }),
+      );
     }
+  }, [status, openFraction]);
 
-    return navigation.addListener('beforeRemove', event => {
-      Keyboard.dismiss();
-      if (event.data.action.type !== 'GO_BACK') {
-        return;
-      }
-      event.preventDefault();
-      if (!isClosing) {
-        isClosing = true;
-        openFraction.set(
-          withTiming(0, MOTION.fast, () => {
-            'worklet';
-            scheduleOnRN(removeRoute);
-          }),
-        );
-      }
-    });
-  }, [navigation, routeKey, openFraction]);
+  // iOS cannot remove a modal from below another, so a covered sheet waits for focus.
+  useEffect(() => {
+    if (status === 'closed' && isFocused) {
+      navigation.dispatch(StackActions.pop());
+    }
+  }, [status, isFocused, navigation]);
 
-  return openFraction;
+  return { openFraction, isClosing: status !== 'open' };
 }

@@ -6,12 +6,13 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useApplication } from '../../context/ApplicationContext';
+import { hasSteps } from '../../core/beat';
 import { EDITOR_MARGIN, EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
 
 /** Undo, Redo, Export and Save, at the end of the header. */
 export function EditorActions() {
   const navigation = useNavigation();
-  const { editor } = useApplication();
+  const { editor, proAccess } = useApplication();
   const canUndo = useStore(
     editor.history,
     state => state.pastStates.length > 0,
@@ -20,6 +21,17 @@ export function EditorActions() {
     editor.history,
     state => state.futureStates.length > 0,
   );
+
+  function openExport() {
+    const openSheet = () => navigation.navigate('Export');
+    // An empty beat goes to the sheet, which says why it cannot be exported.
+    if (hasSteps(editor.getBeat())) {
+      proAccess.requirePro(openSheet);
+    } else {
+      openSheet();
+    }
+  }
+
   return (
     <>
       <IconButton
@@ -40,7 +52,7 @@ export function EditorActions() {
         icon="export"
         label="Export"
         size={EDITOR_TOUCH_TARGET}
-        onPress={() => navigation.navigate('Export')}
+        onPress={openExport}
       />
       <Touchable
         onPress={() => navigation.navigate('Save')}

@@ -1,5 +1,6 @@
 import { type PropsWithChildren, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { BusyLine } from '../../components/BusyLine';
@@ -14,12 +15,14 @@ import { TransportBar } from './TransportBar';
 function HeaderRule() {
   const { engine } = useApplication();
   const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const fullWidth = { marginLeft: -insets.left, marginRight: -insets.right };
   const isLoading = useStore(
     engine.soundStore,
     state => state.status === 'loading',
   );
   return (
-    <View style={[styles.rule, { borderColor: colors.divider }]}>
+    <View style={[styles.rule, fullWidth, { borderColor: colors.divider }]}>
       {isLoading && <BusyLine />}
     </View>
   );

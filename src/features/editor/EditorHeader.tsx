@@ -11,11 +11,7 @@ import {
 } from '../../theme';
 import { BeatTitle } from './BeatTitle';
 import { EditorActions } from './EditorActions';
-import {
-  EditorTabs,
-  type EditorTabsProps,
-  InlineEditorTabs,
-} from './EditorTabs';
+import { EditorTabs, type EditorTabsProps } from './EditorTabs';
 import { TempoDisplay } from './TempoDisplay';
 import { TransportButtons } from './TransportButtons';
 
@@ -43,7 +39,7 @@ export function EditorHeader(tabs: EditorTabsProps) {
           onPress={() => navigation.goBack()}
         />
         <BeatTitle />
-        {isOneRow && <InlineEditorTabs {...tabs} />}
+        {isOneRow && <EditorTabs {...tabs} isInline />}
         {isCompact && (
           <>
             <TransportButtons
@@ -57,7 +53,7 @@ export function EditorHeader(tabs: EditorTabsProps) {
         )}
         <EditorActions />
       </View>
-      {!isOneRow && <EditorTabs {...tabs} />}
+      {!isOneRow && <EditorTabs {...tabs} isInline={false} />}
     </>
   );
 }

@@ -22,12 +22,14 @@ export function RecordingOptions() {
         label="Overdub"
         isChecked={isOverdubOn}
         onChange={recorder.setOverdubOn}
+        style={styles.overdub}
         size={EDITOR_TOUCH_TARGET}
       />
       <Checkbox
         label="Metronome"
         isChecked={isMetronomeOn}
         onChange={engine.setMetronomeOn}
+        style={styles.metronome}
         size={EDITOR_TOUCH_TARGET}
       />
       <Touchable
@@ -52,9 +54,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  overdub: { minWidth: 90 },
+  metronome: { marginRight: 'auto' },
   countInButton: { height: EDITOR_TOUCH_TARGET, justifyContent: 'center' },
   countInText: {
     flexDirection: 'row',

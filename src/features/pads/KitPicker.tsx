@@ -1,5 +1,3 @@
-import { useStore } from 'zustand';
-
 import { isKitLocked } from '../../billing/gating';
 import { OptionSelector } from '../../components/OptionSelector';
 import { useApplication } from '../../context/ApplicationContext';
@@ -8,10 +6,11 @@ import { setKit } from '../../core/beatEdits';
 import { KIT_IDS } from '../../core/soundIds';
 import { KITS } from '../../sounds/catalog';
 import { EDITOR_TOUCH_TARGET } from '../../theme';
+import { useIsPro } from '../paywall/useIsPro';
 
 export function KitPicker() {
-  const { editor, entitlement } = useApplication();
-  const isPro = useStore(entitlement.store, state => state.isPro);
+  const { editor } = useApplication();
+  const isPro = useIsPro();
   const selectedKitId = useBeat(beat => beat.kitId);
   return (
     <OptionSelector

@@ -1,0 +1,83 @@
+import type { Page } from '@playwright/test';
+
+import {
+  expect,
+  type ScreenshotState,
+  startNewBeat,
+  tapTargets,
+  touchDown,
+} from '../support';
+
+function tapButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).tap();
+}
+
+async function openStudio(page: Page): Promise<void> {
+  await startNewBeat(page);
+  await tapButton(page, 'Got it');
+  await expect(page.getByTestId('editor-status')).not.toHaveText('Loading');
+}
+
+async function openTempoSheet(page: Page): Promise<void> {
+  await openStudio(page);
+  await tapTargets(page, page.getByTestId('bpm-value'));
+  await expect(page.getByLabel('Tempo in BPM')).toBeVisible();
+}
+
+async function waitForFailure(page: Page): Promise<void> {
+  await startNewBeat(page);
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+}
+
+export const SCREENSHOTS: ScreenshotState[] = [
+  { name: 'first-use', setUp: startNewBeat },
+  {
+    name: 'count-in',
+    async setUp(page) {
+      await openTempoSheet(page);
+      await page.getByLabel('Tempo in BPM').fill('40');
+      await tapButton(page, 'Set tempo');
+      await tapButton(page, /^Count-in/);
+      await tapButton(page, 'Record');
+      await expect(page.getByLabel('Counting in')).toBeVisible();
+    },
+  },
+  {
+    name: 'recording',
+    scenario: 'pro',
+    async setUp(page) {
+      await openStudio(page);
+      await tapButton(page, 'Play');
+      await tapButton(page, 'Record');
+      await touchDown(
+        page,
+        page.getByTestId('pad-kick'),
+        page.getByTestId('pad-hatClosed'),
+      );
+    },
+  },
+  {
+    name: 'capture-offer',
+    async setUp(page) {
+      await openStudio(page);
+      await tapButton(page, 'Play');
+      await tapTargets(
+        page,
+        page.getByTestId('pad-snare'),
+        page.getByTestId('pad-kick'),
+      );
+      await expect(page.getByText('Keep what I played')).toBeVisible();
+    },
+  },
+  { name: 'tempo', setUp: openTempoSheet },
+  {
+    name: 'tempo-error',
+    async setUp(page) {
+      await openTempoSheet(page);
+      await page.getByLabel('Tempo in BPM').fill('fast');
+      await tapButton(page, 'Set tempo');
+    },
+  },
+  { name: 'audio-failure', scenario: 'audio-failure', setUp: waitForFailure },
+  { name: 'sample-failure', scenario: 'sample-failure', setUp: waitForFailure },
+];

@@ -1,0 +1,112 @@
+import type { Page } from '@playwright/test';
+
+import {
+  clearVoices,
+  dragTouch,
+  expect,
+  getPoint,
+  openApp,
+  readVoices,
+  startNewBeat,
+  tapTargets,
+  test,
+  touchDown,
+  touchUp,
+} from './support';
+
+const LOOP_SECONDS = 2;
+
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function readSampleFiles(page: Page) {
+  return (await readVoices(page)).map(voice => voice.sampleFile);
+}
+
+/** The intervals between the starts of one sample, in loops. */
+async function readLoopIntervals(page: Page, filePattern: RegExp) {
+  const startTimes = (await readVoices(page))
+    .filter(({ sampleFile }) => filePattern.test(sampleFile ?? ''))
+    .map(voice => voice.startTimeSeconds);
+  return startTimes
+    .slice(1)
+    .map((time, index) => (time - startTimes[index]) / LOOP_SECONDS)
+    .map(loopCount => Number(loopCount.toFixed(3)));
+}
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page);
+  await startNewBeat(page);
+  await expect(page.getByTestId('editor-status')).toHaveText('New');
+});
+
+test('three pads played at once are recorded and loop', async ({ page }) => {
+  await getButton(page, 'Record').tap();
+  await expect(page.getByLabel('Counting in')).toBeVisible();
+  await expect(page.getByLabel('Counting in')).toBeHidden();
+
+  await tapTargets(
+    page,
+    page.getByTestId('pad-kick'),
+    page.getByTestId('pad-snare'),
+    page.getByTestId('pad-cowbell'),
+  );
+  await expect(getButton(page, 'Undo')).toBeEnabled();
+  await getButton(page, 'Record').tap();
+  await clearVoices(page);
+
+  for (const filePattern of [/kick/, /snare/, /cowbell/]) {
+    await expect
+      .poll(() => readLoopIntervals(page, filePattern), { timeout: 20_000 })
+      .toContain(1);
+  }
+});
+
+test('a pad plays its hard layer at the top and its soft layer at the bottom', async ({
+  page,
+}) => {
+  const pad = page.getByTestId('pad-snare');
+  await tapTargets(page, await getPoint(pad, 0.5, 0.05));
+  await tapTargets(page, await getPoint(pad, 0.5, 0.95));
+
+  await expect
+    .poll(() => readSampleFiles(page))
+    .toEqual(['core/snare.wav', 'core/snare_soft.wav']);
+  expect(await page.evaluate(() => window.preview.haptics.impactCount)).toBe(2);
+});
+
+test('dragging the tempo and holding + are one undo entry each', async ({
+  page,
+}) => {
+  const tempo = page.getByTestId('bpm-value');
+  const readBpm = async () => Number(await tempo.textContent());
+  const start = await getPoint(tempo);
+  await dragTouch(page, start, { x: start.x, y: start.y + 160 });
+  await expect.poll(readBpm).toBeLessThan(100);
+  // Chromium drops a tap that closely follows a fast drag, so this uses the mouse.
+  await getButton(page, 'Undo').click();
+  await expect(tempo).toHaveText('120');
+
+  await touchDown(page, getButton(page, 'Increase tempo'));
+  await expect.poll(readBpm).toBeGreaterThan(124);
+  await touchUp(page);
+  await getButton(page, 'Undo').click();
+  await expect(tempo).toHaveText('120');
+});
+
+test('a sheet closes by its backdrop and by a downward drag', async ({
+  page,
+}) => {
+  const sheet = page.getByRole('dialog');
+  await tapTargets(page, page.getByTestId('bpm-value'));
+  await page.getByTestId('sheet-backdrop').tap({ position: { x: 20, y: 20 } });
+  await expect(sheet).toBeHidden();
+
+  await tapTargets(page, page.getByTestId('bpm-value'));
+  const title = sheet.getByRole('heading');
+  await title.tap({ trial: true });
+  const start = await getPoint(title);
+  await dragTouch(page, start, { x: start.x, y: start.y + 180 });
+  await expect(sheet).toBeHidden();
+});

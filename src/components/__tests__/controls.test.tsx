@@ -1,0 +1,99 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import type { UndoGroup } from '../../editor/beatEditor';
+import { Button } from '../Button';
+import { Slider } from '../Slider';
+import { Stepper } from '../Stepper';
+
+function renderControl(
+  Control: typeof Slider | typeof Stepper,
+  initialValue: number,
+) {
+  const groups = new Set<UndoGroup>();
+  const onChangeEnd = jest.fn();
+  function Owner() {
+    const [value, setValue] = useState(initialValue);
+    function changeValue(nextValue: number, group: UndoGroup) {
+      groups.add(group);
+      setValue(nextValue);
+    }
+    return (
+      <Control
+        label="Volume"
+        value={value}
+        range={{ min: 0, max: 100 }}
+        onChange={changeValue}
+        onChangeEnd={onChangeEnd}
+      />
+    );
+  }
+  render(<Owner />, { wrapper: GestureHandlerRootView });
+  return { groups, onChangeEnd };
+}
+
+function adjustVolume(actionName: string) {
+  fireEvent(screen.getByLabelText('Volume'), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+}
+
+function advanceRepeats(repeatCount: number) {
+  for (let index = 0; index < repeatCount; index += 1) {
+    act(() => jest.advanceTimersByTime(70));
+  }
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('Slider', () => {
+  it('moves a twentieth of its range for a screen reader, up to its limit', () => {
+    renderControl(Slider, 92);
+    adjustVolume('increment');
+    expect(screen.getByLabelText('Volume')).toHaveAccessibilityValue({
+      now: 97,
+    });
+    adjustVolume('increment');
+    expect(screen.getByLabelText('Volume')).toHaveAccessibilityValue({
+      now: 100,
+    });
+  });
+});
+
+describe('Stepper', () => {
+  it('repeats while held, in one undo group, and stops on release', () => {
+    const { groups, onChangeEnd } = renderControl(Stepper, 10);
+    const button = screen.getByRole('button', { name: 'Increase volume' });
+    fireEvent(button, 'longPress');
+    advanceRepeats(3);
+    fireEvent(button, 'pressOut');
+    advanceRepeats(3);
+
+    expect(screen.getByText('14')).toBeOnTheScreen();
+    expect(groups.size).toBe(1);
+    expect(onChangeEnd.mock.calls).toEqual([[14]]);
+  });
+
+  it('does not resume repeating after a hold reached the limit', () => {
+    renderControl(Stepper, 98);
+    fireEvent(
+      screen.getByRole('button', { name: 'Increase volume' }),
+      'longPress',
+    );
+    advanceRepeats(3);
+    fireEvent.press(screen.getByRole('button', { name: 'Decrease volume' }));
+    advanceRepeats(3);
+    expect(screen.getByText('99')).toBeOnTheScreen();
+  });
+});
+
+describe('Button', () => {
+  it('keeps its label and ignores presses while busy', () => {
+    const onPress = jest.fn();
+    render(<Button label="Save" isBusy onPress={onPress} />);
+    fireEvent.press(screen.getByRole('button', { name: 'Save', busy: true }));
+    expect(onPress).not.toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,28 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { openNewBeat, pressButton } from '../../../app/__tests__/renderApp';
+
+it('changes the kit for a Pro user', async () => {
+  const app = await openNewBeat({ isPro: true });
+  fireEvent.press(screen.getByRole('radio', { name: 'Trap' }));
+  await act(app.waitUntilIdle);
+  expect(screen.getByTestId('kit-trap')).toBeChecked();
+});
+
+it('opens the Paywall for a locked kit and keeps the current one', async () => {
+  const app = await openNewBeat({ isPro: false });
+  fireEvent.press(screen.getByRole('radio', { name: 'Trap, locked' }));
+  await act(app.waitUntilIdle);
+  expect(screen.getByText('Tactus Pro')).toBeOnTheScreen();
+  expect(app.editor.getBeat().kitId).toBe('core');
+});
+
+it('shows the velocity hint until it is dismissed once', async () => {
+  const app = await openNewBeat();
+  pressButton('Got it');
+  pressButton('Back');
+  pressButton('New Beat');
+  await act(app.waitUntilIdle);
+  expect(screen.getByTestId('pad-kick')).toBeOnTheScreen();
+  expect(screen.queryByText(/Tap high on a pad/)).not.toBeOnTheScreen();
+});
