@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useStore } from 'zustand';
 
 import { ActionRow } from '../../components/ActionRow';
 import { BottomSheet } from '../../components/BottomSheet';
@@ -8,6 +7,7 @@ import { SheetHeader } from '../../components/SheetHeader';
 import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
 import type { LibraryRoutes } from '../../navigation/libraryRoutes';
+import { useIsPro } from '../paywall/useIsPro';
 import { FailureRow } from './FailureRow';
 import { useEntryHeader } from './useEntryHeader';
 import { useLibraryOperation } from './useLibraryOperation';
@@ -16,10 +16,10 @@ export function BeatActionsSheet({
   beatId,
   isUnreadable = false,
 }: LibraryRoutes['BeatActions']) {
-  const { entitlement, library } = useApplication();
+  const { library, proAccess } = useApplication();
   const navigation = useNavigation();
   const toast = useToast();
-  const isPro = useStore(entitlement.store, state => state.isPro);
+  const isPro = useIsPro();
   const header = useEntryHeader(beatId);
   const { isBusy, failure, run } = useLibraryOperation();
 
@@ -57,7 +57,7 @@ export function BeatActionsSheet({
           <ActionRow
             title="Export"
             icon={isPro ? undefined : 'lock'}
-            onPress={() => replaceSheet('Export')}
+            onPress={() => proAccess.requirePro(() => replaceSheet('Export'))}
           />
         </>
       )}

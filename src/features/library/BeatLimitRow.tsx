@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { canAddBeat, FREE_BEAT_LIMIT } from '../../billing/gating';
 import { Icon } from '../../components/Icon';
@@ -7,11 +6,12 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useApplication } from '../../context/ApplicationContext';
 import { SPACING } from '../../theme';
+import { useIsPro } from '../paywall/useIsPro';
 
 /** Draws nothing while another beat can be saved. */
 export function BeatLimitRow({ savedCount }: { savedCount: number }) {
-  const { entitlement, proAccess } = useApplication();
-  const isPro = useStore(entitlement.store, state => state.isPro);
+  const { proAccess } = useApplication();
+  const isPro = useIsPro();
   if (canAddBeat(savedCount, isPro)) {
     return null;
   }

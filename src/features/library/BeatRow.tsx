@@ -40,7 +40,7 @@ export const BeatRow = memo(function BeatRowView({
       >
         <BeatThumbnail summary={details?.summary ?? EMPTY_SUMMARY} />
         <View style={styles.text}>
-          <Text variant="heading" numberOfLines={2} style={styles.name}>
+          <Text variant="heading" style={styles.name}>
             {name}
           </Text>
           {detailsText !== undefined && (

@@ -33,9 +33,7 @@ export function DraftCard() {
         <Text variant="smallLabel" color="textSecondary">
           {isSaved ? 'Unsaved changes' : 'Not saved yet'}
         </Text>
-        <Text variant="action" numberOfLines={3}>
-          {`Continue ${name}`}
-        </Text>
+        <Text variant="action">{`Continue ${name}`}</Text>
         {draftFailure && (
           <Text variant="caption" color="textSecondary">
             Save it before you close Tactus, or your latest edits will be lost.

@@ -36,7 +36,7 @@ export function UnsavedChangesSheet({
 
   return (
     <ConfirmationSheet
-      label="Not saved yet"
+      label="Unsaved"
       title={draft.name}
       summary={summarizeBeat(draft)}
       message={

@@ -39,10 +39,7 @@ export function useOpenEditor() {
       if (getLibraryFailure(error) === 'unreadableBeat') {
         navigation.navigate('BeatActions', { beatId, isUnreadable: true });
       } else {
-        toast.show('Couldn’t read this beat', {
-          label: 'Try again',
-          onPress: () => openSavedBeat(beatId),
-        });
+        toast.show('Couldn’t read this beat. Try again.');
       }
     }
   }

@@ -34,8 +34,7 @@ const PRIVACY: LegalDocument = {
     {
       heading: 'What stays on your phone',
       paragraphs: [
-        'Your beats, your unsaved work, your settings and whether you have Pro are stored on this phone. Deleting the app deletes them.',
-        'Tactus keeps no backup. Export any beat that you can’t afford to lose.',
+        'Your beats, your unsaved work, your settings and whether you have Pro are stored on this phone. Deleting the app deletes them, and Tactus keeps no backup.',
       ],
     },
     {

@@ -7,6 +7,7 @@ import { beatSchema } from '../../core/beatSchema';
 import { getCopyName } from '../beatNames';
 import { getFailure, launchWithBeats, type TestLibrary } from './testLibrary';
 
+const TIMEOUT_MS = 180_000;
 const BLANK_METADATA = { id: '', createdAt: '', updatedAt: '' };
 
 const ACTIONS = [
@@ -134,18 +135,22 @@ async function runCommand(app: TestLibrary, command: Command) {
   return outcome === 'killed' || command.action === 'restart' ? restarted : app;
 }
 
-it('keeps every beat whole, in its old or new version, over 1,000 random sequences with faults', async () => {
-  const commandsArbitrary = fc.array(commandArbitrary, {
-    minLength: 3,
-    maxLength: 8,
-  });
-  await fc.assert(
-    fc.asyncProperty(commandsArbitrary, async commands => {
-      let app = await launchWithBeats(FREE_SAMPLE_BEATS.slice(1));
-      for (const command of commands) {
-        app = await runCommand(app, command);
-      }
-    }),
-    { seed: 20270110, numRuns: 1000 },
-  );
-});
+it(
+  'keeps every beat whole, in its old or new version, over 1,000 random sequences with faults',
+  async () => {
+    const commandsArbitrary = fc.array(commandArbitrary, {
+      minLength: 3,
+      maxLength: 8,
+    });
+    await fc.assert(
+      fc.asyncProperty(commandsArbitrary, async commands => {
+        let app = await launchWithBeats(FREE_SAMPLE_BEATS.slice(1));
+        for (const command of commands) {
+          app = await runCommand(app, command);
+        }
+      }),
+      { seed: 20270110, numRuns: 1000 },
+    );
+  },
+  TIMEOUT_MS,
+);

@@ -1,0 +1,144 @@
+import type { Page } from '@playwright/test';
+
+import {
+  clearVoices,
+  expect,
+  openApp,
+  readVoices,
+  reloadApp,
+  startNewBeat,
+  switchTab,
+  test,
+} from './support';
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).last();
+}
+
+async function waitForSheetToClose(page: Page): Promise<void> {
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+async function saveBeat(page: Page, name: string): Promise<void> {
+  await getButton(page, 'Save').tap();
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await getButton(page, 'Save').tap();
+  await waitForSheetToClose(page);
+}
+
+async function openKickRow(page: Page, beatName: RegExp): Promise<void> {
+  await getButton(page, beatName).tap();
+  await switchTab(page, 'Sequencer');
+  await page.getByTestId('row-label-kick').tap();
+}
+
+test('acceptance check 5: a ghost step is still a ghost after save, reload and reopen', async ({
+  page,
+}) => {
+  const thirdStep = page.getByTestId('step-button-2');
+  await openApp(page, 'save-limit');
+  await openKickRow(page, /^Kitchen Disco,/);
+  await thirdStep.tap();
+  await thirdStep.tap();
+  await expect(thirdStep).toHaveAccessibleName('Kick, step 3, ghost');
+  await saveBeat(page, 'Kitchen Disco');
+
+  await reloadApp(page);
+  await expect(page.getByTestId('beat-row')).toHaveCount(3);
+  await expect(page.getByTestId('draft-card')).toHaveCount(0);
+  await openKickRow(page, /^Kitchen Disco,/);
+
+  await expect(thirdStep).toHaveAccessibleName('Kick, step 3, ghost');
+});
+
+test('unsaved work survives a reload and is saved before a new beat starts', async ({
+  page,
+}) => {
+  await openApp(page);
+  await startNewBeat(page);
+  await getButton(page, /^Increase/).tap();
+  await expect
+    .poll(() => page.evaluate(() => window.preview.storage.getItem('draft')))
+    .toContain('"bpm":121');
+
+  await reloadApp(page);
+  await expect(page.getByTestId('draft-card')).toContainText('Continue Beat 1');
+  await getButton(page, 'New Beat').tap();
+  await getButton(page, 'Save').tap();
+  await expect(page.getByTestId('bpm-value')).toContainText('120');
+  await getButton(page, 'Back').tap();
+
+  await expect(page.getByTestId('beat-row')).toHaveText([/^Beat 1121 BPM/]);
+  await expect(page.getByTestId('draft-card')).toHaveCount(0);
+});
+
+test('a full disk keeps the edits, and Try again saves one beat when tapped twice', async ({
+  page,
+}) => {
+  await openApp(page, 'storage-full');
+  await startNewBeat(page);
+  await getButton(page, /^Increase/).tap();
+  await getButton(page, 'Save').tap();
+  await page.getByRole('textbox', { name: 'Name' }).fill('🥁 "שלום"');
+  await getButton(page, 'Save').tap();
+  await expect(
+    page.getByText('Not enough space', { exact: true }),
+  ).toBeVisible();
+
+  await page.evaluate(() => {
+    window.preview.faults.isStorageFull = false;
+  });
+  await getButton(page, 'Try again').dblclick();
+  await waitForSheetToClose(page);
+  await getButton(page, 'Back').tap();
+
+  await expect(page.getByTestId('beat-row')).toHaveText([/^🥁 "שלום"121 BPM/]);
+});
+
+test('rename, duplicate and delete last through a reload', async ({ page }) => {
+  await openApp(page, 'pro,save-limit');
+  await getButton(page, 'Actions for Stairwell').tap();
+  await getButton(page, 'Rename').tap();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Stairs');
+  await page.keyboard.press('Enter');
+  await waitForSheetToClose(page);
+
+  await getButton(page, 'Actions for Stairs').tap();
+  await getButton(page, 'Duplicate').tap();
+  await waitForSheetToClose(page);
+
+  await getButton(page, 'Actions for Night Bus').tap();
+  await getButton(page, 'Delete').tap();
+  await expect(page.getByText('This can’t be undone.')).toBeVisible();
+  await getButton(page, 'Delete').tap();
+  await waitForSheetToClose(page);
+  await reloadApp(page);
+
+  const rows = page.getByTestId('beat-row');
+  await expect(rows).toHaveCount(3);
+  await expect(getButton(page, /^Stairs copy,/)).toBeVisible();
+  await expect(getButton(page, /^Stairs,/)).toBeVisible();
+  await expect(getButton(page, /^Kitchen Disco,/)).toBeVisible();
+});
+
+test('the metronome volume is heard as it is set, and settings last through a reload', async ({
+  page,
+}) => {
+  const haptics = page.getByRole('checkbox', { name: 'Haptics' });
+  const slider = page.getByRole('slider', { name: 'Metronome volume' });
+  await openApp(page);
+  await getButton(page, 'Settings').tap();
+  await haptics.tap();
+  await clearVoices(page);
+  await slider.tap();
+  await expect.poll(() => readVoices(page)).not.toEqual([]);
+  await expect
+    .poll(() => page.evaluate(() => window.preview.storage.getItem('settings')))
+    .toContain('"metronomeVolume":50');
+
+  await reloadApp(page);
+  await getButton(page, 'Settings').tap();
+
+  await expect(haptics).not.toBeChecked();
+  await expect(slider).toHaveAttribute('aria-valuenow', '50');
+});
