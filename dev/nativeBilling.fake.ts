@@ -18,7 +18,7 @@ import {
 
 export type StoreName = 'App Store' | 'Google Play';
 
-export interface FakeNativeBilling extends Spec, FakeStoreControls {
+interface FakeNativeBilling extends Spec, FakeStoreControls {
   /** The store's records, which a test may read and edit. */
   getRecords(): NativePurchase[];
 }

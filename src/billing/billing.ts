@@ -9,7 +9,7 @@ export const PRODUCT_IDS = {
 } as const satisfies Record<Plan, string>;
 export type ProductId = (typeof PRODUCT_IDS)[Plan];
 
-export type ProductKind = 'subscription' | 'lifetime';
+type ProductKind = 'subscription' | 'lifetime';
 
 export interface Product {
   id: ProductId;

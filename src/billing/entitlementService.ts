@@ -39,7 +39,7 @@ export type StoreOutcome =
   | 'busy'
   | BillingErrorCode;
 
-export interface EntitlementState extends Entitlement {
+interface EntitlementState extends Entitlement {
   activeRequest: StoreRequest | null;
 }
 

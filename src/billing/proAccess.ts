@@ -4,7 +4,7 @@ import type { ReadonlyStore } from '../core/readonlyStore';
 import type { EntitlementService } from './entitlementService';
 import { type GatedChange, isProRequired } from './gating';
 
-export interface ProAccessState {
+interface ProAccessState {
   /** Set from a refused action until the Paywall has closed. */
   paywallRequest: { action?: () => void } | null;
 }

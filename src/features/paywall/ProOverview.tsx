@@ -4,6 +4,7 @@ import { LabeledRow } from '../../components/LabeledRow';
 import { Text } from '../../components/Text';
 import { KIT_IDS } from '../../core/soundIds';
 import { PAGE_MARGIN, SPACING } from '../../theme';
+import { AudioFailureBanner } from '../editor/AudioFailureBanner';
 import { KitPreview } from './KitPreview';
 import { usePaywallMetrics } from './usePaywallMetrics';
 
@@ -24,6 +25,7 @@ export function ProOverview({ isPro }: { isPro: boolean }) {
           <KitPreview key={kitId} kitId={kitId} size={metrics.thumbnailSize} />
         ))}
       </View>
+      <AudioFailureBanner />
       <Text variant={metrics.titleVariant} role="heading" style={styles.title}>
         {isPro ? 'You have Pro.' : 'Every sound. No\u00a0limits.'}
       </Text>

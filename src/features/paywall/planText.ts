@@ -39,7 +39,7 @@ export function getOutcomeMessage(
       // The App Store also reports a restore without a connection as cancelled.
       return request === 'purchase'
         ? 'Purchase cancelled. You weren’t charged.'
-        : 'Restore cancelled. Try again when you’re online.';
+        : 'Restore cancelled. It needs a connection and your store account.';
     case 'refused':
       return 'The store declined. Check your payment method and try again.';
     case 'pending':
