@@ -63,7 +63,8 @@ test('unsaved work survives a reload and is saved before a new beat starts', asy
 
   await reloadApp(page);
   await expect(page.getByTestId('draft-card')).toContainText('Continue Beat 1');
-  await getButton(page, 'New Beat').tap();
+  // The second tap lands where Discard appears, and must not press it.
+  await getButton(page, 'New Beat').dblclick();
   await getButton(page, 'Save').tap();
   await expect(page.getByTestId('bpm-value')).toContainText('120');
   await getButton(page, 'Back').tap();

@@ -64,6 +64,32 @@ export const SCREENSHOTS: ScreenshotState[] = [
     setUp: page => waitForText(page, 'Try again'),
   },
   {
+    name: 'loading',
+    scenario: 'storage-unreadable',
+    async setUp(page) {
+      await waitForText(page, 'Try again');
+      await page.evaluate(() => {
+        window.preview.faults.isStorageUnreadable = false;
+        // A read that never settles holds the Library in its loading state.
+        Object.assign(IDBObjectStore.prototype, {
+          get: () => new Promise(() => {}),
+        });
+      });
+      await tapButton(page, 'Try again');
+      await waitForText(page, 'Loading your beats');
+    },
+  },
+  {
+    name: 'draft-storage-full',
+    scenario: 'storage-full',
+    async setUp(page) {
+      await startNewBeat(page);
+      await tapButton(page, /^Increase/);
+      await tapButton(page, 'Back');
+      await waitForText(page, 'Save it before you close Tactus');
+    },
+  },
+  {
     name: 'search',
     scenario: 'pro,large-library',
     setUp: page => page.getByRole('searchbox').fill('cafe'),

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
@@ -28,6 +28,15 @@ export function useLibraryOperation(): LibraryOperation {
   const [failure, setFailure] = useState<OperationFailure>();
   // A second tap can arrive before the render that disables the button.
   const isRunningRef = useRef(false);
+  // A closing sheet keeps the focus until its animation ends.
+  const isClosingRef = useRef(false);
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        isClosingRef.current = true;
+      }),
+    [navigation],
+  );
 
   async function run(operation: () => Promise<void>, onSuccess: () => void) {
     if (isRunningRef.current) {
@@ -43,10 +52,10 @@ export function useLibraryOperation(): LibraryOperation {
       const newFailure = getLibraryFailure(error);
       if (newFailure === 'beatLimit') {
         proAccess.requirePro(() => void run(operation, onSuccess));
-      } else if (navigation.isFocused()) {
-        setFailure(newFailure);
-      } else {
+      } else if (isClosingRef.current) {
         toast.show(FAILURE_TEXT[newFailure].title);
+      } else {
+        setFailure(newFailure);
       }
       return;
     }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { FREE_SAMPLE_BEATS } from '../../../../dev/sampleBeats';
 import { renderLibrary } from './renderLibrary';
@@ -65,4 +65,15 @@ it('reports a failure other than a full disk and keeps the typed name', async ()
   app.storage.clearFaults();
   await app.pressButton('Try again');
   expect(app.listNames()).toEqual(['First take']);
+});
+
+it('reports a failure in a toast when the sheet is closed during the save', async () => {
+  const app = await openSaveSheet();
+  app.storage.injectFaults(() => 'full');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Save' }).at(-1)!);
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await act(app.waitUntilIdle);
+
+  expect(screen.getByText('Not enough space')).toBeTruthy();
+  expect(screen.queryByText('Not saved')).toBeNull();
 });
