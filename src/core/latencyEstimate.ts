@@ -24,7 +24,7 @@ export function getTapOffsetMs(elapsedMs: number): number {
   return wrap(elapsedMs - MIN_OFFSET_MS, PULSE_INTERVAL_MS) + MIN_OFFSET_MS;
 }
 
-function getMedian(values: readonly number[]): number {
+export function getMedian(values: readonly number[]): number {
   const sorted = [...values].sort((a, b) => a - b);
   const middleIndex = (sorted.length - 1) / 2;
   return (

@@ -30,6 +30,7 @@ export function CalibrationPage() {
   const isMeasuring = status === 'measuring';
 
   useEffect(() => {
+    application.engine.refreshRoute();
     return calibrator.cancel;
   }, [application, calibrator]);
 
@@ -39,13 +40,13 @@ export function CalibrationPage() {
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, isCompact && styles.columns]}
       >
-        <View style={isCompact && styles.column}>
+        <View style={isCompact && styles.rowsColumn}>
           <SheetHeader label="Timing" title="Latency" />
           <LatencyRows calibrator={calibrator} />
           <WriteFailureRow />
           <ClosingRule />
         </View>
-        <View style={[styles.measurement, isCompact && styles.column]}>
+        <View style={[styles.measurement, isCompact && styles.padColumn]}>
           <TapPad calibrator={calibrator} />
           <Button
             label={BUTTON_LABELS[status] ?? 'Try again'}
@@ -61,7 +62,9 @@ export function CalibrationPage() {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingVertical: SPACING.sm },
   columns: { flexDirection: 'row' },
-  column: { flex: 1 },
+  // Wide enough for the row labels and the stepper.
+  rowsColumn: { width: 360 },
+  padColumn: { flex: 1 },
   measurement: {
     flexGrow: 1,
     gap: SPACING.md,

@@ -15,17 +15,14 @@ import { useApplication } from '../../context/ApplicationContext';
 import { CALIBRATION_TAP_COUNT } from '../../core/latencyEstimate';
 import { HAIRLINE, HIGHLIGHT_FADE_MS, SPACING, useColors } from '../../theme';
 import type { CalibrationStatus, LatencyCalibrator } from './latencyCalibrator';
+import { TapPlot } from './TapPlot';
 
 const PAD_ACTIONS = [{ name: 'activate' }];
-const TAP_INDEXES = Array.from(
-  { length: CALIBRATION_TAP_COUNT },
-  (_, index) => index,
-);
 
 const MESSAGES: Record<CalibrationStatus, { title: string; body: string }> = {
   idle: {
     title: 'Tap along by ear',
-    body: 'Sound reaches you a little late, most of all over Bluetooth. Measure that once and your recordings land on the beat.',
+    body: 'Bluetooth sound arrives late. Press Start and tap with the click to correct for it.',
   },
   measuring: {
     title: 'Tap here on each click',
@@ -36,11 +33,11 @@ const MESSAGES: Record<CalibrationStatus, { title: string; body: string }> = {
     body: 'Recording and the playhead now allow for this delay.',
   },
   uneven: {
-    title: 'Too uneven to measure',
+    title: 'Too uneven',
     body: 'Nothing was changed. Try again with one steady tap on each click.',
   },
   offBeat: {
-    title: 'Those taps missed the click',
+    title: 'Off the click',
     body: 'Nothing was changed. Try again, and tap just as you hear it.',
   },
   interrupted: {
@@ -103,21 +100,7 @@ export function TapPad({ calibrator }: { calibrator: LatencyCalibrator }) {
         <Text color="textSecondary" style={styles.text}>
           {body}
         </Text>
-        <View style={styles.progress}>
-          {TAP_INDEXES.map(index => (
-            <View
-              key={index}
-              style={[
-                styles.mark,
-                { borderColor: colors.textSecondary },
-                index < offsetsMs.length && {
-                  backgroundColor: colors.foreground,
-                  borderColor: colors.foreground,
-                },
-              ]}
-            />
-          ))}
-        </View>
+        <TapPlot offsetsMs={offsetsMs} />
       </View>
     </GestureDetector>
   );
@@ -133,6 +116,4 @@ const styles = StyleSheet.create({
     borderWidth: HAIRLINE,
   },
   text: { maxWidth: 320, textAlign: 'center' },
-  progress: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.sm },
-  mark: { width: 10, height: 10, borderWidth: HAIRLINE },
 });

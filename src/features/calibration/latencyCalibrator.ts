@@ -50,7 +50,7 @@ export interface CalibratorState {
 export interface LatencyCalibrator {
   store: ReadonlyStore<CalibratorState>;
   start(): void;
-  /** The last tap of a measurement stores its result. Other taps are ignored. */
+  /** Ignored unless measuring. The last tap of a measurement stores its result. */
   addTap(touchTimeMs: number): void;
   cancel(): void;
   /** Undefined returns the current route to its estimate. */
@@ -84,15 +84,6 @@ export function createLatencyCalibrator({
     });
   }
 
-  function finishIfStopped(): void {
-    if (engine.transport.store.getState().status === 'stopped') {
-      const hasFailed = [engine.outputStore, engine.soundStore].some(
-        source => source.getState().status === 'failed',
-      );
-      finish(hasFailed ? 'audioFailed' : 'interrupted');
-    }
-  }
-
   function cancel(): void {
     finish('idle');
     store.setState({ offsetsMs: [] });
@@ -105,7 +96,13 @@ export function createLatencyCalibrator({
       cancel();
       store.setState({ status: 'measuring' });
       unsubscribers = [
-        engine.transport.store.subscribe(finishIfStopped),
+        engine.transport.store.subscribe(({ status }, previous) => {
+          if (status === 'stopped') {
+            finish(
+              previous.status === 'starting' ? 'audioFailed' : 'interrupted',
+            );
+          }
+        }),
         // Taps that were timed on another route do not apply to this one.
         engine.outputStore.subscribe(({ route }, previous) => {
           if (route !== previous.route) {

@@ -7,10 +7,11 @@ import { useApplication } from '../../context/ApplicationContext';
 import { INSTRUMENT_IDS, type InstrumentId } from '../../core/soundIds';
 import { INSTRUMENTS } from '../../sounds/catalog';
 import { EDITOR_TOUCH_TARGET } from '../../theme';
+import { useIsPro } from '../paywall/useIsPro';
 
 export function InstrumentPicker() {
-  const { engine, entitlement, proAccess } = useApplication();
-  const isPro = useStore(entitlement.store, state => state.isPro);
+  const { engine, proAccess } = useApplication();
+  const isPro = useIsPro();
   const selectedId = useStore(
     engine.store,
     state => state.keyboardInstrumentId,

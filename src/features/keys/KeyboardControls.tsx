@@ -13,7 +13,7 @@ export function KeyboardControls() {
   return (
     <View style={isWide && styles.row}>
       <InstrumentPicker />
-      <View style={[styles.row, styles.pitchControls]}>
+      <View style={[styles.row, isWide && styles.inlineControls]}>
         <ScaleLockButton scaleLock={scaleLock} />
         <OctaveStepper />
       </View>
@@ -26,7 +26,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.md,
   },
-  pitchControls: { flexShrink: 1 },
+  inlineControls: { flexShrink: 1, gap: SPACING.md },
 });

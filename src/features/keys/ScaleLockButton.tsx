@@ -29,8 +29,8 @@ export function ScaleLockButton({
       onPress={() => navigation.navigate('ScaleLock')}
       style={[styles.button, style]}
     >
-      {hasLabel && (
-        <Text variant="label" color="textSecondary">
+      {hasLabel && !scaleLock && (
+        <Text variant="label" color="textSecondary" style={styles.label}>
           Scale
         </Text>
       )}
@@ -48,7 +48,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
   },
-  name: { flexShrink: 1, marginRight: -SPACING.xs },
+  label: { marginRight: SPACING.xs },
+  name: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ActionRow } from '../../components/ActionRow';
 import { BottomSheet } from '../../components/BottomSheet';
 import { ClosingRule, LabeledRow } from '../../components/LabeledRow';
 import { OptionSelector } from '../../components/OptionSelector';
@@ -10,32 +10,23 @@ import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { setScaleLock } from '../../core/beatEdits';
 import { summarizeBeat } from '../../core/beatSummary';
-import { SCALE_IDS, type ScaleId, type ScaleLock } from '../../core/scales';
+import { SCALE_IDS, type ScaleLock } from '../../core/scales';
 import { SPACING } from '../../theme';
 import { formatScaleName } from './keyNames';
 import { RootPicker } from './RootPicker';
 
-const SCALE_OPTIONS = (['off', ...SCALE_IDS] as const).map(value => ({
-  value,
-  label: value,
-}));
+const SCALE_OPTIONS = SCALE_IDS.map(value => ({ value, label: value }));
+/** Completes the first choice made while the lock is off. */
+const DEFAULT_SCALE_LOCK: ScaleLock = { root: 0, scale: 'major' };
 
 export function ScaleLockSheet() {
   const { editor } = useApplication();
   const beat = useBeat(currentBeat => currentBeat);
   const { scaleLock } = beat;
-  // Kept while the lock is off, so that switching it back on restores the choice.
-  const [lastLock, setLastLock] = useState<ScaleLock>(
-    scaleLock ?? { root: 0, scale: 'major' },
-  );
 
-  function applyLock(nextLock: ScaleLock | undefined) {
-    setLastLock(nextLock ?? lastLock);
-    editor.apply(currentBeat => setScaleLock(currentBeat, nextLock));
-  }
-
-  function selectScale(scale: ScaleId | 'off') {
-    applyLock(scale === 'off' ? undefined : { ...lastLock, scale });
+  function changeLock(changes: Partial<ScaleLock>) {
+    const nextLock = { ...(scaleLock ?? DEFAULT_SCALE_LOCK), ...changes };
+    editor.apply(edited => setScaleLock(edited, nextLock));
   }
 
   return (
@@ -43,6 +34,9 @@ export function ScaleLockSheet() {
       <SheetHeader
         label="Scale lock"
         title={scaleLock ? formatScaleName(scaleLock) : 'All notes'}
+        detail={
+          scaleLock?.scale === 'pentatonic' ? 'Minor, five notes' : undefined
+        }
         summary={summarizeBeat(beat)}
         closeLabel="Done"
       />
@@ -50,27 +44,30 @@ export function ScaleLockSheet() {
         <OptionSelector
           label="Scale"
           options={SCALE_OPTIONS}
-          value={scaleLock?.scale ?? 'off'}
-          onChange={selectScale}
+          value={scaleLock?.scale}
+          onChange={scale => changeLock({ scale })}
         />
       </LabeledRow>
       <LabeledRow label="Root">
         <RootPicker
           scaleLock={scaleLock}
-          onChange={root => applyLock({ ...lastLock, root })}
+          onChange={root => changeLock({ root })}
         />
-      </LabeledRow>
-      <LabeledRow>
         <Text variant="caption" color="textSecondary" style={styles.note}>
           Keys outside the scale are dimmed and play the nearest note in it.
-          Notes already in the beat stay as they are.
         </Text>
       </LabeledRow>
       <ClosingRule />
+      <ActionRow
+        title="Turn off"
+        isDestructive
+        disabled={scaleLock === undefined}
+        onPress={() => editor.apply(edited => setScaleLock(edited, undefined))}
+      />
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { paddingVertical: SPACING.md },
+  note: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
 });

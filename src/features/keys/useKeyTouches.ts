@@ -1,8 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useStableCallback } from '../../components/useStableCallback';
 import {
   type SurfaceTouch,
   useTouchSurface,
@@ -17,8 +18,19 @@ export type TouchedKeys = Record<number, PlayableKey | null>;
 /** Plays `keys` from one multi-touch surface, without a React render. */
 export function useKeyTouches(keys: readonly PlayableKey[]) {
   const { engine, recorder } = useApplication();
-  const { pressKey, releaseKey, releaseAllKeys } = recorder;
+  const navigation = useNavigation();
+  const { releaseKey, releaseAllKeys } = recorder;
   const touchedKeys = useSharedValue<TouchedKeys>({});
+
+  // A press queued on the UI thread can arrive after the keyboard has been
+  // removed, when no release would follow it.
+  const pressKey = useStableCallback<Parameters<typeof recorder.pressKey>>(
+    (...args) => {
+      if (navigation.isFocused()) {
+        recorder.pressKey(...args);
+      }
+    },
+  );
 
   // A finger that stays down afterwards is ignored until it lifts.
   const releaseAll = useCallback(() => {

@@ -96,7 +96,7 @@ export function ChannelStrip({
 
 const styles = StyleSheet.create({
   strip: { flex: 1, gap: SPACING.sm },
-  compactStrip: { flex: 1, flexDirection: 'row', paddingRight: SPACING.xs },
+  compactStrip: { flex: 1, flexDirection: 'row', paddingTop: SPACING.xs },
   sideColumn: { width: 72, justifyContent: 'space-between' },
   title: { alignItems: 'center' },
   heading: { height: EDITOR_TOUCH_TARGET, justifyContent: 'center' },

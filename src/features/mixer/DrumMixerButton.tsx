@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { isKitLocked } from '../../billing/gating';
 import { Icon } from '../../components/Icon';
@@ -9,13 +8,14 @@ import { Touchable } from '../../components/Touchable';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { EDITOR_TOUCH_TARGET, HAIRLINE, useColors } from '../../theme';
+import { useIsPro } from '../paywall/useIsPro';
 
 /** The Drums channel's name, which opens the mix of each drum. */
 export function DrumMixerButton() {
   const navigation = useNavigation();
   const colors = useColors();
-  const { entitlement, proAccess } = useApplication();
-  const isPro = useStore(entitlement.store, state => state.isPro);
+  const { proAccess } = useApplication();
+  const isPro = useIsPro();
   const isLocked = useBeat(beat => isKitLocked(beat.kitId, isPro));
   const openSheet = () => navigation.navigate('DrumMixer');
 
@@ -27,7 +27,7 @@ export function DrumMixerButton() {
     >
       <View style={[styles.badge, { borderColor: colors.foreground }]}>
         <Text variant="smallLabel">Drums</Text>
-        <Icon name={isLocked ? 'lock' : 'chevronRight'} size={12} />
+        <Icon name={isLocked ? 'lock' : 'chevronRight'} size={10} />
       </View>
     </Touchable>
   );
@@ -38,9 +38,10 @@ const styles = StyleSheet.create({
   badge: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: 1,
     paddingVertical: 2,
     paddingLeft: 5,
-    paddingRight: 2,
+    paddingRight: 3,
     borderWidth: HAIRLINE,
   },
 });

@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { useBeat } from '../../context/useBeat';
-import { HAIRLINE, SPACING, useColors } from '../../theme';
+import { HAIRLINE, SPACING, useColors, useWindowLayout } from '../../theme';
 import { ChannelStrip } from './ChannelStrip';
 import { createDragGroups } from './dragGroups';
 import { TrackChannel } from './TrackChannel';
@@ -11,14 +11,21 @@ import { TrackChannel } from './TrackChannel';
 /** One channel for each track, and the master. */
 export function Mixer() {
   const colors = useColors();
+  const { isCompact } = useWindowLayout();
   const tracks = useBeat(beat => beat.tracks);
   const masterVolume = useBeat(beat => beat.masterVolume);
   const [dragGroups] = useState(createDragGroups);
+  const rule = (
+    <View style={[styles.rule, { backgroundColor: colors.border }]} />
+  );
 
   return (
     <View style={styles.channels}>
-      {tracks.map(track => (
-        <TrackChannel key={track.kind} track={track} dragGroups={dragGroups} />
+      {tracks.map((track, index) => (
+        <Fragment key={track.kind}>
+          {isCompact && index > 0 && rule}
+          <TrackChannel track={track} dragGroups={dragGroups} />
+        </Fragment>
       ))}
       {tracks.length <= 1 && (
         <View style={styles.message}>
@@ -35,7 +42,7 @@ export function Mixer() {
           </Text>
         </View>
       )}
-      <View style={[styles.rule, { backgroundColor: colors.border }]} />
+      {rule}
       <ChannelStrip
         channel="master"
         name="Master"

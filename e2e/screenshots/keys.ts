@@ -1,0 +1,47 @@
+import type { Page } from '@playwright/test';
+
+import {
+  expect,
+  getPoint,
+  type ScreenshotState,
+  startNewBeat,
+  switchTab,
+  touchDown,
+} from '../support';
+
+async function openKeys(page: Page): Promise<void> {
+  await startNewBeat(page);
+  await switchTab(page, 'Keys');
+}
+
+async function selectScale(page: Page): Promise<void> {
+  await openKeys(page);
+  await page.getByRole('button', { name: /^Scale lock/ }).tap();
+  await page.getByRole('radio', { name: 'pentatonic' }).tap();
+  await page.getByRole('radio', { name: 'F sharp' }).tap();
+}
+
+export const SCREENSHOTS: ScreenshotState[] = [
+  { name: 'free', setUp: openKeys },
+  {
+    name: 'chord',
+    scenario: 'pro',
+    async setUp(page) {
+      await openKeys(page);
+      await page.getByTestId('instrument-epiano').tap();
+      const points = [48, 51, 55].map(midiNote =>
+        getPoint(page.getByTestId(`key-${midiNote}`), 0.5, 0.8),
+      );
+      await touchDown(page, ...(await Promise.all(points)));
+    },
+  },
+  { name: 'scale-sheet', setUp: selectScale },
+  {
+    name: 'scale-locked',
+    async setUp(page) {
+      await selectScale(page);
+      await page.getByRole('button', { name: 'Done' }).tap();
+      await expect(page.getByRole('dialog')).toBeHidden();
+    },
+  },
+];

@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+
+import {
+  expect,
+  getPoint,
+  type ScreenshotState,
+  startNewBeat,
+  switchTab,
+  tapTargets,
+} from '../support';
+
+async function playInMixer(page: Page, beatName: string): Promise<void> {
+  await page.getByTestId('beat-row').filter({ hasText: beatName }).tap();
+  await switchTab(page, 'Mixer');
+  await page.getByRole('button', { name: 'Play', exact: true }).tap();
+}
+
+export const SCREENSHOTS: ScreenshotState[] = [
+  {
+    name: 'one-track',
+    async setUp(page) {
+      await startNewBeat(page);
+      await switchTab(page, 'Mixer');
+    },
+  },
+  {
+    name: 'solo',
+    scenario: 'save-limit',
+    async setUp(page) {
+      await playInMixer(page, 'Night Bus');
+      await page.getByRole('switch', { name: 'Solo Bass' }).tap();
+    },
+  },
+  {
+    name: 'four-tracks',
+    scenario: 'pro,sample-library',
+    async setUp(page) {
+      await playInMixer(page, 'Cold Open');
+      await switchTab(page, 'Keys');
+      await page.getByTestId('instrument-synth').tap();
+      const recordButton = page.getByRole('button', { name: 'Record' });
+      await recordButton.tap();
+      await tapTargets(page, page.getByTestId('key-58'));
+      await recordButton.tap();
+      await switchTab(page, 'Mixer');
+      await page.getByRole('switch', { name: 'Mute Bass' }).tap();
+    },
+  },
+  {
+    name: 'locked-kit',
+    scenario: 'pro-lapsed',
+    setUp: page => playInMixer(page, 'Cold Open'),
+  },
+  {
+    name: 'drums',
+    scenario: 'save-limit',
+    async setUp(page) {
+      await playInMixer(page, 'Night Bus');
+      await page.getByRole('button', { name: 'Mix each drum' }).tap();
+      await page.getByRole('checkbox', { name: 'Mute Kick' }).tap();
+      await page.getByTestId('voice-hatClosed').tap();
+      const slider = page.getByRole('slider', { name: 'Hat volume' });
+      await tapTargets(page, await getPoint(slider, 0.6));
+      await expect(slider).not.toHaveAttribute('aria-valuenow', '100');
+    },
+  },
+];
