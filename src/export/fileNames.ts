@@ -2,8 +2,12 @@ import sanitize from 'sanitize-filename';
 
 const FALLBACK_NAME = 'Beat';
 
-/** A leading dot hides the file, and a lone surrogate has no UTF-8 encoding. */
-const UNSAFE_PATTERN = /^\.|[\uD800-\uDFFF]/gu;
+/** A lone surrogate has no UTF-8 encoding, and makes `encodeURIComponent` throw. */
+function replaceLoneSurrogates(text: string): string {
+  return Array.from(text, codePoint =>
+    /^[\uD800-\uDFFF]$/.test(codePoint) ? '_' : codePoint,
+  ).join('');
+}
 
 /** A name that Windows reserves, such as "Aux", gets a prefix and stays readable. */
 function replaceUnsafeText(text: string): string {
@@ -15,8 +19,9 @@ function replaceUnsafeText(text: string): string {
  * bytes, which leaves room for any suffix within the 255-byte limit.
  */
 export function sanitizeBeatName(name: string): string {
-  const safeName = sanitize(name.trim().replace(UNSAFE_PATTERN, '_'), {
-    replacement: replaceUnsafeText,
-  });
-  return safeName || FALLBACK_NAME;
+  // A leading dot would hide the file.
+  const visibleName = replaceLoneSurrogates(name).trim().replace(/^\./, '_');
+  return (
+    sanitize(visibleName, { replacement: replaceUnsafeText }) || FALLBACK_NAME
+  );
 }

@@ -1,0 +1,113 @@
+import { spawnSync } from 'node:child_process';
+import {
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { createTestBeat } from '../../testing/testBeats';
+import { runRenderCommand } from '../runRenderCommand';
+
+const BEAT = createTestBeat(
+  [
+    { index: 2, voice: 'kick' },
+    { index: 4, voice: '36' },
+  ],
+  { humanize: true },
+);
+
+let directory: string;
+
+function writeInput(content: unknown): void {
+  const text = typeof content === 'string' ? content : JSON.stringify(content);
+  writeFileSync(path.join(directory, 'beat.json'), text);
+}
+
+const render = (...args: string[]) =>
+  runRenderCommand(['beat.json', ...args], directory);
+const readOutput = (name: string) => readFileSync(path.join(directory, name));
+
+beforeEach(() => {
+  directory = mkdtempSync(path.join(tmpdir(), 'tactus-render-'));
+  writeInput(BEAT);
+});
+
+afterEach(() => rmSync(directory, { recursive: true }));
+
+describe('the render command', () => {
+  it('writes a WAV of the requested loops, creating its directory', async () => {
+    await render('new/out.wav', '--loops', '2');
+    expect(readOutput('new/out.wav')).toHaveLength(705644);
+  });
+
+  it('writes stems into a directory', async () => {
+    await render('stems', '--format=stems');
+    expect(readdirSync(path.join(directory, 'stems')).sort()).toEqual([
+      'Test beat - Bass.wav',
+      'Test beat - Drums.wav',
+    ]);
+  });
+
+  it('writes MIDI', async () => {
+    await render('out.mid', '--format', 'midi');
+    expect(readOutput('out.mid').toString('latin1', 0, 4)).toBe('MThd');
+  });
+
+  it('gives the same bytes for the same seed only', async () => {
+    await render('a.wav', '--seed', '2');
+    await render('b.wav', '--seed', '2');
+    await render('c.wav', '--seed', '3');
+    expect(readOutput('a.wav').equals(readOutput('b.wav'))).toBe(true);
+    expect(readOutput('a.wav').equals(readOutput('c.wav'))).toBe(false);
+  });
+
+  it('reads a file with a byte order mark', async () => {
+    writeInput(`\uFEFF${JSON.stringify(BEAT)}`);
+    await render('out.wav');
+    expect(readOutput('out.wav')).toHaveLength(352844);
+  });
+
+  it.each([
+    ['bpm', { ...BEAT, bpm: 300 }],
+    ['kitId', { ...BEAT, kitId: 'jazz' }],
+    [
+      'tracks[0].steps[0].velocity',
+      createTestBeat([{ index: 0, voice: 'kick', velocity: 0 }]),
+    ],
+    ['steps', createTestBeat()],
+    ['masterVolume', { ...BEAT, masterVolume: 0 }],
+    ['as JSON', '{"bpm": 120'],
+  ])('names "%s" in its error and writes no file', async (text, input) => {
+    writeInput(input);
+    await expect(render('out.wav')).rejects.toThrow(text);
+    expect(readdirSync(directory)).toEqual(['beat.json']);
+  });
+
+  it.each([
+    ['--loops "3"', ['out.wav', '--loops', '3']],
+    ['--seed "1.5"', ['out.wav', '--seed', '1.5']],
+    ['--format "mp3"', ['out.wav', '--format', 'mp3']],
+    ['--loop', ['out.wav', '--loop', '2']],
+    ['Usage', []],
+    ['Usage', ['out.wav', '2']],
+    ['is the input file', ['./beat.json']],
+  ])('reports %s for the arguments %j', async (text, args) => {
+    await expect(render(...args)).rejects.toThrow(text);
+    expect(readdirSync(directory)).toEqual(['beat.json']);
+  });
+
+  it('exits with code 1 and prints only the message for invalid input', () => {
+    writeInput({ ...BEAT, swing: 80 });
+    const { status, stderr } = spawnSync(
+      process.execPath,
+      ['--import', 'tsx', 'dev/render/main.ts', 'beat.json', 'out.wav'],
+      { encoding: 'utf8', env: { ...process.env, INIT_CWD: directory } },
+    );
+    expect(status).toBe(1);
+    expect(stderr).toMatch(/is not a valid beat:\n.*75\n.*at swing\n$/);
+  });
+});

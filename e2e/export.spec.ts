@@ -1,0 +1,60 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+import { WaveFile } from 'wavefile';
+
+import { expect, openApp, test } from './support';
+
+function getSheetButton(page: Page, name: string) {
+  return page.getByRole('dialog').getByRole('button', { name, exact: true });
+}
+
+/** Taps `buttonName` in the sheet, and returns the file that the app shares. */
+async function receiveFile(page: Page, buttonName = 'Export') {
+  const downloadPromise = page.waitForEvent('download');
+  await getSheetButton(page, buttonName).tap();
+  const download = await downloadPromise;
+  const bytes = await readFile(await download.path());
+  return { name: download.suggestedFilename(), bytes };
+}
+
+test('acceptance check 12: exporting 2 loops shares a WAV twice as long as the beat', async ({
+  page,
+}) => {
+  await openApp(page, 'pro,sample-library');
+  await page.getByRole('button', { name: /^Night Bus,/ }).tap();
+  await page.getByRole('button', { name: 'Export', exact: true }).tap();
+  await page.getByRole('radio', { name: '2 loops' }).tap();
+  const { name, bytes } = await receiveFile(page);
+
+  const wav = new WaveFile(bytes);
+  const [left] = wav.getSamples() as unknown as Float64Array[];
+  const peak = left.reduce((max, value) => Math.max(max, Math.abs(value)), 0);
+  expect(name).toBe('Night Bus.wav');
+  expect(wav.fmt).toMatchObject({
+    numChannels: 2,
+    sampleRate: 44100,
+    bitsPerSample: 16,
+  });
+  // Two bars at 92 BPM are 230,087 frames.
+  expect(left.length).toBe(460174);
+  expect(peak).toBeGreaterThan(5000);
+  expect(peak).toBeLessThanOrEqual(29203);
+
+  const sharedAgain = await receiveFile(page, 'Share again');
+  expect(sharedAgain.bytes.equals(bytes)).toBe(true);
+});
+
+test('a free user meets the Paywall, and buying continues to the export', async ({
+  page,
+}) => {
+  await openApp(page, 'save-limit');
+  await page.getByRole('button', { name: 'Actions for Stairwell' }).tap();
+  await getSheetButton(page, 'Export').tap();
+  await page.getByRole('button', { name: 'Buy', exact: true }).tap();
+  await page.getByRole('radio', { name: 'MIDI' }).tap();
+  const { name, bytes } = await receiveFile(page);
+
+  expect(name).toBe('Stairwell.mid');
+  expect(bytes.toString('latin1', 0, 4)).toBe('MThd');
+});

@@ -1,0 +1,112 @@
+import type { Page } from '@playwright/test';
+
+import {
+  expect,
+  type ScreenshotState,
+  startNewBeat,
+  switchTab,
+} from '../support';
+
+const SCENARIO = 'pro,sample-library';
+const LONG_NAME = 'Wednesday Morning Warehouse Demo, Take 2';
+
+function tapButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).last().tap();
+}
+
+async function waitForText(page: Page, text: string): Promise<void> {
+  await expect(page.getByRole('dialog').getByText(text).first()).toBeVisible();
+}
+
+async function openSheet(page: Page): Promise<void> {
+  await tapButton(page, 'Export');
+  await waitForText(page, 'Loops');
+}
+
+async function openNightBus(page: Page): Promise<void> {
+  await tapButton(page, /^Night Bus,/);
+  await openSheet(page);
+  await page.getByRole('radio', { name: '2 loops' }).tap();
+}
+
+/** The first write never finishes, so the progress bar stands still. */
+async function startBlockedRender(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    window.preview.fileSystem.appendFile = () => new Promise(() => {});
+  });
+  await tapButton(page, 'Export');
+  await expect(page.getByRole('progressbar')).toHaveText(/[7-9]\d%/);
+}
+
+/** A state that follows opening the sheet from the editor. */
+function createState(
+  name: string,
+  expectedText: string,
+  act: (page: Page) => Promise<void>,
+): ScreenshotState {
+  return {
+    name,
+    scenario: SCENARIO,
+    async setUp(page) {
+      await openNightBus(page);
+      await act(page);
+      await waitForText(page, expectedText);
+    },
+  };
+}
+
+export const SCREENSHOTS: ScreenshotState[] = [
+  { name: 'ready', scenario: SCENARIO, setUp: openNightBus },
+  createState('rendering', 'Rendering', startBlockedRender),
+  createState('done', 'Ready to share', page => tapButton(page, 'Export')),
+  createState('cancelled', 'Export cancelled', async page => {
+    await startBlockedRender(page);
+    await tapButton(page, 'Cancel');
+  }),
+  createState('failed', 'Export failed', async page => {
+    await page.evaluate(() => {
+      window.preview.faults.isSampleLoadingFailing = true;
+    });
+    await tapButton(page, 'Export');
+  }),
+  createState('not-enough-space', 'Not enough space', async page => {
+    await page.evaluate(() => window.preview.fileSystem.setCapacity(0));
+    await tapButton(page, 'Export');
+  }),
+  createState('locked', 'Export needs Pro', page =>
+    page.evaluate(() => window.preview.billing.expireSubscription()),
+  ),
+  {
+    name: 'empty',
+    async setUp(page) {
+      await startNewBeat(page);
+      await openSheet(page);
+    },
+  },
+  {
+    name: 'muted',
+    scenario: SCENARIO,
+    async setUp(page) {
+      await tapButton(page, /^Night Bus,/);
+      await switchTab(page, 'Mixer');
+      for (const name of ['Mute Drums', 'Mute Bass']) {
+        await page.getByRole('switch', { name }).tap();
+      }
+      await openSheet(page);
+      await waitForText(page, 'Everything is muted');
+    },
+  },
+  {
+    name: 'stems-from-library',
+    scenario: SCENARIO,
+    async setUp(page) {
+      await tapButton(page, 'Actions for Cold Open');
+      await tapButton(page, 'Rename');
+      await page.getByRole('textbox', { name: 'Name' }).fill(LONG_NAME);
+      await page.keyboard.press('Enter');
+      await tapButton(page, `Actions for ${LONG_NAME}`);
+      await openSheet(page);
+      await page.getByRole('radio', { name: 'Stems' }).tap();
+    },
+  },
+];

@@ -1,0 +1,215 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { createFakeClock } from '../../../dev/clock.fake';
+import { createTestBeat, fillRow } from '../../../dev/testing/testBeats';
+import { EXPORT_FORMATS, type ExportFormat } from '../exportPlan';
+import type { ExportDependencies } from '../exportService';
+import { createExportTask } from '../exportTask';
+import { createPulseAudio, createTestExporter } from './testExport';
+
+const HOUR_MS = 60 * 60 * 1000;
+
+/** Three batches, and a WAV of 176,444 bytes. */
+const BEAT = createTestBeat(
+  [
+    ...fillRow('kick', { ratchetCount: 4 }),
+    ...fillRow('snare', { ratchetCount: 4 }),
+    ...fillRow('36'),
+  ],
+  { bpm: 240 },
+);
+
+/** `onOperation` runs before each call to the audio backend or the file system. */
+function setUp(
+  format: ExportFormat = 'wav',
+  overrides: Partial<ExportDependencies> = {},
+) {
+  const audio = createPulseAudio();
+  const test = createTestExporter({ audio, ...overrides });
+  const operations: string[] = [];
+  const hooks = { onOperation() {} };
+
+  function observe<Target extends object>(target: Target, names: string[]) {
+    for (const name of names) {
+      const original = Reflect.get(target, name) as Function;
+      Reflect.set(target, name, (...parameters: unknown[]) => {
+        operations.push(name);
+        hooks.onOperation();
+        return original(...parameters);
+      });
+    }
+  }
+  observe(audio, ['decodeSample', 'createOfflineContext']);
+  observe(test.fileSystem, ['createDirectory', 'appendFile', 'moveFile']);
+  test.exporter.setOptions({ format });
+  const getJob = () => test.exporter.store.getState().job;
+  return { ...test, operations, hooks, getJob };
+}
+
+async function countOperations(format: ExportFormat): Promise<number> {
+  const { exporter, operations } = setUp(format);
+  await exporter.startExport(BEAT);
+  return operations.length;
+}
+
+describe.each(EXPORT_FORMATS)('a %s export', format => {
+  it('reports progress that rises in steps from 0 to 1', async () => {
+    const { exporter } = setUp(format);
+    const values: number[] = [];
+    exporter.store.subscribe(({ job }) => {
+      if (job.state === 'rendering') {
+        values.push(job.progress);
+      }
+    });
+    await exporter.startExport(BEAT);
+    expect(values).toEqual([...new Set(values)].sort());
+    expect([values[0], values.at(-1)]).toEqual([0, 1]);
+    expect(values.length).toBeGreaterThan(10);
+  });
+
+  it('stops within one batch and leaves no file when cancelled at any stage', async () => {
+    const operationCount = await countOperations(format);
+    for (let count = 1; count <= operationCount; count += 1) {
+      const test = setUp(format);
+      test.hooks.onOperation = () => {
+        if (test.operations.length === count) {
+          test.exporter.cancelExport();
+        }
+      };
+      await test.exporter.startExport(BEAT);
+      const laterOperations = test.operations.slice(count);
+      expect(laterOperations).not.toContain('createOfflineContext');
+      expect(
+        laterOperations.filter(name => name === 'appendFile').length,
+      ).toBeLessThanOrEqual(1);
+      expect(test.getJob()).toEqual({ state: 'cancelled' });
+      expect(test.fileSystem.listFiles()).toEqual([]);
+      expect(test.share.shares).toEqual([]);
+    }
+  });
+
+  it('fails and leaves no file when any stage throws', async () => {
+    const operationCount = await countOperations(format);
+    for (let count = 1; count <= operationCount; count += 1) {
+      const test = setUp(format);
+      test.hooks.onOperation = () => {
+        if (test.operations.length === count) {
+          throw new Error('Injected failure');
+        }
+      };
+      await test.exporter.startExport(BEAT);
+      expect(test.getJob()).toEqual({
+        state: 'failed',
+        failure: 'renderFailed',
+      });
+      expect(test.fileSystem.listFiles()).toEqual([]);
+    }
+  });
+});
+
+describe('the export job', () => {
+  it('shares the same file again without rendering', async () => {
+    const { exporter, share, operations } = setUp();
+    await exporter.startExport(BEAT);
+    operations.length = 0;
+    await exporter.shareFiles();
+    expect(share.shares.map(([file]) => file!.name)).toEqual([
+      'Test beat.wav',
+      'Test beat.wav',
+    ]);
+    expect(operations).toEqual([]);
+  });
+
+  it('ignores a second start while rendering', async () => {
+    const { exporter, share } = setUp();
+    await Promise.all([exporter.startExport(BEAT), exporter.startExport(BEAT)]);
+    expect(share.shares).toHaveLength(1);
+  });
+
+  it('runs undisturbed by a cancelled job that is still ending', async () => {
+    const { exporter, share, fileSystem, getJob } = setUp();
+    const cancelledExport = exporter.startExport(BEAT);
+    await setImmediate();
+    exporter.cancelExport();
+    await exporter.startExport({ ...BEAT, name: 'Second' });
+    await cancelledExport;
+    expect(getJob().state).toBe('done');
+    expect(share.shares).toMatchObject([[{ name: 'Second.wav' }]]);
+    expect(fileSystem.listFiles()).toHaveLength(1);
+  });
+
+  it('returns to idle when an option changes, and keeps the shared file', async () => {
+    const { exporter, fileSystem, getJob } = setUp();
+    await exporter.startExport(BEAT);
+    exporter.setOptions({ loops: 2 });
+    expect(getJob()).toEqual({ state: 'idle' });
+    expect(fileSystem.listFiles()).toHaveLength(1);
+  });
+
+  it('reports a share sheet that fails', async () => {
+    const share = { shareFiles: () => Promise.reject(new Error('No app')) };
+    const { exporter, getJob } = setUp('wav', { share });
+    await exporter.startExport(BEAT);
+    expect(getJob()).toEqual({ state: 'failed', failure: 'shareFailed' });
+  });
+});
+
+describe('disk space', () => {
+  const STORAGE_FULL = { state: 'failed', failure: 'storageFull' };
+
+  it('is checked for all stems before rendering', async () => {
+    const { exporter, fileSystem, operations, getJob } = setUp('stems');
+    fileSystem.setCapacity(1_300_000);
+    await exporter.startExport(BEAT);
+    expect([getJob(), operations]).toEqual([STORAGE_FULL, []]);
+  });
+
+  it('is named as the cause when it runs out during the write', async () => {
+    const { exporter, fileSystem, hooks, getJob } = setUp();
+    hooks.onOperation = () => fileSystem.setCapacity(100_000);
+    await exporter.startExport(BEAT);
+    expect([getJob(), fileSystem.listFiles()]).toEqual([STORAGE_FULL, []]);
+  });
+
+  it('does not stop an export when it cannot be measured', async () => {
+    const { exporter, fileSystem, getJob } = setUp();
+    fileSystem.getFreeByteCount = () => Promise.reject(new Error('No statfs'));
+    await exporter.startExport(BEAT);
+    expect(getJob().state).toBe('done');
+  });
+});
+
+describe('removeExpiredFiles', () => {
+  it('removes a shared file after a day, and keeps a newer one', async () => {
+    const { exporter, fileSystem, clock } = setUp();
+    await exporter.startExport({ ...BEAT, name: 'Old' });
+    clock.advance(HOUR_MS);
+    await exporter.startExport({ ...BEAT, name: 'New' });
+    clock.advance(23 * HOUR_MS);
+    await exporter.removeExpiredFiles();
+    expect(fileSystem.listFiles()).toEqual([expect.stringMatching(/New.wav$/)]);
+  });
+
+  it('resolves before the first export', async () => {
+    await expect(
+      setUp().exporter.removeExpiredFiles(),
+    ).resolves.toBeUndefined();
+  });
+});
+
+describe('the export task', () => {
+  it('waits for a timer only after 8 ms of work', async () => {
+    const clock = createFakeClock();
+    const task = createExportTask({ clock });
+    const onResume = jest.fn();
+    clock.stall(7);
+    await task.advance();
+    clock.stall(1);
+    void task.advance().then(onResume);
+    await setImmediate();
+    expect(onResume).not.toHaveBeenCalled();
+    clock.advance(0);
+    await setImmediate();
+    expect(onResume).toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,157 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { FREE_SAMPLE_BEATS } from '../../../../dev/sampleBeats';
+import { createTestBeat } from '../../../../dev/testing/testBeats';
+import { openNewBeat } from '../../../app/__tests__/renderApp';
+import { renderLibrary } from '../../library/__tests__/renderLibrary';
+
+// Sheets and toasts update on timers, which must not fire between assertions.
+jest.useFakeTimers();
+
+const BEAT = createTestBeat([
+  { index: 0, voice: 'kick' },
+  { index: 4, voice: '36' },
+]);
+
+type App = Awaited<ReturnType<typeof openNewBeat>>;
+
+function pressControl(name: string, role = 'button'): void {
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
+}
+
+async function openSheet(beat = BEAT, isPro = true) {
+  const app = await openNewBeat({ isPro });
+  await act(async () => app.editor.load(beat));
+  pressControl('Export');
+  await act(app.waitUntilIdle);
+  return app;
+}
+
+async function waitUntilJobEnds({ exporter, waitUntilIdle }: App) {
+  await act(async () => {
+    do {
+      await waitUntilIdle();
+    } while (exporter.store.getState().job.state === 'rendering');
+  });
+}
+
+async function runExport(app: App, buttonName = 'Export') {
+  pressControl(buttonName);
+  await waitUntilJobEnds(app);
+}
+
+const listSharedNames = (app: App) =>
+  app.services.share.shares.map(files => files.map(file => file.name));
+
+describe('the Export sheet', () => {
+  it('names the file and its length for the chosen format and loops', async () => {
+    await openSheet();
+    expect(screen.getByText('Test beat.wav')).toBeTruthy();
+    expect(screen.getByText('2.0 s · 44.1 kHz · 16-bit')).toBeTruthy();
+
+    pressControl('Stems', 'radio');
+    expect(screen.getByText('Test beat - Drums.wav and 1 more')).toBeTruthy();
+
+    pressControl('MIDI', 'radio');
+    pressControl('4 loops', 'radio');
+    expect(screen.getByText('Test beat.mid')).toBeTruthy();
+    expect(screen.getByText('8.0 s · General MIDI')).toBeTruthy();
+  });
+
+  it('shares the unsaved beat, and shares it again on request', async () => {
+    const app = await openSheet();
+    await runExport(app);
+    await runExport(app, 'Share again');
+    expect(listSharedNames(app)).toEqual([
+      ['Test beat.wav'],
+      ['Test beat.wav'],
+    ]);
+  });
+
+  it('shows progress with the options disabled, until Cancel', async () => {
+    const app = await openSheet();
+    pressControl('Export');
+    expect(screen.getByRole('progressbar', { name: 'Rendering' })).toBeTruthy();
+    expect(screen.getByRole('radio', { name: 'MIDI' })).toBeDisabled();
+
+    await runExport(app, 'Cancel');
+    expect(screen.getByText('Export cancelled')).toBeTruthy();
+    expect(listSharedNames(app)).toEqual([]);
+  });
+
+  it('cancels the render as soon as it starts to close', async () => {
+    const app = await openSheet();
+    pressControl('Export');
+    await runExport(app, 'Close');
+    expect(listSharedNames(app)).toEqual([]);
+    expect(app.services.fileSystem.listFiles()).toEqual([]);
+  });
+
+  it('says "Not enough space", and succeeds on Try again', async () => {
+    const app = await openSheet();
+    app.services.fileSystem.setCapacity(0);
+    await runExport(app);
+    expect(screen.getByText('Not enough space')).toBeTruthy();
+
+    app.services.fileSystem.setCapacity(1e8);
+    await runExport(app, 'Try again');
+    expect(listSharedNames(app)).toEqual([['Test beat.wav']]);
+  });
+
+  it('disables its button with "Add some notes first" for an empty beat', async () => {
+    await openSheet(createTestBeat(), false);
+    expect(
+      screen.getByRole('button', { name: 'Add some notes first' }),
+    ).toBeDisabled();
+  });
+
+  it('says when everything is muted', async () => {
+    await openSheet({ ...BEAT, masterVolume: 0 });
+    expect(screen.getByText('Everything is muted')).toBeTruthy();
+    expect(
+      screen.getByRole('button', { name: 'Unmute a track first' }),
+    ).toBeDisabled();
+  });
+
+  it('opens the Paywall instead of exporting when Pro ends while it is open', async () => {
+    const app = await openSheet();
+    await act(async () => {
+      app.services.billing.refundPurchases();
+      await app.waitUntilIdle();
+    });
+    await runExport(app, 'Export with Pro');
+    expect(screen.getByText('Tactus Pro')).toBeTruthy();
+    expect(listSharedNames(app)).toEqual([]);
+  });
+});
+
+describe('the Export sheet in the Library', () => {
+  async function openActions() {
+    const app = await renderLibrary(FREE_SAMPLE_BEATS, { isPro: true });
+    await app.pressButton('Actions for Stairwell');
+    return app;
+  }
+
+  it('exports the saved beat', async () => {
+    const app = await openActions();
+    await app.pressButton('Export');
+    await runExport(app);
+    expect(listSharedNames(app)).toEqual([['Stairwell.wav']]);
+  });
+
+  it('says when the beat cannot be opened', async () => {
+    const app = await openActions();
+    await app.storage.setItem('beat/stairwell', '{');
+    await app.pressButton('Export');
+    expect(screen.getByText("Can't open this beat")).toBeTruthy();
+  });
+
+  it('reads the beat again after a failed read', async () => {
+    const app = await openActions();
+    app.storage.injectFaults(() => 'fail');
+    await app.pressButton('Export');
+    app.storage.clearFaults();
+    await app.pressButton('Try again');
+    expect(screen.getByText('Stairwell.wav')).toBeTruthy();
+  });
+});
