@@ -4,16 +4,16 @@ import path from 'node:path';
 import { format, resolveConfig } from 'prettier';
 import { WaveFile } from 'wavefile';
 
+import { SAMPLE_RATE } from '../../src/audio/webAudio';
 import {
   convertFramesToMs,
   convertMsToFrames,
   getPeak,
-  SAMPLE_RATE_HZ,
   type Signal,
 } from './dsp/signal';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
-export const SAMPLE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets/sounds');
+const SAMPLE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets/sounds');
 
 const INT16_MAX = 32767;
 const PEAK_COUNT = 24;
@@ -28,7 +28,7 @@ export async function writeSample(
   const frames = Int16Array.from(signal, value =>
     Math.round(value * INT16_MAX),
   );
-  wave.fromScratch(1, SAMPLE_RATE_HZ, '16', frames);
+  wave.fromScratch(1, SAMPLE_RATE, '16', frames);
   const file = path.join(SAMPLE_DIRECTORY, sampleFile);
   await mkdir(path.dirname(file), { recursive: true });
   await writeFile(file, wave.toBuffer());

@@ -5,7 +5,8 @@ import { ConverterType, create } from '@alexanderolsen/libsamplerate-js';
 import { OfflineAudioContext } from 'node-web-audio-api';
 import { SoundFont2 } from 'soundfont2';
 
-import { SAMPLE_RATE_HZ, type Signal, sumSignals } from './dsp/signal';
+import { SAMPLE_RATE } from '../../src/audio/webAudio';
+import { type Signal, sumSignals } from './dsp/signal';
 
 const INT16_FULL_SCALE = 32768;
 
@@ -28,7 +29,7 @@ export interface Recordings {
   ): Promise<Signal>;
 }
 
-/** The converter takes integer rates; scaling both keeps the error below 0.1 cent. */
+/** The converter takes integer rates. At its maximum, rounding is below 0.1 cent. */
 const CONVERTER_RATE_HZ = 192000;
 
 async function resample(input: Float32Array, speed: number): Promise<Signal> {
@@ -48,17 +49,17 @@ async function resample(input: Float32Array, speed: number): Promise<Signal> {
 
 /** The number of input frames that one output frame consumes. */
 function getSpeed(inputRateHz: number, semitones: number): number {
-  return (inputRateHz / SAMPLE_RATE_HZ) * 2 ** (semitones / 12);
+  return (inputRateHz / SAMPLE_RATE) * 2 ** (semitones / 12);
 }
 
 async function readAudioFile(file: string, semitones = 0): Promise<Signal> {
-  const context = new OfflineAudioContext(1, 1, SAMPLE_RATE_HZ);
+  const context = new OfflineAudioContext(1, 1, SAMPLE_RATE);
   const bytes = new Uint8Array(await readFile(file));
   const buffer = await context.decodeAudioData(bytes.buffer);
   const channels = Array.from({ length: buffer.numberOfChannels }, (_, index) =>
     buffer.getChannelData(index),
   );
-  return resample(sumSignals(channels), getSpeed(SAMPLE_RATE_HZ, semitones));
+  return resample(sumSignals(channels), getSpeed(SAMPLE_RATE, semitones));
 }
 
 export async function openRecordings(
@@ -96,7 +97,7 @@ export async function openRecordings(
     readSoundFontLoop(name, semitones, durationMs) {
       const { data, sampleRate, startLoop, endLoop } = findSample(name);
       const speed = getSpeed(sampleRate, semitones);
-      const length = Math.ceil((durationMs / 1000) * SAMPLE_RATE_HZ * speed);
+      const length = Math.ceil((durationMs / 1000) * SAMPLE_RATE * speed);
       const unrolled = Float32Array.from({ length }, (_, index) => {
         const loopIndex =
           startLoop + ((index - startLoop) % (endLoop - startLoop));

@@ -1,15 +1,10 @@
 import { INSTRUMENTS, KITS } from '../../src/sounds/catalog';
 
-export function listDrumFiles(): string[] {
-  return Object.values(KITS)
-    .flatMap(kit => Object.values(kit.voices))
-    .flatMap(voice => voice.layers)
-    .map(layer => layer.sampleFile);
-}
-
+/** Every `sampleFile` in the catalog. */
 export function listSampleFiles(): string[] {
-  const instrumentFiles = Object.values(INSTRUMENTS)
-    .flatMap(instrument => instrument.sampleMap)
-    .map(sample => sample.sampleFile);
-  return [...listDrumFiles(), ...instrumentFiles];
+  const voices = Object.values(KITS).flatMap(kit => Object.values(kit.voices));
+  return [
+    ...voices.flatMap(voice => voice.layers),
+    ...Object.values(INSTRUMENTS).flatMap(instrument => instrument.sampleMap),
+  ].map(sample => sample.sampleFile);
 }

@@ -65,15 +65,17 @@ export function createSaturator(driveDb: number, bias = 0): Effect {
 
 /**
  * Adds harmonics from 300 Hz to 2 kHz, peaking at `levelDb` relative to the
- * input, so that a bass sound is audible on a phone speaker.
+ * input, so that a bass sound is audible on a phone speaker. `effects` shape
+ * the harmonics only.
  */
-export function createExciter(levelDb: number): Effect {
+export function createExciter(levelDb: number, ...effects: Effect[]): Effect {
   const extractHarmonics = chainEffects(
     createLowPass(200),
     createSaturator(18, 0.6),
     createHighPass(300),
     createHighPass(300),
     createLowPass(2000),
+    ...effects,
   );
   return signal =>
     sumSignals([

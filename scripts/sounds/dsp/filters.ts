@@ -1,6 +1,7 @@
 import { type BiquadType, IirCoeffs, IirFilter } from 'fili';
 
-import { convertFramesToMs, type Effect, SAMPLE_RATE_HZ } from './signal';
+import { SAMPLE_RATE } from '../../../src/audio/webAudio';
+import { convertFramesToMs, type Effect } from './signal';
 
 function createBiquad(
   type: BiquadType,
@@ -9,7 +10,7 @@ function createBiquad(
   gainDb = 0,
 ): Effect {
   return signal => {
-    const options = { Fs: SAMPLE_RATE_HZ, Fc: frequencyHz, Q: q, gain: gainDb };
+    const options = { Fs: SAMPLE_RATE, Fc: frequencyHz, Q: q, gain: gainDb };
     const filter = new IirFilter([new IirCoeffs()[type](options)]);
     return signal.map(value => filter.singleStep(value));
   };
@@ -48,7 +49,7 @@ export function createSweptLowPass(
     let lowState = 0;
     return signal.map((value, index) => {
       const cutoffHz = getCutoffHz(convertFramesToMs(index));
-      const gain = Math.tan((Math.PI * cutoffHz) / SAMPLE_RATE_HZ);
+      const gain = Math.tan((Math.PI * cutoffHz) / SAMPLE_RATE);
       const band =
         (bandState + gain * (value - lowState)) / (1 + gain * (gain + 1 / q));
       const low = lowState + gain * band;

@@ -1,3 +1,4 @@
+import { SAMPLE_RATE } from '../../../src/audio/webAudio';
 import {
   combineHash,
   convertHashToFraction,
@@ -6,7 +7,7 @@ import {
 import {
   convertFramesToMs,
   convertMsToFrames,
-  SAMPLE_RATE_HZ,
+  scaleSignal,
   type Signal,
   sumSignals,
 } from './signal';
@@ -36,7 +37,7 @@ export function generateSine(
       frequencyHz,
     );
     const value = Math.sin(phase);
-    phase += (2 * Math.PI * currentHz) / SAMPLE_RATE_HZ;
+    phase += (2 * Math.PI * currentHz) / SAMPLE_RATE;
     return value;
   });
 }
@@ -49,22 +50,21 @@ export function generateNoise(seed: string): Signal {
   );
 }
 
-/** Sums every `stride`-th harmonic at amplitude 1/n, up to `MAX_HARMONIC_HZ`. */
-function generateHarmonics(
+/** Sums the harmonics up to `MAX_HARMONIC_HZ`, so nothing aliases. */
+export function generateSawtooth(
   frequencyHz: number,
-  stride: number,
   phaseCycles: number,
 ): Signal {
   const harmonicCount = Math.floor(MAX_HARMONIC_HZ / frequencyHz);
   return new Float32Array(FRAME_COUNT).map((_, index) => {
     const phase =
-      2 * Math.PI * (phaseCycles + (frequencyHz * index) / SAMPLE_RATE_HZ);
+      2 * Math.PI * (phaseCycles + (frequencyHz * index) / SAMPLE_RATE);
     // The Chebyshev recurrence gives each sin(n × phase) from the previous two.
-    const coefficient = 2 * Math.cos(stride * phase);
-    let previous = Math.sin((1 - stride) * phase);
+    const coefficient = 2 * Math.cos(phase);
+    let previous = 0;
     let current = Math.sin(phase);
     let sum = 0;
-    for (let harmonic = 1; harmonic <= harmonicCount; harmonic += stride) {
+    for (let harmonic = 1; harmonic <= harmonicCount; harmonic += 1) {
       sum += current / harmonic;
       const next = coefficient * current - previous;
       previous = current;
@@ -74,19 +74,22 @@ function generateHarmonics(
   });
 }
 
-export function generateSawtooth(
-  frequencyHz: number,
-  phaseCycles: number,
+/**
+ * Pulse waves of equal amplitude, each the difference of two sawtooth waves.
+ * Inharmonic frequencies sound metallic.
+ */
+export function generatePulses(
+  frequenciesHz: number[],
+  dutyCycle = 0.5,
 ): Signal {
-  return generateHarmonics(frequencyHz, 1, phaseCycles);
-}
-
-/** Square waves of equal amplitude. Inharmonic frequencies sound metallic. */
-export function generateSquares(frequenciesHz: number[]): Signal {
   return sumSignals(
-    frequenciesHz.map((frequencyHz, index) =>
+    frequenciesHz.flatMap((frequencyHz, index) => {
       // Staggered phases keep the edges from coinciding in the first frame.
-      generateHarmonics(frequencyHz, 2, index / (2 * frequenciesHz.length)),
-    ),
+      const phaseCycles = index / (2 * frequenciesHz.length);
+      return [
+        generateSawtooth(frequencyHz, phaseCycles),
+        scaleSignal(generateSawtooth(frequencyHz, phaseCycles - dutyCycle), -1),
+      ];
+    }),
   );
 }

@@ -1,16 +1,16 @@
-export const SAMPLE_RATE_HZ = 44100;
+import { SAMPLE_RATE } from '../../../src/audio/webAudio';
 
-/** Mono audio at `SAMPLE_RATE_HZ`; full scale is ±1. */
+/** Mono audio at `SAMPLE_RATE`; full scale is ±1. */
 export type Signal = Float32Array;
 
 export type Effect = (signal: Signal) => Signal;
 
 export function convertMsToFrames(timeMs: number): number {
-  return Math.round((timeMs * SAMPLE_RATE_HZ) / 1000);
+  return Math.round((timeMs * SAMPLE_RATE) / 1000);
 }
 
 export function convertFramesToMs(frameCount: number): number {
-  return (frameCount * 1000) / SAMPLE_RATE_HZ;
+  return (frameCount * 1000) / SAMPLE_RATE;
 }
 
 export function convertDbToGain(levelDb: number): number {

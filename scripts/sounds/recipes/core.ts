@@ -1,4 +1,5 @@
 import {
+  createDecay,
   createEnvelope,
   createExciter,
   createSaturator,
@@ -33,16 +34,16 @@ export const CORE_RECIPES: KitRecipes = {
     applyEffects(
       await readLayer(recordings, 'drum_bass', isSoft),
       createEnvelope({ 0: 0, 60: 0, 250: -16, 520: -50 }),
-      createPeakEq(3000, 7, 0.6),
-      createExciter(-8),
-      createSaturator(isSoft ? 2 : 0),
+      createSaturator(isSoft ? 3 : 0),
+      createPeakEq(3000, isSoft ? 0 : 6, 0.6),
+      createExciter(isSoft ? -8 : -6, createDecay(500)),
     ),
   kickAlt: async recordings =>
     applyEffects(
       await recordings.readSoundFont('Std Kick'),
       createPeakEq(2500, 3),
-      createExciter(-9),
-      createSaturator(5),
+      createExciter(-8, createDecay(500)),
+      createSaturator(3),
     ),
   snare: async (recordings, isSoft) =>
     applyEffects(
@@ -78,6 +79,7 @@ export const CORE_RECIPES: KitRecipes = {
     applyEffects(
       await recordings.readSonicPi('drum_cymbal_closed'),
       createHighPass(350),
+      createSaturator(4),
     ),
   hatPedal: async recordings =>
     applyEffects(

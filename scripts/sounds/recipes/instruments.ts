@@ -1,6 +1,12 @@
 import type { InstrumentId } from '../../../src/core/soundIds';
-import { createDecay, createEnvelope, createSaturator } from '../dsp/effects';
 import {
+  createDecay,
+  createEnvelope,
+  createExciter,
+  createSaturator,
+} from '../dsp/effects';
+import {
+  createHighPass,
   createHighShelf,
   createLowPass,
   createPeakEq,
@@ -21,26 +27,26 @@ const NOTE_DURATION_MS = 3400;
 
 /** Sample names and their measured pitches, as fractional MIDI notes. */
 const BASS_PITCHES = {
-  'Finger Bass EO': 28,
-  'Finger Bass A3': 36,
-  'Finger Bass D3': 41,
-  'Finger Bass G5': 48,
+  'Finger Bass EO': 28.04,
+  'Finger Bass A3': 36.01,
+  'Finger Bass D3': 40.975,
+  'Finger Bass G5': 47.99,
 };
 
 const EPIANO_PITCHES = {
-  'Rhodes C2': 24,
-  'Rhodes G2': 31,
-  'Rhodes C3': 36,
-  'Rhodes E3': 40,
-  'Rhodes C4': 48,
-  'Rhodes G4': 55,
-  'Rhodes C5': 60,
-  'Rhodes G5': 67,
+  'Rhodes C2': 23.95,
+  'Rhodes G2': 31.025,
+  'Rhodes C3': 36.03,
+  'Rhodes E3': 40.01,
+  'Rhodes C4': 47.98,
+  'Rhodes G4': 55.02,
+  'Rhodes C5': 60.025,
+  'Rhodes G5': 66.99,
   'Rhodes C6': 72,
   'Rhodes G6': 79,
-  'Rhodes C7': 84,
-  'Rhodes G7': 91,
-  'Rhodes C8': 96,
+  'Rhodes C7': 84.03,
+  'Rhodes G7': 90.975,
+  'Rhodes C8': 96.02,
 };
 
 const SYNTH_DETUNE_SEMITONES = 0.09;
@@ -68,7 +74,11 @@ const createBassNote: InstrumentRecipe = async (recordings, rootNote) =>
   applyEffects(
     await readNearestSample(recordings, BASS_PITCHES, rootNote),
     createSaturator(3, 0.25),
-    createPeakEq(800, 7, 0.6),
+    // Higher notes need less help to be audible on a phone speaker.
+    createExciter(-6 - Math.max(0, rootNote - 30) * 0.6),
+    createHighPass(convertNoteToHz(rootNote) / 2),
+    createPeakEq(900, 7, 0.6),
+    createSaturator(0),
     createLowPass(Math.max(4000, convertNoteToHz(rootNote) * 4)),
     createEnvelope({ 0: 0, 2400: -6, [NOTE_DURATION_MS]: -24 }),
   );
@@ -103,14 +113,21 @@ const createSynthNote: InstrumentRecipe = (_, rootNote) => {
 /** A tine piano with preamplifier drive. The recordings lack the tine's overtone. */
 const createEpianoNote: InstrumentRecipe = async (recordings, rootNote) => {
   const overtoneHz = convertNoteToHz(rootNote) * TINE_OVERTONE_RATIO;
+  // The recordings of the top octave decay quickly by themselves.
+  const decayDb = rootNote < 84 ? -9 : -2;
   return mixParts(
     [
       createPart(
         0,
         await readNearestSample(recordings, EPIANO_PITCHES, rootNote),
-        createEnvelope({ 0: 0, 2400: -9, [NOTE_DURATION_MS]: -24 }),
+        createEnvelope({
+          0: 0,
+          2400: decayDb,
+          [NOTE_DURATION_MS]: decayDb - 15,
+        }),
         createSaturator(-3, 0.3),
-        createHighShelf(1200, 6),
+        createHighPass(convertNoteToHz(rootNote) / 2),
+        createHighShelf(1200, 8),
       ),
       createPart(-20, generateSine(overtoneHz), createDecay(500)),
     ],

@@ -16,7 +16,7 @@ const SAMPLER_BIT_COUNT = 12;
 /** Tape saturation, then the converter and output filter of an early sampler. */
 function createSampler(driveDb: number, cutoffHz: number): Effect {
   return chainEffects(
-    createSaturator(driveDb, 0.15),
+    createSaturator(driveDb),
     createQuantizer(SAMPLER_BIT_COUNT),
     createLowPass(cutoffHz, 0.9),
     createLowPass(cutoffHz * 1.5),
@@ -58,8 +58,8 @@ export const LOFI_RECIPES: KitRecipes = {
     const hit = applyEffects(
       await recordings.readSoundFont('Std Kick 3', -2),
       createPeakEq(1200, 5),
-      createExciter(-7),
-      createSampler(6, 3800),
+      createExciter(-5, createDecay(600)),
+      createSampler(5, 3800),
     );
     return addVinylNoise(recordings, hit, 500);
   },
@@ -67,8 +67,8 @@ export const LOFI_RECIPES: KitRecipes = {
     const hit = applyEffects(
       await recordings.readSonicPi('bd_jazz', 3),
       createEnvelope({ 0: 0, 100: 0, 600: -24 }),
-      createExciter(-5),
-      createSampler(5, 2800),
+      createExciter(-3, createDecay(700)),
+      createSampler(4, 2800),
     );
     return addVinylNoise(recordings, hit, 1500);
   },
@@ -101,7 +101,8 @@ export const LOFI_RECIPES: KitRecipes = {
       createTrim(12),
       createHighPass(400),
       createHighPass(400),
-      createSampler(8, 5500),
+      createSampler(10, 5500),
+      createEnvelope({ 0: 0, 30: 0, 180: -18 }),
     ),
   hatClosed: async recordings =>
     applyEffects(

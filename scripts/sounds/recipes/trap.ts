@@ -12,11 +12,7 @@ import {
   createLowPass,
   createPeakEq,
 } from '../dsp/filters';
-import {
-  generateNoise,
-  generateSine,
-  generateSquares,
-} from '../dsp/generators';
+import { generateNoise, generatePulses, generateSine } from '../dsp/generators';
 import { convertNoteToHz, type Effect, type Signal } from '../dsp/signal';
 import { applyEffects, createPart, type KitRecipes, mixParts } from './recipe';
 
@@ -82,12 +78,12 @@ function createClap(): Signal {
   return mixParts([...bursts, body], createSaturator(6));
 }
 
-/** Inharmonic squares blended with noise at `noiseDb`, above `cutoffHz`. */
+/** Inharmonic square waves blended with noise at `noiseDb`, above `cutoffHz`. */
 function createMetal(cutoffHz: number, noiseDb: number, envelope: Effect) {
   const highPass = createHighPass(cutoffHz);
   return mixParts(
     [
-      createPart(0, generateSquares(METAL_OSCILLATORS_HZ), highPass),
+      createPart(0, generatePulses(METAL_OSCILLATORS_HZ), highPass),
       createPart(noiseDb, generateNoise(`trap metal ${cutoffHz}`), highPass),
     ],
     highPass,
@@ -105,10 +101,11 @@ function createTom(midiNote: number): Signal {
       createClick(-9, frequencyHz * 20),
     ],
     createSaturator(7, 0.2),
+    createExciter(-10, createDecay(400)),
   );
 }
 
-/** Synthesized and clipped hard, with a recorded finger snap. */
+/** Synthesized and clipped hard, with a recorded finger snap and cymbals. */
 export const TRAP_RECIPES: KitRecipes = {
   kick: () =>
     mixParts(
@@ -180,7 +177,7 @@ export const TRAP_RECIPES: KitRecipes = {
     ),
   cowbell: () =>
     applyEffects(
-      generateSquares([NOTES.G5, NOTES.D6].map(convertNoteToHz)),
+      generatePulses([NOTES.G5, NOTES.D6].map(convertNoteToHz)),
       createBandPass(1500, 1.2),
       createEnvelope({ 0: 0, 25: -9, 520: -70 }),
       createSaturator(3),
