@@ -1,6 +1,8 @@
 import type { CDPSession, Locator, Page } from '@playwright/test';
 
 const DRAG_MOVE_COUNT = 8;
+/** A finger lifted while moving starts a fling, which swallows the next tap. */
+const DRAG_END_HOLD_MS = 150;
 
 interface Point {
   x: number;
@@ -34,7 +36,7 @@ async function resolveTarget(target: TouchTarget): Promise<Point> {
 
 async function dispatchTouchEvent(
   page: Page,
-  type: 'touchStart' | 'touchMove' | 'touchEnd',
+  type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
   targets: TouchTarget[],
 ): Promise<void> {
   const points = await Promise.all(targets.map(resolveTarget));
@@ -60,6 +62,11 @@ export function touchMove(page: Page, ...targets: TouchTarget[]) {
 /** Lifts every finger. */
 export function touchUp(page: Page) {
   return dispatchTouchEvent(page, 'touchEnd', []);
+}
+
+/** Ends every touch as a system gesture does. */
+export function touchCancel(page: Page) {
+  return dispatchTouchEvent(page, 'touchCancel', []);
 }
 
 /**
@@ -89,6 +96,7 @@ export async function dragTouch(
       y: start.y + (end.y - start.y) * progress,
     });
   }
+  await page.waitForTimeout(DRAG_END_HOLD_MS);
   await touchUp(page);
 }
 
