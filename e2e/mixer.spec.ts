@@ -88,6 +88,7 @@ test('a drum’s tuning is saved and solo is not', async ({ page }) => {
   const tune = getSlider(page, 'Kick tune in semitones');
   await soloButton.tap();
   await sheetButton.tap();
+  await tune.tap({ trial: true });
   await tapTargets(page, await getPoint(tune, 0.99));
   await expect(tune).toHaveAttribute('aria-valuenow', '12');
   await page.getByRole('button', { name: 'Done' }).tap();

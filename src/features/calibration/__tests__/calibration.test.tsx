@@ -3,6 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../../../app/__tests__/renderApp';
 import { pressControl } from '../../keys/__tests__/editorDriver';
 
+jest.useFakeTimers();
+
 /** Opens the page on wireless headphones that connected without a route event. */
 async function openCalibration() {
   const app = await renderApp();

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestBeat } from '../../../../dev/testing/testBeats';
-import { renderApp } from '../../../app/__tests__/renderApp';
+import { openNewBeat } from '../../../app/__tests__/renderApp';
 
 export function pressControl(role: string, name: string | RegExp): void {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -22,10 +22,7 @@ export async function openEditorTab(
   tabName: 'Keys' | 'Sequencer' | 'Mixer',
   { beat = createTestBeat(), isPro = true } = {},
 ) {
-  const app = await renderApp({ isPro });
-  act(() => app.library.startNewBeat());
-  pressControl('button', 'New Beat');
-  await act(app.waitUntilIdle);
+  const app = await openNewBeat({ isPro });
   act(() => app.editor.load(beat));
   pressControl('tab', tabName);
   await act(app.waitUntilIdle);

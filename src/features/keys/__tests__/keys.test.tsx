@@ -6,6 +6,9 @@ import * as touchSurface from '../../../components/useTouchSurface';
 import { findTrack } from '../../../core/beat';
 import { openEditorTab, performAction, pressControl } from './editorDriver';
 
+// `scheduleOnRN` uses `queueMicrotask`.
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
+
 // Gesture Handler has no touch events in Jest, so tests call the surface's worklets.
 const surfaceSpy = jest.spyOn(touchSurface, 'useTouchSurface');
 

@@ -8,6 +8,8 @@ import {
   pressControl,
 } from '../../keys/__tests__/editorDriver';
 
+jest.useFakeTimers();
+
 const SNARE_AND_KICK = createTestBeat([
   { index: 0, voice: 'snare' },
   { index: 12, voice: 'kick' },

@@ -11,6 +11,8 @@ import {
   pressControl,
 } from '../../keys/__tests__/editorDriver';
 
+jest.useFakeTimers();
+
 /** One bass note that rings through the bar, and a snare at 1.5 s. */
 const BASS_AND_SNARE = createTestBeat([
   { index: 0, voice: '36', lengthInSteps: 16 },
