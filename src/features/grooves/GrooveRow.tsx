@@ -4,6 +4,7 @@ import { BeatThumbnail } from '../../components/BeatThumbnail';
 import { Icon } from '../../components/Icon';
 import { LabeledRow, useLabelColumnWidth } from '../../components/LabeledRow';
 import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
 import { Touchable } from '../../components/Touchable';
 import type { BeatSummary } from '../../core/beatSummary';
 import type { Groove } from '../../core/grooves';
@@ -20,6 +21,8 @@ interface GrooveRowProps {
   isSelected: boolean;
   isPlaying: boolean;
   onPress(): void;
+  /** Adds a Use button while the row is selected. */
+  onUse?(): void;
 }
 
 export function GrooveRow({
@@ -28,38 +31,50 @@ export function GrooveRow({
   isSelected,
   isPlaying,
   onPress,
+  onUse,
 }: GrooveRowProps) {
   const colors = useColors();
   const left = useLabelColumnWidth() - THUMBNAIL_SIZE - THUMBNAIL_MARGIN;
   const details = [`${bpm} BPM`, ...(swing > 0 ? [`swing ${swing}%`] : [])];
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      aria-label={[name, ...details].join(', ')}
-      accessibilityHint={isPlaying ? 'Stops playing' : 'Plays this groove'}
-      onPress={onPress}
-      style={[styles.row, isSelected && { backgroundColor: colors.surface }]}
-    >
-      <LabeledRow height={ROW_HEIGHT}>
-        <View style={styles.content}>
-          <View style={styles.text}>
-            <Text variant="action">{name}</Text>
-            <Text variant="smallLabel" color="textSecondary">
-              {details.join(' · ')}
-            </Text>
+    <View style={styles.row}>
+      <Touchable
+        role="radio"
+        aria-checked={isSelected}
+        aria-label={[name, ...details].join(', ')}
+        accessibilityHint={isPlaying ? 'Stops playing' : 'Plays this groove'}
+        onPress={onPress}
+        style={[styles.row, isSelected && { backgroundColor: colors.surface }]}
+      >
+        <LabeledRow height={ROW_HEIGHT}>
+          <View style={styles.content}>
+            <View style={styles.text}>
+              <Text variant="action">{name}</Text>
+              <Text variant="smallLabel" color="textSecondary">
+                {details.join(' · ')}
+              </Text>
+            </View>
+            <Icon
+              name={isPlaying ? 'stop' : 'play'}
+              size={16}
+              color={isSelected ? 'foreground' : 'textSecondary'}
+            />
           </View>
-          <Icon
-            name={isPlaying ? 'stop' : 'play'}
-            size={16}
-            color={isSelected ? 'foreground' : 'textSecondary'}
-          />
+        </LabeledRow>
+        <View style={[styles.thumbnail, { left }]}>
+          <BeatThumbnail summary={summary} size={THUMBNAIL_SIZE} />
         </View>
-      </LabeledRow>
-      <View style={[styles.thumbnail, { left }]}>
-        <BeatThumbnail summary={summary} size={THUMBNAIL_SIZE} />
-      </View>
-    </Touchable>
+      </Touchable>
+      {isSelected && onUse && (
+        <TextButton
+          variant="filled"
+          label="Use"
+          aria-label={`Use ${name}`}
+          onPress={onUse}
+          style={styles.useButton}
+        />
+      )}
+    </View>
   );
 }
 
@@ -67,5 +82,6 @@ const styles = StyleSheet.create({
   row: { justifyContent: 'center' },
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flex: 1, paddingVertical: SPACING.xs },
+  useButton: { position: 'absolute', right: SPACING.xxl + SPACING.md },
   thumbnail: { position: 'absolute' },
 });

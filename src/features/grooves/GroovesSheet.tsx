@@ -8,20 +8,25 @@ import { Button } from '../../components/Button';
 import { ClosingRule } from '../../components/LabeledRow';
 import { SheetHeader } from '../../components/SheetHeader';
 import { useApplication } from '../../context/ApplicationContext';
+import { setBars } from '../../core/beatEdits';
 import { summarizeBeat } from '../../core/beatSummary';
 import { applyGroove, type Groove, STARTER_GROOVES } from '../../core/grooves';
+import { useWindowLayout } from '../../theme';
 import { GrooveRow } from './GrooveRow';
 
-/** Plays each starter groove on the beat's own kit. Only the footer's button edits the beat. */
+/** Plays each starter groove on the beat's own kit. Only Use edits the beat. */
 export function GroovesSheet() {
   const { editor, engine } = useApplication();
   const navigation = useNavigation();
+  // A phone in landscape has no fixed footer, so the selected row has the button.
+  const { isCompact } = useWindowLayout();
   const previewBeat = useStore(engine.store, state => state.previewBeat);
   const [selectedGroove, setSelectedGroove] = useState<Groove>();
   const [previews] = useState(() =>
     STARTER_GROOVES.map(groove => {
       const beat = applyGroove(editor.getBeat(), groove);
-      return { groove, beat, summary: summarizeBeat(beat) };
+      // The kicks of both bars would fill the small thumbnail.
+      return { groove, beat, summary: summarizeBeat(setBars(beat, 1)) };
     }),
   );
 
@@ -38,21 +43,23 @@ export function GroovesSheet() {
   return (
     <BottomSheet
       footer={
-        <Button
-          label={
-            selectedGroove
-              ? `Use ${selectedGroove.name}`
-              : 'Tap a groove to hear it'
-          }
-          disabled={selectedGroove === undefined}
-          onPress={applySelectedGroove}
-        />
+        !isCompact && (
+          <Button
+            label={
+              selectedGroove
+                ? `Use ${selectedGroove.name}`
+                : 'Tap a groove to hear it'
+            }
+            disabled={selectedGroove === undefined}
+            onPress={applySelectedGroove}
+          />
+        )
       }
     >
       <SheetHeader
         label="Sequencer"
         title="Starter grooves"
-        detail="2 bars · drums and bass"
+        detail="Drums and bass"
       />
       <View role="radiogroup" aria-label="Starter grooves">
         {previews.map(({ groove, beat, summary }) => (
@@ -62,6 +69,7 @@ export function GroovesSheet() {
             summary={summary}
             isSelected={groove === selectedGroove}
             isPlaying={beat === previewBeat}
+            onUse={isCompact ? applySelectedGroove : undefined}
             onPress={() => {
               setSelectedGroove(groove);
               if (beat === previewBeat) {

@@ -9,23 +9,30 @@ import { useBeat } from '../../context/useBeat';
 import { getStepCount, VELOCITY_RANGE } from '../../core/beat';
 import { SPACING } from '../../theme';
 import type { CellEditor } from './useCellEditor';
+import { useFontScale } from './useFontScale';
+
+/** These fit "32 steps" and "100%", so that no control moves as its value changes. */
+const STEPPER_VALUE_WIDTH = 78;
+const SLIDER_VALUE_WIDTH = 48;
 
 interface CellEditorRowProps {
   cellEditor: CellEditor;
 }
 
 export function StepperRow(props: Adjustable) {
+  const valueWidth = STEPPER_VALUE_WIDTH * useFontScale();
   return (
     <LabeledRow label={props.label}>
-      <Stepper {...props} style={styles.stepper} />
+      <Stepper {...props} valueWidth={valueWidth} style={styles.stepper} />
     </LabeledRow>
   );
 }
 
 export function SliderRow(props: Adjustable) {
+  const valueWidth = SLIDER_VALUE_WIDTH * useFontScale();
   return (
     <LabeledRow label={props.label}>
-      <Slider {...props} valueWidth={SPACING.xxl} />
+      <Slider {...props} valueWidth={valueWidth} />
     </LabeledRow>
   );
 }

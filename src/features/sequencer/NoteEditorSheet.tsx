@@ -25,7 +25,11 @@ import {
   StepperRow,
   VelocityRow,
 } from './CellEditorRows';
-import { formatNoteNames, formatStepCount } from './cellValues';
+import {
+  formatCellLabel,
+  formatNoteNames,
+  formatStepCount,
+} from './cellValues';
 import { useCellEditor } from './useCellEditor';
 
 /** The keyboard of the top octave ends on the highest note. */
@@ -92,7 +96,7 @@ export function NoteEditorSheet({
   return (
     <BottomSheet>
       <SheetHeader
-        label={`${getTrackName(instrumentId)} · step ${cell.index + 1}`}
+        label={formatCellLabel(getTrackName(instrumentId), cell.index)}
         title={formatNoteNames(midiNotes, MAX_TITLE_LENGTH) || 'No note'}
         detail={isMonophonic ? undefined : 'Keys add or remove'}
         summary={useBeatSummary()}

@@ -12,7 +12,7 @@ import {
   SliderRow,
   VelocityRow,
 } from './CellEditorRows';
-import { type CellValues, formatPercent } from './cellValues';
+import { type CellValues, formatCellLabel, formatPercent } from './cellValues';
 import { getRow, getRowName } from './rows';
 import { useCellEditor } from './useCellEditor';
 
@@ -50,7 +50,7 @@ export function StepEditorSheet({
   return (
     <BottomSheet>
       <SheetHeader
-        label={`${rowName} · step ${cell.index + 1}`}
+        label={formatCellLabel(rowName, cell.index)}
         title={formatTitle(values)}
         summary={useBeatSummary()}
         closeLabel="Done"

@@ -31,6 +31,11 @@ export function useLabelWidth(): number {
   return Math.ceil(LABEL_TEXT_WIDTH * useFontScale()) + LABEL_PADDING;
 }
 
+/** Shows on mount that more drum rows follow. */
+function flashScrollIndicator(scrollView: ScrollView | null): void {
+  scrollView?.flashScrollIndicators();
+}
+
 interface StepGridProps {
   barIndex: number;
   selectedRowId: RowId;
@@ -76,7 +81,11 @@ export function StepGrid({ playheadPosition, ...props }: StepGridProps) {
               </Text>
             ))}
           </View>
-          <ScrollView style={styles.viewport}>
+          <ScrollView
+            ref={flashScrollIndicator}
+            persistentScrollbar
+            style={styles.viewport}
+          >
             <GridRows {...rowProps} rowIds={DRUM_ROW_IDS} testID="drum-grid" />
             {!areMelodicRowsPinned && melodicRows}
           </ScrollView>

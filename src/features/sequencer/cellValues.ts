@@ -41,6 +41,11 @@ export function formatStepCount(stepCount: number): string {
   return stepCount === 1 ? '1 step' : `${stepCount} steps`;
 }
 
+/** A no-break space keeps the number with its word when the label wraps. */
+export function formatCellLabel(rowName: string, index: number): string {
+  return `${rowName} · step\u00A0${index + 1}`;
+}
+
 export function formatPercent(value: number): string {
   return `${Math.round(value)}%`;
 }

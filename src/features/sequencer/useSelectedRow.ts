@@ -8,7 +8,7 @@ import { getMelodicRowIds, type RowId } from './rows';
 
 const DEFAULT_ROW_ID = 'kick';
 
-/** A newly added row becomes the selected one. Removing it selects the first row. */
+/** A new empty row becomes the selected one. Removing the selected row selects the first. */
 export function useSelectedRow(): [RowId, (rowId: RowId) => void] {
   const { editor } = useApplication();
   const [rowId, setRowId] = useState<RowId>(DEFAULT_ROW_ID);
@@ -20,7 +20,8 @@ export function useSelectedRow(): [RowId, (rowId: RowId) => void] {
     () =>
       editor.store.subscribe(({ beat }, previous) => {
         const addedRowId = getMelodicRowIds(beat).find(
-          id => findTrack(previous.beat, id) === undefined,
+          id =>
+            !findTrack(previous.beat, id) && !findTrack(beat, id)?.steps.length,
         );
         if (addedRowId !== undefined) {
           setRowId(addedRowId);

@@ -1,0 +1,148 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { measurePeak } from '../../../../dev/testing/signal';
+import { performAction, pressControl } from '../../keys/__tests__/editorDriver';
+import {
+  getStepName,
+  listHitTimesMs,
+  longPressStep,
+  openSequencer,
+  playUntil,
+  selectRow,
+  tapStep,
+  undo,
+} from './sequencerDriver';
+
+jest.useFakeTimers();
+
+function touchGrid(eventName: string, x: number, y: number) {
+  fireEvent(
+    screen.getByTestId('drum-grid', { includeHiddenElements: true }),
+    eventName,
+    {
+      nativeEvent: { locationX: x, locationY: y, pageX: x, pageY: y },
+    },
+  );
+}
+
+describe('tapping a step', () => {
+  it('cycles off, on, ghost and off', async () => {
+    await openSequencer();
+    const names = [1, 2, 3].map(() => {
+      tapStep(2);
+      return getStepName(2);
+    });
+    expect(names).toEqual([
+      'Kick, step 3, on',
+      'Kick, step 3, ghost',
+      'Kick, step 3, off',
+    ]);
+  });
+
+  it('acceptance check 5: plays a ghost step quieter, and keeps it after saving and reopening', async () => {
+    const app = await openSequencer([{ index: 12, voice: 'kick' }]);
+    tapStep(2);
+    tapStep(2);
+    await act(() => app.library.saveBeat('Ghost'));
+    const { id } = app.editor.getBeat();
+    act(() => app.library.startNewBeat());
+    expect(getStepName(2)).toBe('Kick, step 3, off');
+    await act(() => app.library.openBeat(id));
+    expect(getStepName(2)).toBe('Kick, step 3, ghost');
+
+    // Lets the audition of the first tap end.
+    act(() => app.clock.advance(3000));
+    playUntil(app, 1900);
+    const { left } = await app.render();
+    const ratio = measurePeak(left, 0.25, 0.5) / measurePeak(left, 1.5, 1.75);
+    // 0.35, give or take the difference between the kick's soft and hard samples.
+    expect(ratio).toBeGreaterThan(0.2);
+    expect(ratio).toBeLessThan(0.5);
+  });
+
+  it('plays a step that is turned on while stopped, and no other change', async () => {
+    const app = await openSequencer();
+    [0, 0, 0].forEach(tapStep);
+    expect(app.listVoices(/kick/)).toHaveLength(1);
+  });
+
+  it('leaves a step added during playback to the loop', async () => {
+    const app = await openSequencer();
+    playUntil(app, 400);
+    tapStep(4);
+    act(() => app.advanceTo(2600));
+    expect(listHitTimesMs(app, /kick/, 2600)).toEqual([500, 2500]);
+  });
+
+  it('is one undo entry a tap', async () => {
+    const app = await openSequencer();
+    [0, 0].forEach(tapStep);
+    undo(app);
+    expect(getStepName(0)).toBe('Kick, step 1, on');
+  });
+
+  it('acts on the whole of a held chord from its tail', async () => {
+    const app = await openSequencer(
+      ['60', '64'].map(voice => ({
+        trackKind: 'synth',
+        index: 0,
+        voice,
+        lengthInSteps: 4,
+      })),
+    );
+    selectRow('synth');
+    expect(getStepName(2)).toBe('Synth, step 3, held');
+    tapStep(2);
+    expect(app.editor.getBeat().tracks[1]?.steps).toMatchObject([
+      { index: 0, ghost: true },
+      { index: 0, ghost: true },
+    ]);
+  });
+});
+
+describe('the grid', () => {
+  it('turns on the touched cell and selects its row', async () => {
+    await openSequencer();
+    touchGrid('pressIn', 90, 100);
+    touchGrid('press', 90, 100);
+    expect(getStepName(4)).toBe('Snare, step 5, on');
+  });
+
+  it('ignores a swipe', async () => {
+    const app = await openSequencer();
+    touchGrid('pressIn', 90, 100);
+    touchGrid('pressMove', 120, 100);
+    touchGrid('press', 120, 100);
+    expect(app.editor.getBeat().tracks[0]?.steps).toEqual([]);
+  });
+
+  it('plays and selects a row whose label is tapped', async () => {
+    const app = await openSequencer();
+    selectRow('clap');
+    expect(screen.getByRole('button', { name: 'Clap' })).toBeSelected();
+    expect(app.listVoices()).toMatchObject([{ sampleFile: 'core/clap.wav' }]);
+  });
+});
+
+describe('the long-press hint', () => {
+  it('is dismissed by the first long-press', async () => {
+    const app = await openSequencer();
+    expect(screen.getByText(/^Hold a step/)).toBeOnTheScreen();
+    longPressStep(0);
+    expect(app.settings.store.getState().dismissedHints).toEqual([
+      'stepLongPress',
+    ]);
+  });
+
+  it('is dismissed by its button', async () => {
+    await openSequencer();
+    pressControl('button', 'Got it');
+    expect(screen.queryByText(/^Hold a step/)).toBeNull();
+  });
+});
+
+it('opens the step editor with a screen reader action', async () => {
+  await openSequencer();
+  performAction('Kick, step 3, off', 'longpress');
+  expect(screen.getByText('Kick · step 3')).toBeOnTheScreen();
+});
