@@ -69,6 +69,19 @@ export const SCREENSHOTS: ScreenshotState[] = [
       await expect(page.getByText('Keep what I played')).toBeVisible();
     },
   },
+  {
+    name: 'long-name',
+    async setUp(page) {
+      await openStudio(page);
+      await tapButton(page, 'Save');
+      const sheet = page.getByRole('dialog');
+      await sheet
+        .getByRole('textbox')
+        .fill('Sunday morning at the harbour, 2nd draft');
+      await sheet.getByRole('button', { name: 'Save' }).tap();
+      await expect(sheet).toBeHidden();
+    },
+  },
   { name: 'tempo', setUp: openTempoSheet },
   {
     name: 'tempo-error',

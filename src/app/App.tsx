@@ -1,15 +1,22 @@
-import { useEffect, useState } from 'react';
-
+import type { Application } from '../context/ApplicationContext';
 import { AppRoot } from './AppRoot';
 import { createApplication, startApplication } from './createApplication';
 import type { Services } from './services';
 
-export function App({ services }: { services: Services }) {
-  const [application] = useState(() => createApplication(services));
+// Android can recreate its activity, and iOS its scene, while JavaScript keeps
+// running. The remounted App must reuse the audio context and the listeners.
+const applications = new WeakMap<Services, Application>();
 
-  useEffect(() => {
+function getApplication(services: Services): Application {
+  let application = applications.get(services);
+  if (application === undefined) {
+    application = createApplication(services);
+    applications.set(services, application);
     void startApplication(application);
-  }, [application]);
+  }
+  return application;
+}
 
-  return <AppRoot application={application} />;
+export function App({ services }: { services: Services }) {
+  return <AppRoot application={getApplication(services)} />;
 }

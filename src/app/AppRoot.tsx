@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { StatusBar, StyleSheet } from 'react-native';
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -12,14 +12,14 @@ import {
   type Application,
   ApplicationContext,
 } from '../context/ApplicationContext';
-import { useColors, useIsDarkMode } from '../theme';
+import { DarkModeContext, getColors } from '../theme';
 import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './RootNavigator';
 
 /** The whole user interface of a running application. */
 export function AppRoot({ application }: { application: Application }) {
-  const isDark = useIsDarkMode();
-  const { background } = useColors();
+  const isDark = useColorScheme() === 'dark';
+  const { background } = getColors(isDark);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -41,18 +41,20 @@ export function AppRoot({ application }: { application: Application }) {
     >
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ErrorBoundary onError={preserveWork}>
-          <ApplicationContext value={application}>
-            <ToastProvider>
-              <NavigationContainer
-                theme={theme}
-                documentTitle={{ enabled: false }}
-              >
-                <RootNavigator />
-              </NavigationContainer>
-            </ToastProvider>
-          </ApplicationContext>
-        </ErrorBoundary>
+        <DarkModeContext value={isDark}>
+          <ErrorBoundary onError={preserveWork}>
+            <ApplicationContext value={application}>
+              <ToastProvider>
+                <NavigationContainer
+                  theme={theme}
+                  documentTitle={{ enabled: false }}
+                >
+                  <RootNavigator />
+                </NavigationContainer>
+              </ToastProvider>
+            </ApplicationContext>
+          </ErrorBoundary>
+        </DarkModeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

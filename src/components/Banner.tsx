@@ -65,7 +65,12 @@ const styles = StyleSheet.create({
     minHeight: EDITOR_TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
   },
-  message: { flex: 1, paddingHorizontal: 12, paddingVertical: SPACING.xs },
+  message: {
+    flexShrink: 1,
+    paddingHorizontal: 12,
+    paddingVertical: SPACING.xs,
+  },
   action: { paddingRight: 12 },
 });

@@ -22,6 +22,7 @@ import {
   useColors,
   useWindowLayout,
 } from '../theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { useElementSize } from './useElementSize';
 import { useSheetDrag } from './useSheetDrag';
 import { useSheetTransition } from './useSheetTransition';
@@ -65,6 +66,7 @@ export function BottomSheet({ children, footer }: BottomSheetProps) {
     opacity: openFraction.get() * BACKDROP_OPACITY,
   }));
 
+  const paddingBottom = Math.max(insets.bottom + SPACING.xs, SPACING.md);
   const fill = { backgroundColor: colors.background };
   const footerView = footer && <View style={styles.footer}>{footer}</View>;
   // Above the keyboard in landscape, a fixed footer would leave no room for the content.
@@ -83,7 +85,7 @@ export function BottomSheet({ children, footer }: BottomSheetProps) {
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
+        keyboardVerticalOffset={SPACING.md - paddingBottom}
         style={[styles.container, { paddingTop: insets.top + SPACING.md }]}
       >
         <GestureDetector gesture={sheetDrag}>
@@ -98,7 +100,7 @@ export function BottomSheet({ children, footer }: BottomSheetProps) {
               fill,
               {
                 borderColor: colors.foreground,
-                paddingBottom: insets.bottom + SPACING.md,
+                paddingBottom,
               },
               sheetStyle,
             ]}
@@ -130,6 +132,7 @@ export function BottomSheet({ children, footer }: BottomSheetProps) {
           </Animated.View>
         </GestureDetector>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </View>
   );
 }

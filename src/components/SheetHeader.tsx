@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import type { BeatSummary } from '../core/beatSummary';
-import { SPACING, TOUCH_TARGET } from '../theme';
+import { PAGE_MARGIN, SPACING, TOUCH_TARGET } from '../theme';
 import { BeatThumbnail } from './BeatThumbnail';
 import { LabeledRow, useLabelColumnWidth } from './LabeledRow';
 import { Text } from './Text';
@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     right: 0,
-    paddingHorizontal: SPACING.lg - 2,
+    paddingHorizontal: PAGE_MARGIN,
   },
 });

@@ -10,7 +10,14 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, PAGE_MARGIN, TOUCH_TARGET } from '../theme';
+import {
+  HAIRLINE,
+  PAGE_MARGIN,
+  useColors,
+  SPACING,
+  TOUCH_TARGET,
+  useWindowLayout,
+} from '../theme';
 import { Banner, type BannerAction } from './Banner';
 
 const DURATION_MS = 3500;
@@ -72,8 +79,10 @@ export function useToast(): ToastController {
 export function ToastOutlet() {
   const toast = useContext(ToastContext);
   const { hide } = useToast();
+  const colors = useColors();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
+  const bottomOffset = useWindowLayout().isCompact ? SPACING.sm : BOTTOM_OFFSET;
   if (toast === undefined || !isFocused) {
     return null;
   }
@@ -85,11 +94,15 @@ export function ToastOutlet() {
   }
 
   return (
-    <View style={[styles.outlet, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.outlet, { bottom: insets.bottom + bottomOffset }]}>
       <Banner
         message={message}
         action={action && { label: action.label, onPress: runAction }}
-        style={[styles.toast, action === undefined && styles.passiveToast]}
+        style={[
+          styles.toast,
+          { borderColor: colors.background },
+          action === undefined && styles.passiveToast,
+        ]}
       />
     </View>
   );
@@ -104,9 +117,10 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   toast: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH - 2 * PAGE_MARGIN,
+    maxWidth: '100%',
     minHeight: TOUCH_TARGET,
+    paddingHorizontal: SPACING.xs,
+    borderWidth: HAIRLINE,
   },
   passiveToast: { pointerEvents: 'none' },
 });

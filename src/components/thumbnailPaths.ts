@@ -43,11 +43,11 @@ function createHandPath(turns: number): string {
   return `M${left}L${getPoint(turns, INNER_RADIUS)}L${right}Z`;
 }
 
-/** The polygon through the kicks. Fewer than three are drawn as clock hands on a hub. */
+/** The polygon through the kicks. One or two are clock hands; none is a hairline hand. */
 export function createKickPath({ kickMask, stepCount }: BeatSummary): string {
   const kickTurns = getTurns(kickMask, stepCount);
   if (kickTurns.length === 0) {
-    return createCirclePath('0 0', 2);
+    return `${createCirclePath('0 0', 2)}M-0.5 0V${-INNER_RADIUS}h1V0Z`;
   }
   if (kickTurns.length < MIN_POLYGON_KICK_COUNT) {
     const hubPath = createCirclePath('0 0', HAND_HALF_WIDTH);

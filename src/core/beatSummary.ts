@@ -1,23 +1,18 @@
-import { z } from 'zod';
-
-import { type Beat, getStepCount, type Step, STEPS_PER_BAR } from './beat';
+import { type Beat, getStepCount, type Step } from './beat';
 
 const KICK_VOICES = ['kick', 'kickAlt'];
 const SNARE_VOICES = ['snare', 'snareAlt', 'rim', 'clap'];
 
-/** Bit `n` of each mask is set when step `n` sounds. */
-export const beatSummarySchema = z.object({
-  stepCount: z.literal([STEPS_PER_BAR, 2 * STEPS_PER_BAR]),
-  kickMask: z.uint32(),
-  snareMask: z.uint32(),
+/** What a thumbnail needs to draw a beat. Bit `n` of a mask is set when step `n` sounds. */
+export interface BeatSummary {
+  stepCount: number;
+  kickMask: number;
+  snareMask: number;
   /** Hats and every other drum that is neither a kick nor a snare. */
-  hatMask: z.uint32(),
+  hatMask: number;
   /** The steps during which a melodic note is held. */
-  noteMask: z.uint32(),
-});
-
-/** What a thumbnail needs to draw a beat. */
-export type BeatSummary = z.infer<typeof beatSummarySchema>;
+  noteMask: number;
+}
 
 export function createStepMask(indexes: readonly number[]): number {
   return indexes.reduce((mask, index) => mask | (1 << index), 0) >>> 0;

@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
 const LIGHT_COLORS = {
   background: '#FFFFFF',
@@ -26,10 +26,17 @@ const DARK_COLORS: Colors = {
   recording: '#FF5242',
 };
 
+/** The root reads the system's scheme once and provides it, so all components change together. */
+export const DarkModeContext = createContext(false);
+
 export function useIsDarkMode(): boolean {
-  return useColorScheme() === 'dark';
+  return useContext(DarkModeContext);
+}
+
+export function getColors(isDarkMode: boolean): Colors {
+  return isDarkMode ? DARK_COLORS : LIGHT_COLORS;
 }
 
 export function useColors(): Colors {
-  return useIsDarkMode() ? DARK_COLORS : LIGHT_COLORS;
+  return getColors(useIsDarkMode());
 }

@@ -1,31 +1,25 @@
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Banner } from '../../components/Banner';
 import { useApplication } from '../../context/ApplicationContext';
 import { EDITOR_MARGIN, SPACING } from '../../theme';
+import { useAudioFailure } from './useAudioFailure';
+
+const FAILURE_MESSAGES = {
+  output: 'Sound couldn’t start. Is a call or another app using it?',
+  sounds: 'Some sounds couldn’t be loaded.',
+};
 
 /** Says why there is no sound, for as long as that lasts. */
 export function AudioFailureBanner() {
   const { engine } = useApplication();
-  const hasOutputFailed = useStore(
-    engine.outputStore,
-    state => state.status === 'failed',
-  );
-  const haveSoundsFailed = useStore(
-    engine.soundStore,
-    state => state.status === 'failed',
-  );
-  if (!hasOutputFailed && !haveSoundsFailed) {
+  const failure = useAudioFailure();
+  if (failure === undefined) {
     return null;
   }
   return (
     <Banner
-      message={
-        hasOutputFailed
-          ? 'Sound couldn’t start. Is a call or another app using it?'
-          : 'Some sounds couldn’t be loaded.'
-      }
+      message={FAILURE_MESSAGES[failure]}
       action={{ label: 'Try again', onPress: engine.retry }}
       style={styles.banner}
     />

@@ -9,7 +9,7 @@ import { useSaveStatus } from '../library/useSaveStatus';
 const SAVE_STATUS_LABELS = { new: 'New', edited: 'Edited', saved: 'Saved' };
 
 function useStatusLabel(): string {
-  const { engine, recorder } = useApplication();
+  const { engine, library, recorder } = useApplication();
   const saveStatus = useSaveStatus();
   const isRecording = useStore(recorder.store, state => state.isRecording);
   const isCountingIn = useStore(
@@ -20,13 +20,17 @@ function useStatusLabel(): string {
     engine.soundStore,
     state => state.status === 'loading',
   );
+  const hasDraftFailed = useStore(
+    library.store,
+    state => state.draftFailure !== undefined,
+  );
   if (isLoading) {
     return 'Loading';
   }
   if (isRecording) {
     return isCountingIn ? 'Count-in' : 'Recording';
   }
-  return SAVE_STATUS_LABELS[saveStatus];
+  return hasDraftFailed ? 'Draft not saved' : SAVE_STATUS_LABELS[saveStatus];
 }
 
 /** The beat's name, and below it what the editor is doing. */

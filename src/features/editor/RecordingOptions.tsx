@@ -5,7 +5,13 @@ import { Checkbox } from '../../components/Checkbox';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useApplication } from '../../context/ApplicationContext';
-import { EDITOR_TOUCH_TARGET, HAIRLINE, SPACING, useColors } from '../../theme';
+import {
+  EDITOR_TOUCH_TARGET,
+  HAIRLINE,
+  SPACING,
+  useColors,
+  useWindowLayout,
+} from '../../theme';
 
 const NEXT_COUNT_IN_BARS = { 0: 1, 1: 2, 2: 0 } as const;
 const COUNT_IN_NAMES = { 0: 'off', 1: '1 bar', 2: '2 bars' };
@@ -13,11 +19,12 @@ const COUNT_IN_NAMES = { 0: 'off', 1: '1 bar', 2: '2 bars' };
 export function RecordingOptions() {
   const { engine, recorder } = useApplication();
   const colors = useColors();
+  const { isWide } = useWindowLayout();
   const isOverdubOn = useStore(recorder.store, state => state.isOverdubOn);
   const countInBars = useStore(recorder.store, state => state.countInBars);
   const isMetronomeOn = useStore(engine.store, state => state.isMetronomeOn);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isWide && styles.wideRow]}>
       <Checkbox
         label="Overdub"
         isChecked={isOverdubOn}
@@ -56,6 +63,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: SPACING.sm,
   },
+  wideRow: { columnGap: SPACING.md },
   overdub: { minWidth: 90 },
   metronome: { marginRight: 'auto' },
   countInButton: { height: EDITOR_TOUCH_TARGET, justifyContent: 'center' },

@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { LabeledRow } from '../../components/LabeledRow';
 import { SheetHeader } from '../../components/SheetHeader';
-import { StepButton } from '../../components/StepButton';
 import { TextField } from '../../components/TextField';
 import { useBeat } from '../../context/useBeat';
 import { BPM_RANGE } from '../../core/beat';
 import { summarizeBeat } from '../../core/beatSummary';
 import { parseBpm } from '../../core/tempoInput';
 import { createUndoGroup } from '../../editor/beatEditor';
-import { SPACING, TOUCH_TARGET, useWindowLayout } from '../../theme';
-import { TapTempoButton } from './TapTempoButton';
+import { SPACING, useWindowLayout } from '../../theme';
+import { TempoButtons } from './TempoButtons';
 import { useTempo } from './useTempo';
 
 const { min, max } = BPM_RANGE;
@@ -25,7 +23,6 @@ export function TempoSheet() {
   const beat = useBeat(currentBeat => currentBeat);
   const [typedText, setTypedText] = useState<string>();
   const [error, setError] = useState<string>();
-  // The compact header has no −, + or Tap, so the sheet offers them instead.
   const { isCompact } = useWindowLayout();
   const text = typedText ?? String(tempo.value);
 
@@ -44,7 +41,6 @@ export function TempoSheet() {
     }
   }
 
-  const stepProps = { ...tempo, onChangeEnd: () => changeText() };
   return (
     <BottomSheet footer={<Button label="Set tempo" onPress={submitText} />}>
       <SheetHeader
@@ -69,21 +65,9 @@ export function TempoSheet() {
       <LabeledRow height={SPACING.md} />
       {isCompact && (
         <LabeledRow label="Adjust">
-          <View style={styles.adjustRow}>
-            <StepButton {...stepProps} direction={-1} />
-            <TapTempoButton
-              onTempoChange={() => changeText()}
-              style={styles.tapButton}
-            />
-            <StepButton {...stepProps} direction={1} />
-          </View>
+          <TempoButtons onTempoChange={() => changeText()} />
         </LabeledRow>
       )}
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  adjustRow: { flexDirection: 'row', gap: SPACING.sm },
-  tapButton: { flex: 1, height: TOUCH_TARGET },
-});

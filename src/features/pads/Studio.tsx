@@ -3,6 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Hint } from '../../components/Hint';
 import { EDITOR_MARGIN, SPACING, useWindowLayout } from '../../theme';
 import { RecordingBar } from '../editor/RecordingBar';
+import { TempoButtons } from '../editor/TempoButtons';
+import { useAudioFailure } from '../editor/useAudioFailure';
 import { useHint } from '../editor/useHint';
 import { KitPicker } from './KitPicker';
 import { PadGrid } from './PadGrid';
@@ -11,8 +13,10 @@ const SIDE_PANEL_WIDTH = 296;
 
 function VelocityHint() {
   const { isVisible, dismiss } = useHint('padVelocity');
+  const hasSound = useAudioFailure() === undefined;
   return (
-    isVisible && (
+    isVisible &&
+    hasSound && (
       <Hint
         message="Tap high on a pad for loud, low for soft."
         onDismiss={dismiss}
@@ -36,6 +40,11 @@ export function Studio() {
         <RecordingBar isStacked />
         <KitPicker />
         <VelocityHint />
+        {isCompact && (
+          <View style={styles.tempoButtons}>
+            <TempoButtons />
+          </View>
+        )}
       </ScrollView>
       <View style={[styles.pads, isCompact && styles.compactPads]}>
         <PadGrid />
@@ -48,8 +57,9 @@ const styles = StyleSheet.create({
   studio: { flex: 1, paddingBottom: SPACING.sm },
   compactStudio: { flexDirection: 'row', paddingTop: SPACING.sm },
   controls: { flexGrow: 0 },
-  controlsContent: { paddingHorizontal: EDITOR_MARGIN },
+  controlsContent: { flexGrow: 1, paddingHorizontal: EDITOR_MARGIN },
   sidePanel: { width: SIDE_PANEL_WIDTH },
+  tempoButtons: { marginTop: 'auto' },
   hint: { marginBottom: 6 },
   pads: { flex: 1, marginHorizontal: EDITOR_MARGIN },
   compactPads: { marginLeft: 0 },

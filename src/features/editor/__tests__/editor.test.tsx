@@ -19,6 +19,10 @@ function typeTempo(text: string) {
   pressButton('Set tempo');
 }
 
+// The Library's list and the navigator start timers that would fire outside act().
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('a new beat', () => {
   it('acceptance check 1: opens from the empty Library in the Studio at 120 BPM, 1 bar, Core kit', async () => {
     const app = await renderApp({ isPro: false });

@@ -2,6 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { openNewBeat, pressButton } from '../../../app/__tests__/renderApp';
 
+// The Library's list and the navigator start timers that would fire outside act().
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('changes the kit for a Pro user', async () => {
   const app = await openNewBeat({ isPro: true });
   fireEvent.press(screen.getByRole('radio', { name: 'Trap' }));
