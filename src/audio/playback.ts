@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { type Beat, getStepCount, STEPS_PER_BAR } from '../core/beat';
 import type { Sound } from '../core/chokes';
 import type { Clock } from '../core/clock';
@@ -64,6 +66,24 @@ interface PlaybackDependencies {
   getLatencyMs(): number;
 }
 
+/** Volume and mute act on the mixer's gains, so they change no hit. */
+function omitLevels(beat: Beat) {
+  const tracks = beat.tracks.map(track => ({
+    ...track,
+    volume: undefined,
+    muted: undefined,
+  }));
+  return { ...beat, masterVolume: undefined, tracks };
+}
+
+function hasSameHits(a: PlaybackInputs, b: PlaybackInputs): boolean {
+  return (
+    a.bank === b.bank &&
+    a.isMetronomeOn === b.isMetronomeOn &&
+    isEqual(omitLevels(a.beat), omitLevels(b.beat))
+  );
+}
+
 export function createPlayback(
   { graph, clock, seed, getLatencyMs }: PlaybackDependencies,
   initialInputs: PlaybackInputs,
@@ -90,11 +110,7 @@ export function createPlayback(
   return {
     endStep,
     update(next) {
-      if (
-        next.beat !== inputs.beat ||
-        next.bank !== inputs.bank ||
-        next.isMetronomeOn !== inputs.isMetronomeOn
-      ) {
+      if (!hasSameHits(inputs, next)) {
         inputs = next;
         timeline = updateTimeline(timeline, next.beat, context.currentTime);
         source = undefined;

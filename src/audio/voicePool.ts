@@ -15,6 +15,7 @@ interface PoolEntry {
   voice: Voice;
   /** Undefined for a metronome click. */
   sound: Sound | undefined;
+  isDrum: boolean;
   origin: VoiceOrigin;
 }
 
@@ -33,6 +34,20 @@ export interface VoicePool {
   chokeBySequencedHits(notes: readonly NoteEvent[], kitId: KitId): void;
   cutAll(): void;
   cancelAll(): void;
+}
+
+function isSounding(voice: Voice, timeSeconds: number): boolean {
+  return (
+    voice.spec.timeSeconds <= timeSeconds &&
+    voice.sustainEndTimeSeconds > timeSeconds
+  );
+}
+
+/** Drum tails are cut before notes, and older voices before newer ones. */
+function isCutBefore(a: PoolEntry, b: PoolEntry): boolean {
+  return a.isDrum === b.isDrum
+    ? a.voice.spec.timeSeconds < b.voice.spec.timeSeconds
+    : a.isDrum;
 }
 
 export function createVoicePool(
@@ -58,28 +73,26 @@ export function createVoicePool(
     );
   }
 
-  function listSounding(timeSeconds: number): PoolEntry[] {
-    return entries.filter(
-      ({ voice }) =>
-        voice.spec.timeSeconds <= timeSeconds &&
-        voice.sustainEndTimeSeconds > timeSeconds,
-    );
-  }
-
-  /** Cuts the oldest drum tail, or the oldest note if no drum is sounding. */
+  /** Runs for every voice that starts, so it makes one pass and allocates nothing. */
   function limitPolyphony(timeSeconds: number): void {
-    if (entries.length < MAX_POLYPHONY) {
+    const { length } = entries;
+    if (length < MAX_POLYPHONY) {
       return;
     }
-    const sounding = listSounding(timeSeconds);
-    if (sounding.length < MAX_POLYPHONY) {
-      return;
+    let soundingCount = 0;
+    let firstToCut: PoolEntry | undefined;
+    for (let index = 0; index < length; index += 1) {
+      const entry = entries[index]!;
+      if (isSounding(entry.voice, timeSeconds)) {
+        soundingCount += 1;
+        if (firstToCut === undefined || isCutBefore(entry, firstToCut)) {
+          firstToCut = entry;
+        }
+      }
     }
-    const drums = sounding.filter(({ sound }) => sound?.trackKind === 'drums');
-    const oldest = (drums.length > 0 ? drums : sounding).reduce((a, b) =>
-      b.voice.spec.timeSeconds < a.voice.spec.timeSeconds ? b : a,
-    );
-    oldest.voice.cut(timeSeconds);
+    if (soundingCount >= MAX_POLYPHONY) {
+      firstToCut?.voice.cut(timeSeconds);
+    }
   }
 
   function choke(
@@ -109,21 +122,24 @@ export function createVoicePool(
       const input = sound ? mixer.getInput(sound) : mixer.metronomeInput;
       const voice = startVoice(context, input, spec);
       limitPolyphony(spec.timeSeconds);
-      entries.push({ voice, sound, origin });
+      const isDrum = sound?.trackKind === 'drums';
+      entries.push({ voice, sound, isDrum, origin });
       startCount += 1;
       return voice;
     },
     chokeByLiveHit(liveVoice, later, kitId) {
       const { timeSeconds } = liveVoice.spec;
-      const others = listSounding(timeSeconds).filter(
-        ({ voice }) => voice !== liveVoice,
+      const others = entries.filter(
+        ({ voice }) => voice !== liveVoice && isSounding(voice, timeSeconds),
       );
       choke(others, later, timeSeconds, kitId);
     },
     chokeBySequencedHits(notes, kitId) {
+      if (notes.length === 0) {
+        return;
+      }
       const liveDrums = entries.filter(
-        ({ origin, sound }) =>
-          origin === 'live' && sound?.trackKind === 'drums',
+        ({ origin, isDrum }) => origin === 'live' && isDrum,
       );
       for (const note of notes) {
         const earlier = liveDrums.filter(
