@@ -28,7 +28,7 @@ export function parseArguments(args: string[]) {
     args,
     allowPositionals: true,
     options: {
-      format: { type: 'string', default: 'wav' },
+      format: { type: 'string' },
       loops: { type: 'string', default: '1' },
       seed: { type: 'string', default: '1' },
     },
@@ -39,7 +39,10 @@ export function parseArguments(args: string[]) {
       `Expected an input path and an output path, received ${JSON.stringify(positionals)}\n${USAGE}`,
     );
   }
-  const options = optionsSchema.safeParse(values);
+  const options = optionsSchema.safeParse({
+    format: /\.midi?$/i.test(outputPath) ? 'midi' : 'wav',
+    ...values,
+  });
   if (!options.success) {
     const lines = options.error.issues.map(({ path, message }) => {
       const name = path[0] as keyof typeof values;

@@ -1,15 +1,14 @@
-import type { AudioBackend } from '../audio/audioPlatform';
 import { createSampleCache } from '../audio/sampleCache';
 import { selectSample } from '../audio/soundBank';
 import type { Beat } from '../core/beat';
 import { type Batch, createBatches } from './batches';
+import type { ExportEnvironment } from './exportEnvironment';
 import { createExportNotes } from './exportNotes';
 import {
   type ExportRequest,
   getLoopFrameCount,
   listAudibleTracks,
 } from './exportPlan';
-import type { ExportTask } from './exportTask';
 import { createConstantGain, createLimiterGain, getSafeGain } from './limiter';
 import { getRenderWork, renderBatches } from './renderBatches';
 import {
@@ -18,14 +17,7 @@ import {
   measureSummingPeak,
   type Signal,
 } from './signal';
-import { type AppendBytes, writeWav } from './wav';
-
-export interface ExportEnvironment {
-  audio: AudioBackend;
-  task: ExportTask;
-  /** Opens the file at `fileIndex` of `listFileNames`. */
-  openFile(fileIndex: number): AppendBytes;
-}
+import { writeWav } from './wav';
 
 function isRandom(beat: Beat): boolean {
   return (
@@ -36,7 +28,7 @@ function isRandom(beat: Beat): boolean {
   );
 }
 
-/** The stretch that is rendered: one loop when all loops are equal, else the whole file. */
+/** The period is what gets rendered: one loop if all are equal, else the whole file. */
 async function preparePeriod(
   request: ExportRequest,
   { audio, task }: ExportEnvironment,
@@ -77,7 +69,7 @@ export async function exportMix(
   await writeWav({ signal, gains, repeatCount }, openFile(0), task);
 }
 
-/** Writes one file a track, unlimited, with one gain at which no stem nor their sum clips. */
+/** Writes one file a track, unlimited, with one gain at which neither a stem nor their sum clips. */
 export async function exportStems(
   request: ExportRequest,
   environment: ExportEnvironment,

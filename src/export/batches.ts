@@ -12,7 +12,7 @@ const MAX_VOICES_PER_BATCH = 64;
 /** Bounds a batch's memory, and the time that its voices idle before they start. */
 const MAX_ONSET_SPAN_FRAMES = 4 * SAMPLE_RATE;
 
-export interface BatchVoice {
+interface BatchVoice {
   /** Times count from the start of the batch. */
   spec: VoiceSpec;
   pan: number | undefined;
@@ -26,7 +26,7 @@ export interface Batch {
   voices: BatchVoice[];
 }
 
-export interface BatchSource {
+interface BatchSource {
   beat: Beat;
   bank: SoundBank;
 }

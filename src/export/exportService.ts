@@ -32,16 +32,14 @@ const MIME_TYPES: Record<ExportFormat, string> = {
 
 export type ExportFailure = 'storageFull' | 'renderFailed' | 'shareFailed';
 
-export type ExportJob =
+/** `progress` runs from 0 to 1 in steps of 0.01. */
+type ExportJob =
   | { state: 'idle' | 'cancelled' }
-  | {
-      state: 'rendering';
-      /** From 0 to 1, in whole percents. */ progress: number;
-    }
+  | { state: 'rendering'; progress: number }
   | { state: 'done'; filePaths: string[] }
   | { state: 'failed'; failure: ExportFailure };
 
-export interface ExportState {
+interface ExportState {
   /** Kept from one export to the next. */
   options: ExportOptions;
   job: ExportJob;

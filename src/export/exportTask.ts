@@ -12,9 +12,11 @@ export interface ExportTask {
    * used up, and rejects once the export is cancelled.
    */
   advance(completedWork?: number): Promise<void>;
+  /** Call when native work resolves: the JS thread was free until then. */
+  restartTimeSlice(): void;
 }
 
-export interface ExportTaskOptions {
+interface ExportTaskOptions {
   clock: Clock;
   signal?: AbortSignal;
   /** `progress` runs from 0 to 1. */
@@ -27,24 +29,29 @@ export function createExportTask({
   onProgress,
 }: ExportTaskOptions): ExportTask {
   let totalWork = 0;
-  let workSoFar = 0;
+  let reportedWork = 0;
   let sliceStartMs = clock.getTimeMs();
 
+  function restartTimeSlice(): void {
+    sliceStartMs = clock.getTimeMs();
+  }
+
   return {
+    restartTimeSlice,
     setTotalWork(work) {
       totalWork = work;
     },
     async advance(completedWork = 0) {
       if (clock.getTimeMs() - sliceStartMs >= TIME_SLICE_MS) {
         await new Promise<void>(resolve => clock.setTimer(resolve, 0));
-        sliceStartMs = clock.getTimeMs();
+        restartTimeSlice();
       }
       if (signal?.aborted) {
         throw new Error('The export was cancelled');
       }
       if (completedWork > 0) {
-        workSoFar += completedWork;
-        onProgress?.(workSoFar / totalWork);
+        reportedWork += completedWork;
+        onProgress?.(reportedWork / totalWork);
       }
     },
   };

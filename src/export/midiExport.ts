@@ -16,7 +16,7 @@ import {
 } from '../core/soundIds';
 import { getStepSeconds } from '../core/timeline';
 import { getTrackName } from '../sounds/catalog';
-import type { ExportEnvironment } from './audioExport';
+import type { ExportEnvironment } from './exportEnvironment';
 import { createExportNotes, type ExportNote } from './exportNotes';
 import { type ExportRequest, listAudibleTracks } from './exportPlan';
 import type { ExportTask } from './exportTask';

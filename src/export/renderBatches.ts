@@ -26,11 +26,11 @@ export function getRenderWork(batches: Batch[]): number {
   );
 }
 
-async function renderBatch(
+async function createBatchContext(
   audio: AudioBackend,
   batch: Batch,
   task: ExportTask,
-): Promise<AudioBuffer> {
+): Promise<OfflineAudioContext> {
   const context = audio.createOfflineContext(batch.frameCount);
   const attenuator = context.createGain();
   attenuator.gain.value = 1 / HEADROOM;
@@ -50,12 +50,19 @@ async function renderBatch(
     startVoice(context, inputsByPan.get(pan)!, spec);
     await task.advance();
   }
+  return context;
+}
 
+async function renderContext(
+  context: OfflineAudioContext,
+  task: ExportTask,
+): Promise<AudioBuffer> {
   renderingContexts.add(context);
   try {
     return await context.startRendering();
   } finally {
     renderingContexts.delete(context);
+    task.restartTimeSlice();
   }
 }
 
@@ -93,9 +100,16 @@ export async function renderBatches(
   signal: Signal,
   task: ExportTask,
 ): Promise<void> {
+  // One context renders at a time, while the JS thread adds the previous batch.
+  let addPreviousBatch = async () => {};
   for (const batch of batches) {
-    const buffer = await renderBatch(audio, batch, task);
+    const context = await createBatchContext(audio, batch, task);
+    const [buffer] = await Promise.all([
+      renderContext(context, task),
+      addPreviousBatch(),
+    ]);
     await task.advance(batch.frameCount * RENDER_WORK_PER_FRAME);
-    await addBatch(signal, batch, buffer, task);
+    addPreviousBatch = () => addBatch(signal, batch, buffer, task);
   }
+  await addPreviousBatch();
 }

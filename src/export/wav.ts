@@ -1,4 +1,5 @@
 import { SAMPLE_RATE } from '../audio/webAudio';
+import type { AppendBytes } from './exportEnvironment';
 import type { ExportTask } from './exportTask';
 import type { GainCurve } from './limiter';
 import { BLOCKS_PER_CHUNK, getBlockStart, type Signal } from './signal';
@@ -17,9 +18,7 @@ const FULL_SCALE = 32768;
  */
 const ROUNDING_OFFSET = 65536.5;
 
-export type AppendBytes = (bytes: Uint8Array) => Promise<void>;
-
-export interface WavContent {
+interface WavContent {
   signal: Signal;
   /** Must keep `signal` below full scale. */
   gains: GainCurve;

@@ -52,10 +52,13 @@ describe('the render command', () => {
     ]);
   });
 
-  it('writes MIDI', async () => {
-    await render('out.mid', '--format', 'midi');
-    expect(readOutput('out.mid').toString('latin1', 0, 4)).toBe('MThd');
-  });
+  it.each([[['out', '--format', 'midi']], [['out.mid']]])(
+    'writes MIDI for the arguments %j',
+    async args => {
+      await render(...args);
+      expect(readOutput(args[0]).toString('latin1', 0, 4)).toBe('MThd');
+    },
+  );
 
   it('gives the same bytes for the same seed only', async () => {
     await render('a.wav', '--seed', '2');

@@ -2,11 +2,8 @@ import { useStore } from 'zustand';
 
 import { LabeledRow } from '../../components/LabeledRow';
 import { type Option, OptionSelector } from '../../components/OptionSelector';
-import { RowText } from '../../components/RowText';
 import { useApplication } from '../../context/ApplicationContext';
-import type { Beat } from '../../core/beat';
 import { type ExportFormat, LOOP_COUNTS } from '../../export/exportPlan';
-import { describeFiles } from './exportText';
 
 const FORMAT_OPTIONS: Option<ExportFormat>[] = [
   { value: 'wav', label: 'WAV' },
@@ -20,7 +17,7 @@ const LOOP_OPTIONS = LOOP_COUNTS.map(value => ({
   accessibleName: value === 1 ? '1 loop' : `${value} loops`,
 }));
 
-export function ExportOptionRows({ beat }: { beat: Beat }) {
+export function ExportOptionRows() {
   const { exporter } = useApplication();
   const options = useStore(exporter.store, state => state.options);
   const isRendering = useStore(
@@ -46,9 +43,6 @@ export function ExportOptionRows({ beat }: { beat: Beat }) {
           onChange={loops => exporter.setOptions({ loops })}
           disabled={isRendering}
         />
-      </LabeledRow>
-      <LabeledRow label={options.format === 'stems' ? 'Files' : 'File'}>
-        <RowText detailVariant="smallLabel" {...describeFiles(beat, options)} />
       </LabeledRow>
     </>
   );

@@ -5,33 +5,22 @@ import { Button } from '../../components/Button';
 import { ClosingRule } from '../../components/LabeledRow';
 import { SheetHeader } from '../../components/SheetHeader';
 import { useBeat } from '../../context/useBeat';
-import type { Beat } from '../../core/beat';
 import { getBeatDetails } from '../../storage/indexEntry';
+import { useWindowLayout } from '../../theme';
 import { FailureRow } from '../library/FailureRow';
 import { formatDetails } from '../library/libraryText';
 import { useEntryHeader } from '../library/useEntryHeader';
 import { ExportButton } from './ExportButton';
-import { ExportOptionRows } from './ExportOptionRows';
-import { ExportStatus } from './ExportStatus';
-import { useJobReset } from './useJobReset';
+import { ExportRows } from './ExportRows';
 import { useSavedBeat } from './useSavedBeat';
-
-function ExportRows({ beat }: { beat: Beat }) {
-  useJobReset();
-  return (
-    <>
-      <ExportOptionRows beat={beat} />
-      <ExportStatus beat={beat} />
-    </>
-  );
-}
 
 /** Exports the beat in the editor, saved or not. */
 export function EditorExportSheet() {
   const beat = useBeat(editorBeat => editorBeat);
   const details = useMemo(() => getBeatDetails(beat), [beat]);
+  const { isCompact } = useWindowLayout();
   return (
-    <BottomSheet footer={<ExportButton beat={beat} />}>
+    <BottomSheet footer={!isCompact && <ExportButton beat={beat} />}>
       <SheetHeader
         label="Export"
         title={beat.name}
@@ -48,10 +37,11 @@ export function EditorExportSheet() {
 export function LibraryExportSheet({ beatId }: { beatId: string }) {
   const header = useEntryHeader(beatId);
   const { beat, failure, readBeat } = useSavedBeat(beatId);
+  const { isCompact } = useWindowLayout();
 
   function renderFooter() {
     if (beat !== undefined) {
-      return <ExportButton beat={beat} />;
+      return !isCompact && <ExportButton beat={beat} />;
     }
     if (failure === undefined) {
       return <Button label="Export" isBusy />;

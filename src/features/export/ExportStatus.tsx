@@ -18,8 +18,8 @@ import {
   type StatusText,
 } from './exportText';
 
-/** Fits a title and a line of detail, so the sheet keeps its height between states. */
-const MIN_HEIGHT = 72;
+/** Fits a title and two lines of detail, so the sheet keeps its height between states. */
+const MIN_HEIGHT = 86;
 
 function StatusRow({ label, title, detail }: StatusText) {
   useAnnouncement(`${title}. ${detail}`);
