@@ -75,7 +75,7 @@ test('an octave change leaves no note stuck', async ({ page }) => {
   await expectNotes(page, ['60 released', '72 held']);
 });
 
-test('a cancelled touch releases its note', async ({ page }) => {
+test('a canceled touch releases its note', async ({ page }) => {
   await openSynth(page);
   await touchDown(
     page,

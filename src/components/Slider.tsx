@@ -18,7 +18,6 @@ interface SliderProps extends Adjustable {
   size?: number;
   /** The minimum width of the value text. */
   valueWidth?: number;
-  testID?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,7 +25,6 @@ interface SliderProps extends Adjustable {
 export function Slider({
   size = TOUCH_TARGET,
   valueWidth = 44,
-  testID,
   style,
   ...adjustable
 }: SliderProps) {
@@ -59,7 +57,6 @@ export function Slider({
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           {...accessibilityProps}
-          testID={testID}
           onLayout={onLayout}
           style={[styles.target, { height: size }]}
         >

@@ -2,8 +2,12 @@ import type { ViewProps } from 'react-native';
 
 import { clamp, type Range } from '../core/math';
 import { createUndoGroup, type UndoGroup } from '../editor/beatEditor';
+import { ACTIVATE_ACTION } from './activation';
 
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ADJUST_ACTIONS = [
+  { name: 'increment', label: 'Increase' },
+  { name: 'decrement', label: 'Decrease' },
+];
 
 /** A numeric value that a slider, a fader or a stepper changes. */
 export interface Adjustable {
@@ -34,8 +38,10 @@ export function getAdjustableProps(
     'aria-valuenow': value,
     'aria-valuetext': formatValue?.(value) ?? String(value),
     accessibilityActions: onActivate
-      ? [...ADJUST_ACTIONS, { name: 'activate' }]
+      ? [...ADJUST_ACTIONS, ACTIVATE_ACTION]
       : ADJUST_ACTIONS,
+    // Without a handler, VoiceOver would tap the view's center and move a slider there.
+    onAccessibilityTap: () => onActivate?.(),
     onAccessibilityAction({ nativeEvent: { actionName } }) {
       if (actionName === 'activate') {
         onActivate?.();

@@ -19,7 +19,7 @@ type TouchWorklet = (touch: SurfaceTouch) => void;
 interface TouchSurfaceWorklets {
   onTouchStart: TouchWorklet;
   onTouchMove?: TouchWorklet;
-  /** Called for a lifted finger and for a cancelled one. */
+  /** Called for a lifted finger and for a canceled one. */
   onTouchEnd: TouchWorklet;
 }
 

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 const SHORT_HEIGHT_LIMIT = 700;
 const MIN_WIDE_WIDTH = 600;
 
-export interface WindowLayout {
+interface WindowLayout {
   width: number;
   height: number;
   isLandscape: boolean;

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppRoot } from '../AppRoot';
+import { createTestBeat } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
 
 const PHONE_METRICS = {
@@ -24,8 +25,22 @@ export async function renderApp(
   return app;
 }
 
-export function pressButton(name: string): void {
-  fireEvent.press(screen.getByRole('button', { name }));
+export function pressControl(role: string, name: string | RegExp): void {
+  fireEvent.press(screen.getByRole(role, { name }));
+}
+
+export function pressButton(name: string | RegExp): void {
+  pressControl('button', name);
+}
+
+/** Sends what a screen reader sends for a double tap, a hold or a swipe. */
+export function performAction(
+  name: string,
+  actionName: 'activate' | 'longpress' | 'increment' | 'decrement',
+): void {
+  fireEvent(screen.getByLabelText(name), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
 }
 
 /** Renders the whole app and opens the Studio of a new beat. */
@@ -34,6 +49,18 @@ export async function openNewBeat(options?: Parameters<typeof renderApp>[0]) {
   // The test editor's beat would otherwise count as a draft.
   act(() => app.library.startNewBeat());
   pressButton('New Beat');
+  await act(app.waitUntilIdle);
+  return app;
+}
+
+/** Renders the app and opens `beat` at an editor tab. */
+export async function openEditorTab(
+  tabName: 'Keys' | 'Sequencer' | 'Mixer',
+  { beat = createTestBeat(), isPro = true } = {},
+) {
+  const app = await openNewBeat({ isPro });
+  act(() => app.editor.load(beat));
+  pressControl('tab', tabName);
   await act(app.waitUntilIdle);
   return app;
 }

@@ -2,8 +2,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { performAction } from '../../app/__tests__/renderApp';
 import type { UndoGroup } from '../../editor/beatEditor';
 import { Button } from '../Button';
+import { GestureButton } from '../GestureButton';
 import { Slider } from '../Slider';
 import { Stepper } from '../Stepper';
 
@@ -33,12 +35,6 @@ function renderControl(
   return { groups, onChangeEnd };
 }
 
-function adjustVolume(actionName: string) {
-  fireEvent(screen.getByLabelText('Volume'), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
-}
-
 function advanceRepeats(repeatCount: number) {
   for (let index = 0; index < repeatCount; index += 1) {
     act(() => jest.advanceTimersByTime(70));
@@ -51,11 +47,11 @@ afterEach(() => jest.useRealTimers());
 describe('Slider', () => {
   it('moves a twentieth of its range for a screen reader, up to its limit', () => {
     renderControl(Slider, 92);
-    adjustVolume('increment');
+    performAction('Volume', 'increment');
     expect(screen.getByLabelText('Volume')).toHaveAccessibilityValue({
       now: 97,
     });
-    adjustVolume('increment');
+    performAction('Volume', 'increment');
     expect(screen.getByLabelText('Volume')).toHaveAccessibilityValue({
       now: 100,
     });
@@ -95,5 +91,19 @@ describe('Button', () => {
     render(<Button label="Save" isBusy onPress={onPress} />);
     fireEvent.press(screen.getByRole('button', { name: 'Save', busy: true }));
     expect(onPress).not.toHaveBeenCalled();
+  });
+});
+
+describe('GestureButton', () => {
+  it.each([
+    ['TalkBack', 'accessibilityAction'],
+    ['VoiceOver', 'accessibilityTap'],
+  ])('is pressed by a %s double tap', (_, eventName) => {
+    const onPress = jest.fn();
+    render(<GestureButton aria-label="Play" onPress={onPress} />, {
+      wrapper: GestureHandlerRootView,
+    });
+    fireEvent(screen.getByRole('button', { name: 'Play' }), eventName);
+    expect(onPress).toHaveBeenCalledTimes(1);
   });
 });

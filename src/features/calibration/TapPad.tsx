@@ -8,6 +8,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
+import { getActivationProps } from '../../components/activation';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useTouchSurface } from '../../components/useTouchSurface';
@@ -16,8 +17,6 @@ import { CALIBRATION_TAP_COUNT } from '../../core/latencyEstimate';
 import { HAIRLINE, HIGHLIGHT_FADE_MS, SPACING, useColors } from '../../theme';
 import type { CalibrationStatus, LatencyCalibrator } from './latencyCalibrator';
 import { TapPlot } from './TapPlot';
-
-const PAD_ACTIONS = [{ name: 'activate' }];
 
 const MESSAGES: Record<CalibrationStatus, { title: string; body: string }> = {
   idle: {
@@ -81,9 +80,8 @@ export function TapPad({ calibrator }: { calibrator: LatencyCalibrator }) {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role={isMeasuring ? 'button' : undefined}
-        accessibilityActions={isMeasuring ? PAD_ACTIONS : []}
-        onAccessibilityAction={() => addTap(clock.getTimeMs())}
+        {...(isMeasuring &&
+          getActivationProps(() => addTap(clock.getTimeMs())))}
         testID="tap-pad"
         style={[styles.pad, { backgroundColor: colors.surface, borderColor }]}
       >

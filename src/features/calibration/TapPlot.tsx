@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CALIBRATION_TAP_COUNT, getMedian } from '../../core/latencyEstimate';
 import { clamp } from '../../core/math';
-import { HAIRLINE, useColors, useWindowLayout } from '../../theme';
+import { HAIRLINE, SPACING, useColors, useWindowLayout } from '../../theme';
 
 const MARK_SIZE = 10;
 const PLOT_HEIGHT = 96;
@@ -55,6 +55,7 @@ export function TapPlot({ offsetsMs }: { offsetsMs: readonly number[] }) {
 const styles = StyleSheet.create({
   plot: {
     width: 264,
+    marginTop: SPACING.sm,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -41,7 +41,7 @@ export type CalibrationStatus =
   | 'audioFailed'
   | LatencyEstimate['outcome'];
 
-export interface CalibratorState {
+interface CalibratorState {
   status: CalibrationStatus;
   offsetsMs: readonly number[];
 }

@@ -11,6 +11,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import { createPaint } from '../../components/createPaint';
 import { useElementSize } from '../../components/useElementSize';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
@@ -34,8 +35,7 @@ function getTickHeight(stepIndex: number): number {
 
 function createTickPicture(width: number, stepCount: number, color: string) {
   return createPicture(canvas => {
-    const paint = Skia.Paint();
-    paint.setColor(Skia.Color(color));
+    const paint = createPaint(color);
     canvas.drawRect(Skia.XYWHRect(0, BASELINE_Y, width, HAIRLINE), paint);
     for (let index = 0; index < stepCount; index += 1) {
       const x = Math.round((index * width) / stepCount);

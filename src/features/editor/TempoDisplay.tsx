@@ -5,19 +5,16 @@ import {
   GestureDetector,
   useCompetingGestures,
   usePanGesture,
-  useTapGesture,
 } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { getAdjustableProps } from '../../components/adjustable';
 import { Text } from '../../components/Text';
+import { usePressGesture } from '../../components/usePressGesture';
 import { useStableCallback } from '../../components/useStableCallback';
 import { createUndoGroup } from '../../editor/beatEditor';
-import { EDITOR_TOUCH_TARGET, PRESSED_OPACITY, SPACING } from '../../theme';
+import { EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
 import { useTempo } from './useTempo';
 
 const DRAG_DISTANCE_PER_BPM = 4;
@@ -27,10 +24,8 @@ export function TempoDisplay({ variant }: { variant: 'display' | 'title' }) {
   const navigation = useNavigation();
   const tempo = useTempo();
   const dragRef = useRef({ startBpm: tempo.value, group: createUndoGroup() });
-  const opacity = useSharedValue(1);
-  const pressedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
-  const openTempoSheet = useStableCallback(() => navigation.navigate('Tempo'));
+  const openTempoSheet = () => navigation.navigate('Tempo');
   const startDrag = useStableCallback(() => {
     dragRef.current = { startBpm: tempo.value, group: createUndoGroup() };
   });
@@ -49,20 +44,7 @@ export function TempoDisplay({ variant }: { variant: 'display' | 'title' }) {
       scheduleOnRN(updateDrag, translationX - translationY);
     },
   });
-  const tap = useTapGesture({
-    onBegin: () => {
-      'worklet';
-      opacity.set(PRESSED_OPACITY);
-    },
-    onActivate: () => {
-      'worklet';
-      scheduleOnRN(openTempoSheet);
-    },
-    onFinalize: () => {
-      'worklet';
-      opacity.set(1);
-    },
-  });
+  const { gesture: tap, pressedStyle } = usePressGesture(openTempoSheet);
   const gesture = useCompetingGestures(pan, tap);
 
   return (

@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { BusyLine } from '../../components/BusyLine';
-import { IconButton } from '../../components/IconButton';
+import { GestureButton } from '../../components/GestureButton';
+import { Icon } from '../../components/Icon';
 import { useApplication } from '../../context/ApplicationContext';
 import { HAIRLINE, useColors } from '../../theme';
 
@@ -18,34 +19,40 @@ export function TransportButtons(size: TransportButtonsProps) {
   const status = useStore(engine.transport.store, state => state.status);
   const isRecording = useStore(recorder.store, state => state.isRecording);
   const isStopped = status === 'stopped';
+  const playColors = {
+    backgroundColor: colors.foreground,
+    borderColor: colors.foreground,
+  };
   const recordColors = isRecording
     ? { backgroundColor: colors.recording, borderColor: colors.recording }
     : { borderColor: colors.border };
   return (
     <View style={styles.row}>
-      <View>
-        <IconButton
-          icon={isStopped ? 'play' : 'stop'}
-          label={isStopped ? 'Play' : 'Stop'}
-          color="background"
-          onPress={() => (isStopped ? engine.play() : engine.stop())}
-          style={[size, { backgroundColor: colors.foreground }]}
-        />
+      <GestureButton
+        aria-label={isStopped ? 'Play' : 'Stop'}
+        onPress={() => (isStopped ? engine.play() : engine.stop())}
+        style={[size, styles.button, playColors]}
+      >
+        <Icon name={isStopped ? 'play' : 'stop'} color="background" />
         {status === 'starting' && <BusyLine color="background" />}
-      </View>
-      <IconButton
-        icon="record"
-        label="Record"
+      </GestureButton>
+      <GestureButton
+        aria-label="Record"
         aria-selected={isRecording}
-        color={isRecording ? 'background' : 'recording'}
         onPress={recorder.toggleRecording}
-        style={[size, styles.recordButton, recordColors]}
-      />
+        style={[size, styles.button, recordColors]}
+      >
+        <Icon name="record" color={isRecording ? 'background' : 'recording'} />
+      </GestureButton>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
-  recordButton: { borderWidth: HAIRLINE },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: HAIRLINE,
+  },
 });

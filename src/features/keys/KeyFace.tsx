@@ -18,6 +18,8 @@ import type { KeyFrame } from './keyboardLayout';
 
 const KEY_GAP = 2;
 const ROW_GAP = SPACING.sm;
+/** A sharp is drawn narrower than its touch area. */
+const SHARP_FACE_WIDTH = '82%';
 
 type Appearance = Record<'fill' | 'outline' | 'label', ColorName>;
 type KeyState =
@@ -105,7 +107,12 @@ export function KeyFace({ frame, scaleLock, activeNote }: KeyFaceProps) {
 
 const styles = StyleSheet.create({
   gap: { flex: 1, paddingHorizontal: KEY_GAP / 2 },
-  sharpGap: { paddingHorizontal: KEY_GAP, paddingBottom: KEY_GAP },
+  sharpGap: {
+    width: SHARP_FACE_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: KEY_GAP,
+    paddingBottom: KEY_GAP,
+  },
   rowGap: { paddingBottom: ROW_GAP },
   face: {
     flex: 1,

@@ -6,6 +6,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { getActivationProps } from '../../components/activation';
 import { useApplication } from '../../context/ApplicationContext';
 import type { ScaleLock } from '../../core/scales';
 import { HIGHLIGHT_FADE_MS } from '../../theme';
@@ -16,7 +17,6 @@ import type { TouchedKeys } from './useKeyTouches';
 
 /** A screen reader cannot hold a key, so its notes have a fixed length. */
 const ACTIVATED_NOTE_MS = 250;
-const KEY_ACTIONS = [{ name: 'activate' }];
 
 interface KeyboardKeyProps {
   playableKey: PlayableKey;
@@ -55,12 +55,10 @@ export function KeyboardKey({
 
   return (
     <View
+      {...getActivationProps(playFixedNote)}
       accessible={!isDuplicate}
       aria-hidden={isDuplicate}
-      role="button"
       aria-label={getKeyAccessibleName(midiNote, scaleLock)}
-      accessibilityActions={KEY_ACTIONS}
-      onAccessibilityAction={playFixedNote}
       testID={isDuplicate ? undefined : `key-${midiNote}`}
       style={getKeyStyle(playableKey)}
     >

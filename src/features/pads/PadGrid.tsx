@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
+import { getActivationProps } from '../../components/activation';
 import { useElementSize } from '../../components/useElementSize';
 import { useTouchSurface } from '../../components/useTouchSurface';
 import { useApplication } from '../../context/ApplicationContext';
@@ -17,8 +18,6 @@ import {
   releasePad,
 } from './padHighlights';
 import { getPadFrame, getPadHit, PAD_VOICES } from './padLayout';
-
-const PAD_ACTIONS = [{ name: 'activate' }];
 
 /** The 16 pads. Touches and playback change shared values only, and never render it. */
 export const PadGrid = memo(function PadGridView() {
@@ -68,14 +67,11 @@ export const PadGrid = memo(function PadGridView() {
           return (
             <View
               key={voice}
-              accessible
-              role="button"
+              {...getActivationProps(() =>
+                hitPad(voice, DEFAULT_STEP_VELOCITY, clock.getTimeMs()),
+              )}
               aria-label={KITS[kitId].voices[voice].label}
               testID={`pad-${voice}`}
-              accessibilityActions={PAD_ACTIONS}
-              onAccessibilityAction={() =>
-                hitPad(voice, DEFAULT_STEP_VELOCITY, clock.getTimeMs())
-              }
               style={[styles.pad, { left: x, top: y, width, height }]}
             />
           );

@@ -7,6 +7,7 @@ import {
   type SkPicture,
 } from '@shopify/react-native-skia';
 
+import { createPaint } from '../../components/createPaint';
 import type { Size } from '../../components/useElementSize';
 import type { KitId } from '../../core/soundIds';
 import { KITS } from '../../sounds/catalog';
@@ -21,12 +22,6 @@ const BAR_WIDTH_FRACTION = 0.42;
 const MAX_BAR_WIDTH = 2;
 /** The advance of IBM Plex Mono, in ems. */
 const GLYPH_ADVANCE = 0.6;
-
-function createPaint(color: string): SkPaint {
-  const paint = Skia.Paint();
-  paint.setColor(Skia.Color(color));
-  return paint;
-}
 
 function drawWaveform(
   canvas: SkCanvas,

@@ -34,7 +34,7 @@ function fadeOut({ opacity }: PadHighlight): void {
     duration: HIGHLIGHT_FADE_MS,
     easing: Easing.linear,
   });
-  // With reduced motion the fade snaps, so the delay is all that is seen.
+  // Reduced motion would skip the delay, and a sequenced hit would never be seen.
   opacity.set(withDelay(MIN_LIT_MS, fade, ReduceMotion.Never));
 }
 

@@ -21,7 +21,7 @@ export interface PadFrame extends Size {
   y: number;
 }
 
-export interface PadHit {
+interface PadHit {
   padIndex: number;
   velocity: number;
 }

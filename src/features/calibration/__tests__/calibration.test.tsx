@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { renderApp } from '../../../app/__tests__/renderApp';
-import { pressControl } from '../../keys/__tests__/editorDriver';
+import { pressButton, renderApp } from '../../../app/__tests__/renderApp';
 
 jest.useFakeTimers();
 
@@ -11,17 +10,17 @@ async function openCalibration() {
   jest
     .spyOn(app.services.audioSession, 'getOutputRoute')
     .mockResolvedValue('wireless');
-  pressControl('button', 'Settings');
-  pressControl('button', 'Calibrate latency');
+  pressButton('Settings');
+  pressButton('Calibrate latency');
   await act(app.waitUntilIdle);
   return {
     ...app,
     async measureLatency(getOffsetMs: (tapIndex: number) => number) {
-      pressControl('button', 'Start');
+      pressButton('Start');
       await act(app.waitUntilIdle);
       for (let index = 0; index < 12; index += 1) {
         act(() => app.advanceTo(index * 750 + getOffsetMs(index)));
-        fireEvent(screen.getByTestId('tap-pad'), 'accessibilityAction');
+        fireEvent(screen.getByTestId('tap-pad'), 'accessibilityTap');
       }
     },
   };
@@ -54,17 +53,17 @@ describe('the latency page', () => {
 
   it('adjusts by 5 ms and resets to the estimate', async () => {
     await openCalibration();
-    pressControl('button', 'Increase delay');
+    pressButton('Increase delay');
     expectLatency('185 ms', 'Calibrated');
-    pressControl('button', 'Reset to the estimate');
+    pressButton('Reset to the estimate');
     expectLatency('180 ms', 'Estimated');
   });
 
   it('stops the pulse when it closes', async () => {
     const app = await openCalibration();
-    pressControl('button', 'Start');
+    pressButton('Start');
     await act(app.waitUntilIdle);
-    pressControl('button', 'Close');
+    pressButton('Close');
     expect(app.engine.transport.store.getState().status).toBe('stopped');
   });
 });

@@ -2,19 +2,15 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   openNewBeat,
+  performAction,
   pressButton,
+  pressControl,
   renderApp,
 } from '../../../app/__tests__/renderApp';
 import { setKit } from '../../../core/beatEdits';
 
-function adjustTempo(actionName: string) {
-  fireEvent(screen.getByLabelText('Tempo'), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
-}
-
 function typeTempo(text: string) {
-  adjustTempo('activate');
+  performAction('Tempo', 'activate');
   fireEvent.changeText(screen.getByLabelText('Tempo in BPM'), text);
   pressButton('Set tempo');
 }
@@ -48,7 +44,7 @@ describe('a new beat', () => {
 describe('tempo', () => {
   it('acceptance check 8: shows 120 BPM after four taps 0.5 s apart', async () => {
     const app = await openNewBeat();
-    adjustTempo('decrement');
+    performAction('Tempo', 'decrement');
     expect(screen.getByTestId('bpm-value')).toHaveTextContent('119');
 
     for (let tapIndex = 0; tapIndex < 4; tapIndex += 1) {
@@ -128,7 +124,7 @@ describe('transport', () => {
   it('keeps playing when the tab changes', async () => {
     await openNewBeat();
     pressButton('Play');
-    fireEvent.press(screen.getByRole('tab', { name: 'Mixer' }));
+    pressControl('tab', 'Mixer');
     expect(screen.getByRole('tab', { name: 'Mixer' })).toBeSelected();
     expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
   });
@@ -136,7 +132,7 @@ describe('transport', () => {
   it('stops playing when Back leaves the editor from another tab', async () => {
     const app = await openNewBeat();
     pressButton('Play');
-    fireEvent.press(screen.getByRole('tab', { name: 'Mixer' }));
+    pressControl('tab', 'Mixer');
     pressButton('Back');
     await act(app.waitUntilIdle);
     expect(screen.getByText('No beats yet')).toBeOnTheScreen();

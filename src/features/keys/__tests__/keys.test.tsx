@@ -4,7 +4,11 @@ import { createTestBeat } from '../../../../dev/testing/testBeats';
 import type { TestEditor } from '../../../../dev/testing/testEditor';
 import * as touchSurface from '../../../components/useTouchSurface';
 import { findTrack } from '../../../core/beat';
-import { openEditorTab, performAction, pressControl } from './editorDriver';
+import {
+  openEditorTab,
+  performAction,
+  pressControl,
+} from '../../../app/__tests__/renderApp';
 
 // `scheduleOnRN` uses `queueMicrotask`.
 jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });

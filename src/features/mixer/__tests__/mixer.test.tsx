@@ -9,7 +9,7 @@ import {
   openEditorTab,
   performAction,
   pressControl,
-} from '../../keys/__tests__/editorDriver';
+} from '../../../app/__tests__/renderApp';
 
 jest.useFakeTimers();
 

@@ -7,6 +7,7 @@ import {
 
 import { createTestBeat, fillRow } from '../../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../../dev/testing/testEditor';
+import { performAction } from '../../../app/__tests__/renderApp';
 import { ApplicationContext } from '../../../context/ApplicationContext';
 import { PadGrid } from '../PadGrid';
 
@@ -73,13 +74,7 @@ it('does not render for touches, a recording or a playing loop', async () => {
 
 it('plays a pad that a screen reader activates', async () => {
   const app = await renderPadGrid();
-  fireEvent(
-    screen.getByRole('button', { name: 'Cowbell' }),
-    'accessibilityAction',
-    {
-      nativeEvent: { actionName: 'activate' },
-    },
-  );
+  performAction('Cowbell', 'activate');
   expect(app.listVoices().map(voice => voice.sampleFile)).toEqual([
     'core/cowbell.wav',
   ]);
