@@ -7,9 +7,8 @@ import { Slider } from '../../components/Slider';
 import { Stepper } from '../../components/Stepper';
 import { useBeat } from '../../context/useBeat';
 import { getStepCount, VELOCITY_RANGE } from '../../core/beat';
-import { SPACING } from '../../theme';
+import { SPACING, useFontScale } from '../../theme';
 import type { CellEditor } from './useCellEditor';
-import { useFontScale } from './useFontScale';
 
 /** These fit "32 steps" and "100%", so that no control moves as its value changes. */
 const STEPPER_VALUE_WIDTH = 78;

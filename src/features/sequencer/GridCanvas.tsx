@@ -2,20 +2,19 @@ import {
   Canvas,
   createPicture,
   Picture,
-  Skia,
   type SkPaint,
   type SkPicture,
 } from '@shopify/react-native-skia';
 import { memo } from 'react';
 
+import { createPaint } from '../../components/createPaint';
 import { type ColorName, type Colors, useColors } from '../../theme';
 import type { GridGeometry } from './gridGeometry';
 import { createGridShapes, type GridShape } from './gridShapes';
 import type { StepSpan } from './stepSpans';
 
-function createPaint(color: string): SkPaint {
-  const paint = Skia.Paint();
-  paint.setColor(Skia.Color(color));
+function createAliasedPaint(color: string): SkPaint {
+  const paint = createPaint(color);
   // Without antialiasing, edges snap to device pixels.
   paint.setAntiAlias(false);
   return paint;
@@ -25,7 +24,9 @@ function recordShapes(shapes: GridShape[], colors: Colors): SkPicture {
   const paints: Partial<Record<ColorName, SkPaint>> = {};
   return createPicture(canvas => {
     for (const shape of shapes) {
-      const paint = (paints[shape.color] ??= createPaint(colors[shape.color]));
+      const paint = (paints[shape.color] ??= createAliasedPaint(
+        colors[shape.color],
+      ));
       canvas.drawRect(shape, paint);
     }
   });

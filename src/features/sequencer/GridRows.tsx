@@ -23,7 +23,7 @@ interface GridRowsProps {
   testID: string;
 }
 
-/** A block of labelled rows. It renders only when one of its visible steps changes. */
+/** A block of labeled rows. It renders only when one of its visible steps changes. */
 export const GridRows = memo(function GridRowsView({
   rowIds,
   selectedRowId,

@@ -98,7 +98,7 @@ export function NoteEditorSheet({
       <SheetHeader
         label={formatCellLabel(getTrackName(instrumentId), cell.index)}
         title={formatNoteNames(midiNotes, MAX_TITLE_LENGTH) || 'No note'}
-        detail={isMonophonic ? undefined : 'Keys add or remove'}
+        detail={isMonophonic ? undefined : 'Tap keys for a chord'}
         summary={useBeatSummary()}
         closeLabel="Done"
       />

@@ -1,11 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import { Text } from '../../components/Text';
-import { TYPOGRAPHY } from '../../theme';
+import { TYPOGRAPHY, useFontScale } from '../../theme';
 import { formatNoteNames } from './cellValues';
 import { getCellRect, type GridGeometry } from './gridGeometry';
 import type { StepSpan } from './stepSpans';
-import { useFontScale } from './useFontScale';
 
 /** The advance of the monospace `smallLabel` font without letter spacing. */
 const CHARACTER_WIDTH = 6;

@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'none',
   },
-  // Keeps the line visible over active steps, which have its colour.
+  // Keeps the line visible over active steps, which have its color.
   casing: { flex: 1, marginTop: -2, paddingHorizontal: 1 },
   line: { flex: 1, width: 2 },
 });

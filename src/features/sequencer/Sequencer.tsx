@@ -1,7 +1,8 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Hint } from '../../components/Hint';
+import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { hasSteps } from '../../core/beat';
 import { isDrumVoiceId } from '../../core/soundIds';
@@ -18,11 +19,11 @@ import { GroovesButton } from '../grooves/GroovesButton';
 import { BarTabs, LengthSelector } from './BarControls';
 import { AddRowButton, ClearRowButton } from './RowActions';
 import { RowPanel } from './RowPanel';
+import { getSelectionStore } from './selectionStore';
 import { StepGrid, useLabelWidth } from './StepGrid';
 import { TimingControls } from './TimingControls';
 import { useCellActions } from './useCellActions';
 import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
-import { useSelectedRow } from './useSelectedRow';
 
 export function Sequencer() {
   const colors = useColors();
@@ -32,18 +33,16 @@ export function Sequencer() {
   const hint = useHint('stepLongPress');
   const playheadPosition = usePlayhead();
   const isEmpty = useBeat(beat => !hasSteps(beat));
-  const [rowId, selectRow] = useSelectedRow();
-  const actions = useCellActions(selectRow);
-  const [barIndex, setBarIndex] = useState(0);
-  if (barIndex >= useBeat(beat => beat.bars)) {
-    setBarIndex(0);
-  }
+  const selectionStore = getSelectionStore(useApplication().editor);
+  const rowId = useStore(selectionStore, state => state.rowId);
+  const barIndex = useStore(selectionStore, state => state.barIndex);
+  const actions = useCellActions();
 
   const barControls = (
     <>
       <BarTabs
         barIndex={barIndex}
-        onChange={setBarIndex}
+        onChange={index => selectionStore.setState({ barIndex: index })}
         playheadPosition={playheadPosition}
       />
       <LengthSelector />

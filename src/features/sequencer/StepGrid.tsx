@@ -7,7 +7,10 @@ import { useElementSize } from '../../components/useElementSize';
 import {
   EDITOR_MARGIN,
   EDITOR_TOUCH_TARGET,
+  HAIRLINE,
   SPACING,
+  useColors,
+  useFontScale,
   useWindowLayout,
 } from '../../theme';
 import { layoutRows } from './gridGeometry';
@@ -16,7 +19,7 @@ import { Playhead } from './Playhead';
 import { DRUM_ROW_IDS, getMelodicRowIds, type RowId } from './rows';
 import type { CellActions } from './useCellActions';
 import { useDeepBeat } from './useDeepBeat';
-import { useFontScale } from './useFontScale';
+import { useScrollToRow } from './useScrollToRow';
 
 const BEAT_NUMBERS = [1, 2, 3, 4];
 const HEADER_HEIGHT = 18;
@@ -31,11 +34,6 @@ export function useLabelWidth(): number {
   return Math.ceil(LABEL_TEXT_WIDTH * useFontScale()) + LABEL_PADDING;
 }
 
-/** Shows on mount that more drum rows follow. */
-function flashScrollIndicator(scrollView: ScrollView | null): void {
-  scrollView?.flashScrollIndicators();
-}
-
 interface StepGridProps {
   barIndex: number;
   selectedRowId: RowId;
@@ -45,6 +43,7 @@ interface StepGridProps {
 
 /** One bar of every row: the drums scroll, and the melodic rows stay below them. */
 export function StepGrid({ playheadPosition, ...props }: StepGridProps) {
+  const colors = useColors();
   const [size, onLayout] = useElementSize();
   const { isWide } = useWindowLayout();
   const labelWidth = useLabelWidth();
@@ -58,9 +57,16 @@ export function StepGrid({ playheadPosition, ...props }: StepGridProps) {
   );
   const geometry = useMemo(() => ({ width, rowHeight }), [width, rowHeight]);
   const rowProps = { ...props, geometry, labelWidth };
+  const scrollingRowIds: readonly RowId[] = areMelodicRowsPinned
+    ? DRUM_ROW_IDS
+    : [...DRUM_ROW_IDS, ...melodicRowIds];
+  const scrollProps = useScrollToRow(
+    scrollingRowIds.indexOf(props.selectedRowId),
+    rowHeight,
+  );
 
   const melodicRows = hasMelodicRows && (
-    <View style={styles.melodicRows}>
+    <View style={[styles.melodicRows, { borderColor: colors.divider }]}>
       <GridRows {...rowProps} rowIds={melodicRowIds} testID="melodic-grid" />
     </View>
   );
@@ -82,7 +88,7 @@ export function StepGrid({ playheadPosition, ...props }: StepGridProps) {
             ))}
           </View>
           <ScrollView
-            ref={flashScrollIndicator}
+            {...scrollProps}
             persistentScrollbar
             style={styles.viewport}
           >
@@ -113,5 +119,5 @@ const styles = StyleSheet.create({
   },
   beatNumber: { flex: 1, paddingLeft: SPACING.xs / 2 },
   viewport: { flexGrow: 0 },
-  melodicRows: { marginTop: SECTION_GAP },
+  melodicRows: { paddingTop: SECTION_GAP - HAIRLINE, borderTopWidth: HAIRLINE },
 });

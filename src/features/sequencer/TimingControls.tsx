@@ -7,18 +7,23 @@ import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { SWING_RANGE } from '../../core/beat';
 import { setHumanize, setSwing } from '../../core/beatEdits';
-import { EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
+import { EDITOR_TOUCH_TARGET, SPACING, useFontScale } from '../../theme';
 import { formatPercent } from './cellValues';
 
-const MIN_SLIDER_WIDTH = 112;
+/**
+ * At 100 % text size. Yoga gives a container with a growing child the whole
+ * line unless it has a flex basis, which would wrap the landscape toolbar.
+ */
+const MIN_WIDTH = 270;
 
 /** Swing and humanize. They take the free width of their line. */
 export function TimingControls() {
   const { editor } = useApplication();
   const swing = useBeat(beat => beat.swing);
   const humanize = useBeat(beat => beat.humanize);
+  const flexBasis = MIN_WIDTH * useFontScale();
   return (
-    <View style={styles.controls}>
+    <View style={[styles.controls, { flexBasis }]}>
       <Text variant="label" color="textSecondary" aria-hidden>
         Swing
       </Text>
@@ -46,13 +51,10 @@ export function TimingControls() {
 const styles = StyleSheet.create({
   controls: {
     flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  slider: {
-    flexGrow: 1,
-    flexBasis: MIN_SLIDER_WIDTH,
-    marginRight: SPACING.sm,
-  },
+  slider: { flex: 1, marginRight: SPACING.sm },
 });

@@ -1,4 +1,5 @@
 import { STEPS_PER_BAR, STEPS_PER_BEAT } from '../../core/beat';
+import { DRUM_VOICE_IDS } from '../../core/soundIds';
 
 // All lengths are in density-independent pixels.
 
@@ -40,7 +41,10 @@ export function layoutRows(
     Math.round(height / preferredRowHeight - PARTIAL_ROW),
     areMelodicRowsPinned ? melodicRowCount + MIN_DRUM_ROW_COUNT : 0,
   );
-  const rowHeight = height / (wholeRowCount + PARTIAL_ROW);
+  const rowCount = DRUM_VOICE_IDS.length + melodicRowCount;
+  const areAllRowsVisible = wholeRowCount + 1 >= rowCount;
+  const rowHeight =
+    height / (areAllRowsVisible ? rowCount : wholeRowCount + PARTIAL_ROW);
   return {
     rowHeight: Math.max(MIN_ROW_HEIGHT, rowHeight),
     areMelodicRowsPinned,

@@ -9,6 +9,7 @@ import { isDrumVoiceId } from '../../core/soundIds';
 import { cycleCell, getCellState, getCellSteps } from '../../core/stepEdits';
 import { useHint } from '../editor/useHint';
 import { getRow, type RowId } from './rows';
+import { getSelectionStore } from './selectionStore';
 import { useAudition } from './useAudition';
 
 export const LONG_PRESS_DELAY_MS = 350;
@@ -21,11 +22,15 @@ export interface CellActions {
 }
 
 /** The result never changes, so memoized rows and buttons can take it. */
-export function useCellActions(selectRow: (rowId: RowId) => void): CellActions {
+export function useCellActions(): CellActions {
   const { editor, engine, proAccess } = useApplication();
   const navigation = useNavigation();
   const audition = useAudition();
   const hint = useHint('stepLongPress');
+
+  function selectRow(rowId: RowId): void {
+    getSelectionStore(editor).setState({ rowId });
+  }
 
   const cycleStep = useStableCallback((rowId: RowId, index: number) => {
     const cell = getOnsetCell(editor.getBeat(), { row: getRow(rowId), index });

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { measurePeak } from '../../../../dev/testing/signal';
 import { hasSteps } from '../../../core/beat';
-import { pressControl } from '../../keys/__tests__/editorDriver';
+import { pressControl } from '../../../app/__tests__/renderApp';
 import {
   closeSheet,
   getStepName,

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { measurePeak } from '../../../../dev/testing/signal';
-import { performAction, pressControl } from '../../keys/__tests__/editorDriver';
+import { performAction, pressControl } from '../../../app/__tests__/renderApp';
 import {
   closeSheet,
   getStepDetails,

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { measurePeak } from '../../../../dev/testing/signal';
-import { performAction, pressControl } from '../../keys/__tests__/editorDriver';
+import { performAction, pressControl } from '../../../app/__tests__/renderApp';
 import {
   closeSheet,
   getStepName,
@@ -93,6 +93,15 @@ describe('rows', () => {
     pressControl('button', 'Add row');
     await closeSheet('Bass');
     expect(getStepName(0)).toBe('Bass, step 1, off');
+  });
+
+  it('keeps the selected row and the shown bar across tabs', async () => {
+    await openSequencer([], { bars: 2 });
+    selectRow('snare');
+    pressControl('tab', 'Bar 2');
+    pressControl('tab', 'Mixer');
+    pressControl('tab', 'Sequencer');
+    expect(await screen.findByLabelText('Snare, step 17, off')).toBeTruthy();
   });
 
   it('offers only the instruments that have no row', async () => {

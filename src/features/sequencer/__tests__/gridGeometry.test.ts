@@ -69,6 +69,10 @@ describe('layoutRows', () => {
     expect(layoutRows(386, 1, 36).rowHeight).toBeCloseTo(36.01);
   });
 
+  it('shows every row when the last one would be the partial row', () => {
+    expect(layoutRows(817, 3, 44).rowHeight).toBe(43);
+  });
+
   it('shrinks the rows to keep three drum rows above three melodic rows', () => {
     const { rowHeight, areMelodicRowsPinned } = layoutRows(210, 3, 44);
     expect(areMelodicRowsPinned).toBe(true);

@@ -9,7 +9,7 @@ import { getStepSpans } from '../stepSpans';
 /** The first cell covers x 0 to 18 and y 1 to 34. */
 const GEOMETRY = { width: 318, rowHeight: 36 };
 
-/** Returns the colour that the shapes leave at a pixel. */
+/** Returns the color that the shapes leave at a pixel. */
 function drawStep(step: Partial<TestStep>, rowId: RowId = 'kick') {
   const beat = createTestBeat([{ index: 0, voice: 'kick', ...step }]);
   const shapes = createGridShapes(GEOMETRY, [

@@ -6,7 +6,7 @@ import {
 } from '../../../../dev/testing/testBeats';
 import type { TestEditor } from '../../../../dev/testing/testEditor';
 import type { Beat } from '../../../core/beat';
-import { openEditorTab, pressControl } from '../../keys/__tests__/editorDriver';
+import { openEditorTab, pressControl } from '../../../app/__tests__/renderApp';
 import type { RowId } from '../rows';
 
 /** Gives the grid columns of 20, at the 200 % text size of Jest's window. */
