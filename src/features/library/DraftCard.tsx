@@ -13,6 +13,10 @@ import { BEAT_ROW_HEIGHT } from './BeatRow';
 import { useBeatSummary } from './useBeatSummary';
 import { useIsBeatSaved } from './useIsBeatSaved';
 
+// Together these align the text with that of the rows below.
+const THUMBNAIL_SIZE = 56;
+const INSET = 12;
+
 export function DraftCard() {
   const { library } = useApplication();
   const navigation = useNavigation();
@@ -28,7 +32,7 @@ export function DraftCard() {
       onPress={() => navigation.navigate('Editor')}
       style={[styles.card, { backgroundColor: colors.surface }]}
     >
-      <BeatThumbnail summary={summary} size={56} />
+      <BeatThumbnail summary={summary} size={THUMBNAIL_SIZE} />
       <View style={styles.text}>
         <Text variant="smallLabel" color="textSecondary">
           {isSaved ? 'Unsaved changes' : 'Not saved yet'}
@@ -50,10 +54,10 @@ const styles = StyleSheet.create({
     minHeight: BEAT_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: INSET,
     marginBottom: SPACING.sm,
-    paddingVertical: 12,
-    paddingLeft: SPACING.md,
+    paddingVertical: INSET,
+    paddingLeft: INSET,
     paddingRight: SPACING.sm,
   },
   text: { flex: 1, gap: SPACING.xs },

@@ -3,7 +3,7 @@ import Svg, { Circle, Line } from 'react-native-svg';
 
 import { MessageBlock } from '../../components/MessageBlock';
 import { STEPS_PER_BAR, STEPS_PER_BEAT } from '../../core/beat';
-import { useColors, useWindowLayout } from '../../theme';
+import { HAIRLINE, useColors, useWindowLayout } from '../../theme';
 
 const LOOP_RADIUS = 104;
 const RING_RADII = [46, 75, LOOP_RADIUS];
@@ -25,7 +25,13 @@ function EmptyLoop() {
   const { height } = useWindowLayout();
   const size = Math.min(MAX_SIZE, height * HEIGHT_FRACTION);
   return (
-    <Svg width={size} height={size} viewBox="-112 -112 224 224" aria-hidden>
+    <Svg
+      width={size}
+      height={size}
+      viewBox="-112 -112 224 224"
+      strokeWidth={(HAIRLINE * MAX_SIZE) / size}
+      aria-hidden
+    >
       {RING_RADII.map(radius => (
         <Circle key={radius} r={radius} fill="none" stroke={border} />
       ))}

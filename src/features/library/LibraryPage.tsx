@@ -29,12 +29,18 @@ export function LibraryPage() {
   const beatCount = isLoaded ? entries.length : 0;
   const isSearchable = beatCount >= MIN_SEARCHABLE_BEAT_COUNT;
 
+  function startNewBeat(): void {
+    // A search would hide the new beat on return.
+    setQuery('');
+    openNewBeat();
+  }
+
   // A beat started before the library has loaded could replace an unread draft.
   const newBeatButton = (
     <Button
       label="New Beat"
       disabled={!isLoaded}
-      onPress={openNewBeat}
+      onPress={startNewBeat}
       style={styles.newBeatButton}
     />
   );

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
@@ -15,7 +15,7 @@ import {
   getNameLength,
   type NameError,
 } from '../../library/beatNames';
-import { SPACING } from '../../theme';
+import { MOTION, SPACING } from '../../theme';
 import { FailureRow } from './FailureRow';
 import { useLibraryOperation } from './useLibraryOperation';
 
@@ -27,6 +27,7 @@ const NAME_ERROR_TEXT: Record<NameError, string> = {
 interface NameSheetProps {
   header: SheetHeaderProps;
   initialName: string;
+  /** Selects the name once the sheet has opened, so that typing replaces it. */
   autoFocus: boolean;
   submitLabel: string;
   failureLabel: string;
@@ -53,6 +54,16 @@ export function NameSheet({
   // An empty field is a normal step in retyping a name, so it is reported on submit.
   const visibleError =
     isSubmitted || nameError === 'tooLong' ? nameError : undefined;
+
+  // iOS applies `selectTextOnFocus` on a `focus()` call, but not on the native `autoFocus`.
+  const inputRef = useRef<TextInput>(null);
+  useEffect(() => {
+    if (autoFocus) {
+      const focusInput = () => inputRef.current?.focus();
+      const timer = setTimeout(focusInput, MOTION.slow.duration);
+      return () => clearTimeout(timer);
+    }
+  }, [autoFocus]);
 
   function handleChangeText(text: string): void {
     setName(text);
@@ -81,13 +92,13 @@ export function NameSheet({
       <LabeledRow label="Name">
         {/* No maxLength: it counts UTF-16 units and would cut an emoji in half. */}
         <TextField
+          ref={inputRef}
           label="Name"
           value={name}
           onChangeText={handleChangeText}
           onSubmitEditing={handleSubmit}
           suffix={`${getNameLength(name)}/${MAX_NAME_LENGTH}`}
           error={visibleError && NAME_ERROR_TEXT[visibleError]}
-          autoFocus={autoFocus}
           selectTextOnFocus
           autoCapitalize="words"
           autoComplete="off"

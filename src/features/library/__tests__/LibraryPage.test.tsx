@@ -74,6 +74,17 @@ describe('search', () => {
     await act(() => app.library.deleteBeat('kitchen-disco'));
     expect(screen.getByText('Night Bus')).toBeTruthy();
   });
+
+  it('ends when a new beat starts, so that the draft is listed on return', async () => {
+    const app = await renderLibrary(generateBeats(12));
+    fireEvent.changeText(screen.getByLabelText('Search beats'), 'polka');
+
+    await app.pressButton('New Beat');
+    await app.createDraft();
+    await app.pressButton('Back');
+
+    expect(screen.getByTestId('draft-card')).toBeTruthy();
+  });
 });
 
 describe('the free limit', () => {
@@ -102,7 +113,7 @@ describe('the free limit', () => {
 });
 
 describe('the draft', () => {
-  it('is kept when the question is cancelled', async () => {
+  it('is kept when the question is canceled', async () => {
     const app = await renderLibrary([]);
     await app.createDraft();
     await app.pressButton('New Beat');
