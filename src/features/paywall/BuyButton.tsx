@@ -31,7 +31,7 @@ export function BuyButton({ product, checkout }: BuyButtonProps) {
       {message !== undefined && <Banner variant="subtle" message={message} />}
       <Text variant="caption" color="textSecondary" style={styles.terms}>
         {product === undefined
-          ? 'Pro is optional. Playing and recording stay free, and work offline.'
+          ? 'Pro is optional. Playing and recording stay free.'
           : formatTerms(product, currentPlan)}
       </Text>
     </View>

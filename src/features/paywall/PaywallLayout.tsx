@@ -1,16 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Page } from '../../components/Page';
-import { Text } from '../../components/Text';
-import { TextButton } from '../../components/TextButton';
 import {
   MAX_CONTENT_WIDTH,
   PAGE_MARGIN,
   SPACING,
   useWindowLayout,
 } from '../../theme';
+import { ModalHeader } from './ModalHeader';
 import { usePaywallMetrics } from './usePaywallMetrics';
 
 const TWO_COLUMN_MAX_WIDTH = 900;
@@ -20,22 +18,6 @@ interface PaywallLayoutProps {
   overview: ReactNode;
   offer: ReactNode;
   links: ReactNode;
-}
-
-function Header() {
-  const navigation = useNavigation();
-  return (
-    <View style={[styles.header, styles.margins]}>
-      <Text variant="label" color="textSecondary">
-        Tactus Pro
-      </Text>
-      <TextButton
-        label="Close"
-        onPress={() => navigation.goBack()}
-        style={styles.closeButton}
-      />
-    </View>
-  );
 }
 
 /** One column, or two on a phone in landscape. */
@@ -56,7 +38,7 @@ export function PaywallLayout({ overview, offer, links }: PaywallLayoutProps) {
 
   return (
     <Page maxWidth={hasTwoColumns ? TWO_COLUMN_MAX_WIDTH : MAX_CONTENT_WIDTH}>
-      <Header />
+      <ModalHeader label="Tactus Pro" />
       <View style={styles.columns}>
         {mainColumn}
         {hasTwoColumns && (
@@ -69,12 +51,6 @@ export function PaywallLayout({ overview, offer, links }: PaywallLayoutProps) {
 
 const styles = StyleSheet.create({
   margins: { paddingHorizontal: PAGE_MARGIN },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-  closeButton: { alignItems: 'flex-end' },
   columns: { flex: 1, flexDirection: 'row' },
   column: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'space-between' },

@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderWidth: HAIRLINE,
   },
   name: { flexGrow: 1 },

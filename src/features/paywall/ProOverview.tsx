@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LabeledRow } from '../../components/LabeledRow';
 import { Text } from '../../components/Text';
 import { KIT_IDS } from '../../core/soundIds';
-import { PAGE_MARGIN, SPACING } from '../../theme';
+import { PAGE_MARGIN, SPACING, useFontScale } from '../../theme';
 import { AudioFailureBanner } from '../editor/AudioFailureBanner';
 import { KitPreview } from './KitPreview';
 import { usePaywallMetrics } from './usePaywallMetrics';
@@ -11,13 +11,15 @@ import { usePaywallMetrics } from './usePaywallMetrics';
 const BENEFITS = [
   { label: 'Kits', text: 'Electro 808, Lo-Fi and Trap' },
   { label: 'Keys', text: 'Synth and E-Piano' },
-  { label: 'Beats', text: 'Save as many as you like' },
-  { label: 'Export', text: 'WAV, stems and MIDI' },
+  { label: 'Beats', text: 'As many as you like' },
+  { label: 'Export', text: 'WAV, stems, MIDI' },
 ];
 
 /** What Pro includes: the kits, which play when tapped, and the benefits. */
 export function ProOverview({ isPro }: { isPro: boolean }) {
   const metrics = usePaywallMetrics();
+  // Grows with the text, so that each label stays level with its first line.
+  const benefitHeight = metrics.benefitHeight * useFontScale();
   return (
     <View style={{ gap: metrics.gap }}>
       <View style={styles.kits}>
@@ -31,7 +33,7 @@ export function ProOverview({ isPro }: { isPro: boolean }) {
       </Text>
       <View>
         {BENEFITS.map(({ label, text }) => (
-          <LabeledRow key={label} label={label} height={metrics.benefitHeight}>
+          <LabeledRow key={label} label={label} height={benefitHeight}>
             <Text>{text}</Text>
           </LabeledRow>
         ))}

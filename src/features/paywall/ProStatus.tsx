@@ -39,7 +39,7 @@ export function ProStatus({ checkout }: { checkout: Checkout }) {
   const navigation = useNavigation();
   const colors = useColors();
   const minHeight = usePlanListHeight();
-  const onPress = useManageSubscription();
+  const manageSubscription = useManageSubscription();
   const text = getStatusText(checkout);
   useAnnouncement(checkout.isComplete ? text.title : undefined);
   return (
@@ -48,7 +48,7 @@ export function ProStatus({ checkout }: { checkout: Checkout }) {
         {...text}
         action={
           isSubscription(checkout.initialPlan)
-            ? { label: 'Manage subscription', onPress }
+            ? { label: 'Manage subscription', onPress: manageSubscription }
             : undefined
         }
         style={{ minHeight, backgroundColor: colors.surface }}

@@ -36,7 +36,7 @@ export function getOutcomeMessage(
 ): string | undefined {
   switch (outcome) {
     case 'cancelled':
-      // The App Store also reports a restore without a connection as cancelled.
+      // The App Store also reports a restore without a connection as 'cancelled'.
       return request === 'purchase'
         ? 'Purchase cancelled. You weren’t charged.'
         : 'Restore cancelled. It needs a connection and your store account.';

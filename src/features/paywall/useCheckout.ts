@@ -26,7 +26,10 @@ export interface Checkout {
 export function useCheckout(): Checkout {
   const { entitlement } = useApplication();
   const currentPlan = useCurrentPlan();
-  const activeRequest = useStore(entitlement.store, s => s.activeRequest);
+  const activeRequest = useStore(
+    entitlement.store,
+    state => state.activeRequest,
+  );
   const [initialPlan] = useState(currentPlan);
   const [hasPurchased, setHasPurchased] = useState(false);
   const [message, setMessage] = useState<string>();

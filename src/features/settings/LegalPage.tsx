@@ -1,26 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
-import { TextButton } from '../../components/TextButton';
 import type { LibraryRoutes } from '../../navigation/libraryRoutes';
 import { HAIRLINE, PAGE_MARGIN, SPACING, useColors } from '../../theme';
+import { ModalHeader } from '../paywall/ModalHeader';
 import { LEGAL_DOCUMENTS } from './legalDocuments';
 
 export function LegalPage({ document }: LibraryRoutes['Legal']) {
-  const navigation = useNavigation();
   const colors = useColors();
   const { title, summary, sections } = LEGAL_DOCUMENTS[document];
 
   return (
     <Page>
-      <View style={styles.toolbar}>
-        <Text variant="label" color="textSecondary">
-          Legal
-        </Text>
-        <TextButton label="Close" onPress={() => navigation.goBack()} />
-      </View>
+      <ModalHeader label="Legal" />
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
           <Text variant="title" role="heading">
@@ -54,13 +47,6 @@ export function LegalPage({ document }: LibraryRoutes['Legal']) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingTop: SPACING.xs,
-    paddingHorizontal: PAGE_MARGIN,
-  },
   content: {
     gap: SPACING.lg,
     paddingHorizontal: PAGE_MARGIN,

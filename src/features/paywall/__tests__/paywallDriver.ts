@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../../dev/testing/testServices';
-import { renderApp } from '../../../app/__tests__/renderApp';
+import { pressControl, renderApp } from '../../../app/__tests__/renderApp';
 import type { Plan } from '../../../billing/billing';
 
 /** Renders the app at the Library, for a store account that owns `plan`. */
@@ -21,7 +21,7 @@ export async function renderWithPlan(plan?: Plan) {
   }
 
   async function press(name: string | RegExp, role = 'button') {
-    fireEvent.press(screen.getByRole(role, { name }));
+    pressControl(role, name);
     await act(app.waitUntilIdle);
   }
 
