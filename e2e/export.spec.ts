@@ -1,9 +1,6 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
-import { WaveFile } from 'wavefile';
 
-import { expect, openApp, test } from './support';
+import { expect, openApp, parseWav, readDownload, test } from './support';
 
 function getSheetButton(page: Page, name: string) {
   return page.getByRole('dialog').getByRole('button', { name, exact: true });
@@ -14,7 +11,7 @@ async function receiveFile(page: Page, buttonName = 'Export') {
   const downloadPromise = page.waitForEvent('download');
   await getSheetButton(page, buttonName).tap();
   const download = await downloadPromise;
-  const bytes = await readFile(await download.path());
+  const bytes = await readDownload(download);
   return { name: download.suggestedFilename(), bytes };
 }
 
@@ -27,17 +24,15 @@ test('acceptance check 12: exporting 2 loops shares a WAV twice as long as the b
   await page.getByRole('radio', { name: '2 loops' }).tap();
   const { name, bytes } = await receiveFile(page);
 
-  const wav = new WaveFile(bytes);
-  const [left] = wav.getSamples() as unknown as Float64Array[];
-  const peak = left.reduce((max, value) => Math.max(max, Math.abs(value)), 0);
+  const { format, frameCount, peak } = parseWav(bytes);
   expect(name).toBe('Night Bus.wav');
-  expect(wav.fmt).toMatchObject({
+  expect(format).toMatchObject({
     numChannels: 2,
     sampleRate: 44100,
     bitsPerSample: 16,
   });
   // Two bars at 92 BPM are 230,087 frames.
-  expect(left.length).toBe(460174);
+  expect(frameCount).toBe(460174);
   expect(peak).toBeGreaterThan(5000);
   expect(peak).toBeLessThanOrEqual(29203);
 

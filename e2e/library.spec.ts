@@ -3,31 +3,26 @@ import type { Page } from '@playwright/test';
 import {
   clearVoices,
   expect,
+  getButton,
   openApp,
   readVoices,
   reloadApp,
   startNewBeat,
   switchTab,
+  tapButton,
   test,
+  waitForSheetToClose,
 } from './support';
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last();
-}
-
-async function waitForSheetToClose(page: Page): Promise<void> {
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
 async function saveBeat(page: Page, name: string): Promise<void> {
-  await getButton(page, 'Save').tap();
+  await tapButton(page, 'Save');
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
-  await getButton(page, 'Save').tap();
+  await tapButton(page, 'Save');
   await waitForSheetToClose(page);
 }
 
 async function openKickRow(page: Page, beatName: RegExp): Promise<void> {
-  await getButton(page, beatName).tap();
+  await tapButton(page, beatName);
   await switchTab(page, 'Sequencer');
   await page.getByTestId('row-label-kick').tap();
 }
@@ -56,7 +51,7 @@ test('unsaved work survives a reload and is saved before a new beat starts', asy
 }) => {
   await openApp(page);
   await startNewBeat(page);
-  await getButton(page, /^Increase/).tap();
+  await tapButton(page, /^Increase/);
   await expect
     .poll(() => page.evaluate(() => window.preview.storage.getItem('draft')))
     .toContain('"bpm":121');
@@ -65,9 +60,9 @@ test('unsaved work survives a reload and is saved before a new beat starts', asy
   await expect(page.getByTestId('draft-card')).toContainText('Continue Beat 1');
   // The second tap lands where Discard appears, and must not press it.
   await getButton(page, 'New Beat').dblclick();
-  await getButton(page, 'Save').tap();
+  await tapButton(page, 'Save');
   await expect(page.getByTestId('bpm-value')).toContainText('120');
-  await getButton(page, 'Back').tap();
+  await tapButton(page, 'Back');
 
   await expect(page.getByTestId('beat-row')).toHaveText([/^Beat 1121 BPM/]);
   await expect(page.getByTestId('draft-card')).toHaveCount(0);
@@ -78,10 +73,10 @@ test('a full disk keeps the edits, and Try again saves one beat when tapped twic
 }) => {
   await openApp(page, 'storage-full');
   await startNewBeat(page);
-  await getButton(page, /^Increase/).tap();
-  await getButton(page, 'Save').tap();
+  await tapButton(page, /^Increase/);
+  await tapButton(page, 'Save');
   await page.getByRole('textbox', { name: 'Name' }).fill('🥁 "שלום"');
-  await getButton(page, 'Save').tap();
+  await tapButton(page, 'Save');
   await expect(
     page.getByText('Not enough space', { exact: true }),
   ).toBeVisible();
@@ -91,27 +86,27 @@ test('a full disk keeps the edits, and Try again saves one beat when tapped twic
   });
   await getButton(page, 'Try again').dblclick();
   await waitForSheetToClose(page);
-  await getButton(page, 'Back').tap();
+  await tapButton(page, 'Back');
 
   await expect(page.getByTestId('beat-row')).toHaveText([/^🥁 "שלום"121 BPM/]);
 });
 
 test('rename, duplicate and delete last through a reload', async ({ page }) => {
   await openApp(page, 'pro,save-limit');
-  await getButton(page, 'Actions for Stairwell').tap();
-  await getButton(page, 'Rename').tap();
+  await tapButton(page, 'Actions for Stairwell');
+  await tapButton(page, 'Rename');
   await page.getByRole('textbox', { name: 'Name' }).fill('Stairs');
   await page.keyboard.press('Enter');
   await waitForSheetToClose(page);
 
-  await getButton(page, 'Actions for Stairs').tap();
-  await getButton(page, 'Duplicate').tap();
+  await tapButton(page, 'Actions for Stairs');
+  await tapButton(page, 'Duplicate');
   await waitForSheetToClose(page);
 
-  await getButton(page, 'Actions for Night Bus').tap();
-  await getButton(page, 'Delete').tap();
+  await tapButton(page, 'Actions for Night Bus');
+  await tapButton(page, 'Delete');
   await expect(page.getByText('This can’t be undone.')).toBeVisible();
-  await getButton(page, 'Delete').tap();
+  await tapButton(page, 'Delete');
   await waitForSheetToClose(page);
   await reloadApp(page);
 
@@ -128,7 +123,7 @@ test('the metronome volume is heard as it is set, and settings last through a re
   const haptics = page.getByRole('checkbox', { name: 'Haptics' });
   const slider = page.getByRole('slider', { name: 'Metronome volume' });
   await openApp(page);
-  await getButton(page, 'Settings').tap();
+  await tapButton(page, 'Settings');
   await haptics.tap();
   await clearVoices(page);
   await slider.tap();
@@ -138,7 +133,7 @@ test('the metronome volume is heard as it is set, and settings last through a re
     .toContain('"metronomeVolume":50');
 
   await reloadApp(page);
-  await getButton(page, 'Settings').tap();
+  await tapButton(page, 'Settings');
 
   await expect(haptics).not.toBeChecked();
   await expect(slider).toHaveAttribute('aria-valuenow', '50');

@@ -1,18 +1,18 @@
-import type { Page } from '@playwright/test';
+import type { Download, Page } from '@playwright/test';
 
 import {
   expect,
+  getButton,
   openApp,
+  parseWav,
+  readDownload,
   readOutputPeak,
   reloadApp,
   startNewBeat,
   switchTab,
+  tapButton,
   test,
 } from './support';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getPaywallTitle(page: Page) {
   return page.getByText('Tactus Pro', { exact: true });
@@ -21,7 +21,7 @@ function getPaywallTitle(page: Page) {
 async function saveFourthBeat(page: Page): Promise<void> {
   await openApp(page, 'save-limit');
   await startNewBeat(page);
-  await getButton(page, 'Save').tap();
+  await tapButton(page, 'Save');
   await page.getByRole('textbox').fill('Fourth');
   await page.getByRole('textbox').press('Enter');
   await expect(getPaywallTitle(page)).toBeVisible();
@@ -39,7 +39,7 @@ test('acceptance check 10: saving a fourth free beat opens the Paywall and the c
 }) => {
   await saveFourthBeat(page);
 
-  await getButton(page, 'Close').last().tap();
+  await tapButton(page, 'Close');
   await expect(page.getByRole('textbox')).toHaveValue('Fourth');
 
   await reloadApp(page);
@@ -54,7 +54,7 @@ test('buying at the save limit saves the beat, and Pro survives a restart', asyn
 }) => {
   await saveFourthBeat(page);
 
-  await getButton(page, 'Buy').tap();
+  await tapButton(page, 'Buy');
   // The Save sheet unmounts once the beat is stored.
   await expect(page.getByRole('textbox', { includeHidden: true })).toHaveCount(
     0,
@@ -71,7 +71,7 @@ test('acceptance check 11: tapping the Trap kit as a free user opens the Paywall
 }) => {
   await tapTrapKit(page);
 
-  await getButton(page, 'Close').tap();
+  await tapButton(page, 'Close');
 
   await expect(page.getByTestId('kit-core')).toBeChecked();
 });
@@ -81,11 +81,40 @@ test('a kit preview is audible, and buying selects the kit that was tapped', asy
 }) => {
   await tapTrapKit(page);
 
-  await getButton(page, 'Hear Trap').tap();
+  await tapButton(page, 'Hear Trap');
   await expect.poll(() => readOutputPeak(page)).toBeGreaterThan(0.05);
-  await getButton(page, 'Buy').tap();
+  await tapButton(page, 'Buy');
 
   await expect(page.getByTestId('kit-trap')).toBeChecked();
+});
+
+test('a free user buys Pro and exports the stems of a starter groove', async ({
+  page,
+}) => {
+  const downloads: Download[] = [];
+  page.on('download', download => downloads.push(download));
+  await openApp(page);
+  await startNewBeat(page);
+  await switchTab(page, 'Sequencer');
+  await tapButton(page, 'Starter grooves');
+  await page.getByRole('radio', { name: 'House' }).tap();
+  await tapButton(page, 'Use House');
+
+  await tapButton(page, 'Export');
+  await tapButton(page, 'Buy');
+  await page.getByRole('radio', { name: 'Stems' }).tap();
+  await page.getByRole('radio', { name: '1 loop' }).tap();
+  await page.getByRole('dialog').getByRole('button', { name: 'Export' }).tap();
+
+  await expect
+    .poll(() => downloads.map(file => file.suggestedFilename()).sort())
+    .toEqual(['Beat 1 - Bass.wav', 'Beat 1 - Drums.wav']);
+  for (const download of downloads) {
+    const { frameCount, peak } = parseWav(await readDownload(download));
+    // Two bars at 124 BPM.
+    expect(frameCount).toBe(170710);
+    expect(peak).toBeGreaterThan(1000);
+  }
 });
 
 test('after a lapse, a Pro beat plays and a step tap opens the Paywall', async ({
@@ -93,7 +122,7 @@ test('after a lapse, a Pro beat plays and a step tap opens the Paywall', async (
 }) => {
   await openApp(page, 'pro-lapsed');
   await page.getByText('Cold Open').tap();
-  await getButton(page, 'Play').tap();
+  await tapButton(page, 'Play');
   await expect.poll(() => readOutputPeak(page)).toBeGreaterThan(0.05);
   await switchTab(page, 'Sequencer');
   await page.getByTestId('row-label-kick').tap();
@@ -102,6 +131,6 @@ test('after a lapse, a Pro beat plays and a step tap opens the Paywall', async (
   await step.tap();
 
   await expect(getPaywallTitle(page)).toBeVisible();
-  await getButton(page, 'Close').tap();
+  await tapButton(page, 'Close');
   await expect(step).toHaveAccessibleName('Kick, step 2, off');
 });

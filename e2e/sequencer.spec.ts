@@ -4,23 +4,26 @@ import {
   clearVoices,
   dragTouch,
   expect,
+  getButton,
   getPoint,
   longPress,
   openApp,
+  openSavedBeat,
   readVoices,
   reloadApp,
   startNewBeat,
   switchTab,
+  tapButton,
   tapTargets,
   test,
+  waitForSheetToClose,
 } from './support';
 
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+/** Inside a sharp, and left of the sharp that covers the center of a natural. */
+const NOTE_KEY_POSITION = { x: 12, y: 80 };
 
-async function openSavedBeat(page: Page, name: string): Promise<void> {
-  await page.getByTestId('beat-row').filter({ hasText: name }).tap();
+async function openSequencer(page: Page, name: string): Promise<void> {
+  await openSavedBeat(page, name);
   await switchTab(page, 'Sequencer');
 }
 
@@ -40,7 +43,7 @@ async function getCellPoint(page: Page, rowId: string, column: number) {
   return { x: box.x + (box.width * (column + 0.5)) / 16, y };
 }
 
-/** The grey level on screen at `point`, from 0 to 255. */
+/** The gray level on screen at `point`, from 0 to 255. */
 async function readBrightness(page: Page, point: { x: number; y: number }) {
   const png = await page.screenshot({
     clip: { ...point, width: 1, height: 1 },
@@ -60,7 +63,7 @@ test('acceptance check 5: a ghost step is dimmed, and stays ghost after saving, 
   page,
 }) => {
   await openApp(page, 'save-limit');
-  await openSavedBeat(page, 'Kitchen Disco');
+  await openSequencer(page, 'Kitchen Disco');
   const cell = await getCellPoint(page, 'kick', 2);
   await tapTargets(page, cell);
   await expect.poll(() => readBrightness(page, cell)).toBe(0);
@@ -68,13 +71,13 @@ test('acceptance check 5: a ghost step is dimmed, and stays ghost after saving, 
   await expect(getButton(page, 'Kick, step 3, ghost')).toBeVisible();
   await expect.poll(() => readBrightness(page, cell)).toBe(0xa6);
 
-  await getButton(page, 'Save').tap();
+  await tapButton(page, 'Save');
   await page.getByRole('dialog').getByRole('button', { name: 'Save' }).tap();
   await expect(page.getByText('Beat saved')).toBeVisible();
   await reloadApp(page);
   await expect(page.getByTestId('beat-row')).toHaveCount(3);
   await expect(page.getByTestId('draft-card')).toBeHidden();
-  await openSavedBeat(page, 'Kitchen Disco');
+  await openSequencer(page, 'Kitchen Disco');
   await expect(getButton(page, 'Kick, step 3, ghost')).toBeVisible();
 });
 
@@ -87,10 +90,61 @@ test('acceptance check 6: bar 2 equals bar 1, and the playhead reaches it', asyn
   await page.getByRole('tab', { name: 'Bar 2' }).tap();
   await expect(getButton(page, 'Kick, step 21, on')).toBeVisible();
 
-  await getButton(page, 'Play').tap();
+  await tapButton(page, 'Play');
   for (const testId of ['playing-bar-marker', 'playhead']) {
     await expect(page.getByTestId(testId)).toHaveCSS('opacity', '1');
   }
+});
+
+test('builds a two-bar beat with bass and chords without stopping the loop', async ({
+  page,
+}) => {
+  async function addNotes(rowName: string, index: number, midiNotes: number[]) {
+    await tapButton(page, 'Add row');
+    await page.getByRole('dialog').getByRole('button', { name: rowName }).tap();
+    await waitForSheetToClose(page);
+    const stepButton = getButton(page, `${rowName}, step ${index + 1}, off`);
+    await longPress(page, stepButton, page.getByRole('dialog'));
+    for (const midiNote of midiNotes) {
+      const key = page.getByTestId(`note-key-${midiNote}`);
+      await key.tap({ position: NOTE_KEY_POSITION });
+    }
+    await tapButton(page, 'Done');
+    await waitForSheetToClose(page);
+  }
+  async function listPlayedFiles() {
+    const voices = await readVoices(page);
+    return voices.map(({ sampleFile }) => sampleFile).join();
+  }
+
+  await openApp(page, 'pro');
+  await startNewBeat(page);
+  await tapButton(page, 'Play');
+  await switchTab(page, 'Sequencer');
+  await tapButton(page, 'Kick, step 1, off');
+  await addNotes('Bass', 2, [39]);
+  await page.getByRole('radio', { name: '2 bars' }).tap();
+  await page.getByRole('tab', { name: 'Bar 2' }).tap();
+  await addNotes('E-Piano', 20, [60, 63, 70]);
+
+  await switchTab(page, 'Mixer');
+  await clearVoices(page);
+  await expect.poll(listPlayedFiles).toMatch(/kick.*bass.*(epiano.*){3}/);
+  await switchTab(page, 'Sequencer');
+  await expect(getButton(page, 'E-Piano, step 21, on')).toContainText('C+2');
+  await page.getByTestId('row-label-bass').tap();
+  await expect(getButton(page, 'Bass, step 19, on')).toContainText('Eb2');
+  await expect(getButton(page, 'Stop')).toBeVisible();
+});
+
+test('the selected row is back in view after a visit to another tab', async ({
+  page,
+}) => {
+  await openEmptySequencer(page);
+  await page.getByTestId('row-label-cowbell').tap();
+  await switchTab(page, 'Pads');
+  await switchTab(page, 'Sequencer');
+  await expect(page.getByTestId('row-label-cowbell')).toBeInViewport();
 });
 
 test('scrolling and swiping change no step', async ({ page }) => {
@@ -111,17 +165,17 @@ test('a long-press on an empty cell of the scrolled grid makes a roll', async ({
   await clearVoices(page);
   await page.getByRole('radio', { name: '3 hits' }).tap();
   await expect.poll(() => readVoices(page)).toHaveLength(3);
-  await getButton(page, 'Done').tap();
+  await tapButton(page, 'Done');
   await expect(getButton(page, 'Shaker, step 13, on')).toContainText('×3');
 });
 
 test('a groove is heard and then used, in landscape', async ({ page }) => {
   await page.setViewportSize({ width: 844, height: 390 });
   await openEmptySequencer(page);
-  await getButton(page, 'Starter grooves').tap();
+  await tapButton(page, 'Starter grooves');
   await page.getByRole('radio', { name: 'House' }).tap();
   await expect.poll(() => readVoices(page)).not.toEqual([]);
-  await getButton(page, 'Use House').tap();
+  await tapButton(page, 'Use House');
   await expect(page.getByTestId('bpm-value')).toContainText('124');
   await expect(page.getByTestId('row-label-bass')).toBeInViewport();
 });
@@ -144,8 +198,8 @@ test('playback causes no React commit', async ({ page }) => {
   }
 
   await openApp(page, 'save-limit');
-  await openSavedBeat(page, 'Stairwell');
-  await getButton(page, 'Play').tap();
+  await openSequencer(page, 'Stairwell');
+  await tapButton(page, 'Play');
   const commitCount = await readCommitCountAfter(20);
   expect(commitCount).toBeGreaterThan(0);
   await clearVoices(page);

@@ -5,18 +5,12 @@ import {
   type ScreenshotState,
   startNewBeat,
   switchTab,
+  tapButton,
+  waitForText,
 } from '../support';
 
 const SCENARIO = 'pro,sample-library';
 const LONG_NAME = 'Wednesday Morning Warehouse Demo, Take 2';
-
-function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().tap();
-}
-
-async function waitForText(page: Page, text: string): Promise<void> {
-  await expect(page.getByRole('dialog').getByText(text).first()).toBeVisible();
-}
 
 async function openSheet(page: Page): Promise<void> {
   await tapButton(page, 'Export');
@@ -94,6 +88,18 @@ export const SCREENSHOTS: ScreenshotState[] = [
       }
       await openSheet(page);
       await waitForText(page, 'Everything is muted');
+    },
+  },
+  {
+    name: 'unreadable-beat',
+    scenario: SCENARIO,
+    async setUp(page) {
+      await tapButton(page, 'Actions for Stairwell');
+      await page.evaluate(() =>
+        window.preview.storage.setMany({ 'beat/stairwell': '{' }),
+      );
+      await tapButton(page, 'Export');
+      await waitForText(page, 'It is damaged');
     },
   },
   {

@@ -5,17 +5,12 @@ import {
   reloadApp,
   type ScreenshotState,
   startNewBeat,
+  tapButton,
+  waitForSheetToClose,
+  waitForText,
 } from '../support';
 
 const LONG_NAME = 'Wednesday Midnight Warehouse Mix Number2';
-
-function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().tap();
-}
-
-function waitForText(page: Page, text: string): Promise<void> {
-  return expect(page.getByText(text).last()).toBeVisible();
-}
 
 async function openAction(page: Page, action: string): Promise<void> {
   await tapButton(page, 'Actions for Kitchen Disco');
@@ -57,6 +52,11 @@ export const SCREENSHOTS: ScreenshotState[] = [
     name: 'pro',
     scenario: 'pro,sample-library',
     setUp: page => waitForText(page, 'Night Bus'),
+  },
+  {
+    name: 'pro-lapsed',
+    scenario: 'pro-lapsed',
+    setUp: page => page.getByText('6/3 beats').scrollIntoViewIfNeeded(),
   },
   {
     name: 'load-failed',
@@ -115,13 +115,25 @@ export const SCREENSHOTS: ScreenshotState[] = [
     setUp: page => tapButton(page, 'Actions for Cold Open'),
   },
   {
+    name: 'actions-copy-failed',
+    scenario: 'pro,sample-library',
+    async setUp(page) {
+      await waitForText(page, 'Night Bus');
+      await page.evaluate(() => {
+        window.preview.faults.isStorageFull = true;
+      });
+      await openAction(page, 'Duplicate');
+      await waitForText(page, 'Not enough space');
+    },
+  },
+  {
     name: 'long-name',
     scenario: 'save-limit',
     async setUp(page) {
       await openAction(page, 'Rename');
       await page.getByRole('textbox', { name: 'Name' }).fill(LONG_NAME);
       await tapButton(page, 'Rename');
-      await expect(page.getByRole('dialog')).toHaveCount(0);
+      await waitForSheetToClose(page);
     },
   },
   {

@@ -1,16 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { expect, type ScreenshotState } from '../support';
+import { type ScreenshotState, tapButton, waitForText } from '../support';
 
 type PurchaseResult = 'success' | 'cancel' | 'refuse' | 'pending' | 'slow';
-
-function tapButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
-
-async function waitForText(page: Page, text: string): Promise<void> {
-  await expect(page.getByText(text).first()).toBeVisible();
-}
 
 async function openPaywall(page: Page, badgeName = 'Get Pro'): Promise<void> {
   await tapButton(page, badgeName);

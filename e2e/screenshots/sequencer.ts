@@ -1,24 +1,22 @@
 import type { Page } from '@playwright/test';
 
 import {
-  expect,
   longPress,
+  openSavedBeat,
   type ScreenshotState,
   startNewBeat,
   switchTab,
+  tapButton,
+  waitForSheetToClose,
 } from '../support';
-
-function tapButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
 
 async function openEmptySequencer(page: Page): Promise<void> {
   await startNewBeat(page);
   await switchTab(page, 'Sequencer');
 }
 
-async function openSavedBeat(page: Page, name: string): Promise<void> {
-  await page.getByTestId('beat-row').filter({ hasText: name }).tap();
+async function openSequencer(page: Page, name: string): Promise<void> {
+  await openSavedBeat(page, name);
   await switchTab(page, 'Sequencer');
   await tapButton(page, 'Got it');
 }
@@ -34,13 +32,13 @@ async function openCellEditor(page: Page, rowId: string, index: number) {
 
 async function closeSheet(page: Page, buttonName = 'Done'): Promise<void> {
   await tapButton(page, buttonName);
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await waitForSheetToClose(page);
 }
 
 async function addRow(page: Page, name: string): Promise<void> {
   await tapButton(page, 'Add row');
   await page.getByRole('dialog').getByRole('button', { name }).tap();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await waitForSheetToClose(page);
 }
 
 async function setSlider(page: Page, name: string, x: number): Promise<void> {
@@ -64,7 +62,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
     name: 'playing',
     scenario: 'save-limit',
     async setUp(page) {
-      await openSavedBeat(page, 'Night Bus');
+      await openSequencer(page, 'Night Bus');
       await page.getByTestId('row-label-snare').tap();
       await tapButton(page, 'Play');
     },
@@ -73,7 +71,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
     name: 'every-row',
     scenario: 'pro,sample-library',
     async setUp(page) {
-      await openSavedBeat(page, 'Cold Open');
+      await openSequencer(page, 'Cold Open');
       await addRow(page, 'Synth');
       await page.getByTestId('step-button-4').tap();
       await openCellEditor(page, 'synth', 13);
@@ -90,20 +88,20 @@ export const SCREENSHOTS: ScreenshotState[] = [
     name: 'locked-rows',
     scenario: 'pro-lapsed',
     async setUp(page) {
-      await openSavedBeat(page, 'Cold Open');
+      await openSequencer(page, 'Cold Open');
       await page.getByTestId('row-label-epiano').tap();
     },
   },
   {
     name: 'screen-reader',
     scenario: 'pro,sample-library,screen-reader',
-    setUp: page => openSavedBeat(page, 'Cold Open'),
+    setUp: page => openSequencer(page, 'Cold Open'),
   },
   {
     name: 'step-editor',
     scenario: 'save-limit',
     async setUp(page) {
-      await openSavedBeat(page, 'Night Bus');
+      await openSequencer(page, 'Night Bus');
       await addHatRolls(page);
     },
   },
@@ -111,7 +109,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
     name: 'note-editor',
     scenario: 'save-limit',
     async setUp(page) {
-      await openSavedBeat(page, 'Night Bus');
+      await openSequencer(page, 'Night Bus');
       await openCellEditor(page, 'bass', 10);
     },
   },
@@ -119,7 +117,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
     name: 'chord-editor',
     scenario: 'pro,sample-library',
     async setUp(page) {
-      await openSavedBeat(page, 'Cold Open');
+      await openSequencer(page, 'Cold Open');
       await openCellEditor(page, 'epiano', 0);
     },
   },
@@ -134,7 +132,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
     name: 'drop-bar',
     scenario: 'save-limit',
     async setUp(page) {
-      await openSavedBeat(page, 'Night Bus');
+      await openSequencer(page, 'Night Bus');
       await page.getByRole('radio', { name: '1 bar' }).tap();
     },
   },

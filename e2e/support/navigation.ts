@@ -30,6 +30,12 @@ export async function startNewBeat(page: Page): Promise<void> {
   await expect(page.getByTestId('pad-kick')).toBeVisible();
 }
 
+/** Goes from the Library to the pads of the saved beat called `name`. */
+export async function openSavedBeat(page: Page, name: string): Promise<void> {
+  await page.getByTestId('beat-row').filter({ hasText: name }).tap();
+  await expect(page.getByTestId('pad-kick')).toBeVisible();
+}
+
 export async function switchTab(page: Page, name: EditorTab): Promise<void> {
   const tab = page.getByRole('tab', { name, exact: true });
   await tab.tap();

@@ -9,7 +9,7 @@ interface Point {
   y: number;
 }
 
-/** The centre of an element, or a point in the viewport. */
+/** The center of an element, or a point in the viewport. */
 type TouchTarget = Locator | Point;
 
 // Chromium tracks active touches per session, so each page keeps one.
@@ -108,5 +108,6 @@ export async function longPress(
 ): Promise<void> {
   await touchDown(page, target);
   await expectedElement.waitFor();
-  await touchUp(page);
+  // On lifting, Chromium would click whatever has appeared under the finger.
+  await touchCancel(page);
 }
