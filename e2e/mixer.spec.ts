@@ -7,6 +7,7 @@ import {
   readOutputPeak,
   reloadApp,
   switchTab,
+  tapButton,
   tapTargets,
   test,
   touchDown,
@@ -45,7 +46,7 @@ test('acceptance check 9: muting the bass empties its meter while the drums cont
 }) => {
   const pollLevel = (channel: string) =>
     expect.poll(() => readMeterLevel(page, channel), { intervals: [50] });
-  await page.getByRole('button', { name: 'Play', exact: true }).tap();
+  await tapButton(page, 'Play');
   await pollLevel('bass').toBeGreaterThan(0.2);
 
   await page.getByRole('switch', { name: 'Mute Bass' }).tap();
@@ -77,7 +78,7 @@ test('two faders move at once, from their own levels, and undo as one', async ({
   await expect.poll(() => readValue(drums)).toBeGreaterThan(85);
   await expect.poll(() => readValue(bass)).toBeLessThan(75);
   expect(await readValue(bass)).toBeGreaterThan(60);
-  await page.getByRole('button', { name: 'Undo' }).tap();
+  await tapButton(page, 'Undo');
   await expect(drums).toHaveAttribute('aria-valuenow', '80');
   await expect(bass).toHaveAttribute('aria-valuenow', '80');
 });
@@ -91,9 +92,9 @@ test('a drum’s tuning is saved and solo is not', async ({ page }) => {
   await tune.tap({ trial: true });
   await tapTargets(page, await getPoint(tune, 0.99));
   await expect(tune).toHaveAttribute('aria-valuenow', '12');
-  await page.getByRole('button', { name: 'Done' }).tap();
+  await tapButton(page, 'Done');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await page.getByRole('button', { name: 'Save' }).tap();
+  await tapButton(page, 'Save');
   await page.getByRole('dialog').getByRole('button', { name: 'Save' }).tap();
   await expect(page.getByText('Beat saved')).toBeVisible();
 

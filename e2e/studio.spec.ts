@@ -4,10 +4,13 @@ import {
   clearVoices,
   dragTouch,
   expect,
+  getButton,
   getPoint,
   openApp,
   readVoices,
+  reloadApp,
   startNewBeat,
+  switchTab,
   tapTargets,
   test,
   touchDown,
@@ -15,10 +18,6 @@ import {
 } from './support';
 
 const LOOP_SECONDS = 2;
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function readSampleFiles(page: Page) {
   return (await readVoices(page)).map(voice => voice.sampleFile);
@@ -63,6 +62,48 @@ test('three pads played at once are recorded and loop', async ({ page }) => {
   }
 });
 
+test('a jam is kept, overdubbed with bass, saved, and plays again after a restart', async ({
+  page,
+}) => {
+  await getButton(page, 'Play').tap();
+  await expect(getButton(page, 'Stop')).toBeVisible();
+  await tapTargets(
+    page,
+    page.getByTestId('pad-kick'),
+    page.getByTestId('pad-clap'),
+  );
+  await getButton(page, 'Keep what I played').tap();
+
+  await switchTab(page, 'Keys');
+  await getButton(page, 'Record').tap();
+  await expect(page.getByTestId('editor-status')).toHaveText('Recording');
+  await tapTargets(page, page.getByTestId('key-39'));
+  await getButton(page, 'Stop').tap();
+
+  await getButton(page, 'Save').tap();
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('textbox', { name: 'Name' }).fill('First jam');
+  await sheet.getByRole('button', { name: 'Save' }).tap();
+  await expect(page.getByTestId('editor-status')).toHaveText('Saved');
+
+  await reloadApp(page);
+  await page.getByTestId('beat-row').filter({ hasText: 'First jam' }).tap();
+  await expect(page.getByTestId('editor-status')).toHaveText('Saved');
+  await getButton(page, 'Play').tap();
+  for (const filePattern of [/kick/, /clap/, /bass/]) {
+    await expect.poll(() => readLoopIntervals(page, filePattern)).toContain(1);
+  }
+});
+
+test('Record responds while another finger holds a pad', async ({ page }) => {
+  const pad = page.getByTestId('pad-kick');
+  await getButton(page, 'Play').tap();
+  await touchDown(page, pad);
+  await touchDown(page, pad, getButton(page, 'Record'));
+  await touchUp(page);
+  await expect(page.getByTestId('editor-status')).toHaveText('Recording');
+});
+
 test('a pad plays its hard layer at the top and its soft layer at the bottom', async ({
   page,
 }) => {
@@ -84,14 +125,13 @@ test('dragging the tempo and holding + are one undo entry each', async ({
   const start = await getPoint(tempo);
   await dragTouch(page, start, { x: start.x, y: start.y + 160 });
   await expect.poll(readBpm).toBeLessThan(100);
-  // Chromium drops a tap that closely follows a fast drag, so this uses the mouse.
-  await getButton(page, 'Undo').click();
+  await getButton(page, 'Undo').tap();
   await expect(tempo).toHaveText('120');
 
   await touchDown(page, getButton(page, 'Increase tempo'));
   await expect.poll(readBpm).toBeGreaterThan(124);
   await touchUp(page);
-  await getButton(page, 'Undo').click();
+  await getButton(page, 'Undo').tap();
   await expect(tempo).toHaveText('120');
 });
 

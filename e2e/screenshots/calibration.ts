@@ -4,16 +4,13 @@ import {
   expect,
   readVoices,
   type ScreenshotState,
+  tapButton,
   tapTargets,
 } from '../support';
 
-function tapButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).tap();
-}
-
 async function openCalibration(page: Page): Promise<void> {
   await tapButton(page, 'Settings');
-  await tapButton(page, 'Calibrate latency');
+  await tapButton(page, /^Calibrate latency/);
   await expect(page.getByTestId('tap-pad')).toBeVisible();
 }
 

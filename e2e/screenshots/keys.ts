@@ -6,6 +6,7 @@ import {
   type ScreenshotState,
   startNewBeat,
   switchTab,
+  tapButton,
   touchDown,
 } from '../support';
 
@@ -16,7 +17,7 @@ async function openKeys(page: Page): Promise<void> {
 
 async function selectScale(page: Page): Promise<void> {
   await openKeys(page);
-  await page.getByRole('button', { name: /^Scale lock/ }).tap();
+  await tapButton(page, /^Scale lock/);
   await page.getByRole('radio', { name: 'pentatonic' }).tap();
   await page.getByRole('radio', { name: 'F sharp' }).tap();
 }
@@ -40,7 +41,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
     name: 'scale-locked',
     async setUp(page) {
       await selectScale(page);
-      await page.getByRole('button', { name: 'Done' }).tap();
+      await tapButton(page, 'Done');
       await expect(page.getByRole('dialog')).toBeHidden();
     },
   },

@@ -6,13 +6,14 @@ import {
   type ScreenshotState,
   startNewBeat,
   switchTab,
+  tapButton,
   tapTargets,
 } from '../support';
 
 async function playInMixer(page: Page, beatName: string): Promise<void> {
   await page.getByTestId('beat-row').filter({ hasText: beatName }).tap();
   await switchTab(page, 'Mixer');
-  await page.getByRole('button', { name: 'Play', exact: true }).tap();
+  await tapButton(page, 'Play');
 }
 
 export const SCREENSHOTS: ScreenshotState[] = [
@@ -56,7 +57,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
     scenario: 'save-limit',
     async setUp(page) {
       await playInMixer(page, 'Night Bus');
-      await page.getByRole('button', { name: 'Mix each drum' }).tap();
+      await tapButton(page, 'Mix each drum');
       await page.getByRole('checkbox', { name: 'Mute Kick' }).tap();
       await page.getByTestId('voice-hatClosed').tap();
       const slider = page.getByRole('slider', { name: 'Hat volume' });

@@ -2,15 +2,13 @@ import type { Page } from '@playwright/test';
 
 import {
   expect,
+  reloadApp,
   type ScreenshotState,
   startNewBeat,
+  tapButton,
   tapTargets,
   touchDown,
 } from '../support';
-
-function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
 
 async function openStudio(page: Page): Promise<void> {
   await startNewBeat(page);
@@ -27,6 +25,14 @@ async function openTempoSheet(page: Page): Promise<void> {
 async function waitForFailure(page: Page): Promise<void> {
   await startNewBeat(page);
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+}
+
+async function openWhileLoading(page: Page): Promise<void> {
+  // The requests are never answered.
+  await page.route('**/sounds/**', () => {});
+  await reloadApp(page);
+  await startNewBeat(page);
+  await expect(page.getByTestId('editor-status')).toHaveText('Loading');
 }
 
 export const SCREENSHOTS: ScreenshotState[] = [
@@ -77,7 +83,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
       const sheet = page.getByRole('dialog');
       await sheet
         .getByRole('textbox')
-        .fill('Sunday morning at the harbour, 2nd draft');
+        .fill('Sunday morning at the harbor, 2nd draft');
       await sheet.getByRole('button', { name: 'Save' }).tap();
       await expect(sheet).toBeHidden();
     },
@@ -93,4 +99,32 @@ export const SCREENSHOTS: ScreenshotState[] = [
   },
   { name: 'audio-failure', scenario: 'audio-failure', setUp: waitForFailure },
   { name: 'sample-failure', scenario: 'sample-failure', setUp: waitForFailure },
+  { name: 'loading', setUp: openWhileLoading },
+  {
+    name: 'loading-reduced-motion',
+    async setUp(page) {
+      await page.emulateMedia({ reducedMotion: 'reduce' });
+      await openWhileLoading(page);
+    },
+  },
+  {
+    name: 'draft-not-saved',
+    scenario: 'storage-full',
+    async setUp(page) {
+      await openStudio(page);
+      await tapButton(page, 'Increase tempo');
+      await expect(page.getByTestId('editor-status')).toHaveText('Not saved');
+    },
+  },
+  {
+    name: 'render-error',
+    async setUp(page) {
+      // Without this class, rendering the pads throws, and React logs the error.
+      await page.evaluate(
+        'CanvasKit.PictureRecorder = undefined; console.error = () => {}',
+      );
+      await tapButton(page, 'New Beat');
+      await expect(page.getByText('Something went wrong')).toBeVisible();
+    },
+  },
 ];

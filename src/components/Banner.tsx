@@ -21,6 +21,8 @@ interface BannerProps {
   action?: BannerAction;
   /** An inverted banner stands out from any screen; a subtle one sits within it. */
   variant?: 'inverted' | 'subtle';
+  /** False when the caller announces the message. */
+  isAnnounced?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,10 +31,11 @@ export function Banner({
   message,
   action,
   variant = 'inverted',
+  isAnnounced = true,
   style,
 }: BannerProps) {
   const colors = useColors();
-  useAnnouncement(message);
+  useAnnouncement(isAnnounced ? message : undefined);
 
   const isInverted = variant === 'inverted';
   const color = isInverted ? 'background' : 'foreground';

@@ -7,7 +7,7 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -31,7 +31,7 @@ interface Toast {
 }
 
 interface ToastController {
-  /** Replaces the visible toast. */
+  /** Replaces the visible toast, and announces it once however many routes draw it. */
   show(message: string, action?: BannerAction): void;
   hide(): void;
 }
@@ -43,7 +43,10 @@ export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<Toast>();
   const controller = useMemo<ToastController>(
     () => ({
-      show: (message, action) => setToast({ message, action }),
+      show(message, action) {
+        AccessibilityInfo.announceForAccessibility(message);
+        setToast({ message, action });
+      },
       hide: () => setToast(undefined),
     }),
     [],
@@ -97,6 +100,7 @@ export function ToastOutlet() {
     <View style={[styles.outlet, { bottom: insets.bottom + bottomOffset }]}>
       <Banner
         message={message}
+        isAnnounced={false}
         action={action && { label: action.label, onPress: runAction }}
         style={[
           styles.toast,

@@ -12,7 +12,9 @@ import { createUndoGroup } from '../editor/beatEditor';
 import { type Adjustable, getAdjustableProps } from './adjustable';
 import { useStableCallback } from './useStableCallback';
 
-const ACTIVATION_OFFSET: [number, number] = [-4, 4];
+/** Android's scroll threshold, so that a scroll starting on a slider leaves it alone. */
+const HORIZONTAL_ACTIVATION_OFFSET: [number, number] = [-8, 8];
+const VERTICAL_ACTIVATION_OFFSET: [number, number] = [-4, 4];
 const FRACTION_RANGE = { min: 0, max: 1 };
 const SCREEN_READER_INCREMENT_COUNT = 20;
 
@@ -77,8 +79,8 @@ export function useValueDrag(options: ValueDragOptions) {
 
   const pan = usePanGesture({
     enabled: trackLength > 0,
-    activeOffsetX: isHorizontal ? ACTIVATION_OFFSET : undefined,
-    activeOffsetY: isHorizontal ? undefined : ACTIVATION_OFFSET,
+    activeOffsetX: isHorizontal ? HORIZONTAL_ACTIVATION_OFFSET : undefined,
+    activeOffsetY: isHorizontal ? undefined : VERTICAL_ACTIVATION_OFFSET,
     onActivate: () => {
       'worklet';
       startFraction.set(fraction.get());

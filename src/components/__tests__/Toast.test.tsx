@@ -33,13 +33,18 @@ function renderToast() {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it('announces a message and hides it after 3.5 s', () => {
+it('announces a message once', () => {
+  const toast = renderToast();
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+  announce.mockClear();
+  act(() => toast.show('Beat saved'));
+  expect(announce.mock.calls).toEqual([['Beat saved']]);
+});
+
+it('hides a message after 3.5 s', () => {
   const toast = renderToast();
   act(() => toast.show('Beat saved'));
   expect(screen.getByText('Beat saved')).toBeOnTheScreen();
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'Beat saved',
-  );
 
   act(() => jest.advanceTimersByTime(3500));
 

@@ -29,7 +29,7 @@ const MESSAGES: Record<CalibrationStatus, { title: string; body: string }> = {
   },
   measured: {
     title: 'Delay measured',
-    body: 'Recording and the playhead now allow for this delay.',
+    body: 'Recording and the playhead now allow for it.',
   },
   uneven: {
     title: 'Too uneven',

@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { BusyLine } from '../../components/BusyLine';
 import { Text } from '../../components/Text';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
+import { useWindowLayout } from '../../theme';
 import { useSaveStatus } from '../library/useSaveStatus';
+import { useIsLoadingSounds } from './useIsLoadingSounds';
 
 const SAVE_STATUS_LABELS = { new: 'New', edited: 'Edited', saved: 'Saved' };
 
@@ -16,50 +19,50 @@ function useStatusLabel(): string {
     engine.transport.store,
     state => state.status === 'countIn',
   );
-  const isLoading = useStore(
-    engine.soundStore,
-    state => state.status === 'loading',
-  );
   const hasDraftFailed = useStore(
     library.store,
     state => state.draftFailure !== undefined,
   );
-  if (isLoading) {
-    return 'Loading';
-  }
   if (isRecording) {
     return isCountingIn ? 'Count-in' : 'Recording';
   }
-  return hasDraftFailed ? 'Draft not saved' : SAVE_STATUS_LABELS[saveStatus];
+  return hasDraftFailed ? 'Not saved' : SAVE_STATUS_LABELS[saveStatus];
 }
 
 /** The beat's name, and below it what the editor is doing. */
 export function BeatTitle() {
   const name = useBeat(beat => beat.name);
   const statusLabel = useStatusLabel();
+  const isLoading = useIsLoadingSounds();
+  const { isShort } = useWindowLayout();
   return (
     <View style={styles.title}>
       <Text
-        variant="heading"
+        variant={isShort ? 'action' : 'heading'}
         role="heading"
         numberOfLines={1}
         style={styles.name}
       >
         {name}
       </Text>
-      <Text
-        variant="smallLabel"
-        color="textSecondary"
-        numberOfLines={1}
-        testID="editor-status"
-      >
-        {statusLabel}
-      </Text>
+      <View style={styles.status}>
+        <Text
+          variant="smallLabel"
+          color="textSecondary"
+          numberOfLines={1}
+          testID="editor-status"
+        >
+          {isLoading ? 'Loading' : statusLabel}
+        </Text>
+        {isLoading && <BusyLine />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
+  // The busy line runs below the label without adding to the header's height.
+  status: { alignSelf: 'flex-start', paddingBottom: 4, marginBottom: -4 },
   name: { lineHeight: 26 },
 });

@@ -1,9 +1,7 @@
 import { type PropsWithChildren, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
-import { BusyLine } from '../../components/BusyLine';
 import { Page } from '../../components/Page';
 import { useApplication } from '../../context/ApplicationContext';
 import { HAIRLINE, useColors, useWindowLayout } from '../../theme';
@@ -13,18 +11,17 @@ import type { EditorTabsProps } from './EditorTabs';
 import { TransportBar } from './TransportBar';
 
 function HeaderRule() {
-  const { engine } = useApplication();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const fullWidth = { marginLeft: -insets.left, marginRight: -insets.right };
-  const isLoading = useStore(
-    engine.soundStore,
-    state => state.status === 'loading',
-  );
   return (
-    <View style={[styles.rule, fullWidth, { borderColor: colors.divider }]}>
-      {isLoading && <BusyLine />}
-    </View>
+    <View
+      style={{
+        height: HAIRLINE,
+        marginLeft: -insets.left,
+        marginRight: -insets.right,
+        backgroundColor: colors.divider,
+      }}
+    />
   );
 }
 
@@ -53,6 +50,5 @@ export function EditorFrame({
 }
 
 const styles = StyleSheet.create({
-  rule: { height: 3, marginBottom: -2, borderTopWidth: HAIRLINE },
   content: { flex: 1 },
 });

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
 import {
   EDITOR_TOUCH_TARGET,
-  MAX_FONT_SCALE,
   SPACING,
+  useFontScale,
   useWindowLayout,
 } from '../../theme';
 import { BeatTitle } from './BeatTitle';
@@ -24,7 +24,7 @@ export function EditorHeader(tabs: EditorTabsProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { width, isCompact, isShort } = useWindowLayout();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const isOneRow =
     isCompact &&
     width - insets.left - insets.right >=

@@ -10,12 +10,17 @@ import { createUndoGroup } from '../../editor/beatEditor';
 import { HAIRLINE, useColors } from '../../theme';
 
 interface TapTempoButtonProps {
+  label: string;
   style: StyleProp<ViewStyle>;
   /** Called after each tap that sets the tempo. */
   onTempoChange?(): void;
 }
 
-export function TapTempoButton({ style, onTempoChange }: TapTempoButtonProps) {
+export function TapTempoButton({
+  label,
+  style,
+  onTempoChange,
+}: TapTempoButtonProps) {
   const { clock, editor } = useApplication();
   const colors = useColors();
   const tapTimesRef = useRef<number[]>([]);
@@ -45,7 +50,7 @@ export function TapTempoButton({ style, onTempoChange }: TapTempoButtonProps) {
       onPress={addTap}
       style={[styles.button, { borderColor: colors.border }, style]}
     >
-      <Text variant="label">Tap</Text>
+      <Text variant="label">{label}</Text>
     </Touchable>
   );
 }

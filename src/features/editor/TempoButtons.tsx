@@ -11,7 +11,11 @@ export function TempoButtons({ onTempoChange }: { onTempoChange?(): void }) {
   return (
     <View style={styles.row}>
       <StepButton {...stepProps} direction={-1} />
-      <TapTempoButton onTempoChange={onTempoChange} style={styles.tapButton} />
+      <TapTempoButton
+        label="Tap tempo"
+        onTempoChange={onTempoChange}
+        style={styles.tapButton}
+      />
       <StepButton {...stepProps} direction={1} />
     </View>
   );

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
-import { LabeledRow } from '../../components/LabeledRow';
+import { ClosingRule, LabeledRow } from '../../components/LabeledRow';
 import { SheetHeader } from '../../components/SheetHeader';
 import { TextField } from '../../components/TextField';
 import { useBeat } from '../../context/useBeat';
@@ -62,12 +62,13 @@ export function TempoSheet() {
           error={error}
         />
       </LabeledRow>
-      <LabeledRow height={SPACING.md} />
+      <LabeledRow height={SPACING.sm} />
       {isCompact && (
         <LabeledRow label="Adjust">
           <TempoButtons onTempoChange={() => changeText()} />
         </LabeledRow>
       )}
+      <ClosingRule />
     </BottomSheet>
   );
 }

@@ -38,7 +38,7 @@ export function TransportBar() {
         </View>
         <StepButton {...stepProps} direction={1} />
       </View>
-      <TapTempoButton style={buttonSize} />
+      <TapTempoButton label="Tap" style={buttonSize} />
     </View>
   );
 }

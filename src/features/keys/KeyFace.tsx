@@ -19,7 +19,7 @@ import type { KeyFrame } from './keyboardLayout';
 const KEY_GAP = 2;
 const ROW_GAP = SPACING.sm;
 /** A sharp is drawn narrower than its touch area. */
-const SHARP_FACE_WIDTH = '82%';
+const SHARP_FACE_WIDTH = '85%';
 
 type Appearance = Record<'fill' | 'outline' | 'label', ColorName>;
 type KeyState =

@@ -3,11 +3,8 @@ import { SEMITONES_PER_OCTAVE } from '../../core/scales';
 
 const NATURALS_PER_OCTAVE = 7;
 const SHARP_PITCH_CLASSES = [1, 3, 6, 8, 10];
-/**
- * A sharp's touch area relative to a natural's. It leaves each natural its
- * center, which is where VoiceOver taps.
- */
-const SHARP_WIDTH_RATIO = 0.96;
+/** A sharp's touch area relative to a natural's, which keeps its center line. */
+const SHARP_WIDTH_RATIO = 0.92;
 const SHARP_HEIGHT_RATIO = 0.58;
 
 /** A key's touch area. The areas of the naturals cover the whole keyboard. */

@@ -13,6 +13,7 @@ import { Fader } from './Fader';
 
 const BUTTON_GAP = 6;
 const MAX_BUTTON_WIDTH = 96;
+const COMPACT_COLUMN_WIDTH = 72;
 
 interface ChannelStripProps {
   channel: MeterChannel;
@@ -54,7 +55,12 @@ export function ChannelStrip({
     <View style={styles.title}>
       <View style={styles.heading}>
         {heading ?? (
-          <Text variant="smallLabel" color={color} numberOfLines={1}>
+          <Text
+            variant="smallLabel"
+            color={color}
+            numberOfLines={1}
+            style={styles.name}
+          >
             {name}
           </Text>
         )}
@@ -79,7 +85,7 @@ export function ChannelStrip({
 
   return isCompact ? (
     <View style={styles.compactStrip}>
-      {fader}
+      <View style={styles.faderColumn}>{fader}</View>
       <View style={styles.sideColumn}>
         {title}
         {buttons}
@@ -96,11 +102,19 @@ export function ChannelStrip({
 
 const styles = StyleSheet.create({
   strip: { flex: 1, gap: SPACING.sm },
-  compactStrip: { flex: 1, flexDirection: 'row', paddingTop: SPACING.xs },
-  sideColumn: { width: 72, justifyContent: 'space-between' },
+  compactStrip: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingTop: SPACING.xs,
+  },
+  faderColumn: { flex: 1, maxWidth: COMPACT_COLUMN_WIDTH },
+  sideColumn: { width: COMPACT_COLUMN_WIDTH, justifyContent: 'space-between' },
   title: { alignItems: 'center' },
-  heading: { height: EDITOR_TOUCH_TARGET, justifyContent: 'center' },
-  volume: { marginTop: -SPACING.sm, pointerEvents: 'none' },
+  // Above the volume, which overlaps its touch target.
+  heading: { height: EDITOR_TOUCH_TARGET, justifyContent: 'center', zIndex: 1 },
+  name: { letterSpacing: 0.5 },
+  volume: { marginTop: -SPACING.sm },
   // The fixed height keeps the master's fader, which has no buttons, level with the others.
   buttons: {
     width: '100%',

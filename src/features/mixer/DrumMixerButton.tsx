@@ -26,7 +26,9 @@ export function DrumMixerButton() {
       style={styles.target}
     >
       <View style={[styles.badge, { borderColor: colors.foreground }]}>
-        <Text variant="smallLabel">Drums</Text>
+        <Text variant="smallLabel" style={styles.name}>
+          Drums
+        </Text>
         <Icon name={isLocked ? 'lock' : 'chevronRight'} size={10} />
       </View>
     </Touchable>
@@ -35,6 +37,7 @@ export function DrumMixerButton() {
 
 const styles = StyleSheet.create({
   target: { height: EDITOR_TOUCH_TARGET, justifyContent: 'center' },
+  name: { letterSpacing: 0.5 },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',

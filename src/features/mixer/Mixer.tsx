@@ -15,6 +15,7 @@ export function Mixer() {
   const tracks = useBeat(beat => beat.tracks);
   const masterVolume = useBeat(beat => beat.masterVolume);
   const [dragGroups] = useState(createDragGroups);
+  const hasOneTrack = tracks.length === 1;
   const rule = (
     <View style={[styles.rule, { backgroundColor: colors.border }]} />
   );
@@ -27,7 +28,8 @@ export function Mixer() {
           <TrackChannel track={track} dragGroups={dragGroups} />
         </Fragment>
       ))}
-      {tracks.length <= 1 && (
+      {hasOneTrack && isCompact && rule}
+      {hasOneTrack && (
         <View style={styles.message}>
           <Text variant="action" style={styles.messageText}>
             Room for more

@@ -1,12 +1,12 @@
 import { Canvas, Picture, Rect, useFont } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import type { Size } from '../../components/useElementSize';
 import { VELOCITY_RANGE } from '../../core/beat';
 import type { KitId } from '../../core/soundIds';
-import { MAX_FONT_SCALE, TYPOGRAPHY, useColors } from '../../theme';
+import { TYPOGRAPHY, useColors, useFontScale } from '../../theme';
 import { createPadPicture } from './padArtwork';
 import type { PadHighlight } from './padHighlights';
 import { getPadFrame, type PadFrame } from './padLayout';
@@ -48,7 +48,7 @@ interface PadCanvasProps {
 
 export function PadCanvas({ gridSize, kitId, highlights }: PadCanvasProps) {
   const colors = useColors();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const font = useFont(LABEL_FONT, TYPOGRAPHY.smallLabel.fontSize * fontScale);
   const picture = useMemo(
     () => createPadPicture({ gridSize, kitId, colors, font }),

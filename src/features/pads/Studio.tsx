@@ -6,6 +6,7 @@ import { RecordingBar } from '../editor/RecordingBar';
 import { TempoButtons } from '../editor/TempoButtons';
 import { useAudioFailure } from '../editor/useAudioFailure';
 import { useHint } from '../editor/useHint';
+import { useIsLoadingSounds } from '../editor/useIsLoadingSounds';
 import { KitPicker } from './KitPicker';
 import { PadGrid } from './PadGrid';
 
@@ -29,6 +30,7 @@ function VelocityHint() {
 /** The pads, with their controls above them, or beside them in a compact window. */
 export function Studio() {
   const { isCompact } = useWindowLayout();
+  const isLoading = useIsLoadingSounds();
   return (
     <View style={[styles.studio, isCompact && styles.compactStudio]}>
       <ScrollView
@@ -46,7 +48,14 @@ export function Studio() {
           </View>
         )}
       </ScrollView>
-      <View style={[styles.pads, isCompact && styles.compactPads]}>
+      <View
+        collapsable={false}
+        style={[
+          styles.pads,
+          isCompact && styles.compactPads,
+          isLoading && styles.loadingPads,
+        ]}
+      >
         <PadGrid />
       </View>
     </View>
@@ -62,5 +71,6 @@ const styles = StyleSheet.create({
   tempoButtons: { marginTop: 'auto' },
   hint: { marginBottom: 6 },
   pads: { flex: 1, marginHorizontal: EDITOR_MARGIN },
+  loadingPads: { opacity: 0.4 },
   compactPads: { marginLeft: 0 },
 });

@@ -44,18 +44,18 @@ function drawWaveform(
   });
 }
 
-/** Draws `label` with letter spacing from the origin, shrunk to `maxWidth` if necessary. */
+/** Draws `label` from the origin, scaled so that `maxLength` characters fit `maxWidth`. */
 function drawLabel(
   canvas: SkCanvas,
   label: string,
-  maxWidth: number,
+  { maxLength, maxWidth }: { maxLength: number; maxWidth: number },
   font: SkFont,
   paint: SkPaint,
 ): void {
   const glyphs = font.getGlyphIDs(label.toUpperCase());
   const advance =
     font.getSize() * GLYPH_ADVANCE + TYPOGRAPHY.smallLabel.letterSpacing;
-  const scale = Math.min(1, maxWidth / (glyphs.length * advance));
+  const scale = Math.min(1, maxWidth / (maxLength * advance));
   const positions = glyphs.map((_, index) => Skia.Point(index * advance, 0));
   canvas.scale(scale, scale);
   canvas.drawGlyphs(glyphs, positions, 0, 0, font, paint);
@@ -79,6 +79,11 @@ export function createPadPicture({
   const surfacePaint = createPaint(colors.surface);
   const waveformPaint = createPaint(colors.foreground);
   const labelPaint = createPaint(colors.textSecondary);
+  const { voices } = KITS[kitId];
+  // All labels share the size at which the longest fits.
+  const maxLength = Math.max(
+    ...PAD_VOICES.map(voice => voices[voice].label.length),
+  );
   return createPicture(canvas => {
     PAD_VOICES.forEach((voice, padIndex) => {
       const { x, y, width, height } = getPadFrame(gridSize, padIndex);
@@ -100,10 +105,10 @@ export function createPadPicture({
         waveformPaint,
       );
       if (font !== null) {
-        const { label } = KITS[kitId].voices[voice];
+        const limits = { maxLength, maxWidth: width - 1.5 * inset };
         canvas.save();
         canvas.translate(x + inset, y + height - inset);
-        drawLabel(canvas, label, width - 1.5 * inset, font, labelPaint);
+        drawLabel(canvas, voices[voice].label, limits, font, labelPaint);
         canvas.restore();
       }
     });

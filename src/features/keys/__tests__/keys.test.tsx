@@ -7,6 +7,7 @@ import { findTrack } from '../../../core/beat';
 import {
   openEditorTab,
   performAction,
+  pressButton,
   pressControl,
 } from '../../../app/__tests__/renderApp';
 
@@ -134,8 +135,8 @@ describe('the keyboard', () => {
   it('records the held length into a new track of the chosen instrument', async () => {
     const app = await openKeys();
     await app.selectInstrument('E-Piano');
-    pressControl('button', 'Play');
-    pressControl('button', 'Record');
+    pressButton('Play');
+    pressButton('Record');
     act(() => app.advanceTo(500));
     await app.touchDown('e');
     act(() => app.advanceTo(875));
@@ -149,9 +150,9 @@ describe('the keyboard', () => {
 describe('a held note', () => {
   it('stops at an octave change, after which the key plays 72 instead of 60', async () => {
     const app = await openKeys();
-    pressControl('button', 'Increase octave');
+    pressButton('Increase octave');
     await app.touchDown('c');
-    pressControl('button', 'Increase octave');
+    pressButton('Increase octave');
     await app.touchMove('c');
     await app.touchUp('c');
     await app.touchDown('c');
@@ -164,8 +165,8 @@ describe('a held note', () => {
   it.each<[string, (app: TestEditor) => void]>([
     ['the instrument changes', () => pressControl('radio', 'Synth')],
     ['the tab changes', () => pressControl('tab', 'Mixer')],
-    ['a sheet opens', () => pressControl('button', /^Scale lock/)],
-    ['the editor closes', () => pressControl('button', 'Back')],
+    ['a sheet opens', () => pressButton(/^Scale lock/)],
+    ['the editor closes', () => pressButton('Back')],
     [
       'the app goes to the background',
       app => act(() => app.services.lifecycle.emit('background')),
@@ -232,10 +233,10 @@ describe('scale lock', () => {
 
   it('undoes and redoes each choice made in the sheet', async () => {
     const app = await openKeys();
-    pressControl('button', 'Scale lock, Off');
+    pressButton('Scale lock, Off');
     pressControl('radio', 'minor');
     pressControl('radio', 'E flat');
-    pressControl('button', 'Turn off');
+    pressButton('Turn off');
 
     const locks = (['undo', 'undo', 'undo', 'redo', 'redo'] as const).map(
       direction => {

@@ -5,6 +5,7 @@ import { createTestBeat } from '../../../../dev/testing/testBeats';
 import {
   openEditorTab,
   performAction,
+  pressButton,
   pressControl,
 } from '../../../app/__tests__/renderApp';
 
@@ -17,7 +18,7 @@ const SNARE_AND_KICK = createTestBeat([
 
 async function openDrumMixer() {
   const app = await openEditorTab('Mixer', { beat: SNARE_AND_KICK });
-  pressControl('button', 'Mix each drum');
+  pressButton('Mix each drum');
   return {
     ...app,
     getVoiceMixes: () => app.editor.getBeat().tracks[0]?.voiceMixes,
@@ -102,7 +103,7 @@ describe('the drum mixer', () => {
     repeatAction('Kick volume', 1);
     pressControl('radio', 'Clap');
     repeatAction('Clap pan', 1);
-    pressControl('button', 'Reset Clap');
+    pressButton('Reset Clap');
     expect(app.getVoiceMixes()).toEqual({ kick: { volume: 95 } });
     expect(screen.getByRole('button', { name: 'Reset Clap' })).toBeDisabled();
   });
@@ -110,7 +111,7 @@ describe('the drum mixer', () => {
   it('opens the Paywall instead for a locked kit', async () => {
     const beat = createTestBeat([], { kitId: 'trap' });
     const app = await openEditorTab('Mixer', { beat, isPro: false });
-    pressControl('button', 'Mix each drum, locked');
+    pressButton('Mix each drum, locked');
     await act(app.waitUntilIdle);
     expect(screen.getByText('Tactus Pro')).toBeOnTheScreen();
   });

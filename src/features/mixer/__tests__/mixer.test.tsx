@@ -8,6 +8,7 @@ import { createTestBeat } from '../../../../dev/testing/testBeats';
 import {
   openEditorTab,
   performAction,
+  pressButton,
   pressControl,
 } from '../../../app/__tests__/renderApp';
 
@@ -28,7 +29,7 @@ function openMixer() {
 /** Plays one bar, calls `changeMix` after 0.5 s and returns the left channel. */
 async function renderMixChange(changeMix: () => void) {
   const app = await openMixer();
-  pressControl('button', 'Play');
+  pressButton('Play');
   act(() => app.advanceTo(500));
   changeMix();
   act(() => app.advanceTo(1900));
@@ -99,16 +100,16 @@ describe('the mixer', () => {
     await openMixer();
     performAction('Bass volume', 'increment');
     performAction('Master volume', 'decrement');
-    pressControl('button', 'Undo');
+    pressButton('Undo');
     expect([getVolume('Bass'), getVolume('Master')]).toEqual([85, 100]);
-    pressControl('button', 'Redo');
+    pressButton('Redo');
     expect([getVolume('Bass'), getVolume('Master')]).toEqual([85, 95]);
   });
 
   it('undoes a mute', async () => {
     await openMixer();
     pressControl('switch', 'Mute Drums');
-    pressControl('button', 'Undo');
+    pressButton('Undo');
     expect(
       screen.getByRole('switch', { name: 'Mute Drums' }),
     ).not.toBeChecked();
@@ -128,7 +129,7 @@ describe('the mixer', () => {
 describe('the meters', () => {
   it.each([
     ['the tab changes', () => pressControl('tab', 'Keys')],
-    ['a sheet opens', () => pressControl('button', 'Mix each drum')],
+    ['a sheet opens', () => pressButton('Mix each drum')],
   ])('stop polling when %s', async (_, hideMixer) => {
     const app = await openMixer();
     const readPeak = jest.spyOn(app.engine, 'readPeak');

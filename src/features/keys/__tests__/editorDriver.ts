@@ -1,5 +1,0 @@
-export {
-  openEditorTab,
-  performAction,
-  pressControl,
-} from '../../../app/__tests__/renderApp';

@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+
+import { MAX_FONT_SCALE } from './typography';
+
+/** The factor by which the system's text size scales labels. */
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
