@@ -1,7 +1,7 @@
 import { createSampleCache } from '../audio/sampleCache';
 import { selectSample } from '../audio/soundBank';
 import type { Beat } from '../core/beat';
-import { type Batch, createBatches } from './batches';
+import { listChanceSteps } from './chance';
 import type { ExportEnvironment } from './exportEnvironment';
 import { createExportNotes } from './exportNotes';
 import {
@@ -10,22 +10,12 @@ import {
   listAudibleTracks,
 } from './exportPlan';
 import { createConstantGain, createLimiterGain, getSafeGain } from './limiter';
-import { getRenderWork, renderBatches } from './renderBatches';
-import {
-  createSignal,
-  measureBlockPeaks,
-  measureSummingPeak,
-  type Signal,
-} from './signal';
+import { createMixdown, type Mixdown } from './mixdown';
+import { createSignal, measureBlockPeaks, measureSummingPeak } from './signal';
 import { writeWav } from './wav';
 
 function isRandom(beat: Beat): boolean {
-  return (
-    beat.humanize ||
-    beat.tracks.some(({ steps }) =>
-      steps.some(({ probability = 100 }) => probability < 100),
-    )
-  );
+  return beat.humanize || listChanceSteps(beat).length > 0;
 }
 
 /** The period is what gets rendered: one loop if all are equal, else the whole file. */
@@ -60,11 +50,11 @@ export async function exportMix(
     request,
     environment,
   );
-  const batches = await createBatches(source, notes, task);
-  task.setTotalWork(getRenderWork(batches) + frameCount * (1 + repeatCount));
-
   const signal = createSignal(2, frameCount);
-  await renderBatches(audio, batches, signal, task);
+  const mixdown = await createMixdown(source, notes, signal, task);
+  task.setTotalWork(mixdown.work + frameCount * (1 + repeatCount));
+
+  await mixdown.render(audio);
   const gains = createLimiterGain(await measureBlockPeaks(signal, task));
   await writeWav({ signal, gains, repeatCount }, openFile(0), task);
 }
@@ -79,22 +69,20 @@ export async function exportStems(
     request,
     environment,
   );
-  const stems: { batches: Batch[]; signal: Signal }[] = [];
+  const stems: Mixdown[] = [];
   for (const kind of listAudibleTracks(request.beat)) {
     const trackNotes = notes.filter(({ event }) => event.trackKind === kind);
-    stems.push({
-      batches: await createBatches(source, trackNotes, task),
-      // Instruments are not panned, and one channel halves their memory.
-      signal: createSignal(kind === 'drums' ? 2 : 1, frameCount),
-    });
+    // Instruments are not panned, and one channel halves their memory.
+    const signal = createSignal(kind === 'drums' ? 2 : 1, frameCount);
+    stems.push(await createMixdown(source, trackNotes, signal, task));
   }
   task.setTotalWork(
-    getRenderWork(stems.flatMap(stem => stem.batches)) +
+    stems.reduce((work, stem) => work + stem.work, 0) +
       stems.length * frameCount * (1 + repeatCount),
   );
 
-  for (const { batches, signal } of stems) {
-    await renderBatches(audio, batches, signal, task);
+  for (const stem of stems) {
+    await stem.render(audio);
   }
   const signals = stems.map(stem => stem.signal);
   const gain = getSafeGain(await measureSummingPeak(signals, task));

@@ -26,7 +26,7 @@ export interface Batch {
   voices: BatchVoice[];
 }
 
-interface BatchSource {
+export interface BatchSource {
   beat: Beat;
   bank: SoundBank;
 }

@@ -12,6 +12,9 @@ import { addSamples, CHUNK_FRAME_COUNT, type Signal } from './signal';
 /** The phone distorts output above full scale. A power of two divides out exactly. */
 const HEADROOM = 128;
 
+/** Each context has its own thread, but on the phone also a copy of each voice's sample. */
+const MAX_CONCURRENT_RENDERS = 2;
+
 /** Rendering a frame takes about as long as this many passes over it. */
 const RENDER_WORK_PER_FRAME = 4;
 
@@ -100,16 +103,26 @@ export async function renderBatches(
   signal: Signal,
   task: ExportTask,
 ): Promise<void> {
-  // One context renders at a time, while the JS thread adds the previous batch.
-  let addPreviousBatch = async () => {};
+  // Batches are added in order, so that equal input gives equal sums.
+  const renders: { batch: Batch; rendering: Promise<AudioBuffer> }[] = [];
+  async function addOldestBatch(): Promise<void> {
+    const { batch, rendering } = renders.shift()!;
+    const buffer = await rendering;
+    await task.advance(batch.frameCount * RENDER_WORK_PER_FRAME);
+    await addBatch(signal, batch, buffer, task);
+  }
+
   for (const batch of batches) {
     const context = await createBatchContext(audio, batch, task);
-    const [buffer] = await Promise.all([
-      renderContext(context, task),
-      addPreviousBatch(),
-    ]);
-    await task.advance(batch.frameCount * RENDER_WORK_PER_FRAME);
-    addPreviousBatch = () => addBatch(signal, batch, buffer, task);
+    const rendering = renderContext(context, task);
+    // After a cancel or an earlier failure, nothing awaits this promise.
+    rendering.catch(() => {});
+    renders.push({ batch, rendering });
+    if (renders.length === MAX_CONCURRENT_RENDERS) {
+      await addOldestBatch();
+    }
   }
-  await addPreviousBatch();
+  while (renders.length > 0) {
+    await addOldestBatch();
+  }
 }

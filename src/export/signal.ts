@@ -23,6 +23,28 @@ export function createSignal(channelCount: 1 | 2, frameCount: number): Signal {
   return { channels, frameCount };
 }
 
+/** A view of the first `frameCount` frames of `signal`. */
+export function sliceSignal(signal: Signal, frameCount: number): Signal {
+  const channels = signal.channels.map(channel =>
+    channel.subarray(0, frameCount),
+  );
+  return { channels, frameCount };
+}
+
+/** Fills `signal` with copies of its first `frameCount` frames. */
+export async function repeatFirstFrames(
+  signal: Signal,
+  frameCount: number,
+  task: ExportTask,
+): Promise<void> {
+  for (const channel of signal.channels) {
+    for (let start = frameCount; start < channel.length; start += frameCount) {
+      channel.copyWithin(start, 0, frameCount);
+      await task.advance();
+    }
+  }
+}
+
 export function getBlockCount(frameCount: number): number {
   return Math.ceil(frameCount / BLOCK_FRAME_COUNT);
 }
