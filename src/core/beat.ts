@@ -77,6 +77,9 @@ export type BeatMetadata = Pick<
   'id' | 'name' | 'createdAt' | 'updatedAt'
 >;
 
+/** The fields that decide which notes sound on which steps. */
+export type BeatNotes = Pick<Beat, 'bars' | 'kitId' | 'tracks'>;
+
 /** A pure function from one version of a beat to the next. */
 export type BeatEdit = (beat: Beat) => Beat;
 
@@ -110,7 +113,10 @@ export function getStepCount(beat: Pick<Beat, 'bars'>): number {
   return beat.bars * STEPS_PER_BAR;
 }
 
-export function findTrack(beat: Beat, kind: TrackKind): Track | undefined {
+export function findTrack(
+  beat: Pick<Beat, 'tracks'>,
+  kind: TrackKind,
+): Track | undefined {
   return beat.tracks.find(track => track.kind === kind);
 }
 

@@ -1,4 +1,4 @@
-import { type Beat, getStepCount, type Step } from './beat';
+import { type Beat, type BeatNotes, getStepCount, type Step } from './beat';
 import { isChokedBy } from './chokes';
 import { wrap } from './math';
 import { type Cell, getRowSteps, type Row } from './stepEdits';
@@ -8,7 +8,10 @@ import { type Cell, getRowSteps, type Row } from './stepEdits';
  * or undefined for a rest. Where notes overlap, the most recent one counts.
  * A drum hit occupies only its own index.
  */
-export function getOnsetIndexes(beat: Beat, row: Row): (number | undefined)[] {
+export function getOnsetIndexes(
+  beat: BeatNotes,
+  row: Row,
+): (number | undefined)[] {
   const stepCount = getStepCount(beat);
   const steps = getRowSteps(beat, row);
   const { trackKind } = row;

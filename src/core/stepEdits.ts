@@ -43,7 +43,7 @@ function updateSteps(
 }
 
 /** The steps of `row`, in the order in which they were added. */
-export function getRowSteps(beat: Beat, row: Row): Step[] {
+export function getRowSteps(beat: Pick<Beat, 'tracks'>, row: Row): Step[] {
   const steps = findTrack(beat, row.trackKind)?.steps ?? [];
   return steps.filter(step => isInRow(step, row));
 }
