@@ -22,16 +22,16 @@ function createRandom(seed) {
   return () => convertHashToFraction(combineHash(seed, (drawCount += 1)));
 }
 
-/** The centres of the controls that a finger can reach. */
+/** The centers of the controls that a finger can reach. */
 function listControls(page) {
   return page.evaluate(() =>
     [...document.querySelectorAll('button, input, [role], [data-testid]')]
       .map(element => {
         const { x, y, width, height } = element.getBoundingClientRect();
-        const centre = { x: x + width / 2, y: y + height / 2 };
+        const center = { x: x + width / 2, y: y + height / 2 };
         const name = element.ariaLabel ?? element.textContent;
-        const topElement = document.elementFromPoint(centre.x, centre.y);
-        return element.contains(topElement) && { ...centre, name };
+        const topElement = document.elementFromPoint(center.x, center.y);
+        return element.contains(topElement) && { ...center, name };
       })
       .filter(Boolean),
   );

@@ -11,6 +11,7 @@ import {
   reloadApp,
   startNewBeat,
   switchTab,
+  tapButton,
   tapTargets,
   test,
   touchDown,
@@ -149,4 +150,12 @@ test('a sheet closes by its backdrop and by a downward drag', async ({
   const start = await getPoint(title);
   await dragTouch(page, start, { x: start.x, y: start.y + 180 });
   await expect(sheet).toBeHidden();
+});
+
+test('leaves the editor on Back right after a pad tap', async ({ page }) => {
+  await openApp(page);
+  await startNewBeat(page);
+  await tapTargets(page, page.getByTestId('pad-kick'));
+  await tapButton(page, 'Back');
+  await expect(page.getByTestId('pad-kick')).toBeHidden();
 });

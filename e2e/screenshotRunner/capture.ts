@@ -21,7 +21,7 @@ async function waitForTransitions(page: Page): Promise<void> {
   }
 }
 
-/** Resizes and recolours one loaded page, which is faster than reloading it. */
+/** Resizes and recolors one loaded page, which is faster than reloading it. */
 async function captureVariants(page: Page, pathPrefix: string): Promise<void> {
   for (const sizeName of sizeNames) {
     const { width, height, fontScale } = SIZES[sizeName];

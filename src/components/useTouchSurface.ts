@@ -3,6 +3,10 @@ import {
   type GestureTouchEvent,
   useManualGesture,
 } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useBackSwipeGuard } from './useBackSwipeGuard';
 
 export interface SurfaceTouch {
   /** Identifies the finger until it lifts. */
@@ -41,10 +45,14 @@ export function useTouchSurface({
   onTouchMove,
   onTouchEnd,
 }: TouchSurfaceWorklets) {
+  const reportCancel = useBackSwipeGuard();
+  // Ending the gesture after the last finger has lifted can report a cancel too.
+  const isTouched = useSharedValue(false);
   return useManualGesture({
     onTouchesDown: event => {
       'worklet';
       dispatchTouches(event, onTouchStart);
+      isTouched.set(true);
     },
     onTouchesMove: event => {
       'worklet';
@@ -54,12 +62,16 @@ export function useTouchSurface({
       'worklet';
       dispatchTouches(event, onTouchEnd);
       if (event.numberOfTouches === 0) {
+        isTouched.set(false);
         GestureStateManager.fail(event.handlerTag);
       }
     },
     onTouchesCancel: event => {
       'worklet';
       dispatchTouches(event, onTouchEnd);
+      if (isTouched.get()) {
+        scheduleOnRN(reportCancel, Date.now());
+      }
     },
   });
 }
