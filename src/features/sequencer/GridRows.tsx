@@ -8,10 +8,9 @@ import type { GridGeometry, GridPosition } from './gridGeometry';
 import { GridTouchSurface } from './GridTouchSurface';
 import { NoteNames } from './NoteNames';
 import { RowLabel } from './RowLabel';
-import { getRow, type RowId } from './rows';
-import { getStepSpans } from './stepSpans';
+import type { RowId } from './rows';
 import type { CellActions } from './useCellActions';
-import { useDeepBeat } from './useDeepBeat';
+import { useStepSpans } from './useStepSpans';
 
 interface GridRowsProps {
   rowIds: readonly RowId[];
@@ -23,7 +22,7 @@ interface GridRowsProps {
   testID: string;
 }
 
-/** A block of labeled rows. It renders only when one of its visible steps changes. */
+/** A block of labeled rows. It renders only when one of its tracks changes. */
 export const GridRows = memo(function GridRowsView({
   rowIds,
   selectedRowId,
@@ -33,9 +32,7 @@ export const GridRows = memo(function GridRowsView({
   actions,
   testID,
 }: GridRowsProps) {
-  const spansByRow = useDeepBeat(beat =>
-    rowIds.map(rowId => getStepSpans(beat, getRow(rowId), barIndex)),
-  );
+  const spansByRow = useStepSpans(rowIds, barIndex);
 
   function runAction(
     action: 'cycleStep' | 'openEditor',

@@ -1,4 +1,4 @@
-import { type Beat, STEPS_PER_BAR } from '../../core/beat';
+import { type BeatNotes, STEPS_PER_BAR } from '../../core/beat';
 import { getOnsetIndexes } from '../../core/heldNotes';
 import { getRowSteps, type Row } from '../../core/stepEdits';
 import { type CellValues, getCellValues } from './cellValues';
@@ -14,7 +14,7 @@ export interface StepSpan extends CellValues {
 }
 
 export function getStepSpans(
-  beat: Beat,
+  beat: BeatNotes,
   row: Row,
   barIndex: number,
 ): StepSpan[] {
