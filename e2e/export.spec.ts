@@ -1,15 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openApp, parseWav, readDownload, test } from './support';
-
-function getSheetButton(page: Page, name: string) {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true });
-}
+import {
+  expect,
+  openApp,
+  parseWav,
+  readDownload,
+  tapButton,
+  test,
+} from './support';
 
 /** Taps `buttonName` in the sheet, and returns the file that the app shares. */
 async function receiveFile(page: Page, buttonName = 'Export') {
   const downloadPromise = page.waitForEvent('download');
-  await getSheetButton(page, buttonName).tap();
+  await tapButton(page, buttonName);
   const download = await downloadPromise;
   const bytes = await readDownload(download);
   return { name: download.suggestedFilename(), bytes };
@@ -19,8 +22,8 @@ test('acceptance check 12: exporting 2 loops shares a WAV twice as long as the b
   page,
 }) => {
   await openApp(page, 'pro,sample-library');
-  await page.getByRole('button', { name: /^Night Bus,/ }).tap();
-  await page.getByRole('button', { name: 'Export', exact: true }).tap();
+  await tapButton(page, /^Night Bus,/);
+  await tapButton(page, 'Export');
   await page.getByRole('radio', { name: '2 loops' }).tap();
   const { name, bytes } = await receiveFile(page);
 
@@ -45,8 +48,8 @@ test('a free user meets the Paywall, and buying continues to the export', async 
 }) => {
   await openApp(page, 'save-limit');
   await page.getByRole('button', { name: 'Actions for Stairwell' }).tap();
-  await getSheetButton(page, 'Export').tap();
-  await page.getByRole('button', { name: 'Buy', exact: true }).tap();
+  await tapButton(page, 'Export, locked');
+  await tapButton(page, 'Buy');
   await page.getByRole('radio', { name: 'MIDI' }).tap();
   const { name, bytes } = await receiveFile(page);
 

@@ -96,7 +96,7 @@ describe('Android Back', () => {
     ['AddRow', [EDITOR, SEQUENCER, ['button', 'Add row']], 'Add a row', 'Humanize'],
     ['DropBar', [EDITOR, SEQUENCER, ['radio', '1 bar']], 'Drop bar 2?', 'Humanize'],
     ['StepEditor', [EDITOR, SEQUENCER, ['button', /^Kick, step 1,/, 'longpress']], 'Chance', 'Humanize'],
-    ['NoteEditor', [EDITOR, SEQUENCER, ['button', 'Add row'], ['button', 'Synth'], ['button', /^Synth, step 1,/, 'longpress']], 'No note', 'Humanize'],
+    ['NoteEditor', [EDITOR, SEQUENCER, ['button', 'Add row'], ['button', /^Synth,/], ['button', /^Synth, step 1,/, 'longpress']], 'No note', 'Humanize'],
     ['Grooves', [['button', 'New Beat'], SEQUENCER, ['button', 'Starter grooves']], 'House', 'Humanize'],
   ])('closes %s', async (_, interactions, routeText, previousRouteText) => {
     const app = await openRoute(interactions);

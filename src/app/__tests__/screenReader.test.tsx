@@ -22,7 +22,13 @@ function sendAction(role: string, name: string | RegExp, actionName: string) {
 
 /** A screen reader's double tap. It waits for the transition that follows. */
 async function activate(app: App, role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
+  const element = screen.getByRole(role, { name });
+  // A Pressable gets a click; a view with a gesture needs its own handler.
+  fireEvent(
+    element,
+    element.props.onAccessibilityTap ? 'accessibilityTap' : 'click',
+    { nativeEvent: {} },
+  );
   await act(async () => {
     do {
       await app.waitUntilIdle();
@@ -41,7 +47,7 @@ async function addSteps(app: App) {
   await activate(app, 'button', 'Snare');
   await activate(app, 'button', 'Snare, step 5, off');
   await activate(app, 'button', 'Add row');
-  await activate(app, 'button', 'Bass');
+  await activate(app, 'button', /^Bass,/);
   sendAction('button', 'Bass, step 9, off', 'longpress');
   await activate(app, 'checkbox', 'E flat 2');
   sendAction('adjustable', 'Length', 'increment');

@@ -1,38 +1,47 @@
+import type { ComponentProps } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { useApplication } from '../../context/ApplicationContext';
 import type { Beat } from '../../core/beat';
 import { useIsPro } from '../paywall/useIsPro';
 import { BLOCKER_TEXT, findExportBlocker } from './exportText';
 
-/** The sheet's one action, which follows the state of the job. */
+/** The sheet's one action. It stays mounted as the job changes, so it keeps a screen reader's focus. */
 export function ExportButton({ beat }: { beat: Beat }) {
   const { exporter, proAccess } = useApplication();
   const state = useStore(exporter.store, ({ job }) => job.state);
   const isPro = useIsPro();
 
-  if (state === 'rendering') {
-    return (
-      <Button
-        label="Cancel"
-        variant="outlined"
-        onPress={exporter.cancelExport}
-      />
-    );
+  function getButtonProps(): ComponentProps<typeof Button> {
+    if (state === 'rendering') {
+      return {
+        label: 'Cancel',
+        variant: 'outlined',
+        onPress: exporter.cancelExport,
+      };
+    }
+    if (state === 'done') {
+      return { label: 'Share again', onPress: exporter.shareFiles };
+    }
+    const blocker = findExportBlocker(beat);
+    if (blocker !== undefined) {
+      return { label: BLOCKER_TEXT[blocker].buttonLabel, disabled: true };
+    }
+    const exportLabel = state === 'failed' ? 'Try again' : 'Export';
+    return {
+      label: isPro ? exportLabel : 'Export with Pro',
+      onPress: () => proAccess.requirePro(() => exporter.startExport(beat)),
+    };
   }
-  if (state === 'done') {
-    return <Button label="Share again" onPress={exporter.shareFiles} />;
-  }
-  const blocker = findExportBlocker(beat);
-  if (blocker !== undefined) {
-    return <Button label={BLOCKER_TEXT[blocker].buttonLabel} disabled />;
-  }
-  const exportLabel = state === 'failed' ? 'Try again' : 'Export';
+
   return (
-    <Button
-      label={isPro ? exportLabel : 'Export with Pro'}
-      onPress={() => proAccess.requirePro(() => exporter.startExport(beat))}
-    />
+    <View>
+      <Button {...getButtonProps()} />
+      {/* Cancel replaces Export under the finger. */}
+      {state === 'rendering' && <DoubleTapGuard />}
+    </View>
   );
 }

@@ -56,6 +56,7 @@ export function BeatActionsSheet({
           {failure && <FailureRow label="Not copied" failure={failure} />}
           <ActionRow
             title="Export"
+            aria-label={isPro ? 'Export' : 'Export, locked'}
             icon={isPro ? undefined : 'lock'}
             onPress={() => proAccess.requirePro(() => replaceSheet('Export'))}
           />

@@ -9,6 +9,7 @@ import {
   type SheetHeaderProps,
 } from '../../components/SheetHeader';
 import { TextField } from '../../components/TextField';
+import { useToast } from '../../components/Toast';
 import { MAX_NAME_LENGTH } from '../../core/beat';
 import {
   getNameError,
@@ -54,6 +55,10 @@ export function NameSheet({
   // An empty field is a normal step in retyping a name, so it is reported on submit.
   const visibleError =
     isSubmitted || nameError === 'tooLong' ? nameError : undefined;
+
+  // An earlier toast would cover the field.
+  const toast = useToast();
+  useEffect(() => toast.hide(), [toast]);
 
   // iOS applies `selectTextOnFocus` on a `focus()` call, but not on the native `autoFocus`.
   const inputRef = useRef<TextInput>(null);

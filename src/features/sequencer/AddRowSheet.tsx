@@ -24,6 +24,7 @@ function InstrumentRow({ instrumentId }: { instrumentId: InstrumentId }) {
   const navigation = useNavigation();
   const isLocked = useIsRowLocked(instrumentId);
   const name = getTrackName(instrumentId);
+  const description = DESCRIPTIONS[instrumentId];
 
   function addRow() {
     navigation.goBack();
@@ -34,9 +35,9 @@ function InstrumentRow({ instrumentId }: { instrumentId: InstrumentId }) {
     <ActionRow
       label={isLocked ? 'Pro' : undefined}
       title={name}
-      detail={DESCRIPTIONS[instrumentId]}
+      detail={description}
       icon={isLocked ? 'lock' : undefined}
-      aria-label={isLocked ? `${name}, locked` : name}
+      aria-label={`${name}, ${isLocked ? 'locked, ' : ''}${description}`}
       testID={`add-row-${instrumentId}`}
       onPress={addRow}
     />

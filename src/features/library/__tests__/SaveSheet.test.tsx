@@ -33,6 +33,18 @@ it('makes one copy on a double tap of Duplicate', async () => {
   expect(app.listNames()).toHaveLength(4);
 });
 
+it('hides the toast of a copy, which would cover the name field', async () => {
+  const app = await renderLibrary(FREE_SAMPLE_BEATS, { isPro: true });
+  await app.pressButton('Actions for Stairwell');
+  await app.pressButton('Duplicate');
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  expect(screen.getByText('Copy added at the top')).toBeTruthy();
+
+  await app.pressButton('Actions for Stairwell copy');
+  await app.pressButton('Rename');
+  expect(screen.queryByText('Copy added at the top')).toBeNull();
+});
+
 it('counts and saves 40 emoji', async () => {
   const app = await openSaveSheet();
   typeName('🥁'.repeat(40));

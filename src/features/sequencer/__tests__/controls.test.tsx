@@ -91,7 +91,7 @@ describe('rows', () => {
   it('adds and selects a bass row', async () => {
     await openSequencer([], { isPro: false });
     pressControl('button', 'Add row');
-    await closeSheet('Bass');
+    await closeSheet(/^Bass,/);
     expect(getStepName(0)).toBe('Bass, step 1, off');
   });
 
@@ -145,7 +145,7 @@ describe('without Pro', () => {
   it('opens the Paywall instead of adding a Synth row', async () => {
     const app = await openSequencer([], { isPro: false });
     pressControl('button', 'Add row');
-    pressControl('button', 'Synth, locked');
+    pressControl('button', /^Synth, locked/);
     expect(await screen.findByText('Tactus Pro')).toBeOnTheScreen();
     expect(app.editor.getBeat().tracks).toHaveLength(1);
   });

@@ -70,7 +70,7 @@ export function listHitTimesMs(
 }
 
 /** Presses a button of the open sheet and runs its closing animation on Jest's fake timers. */
-export async function closeSheet(buttonName: string): Promise<void> {
+export async function closeSheet(buttonName: string | RegExp): Promise<void> {
   pressControl('button', buttonName);
   await act(() => jest.advanceTimersByTimeAsync(SHEET_CLOSE_MS));
   expect(
