@@ -29,6 +29,11 @@ export function createSoundLoader(cache: SampleCache): SoundLoader {
   }));
   let currentSelection: SoundSelection | undefined;
 
+  async function loadBank(selection: SoundSelection): Promise<SoundBank> {
+    const samples = await cache.load(listSampleFiles(selection));
+    return { kitId: selection.kitId, samples };
+  }
+
   async function load(selection: SoundSelection | undefined): Promise<void> {
     currentSelection = selection;
     if (selection === undefined) {
@@ -36,17 +41,27 @@ export function createSoundLoader(cache: SampleCache): SoundLoader {
       await cache.load([]);
       return;
     }
-    store.setState({ status: 'loading' });
-    const result = await cache.load(listSampleFiles(selection)).then(
-      (samples): SoundState => ({
-        status: 'ready',
-        bank: { kitId: selection.kitId, samples },
-      }),
-      (): Partial<SoundState> => ({ status: 'failed' }),
-    );
-    if (selection === currentSelection) {
-      store.setState(result);
+    function publish(state: Partial<SoundState>): void {
+      if (selection === currentSelection) {
+        store.setState(state);
+      }
     }
+
+    publish({ status: 'loading' });
+    // An instrument takes several times longer than a kit, so the pads do not wait for it.
+    if (store.getState().bank === undefined) {
+      loadBank({ ...selection, instrumentIds: [] }).then(
+        bank => publish({ bank }),
+        // The complete load below reports the failure.
+        () => {},
+      );
+    }
+    publish(
+      await loadBank(selection).then(
+        (bank): SoundState => ({ status: 'ready', bank }),
+        (): Partial<SoundState> => ({ status: 'failed' }),
+      ),
+    );
   }
 
   return {
