@@ -1,6 +1,6 @@
 import type { Clock } from '../src/core/clock';
 
-export const FAKE_START_TIME_MS = Date.UTC(2027, 0, 10, 9, 0);
+const FAKE_START_TIME_MS = Date.UTC(2027, 0, 10, 9, 0);
 
 export interface FakeClock extends Clock {
   /** Moves time forward, running each timer at its due time. */

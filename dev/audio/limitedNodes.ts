@@ -48,12 +48,19 @@ export function createLimitedNodes(
     return node;
   }
 
+  /** The library assigns `value` when it constructs a parameter, which queues two events. */
+  function countValueAssignment(): void {
+    checker.countAudioEvent();
+    checker.countAudioEvent();
+  }
+
   /** `getInner` defers the lookup, because most sources never touch `detune`. */
   function wrapParameter(
     node: LimitedNode,
     getInner: () => AudioParam,
   ): AudioParam {
     let eventTimes: number[] = [];
+    countValueAssignment();
     function queueEvent(timeSeconds: number): void {
       checker.countParameterWrite();
       if (node.isKeptRunning) {
@@ -71,6 +78,7 @@ export function createLimitedNodes(
         return getInner().value;
       },
       set value(value) {
+        checker.countAudioEvent();
         queueEvent(context.currentTime);
         getInner().value = value;
       },
@@ -146,6 +154,8 @@ export function createLimitedNodes(
     },
     createBufferSource() {
       const inner = context.createBufferSource();
+      // For playbackRate, which the app never writes.
+      countValueAssignment();
       const node = forward(wrapNode(inner), inner, 'buffer', checkBuffer);
       return Object.assign(node, wrapSchedule(inner, checker.countVoiceStart), {
         detune: wrapParameter(node, () => inner.detune),

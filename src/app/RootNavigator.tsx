@@ -2,46 +2,48 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import type { ComponentType, PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 
 import { ToastOutlet } from '../components/Toast';
 import { usePaywallRequests } from '../features/paywall/usePaywallRequests';
 import type { RootRoutes } from '../navigation/routes';
-import { BILLING_SCREENS } from './screenGroups/billingScreens';
-import { EDITOR_SCREENS } from './screenGroups/editorScreens';
-import { EXPORT_SCREENS } from './screenGroups/exportScreens';
-import { KEYS_SCREENS } from './screenGroups/keysScreens';
-import { LIBRARY_SCREENS } from './screenGroups/libraryScreens';
-import type { ScreenDefinition } from './screenGroups/screenDefinition';
-import { SEQUENCER_SCREENS } from './screenGroups/sequencerScreens';
+import { AddRowScreen } from '../screens/AddRowScreen';
+import { BeatActionsScreen } from '../screens/BeatActionsScreen';
+import { DeleteBeatScreen } from '../screens/DeleteBeatScreen';
+import { DropBarScreen } from '../screens/DropBarScreen';
+import { DrumMixerScreen } from '../screens/DrumMixerScreen';
+import { EditorScreen } from '../screens/EditorScreen';
+import { ExportScreen } from '../screens/ExportScreen';
+import { GroovesScreen } from '../screens/GroovesScreen';
+import { LatencyCalibrationScreen } from '../screens/LatencyCalibrationScreen';
+import { LegalScreen } from '../screens/LegalScreen';
+import { LibraryScreen } from '../screens/LibraryScreen';
+import { NoteEditorScreen } from '../screens/NoteEditorScreen';
+import { PaywallScreen } from '../screens/PaywallScreen';
+import { RenameBeatScreen } from '../screens/RenameBeatScreen';
+import { SaveScreen } from '../screens/SaveScreen';
+import { ScaleLockScreen } from '../screens/ScaleLockScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { StepEditorScreen } from '../screens/StepEditorScreen';
+import { TempoScreen } from '../screens/TempoScreen';
+import { UnsavedChangesScreen } from '../screens/UnsavedChangesScreen';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
-/** The first screen, the Library, is the initial route. */
-const SCREENS = [
-  ...LIBRARY_SCREENS,
-  ...EDITOR_SCREENS,
-  ...KEYS_SCREENS,
-  ...SEQUENCER_SCREENS,
-  ...EXPORT_SCREENS,
-  ...BILLING_SCREENS,
-];
-
-const PRESENTATION_OPTIONS: Record<
-  ScreenDefinition['presentation'],
-  NativeStackNavigationOptions
-> = {
-  page: {},
-  modal: { presentation: 'fullScreenModal', animation: 'slide_from_bottom' },
-  sheet: {
-    presentation: 'transparentModal',
-    animation: 'none',
-    contentStyle: { backgroundColor: 'transparent' },
-  },
-};
-
 /** A back swipe would start from pads, keys and sliders, so every screen has a button instead. */
 const SCREEN_OPTIONS = { headerShown: false, gestureEnabled: false };
+
+const MODAL_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'fullScreenModal',
+  animation: 'slide_from_bottom',
+};
+
+/** A sheet's screen is transparent, and its `BottomSheet` animates itself. */
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'none',
+  contentStyle: { backgroundColor: 'transparent' },
+};
 
 function renderScreenLayout({ children }: PropsWithChildren) {
   return (
@@ -59,15 +61,34 @@ export function RootNavigator() {
       screenOptions={SCREEN_OPTIONS}
       screenLayout={renderScreenLayout}
     >
-      {SCREENS.map(({ name, component, presentation }) => (
-        <Stack.Screen
-          key={name}
-          name={name}
-          // ScreenDefinition has already matched each component to its route.
-          component={component as ComponentType<object>}
-          options={PRESENTATION_OPTIONS[presentation]}
-        />
-      ))}
+      <Stack.Screen name="Library" component={LibraryScreen} />
+      <Stack.Screen name="Editor" component={EditorScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen
+        name="LatencyCalibration"
+        component={LatencyCalibrationScreen}
+      />
+      <Stack.Group screenOptions={MODAL_OPTIONS}>
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+        {/* A modal, because it also opens above the Paywall. */}
+        <Stack.Screen name="Legal" component={LegalScreen} />
+      </Stack.Group>
+      <Stack.Group screenOptions={SHEET_OPTIONS}>
+        <Stack.Screen name="BeatActions" component={BeatActionsScreen} />
+        <Stack.Screen name="RenameBeat" component={RenameBeatScreen} />
+        <Stack.Screen name="DeleteBeat" component={DeleteBeatScreen} />
+        <Stack.Screen name="UnsavedChanges" component={UnsavedChangesScreen} />
+        <Stack.Screen name="Save" component={SaveScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Tempo" component={TempoScreen} />
+        <Stack.Screen name="ScaleLock" component={ScaleLockScreen} />
+        <Stack.Screen name="AddRow" component={AddRowScreen} />
+        <Stack.Screen name="DropBar" component={DropBarScreen} />
+        <Stack.Screen name="Grooves" component={GroovesScreen} />
+        <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+        <Stack.Screen name="StepEditor" component={StepEditorScreen} />
+        <Stack.Screen name="DrumMixer" component={DrumMixerScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

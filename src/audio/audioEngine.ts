@@ -1,21 +1,21 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { AppLifecycle } from '../core/appLifecycle';
-import { type Beat, findTrack } from '../core/beat';
+import type { Beat } from '../core/beat';
 import type { CancelTimer, Clock } from '../core/clock';
-import {
-  getOutputLatencyMs,
-  type LatencyCalibration,
-} from '../core/outputRoute';
+import { getOutputLatencyMs } from '../core/outputRoute';
 import type { ReadonlyStore } from '../core/readonlyStore';
-import {
-  INSTRUMENT_IDS,
-  type InstrumentId,
-  type TrackKind,
-} from '../core/soundIds';
+import type { InstrumentId, TrackKind } from '../core/soundIds';
 import { throttle } from '../core/throttle';
+import type { Settings } from '../settings/settings';
 import { createAudioOutput, type OutputState } from './audioOutput';
 import type { AudioBackend, AudioSession, KeepAwake } from './audioPlatform';
+import {
+  CLOSED_EDITOR_STATE,
+  type EngineState,
+  getSoundSelection,
+  isEngineInUse,
+} from './engineState';
 import { createLiveNotes, type LiveNotes } from './liveNotes';
 import type { MeterChannel } from './mixerGraph';
 import { createSampleCache } from './sampleCache';
@@ -26,17 +26,6 @@ import { createTransport, type Transport } from './transport';
 const MIX_WRITE_INTERVAL_MS = 20;
 /** Outside the editor, the context is suspended this long after the last sound. */
 const IDLE_SUSPEND_DELAY_MS = 2000;
-
-export interface EngineState {
-  isEditorOpen: boolean;
-  isMetronomeOn: boolean;
-  /** Solo is neither saved nor exported. */
-  soloedTracks: readonly TrackKind[];
-  /** The keyboard's instrument, which stays decoded even without a track. */
-  keyboardInstrumentId: InstrumentId;
-  /** Plays instead of the editor's beat. */
-  previewBeat: Beat | undefined;
-}
 
 export interface AudioEngine extends LiveNotes {
   store: ReadonlyStore<EngineState>;
@@ -74,10 +63,7 @@ interface EngineDependencies {
   clock: Clock;
   createSeed(): number;
   beatStore: ReadonlyStore<{ beat: Beat }>;
-  settingsStore: ReadonlyStore<{
-    metronomeVolume: number;
-    latencyCalibration: LatencyCalibration;
-  }>;
+  settingsStore: ReadonlyStore<Settings>;
 }
 
 export function createAudioEngine(
@@ -85,10 +71,8 @@ export function createAudioEngine(
 ): AudioEngine {
   const { audio, audioSession, clock, beatStore, settingsStore } = dependencies;
   const store = createStore<EngineState>(() => ({
-    isEditorOpen: false,
+    ...CLOSED_EDITOR_STATE,
     isMetronomeOn: false,
-    soloedTracks: [],
-    keyboardInstrumentId: 'bass',
     previewBeat: undefined,
   }));
   const output = createAudioOutput(audio, audioSession);
@@ -132,43 +116,27 @@ export function createAudioEngine(
 
   function applyMix(transition: 'smooth' | 'immediate'): void {
     const { soloedTracks, previewBeat } = store.getState();
-    const beat = getBeat();
     output.getRunningGraph()?.mixer.applyMix(
       {
-        beat,
-        soloedTracks: soloedTracks.filter(
-          kind => !previewBeat && findTrack(beat, kind),
-        ),
+        beat: getBeat(),
+        soloedTracks: previewBeat ? [] : soloedTracks,
         metronomeVolume: settingsStore.getState().metronomeVolume,
       },
       transition,
     );
   }
 
-  function selectSounds(): void {
-    const { isEditorOpen, previewBeat, keyboardInstrumentId } =
-      store.getState();
-    const beat = getBeat();
-    const instrumentIds = INSTRUMENT_IDS.filter(
-      id =>
-        findTrack(beat, id) || (isEditorOpen && id === keyboardInstrumentId),
-    );
-    const isInUse = isEditorOpen || previewBeat !== undefined;
-    sounds.select(isInUse ? { kitId: beat.kitId, instrumentIds } : undefined);
-  }
-
   function scheduleIdleSuspend(): void {
     cancelIdleSuspend?.();
     cancelIdleSuspend = clock.setTimer(() => {
-      const { isEditorOpen, previewBeat } = store.getState();
-      if (!isEditorOpen && previewBeat === undefined) {
+      if (!isEngineInUse(store.getState())) {
         output.suspend();
       }
     }, IDLE_SUSPEND_DELAY_MS);
   }
 
   function applyChanges(): void {
-    selectSounds();
+    sounds.select(getSoundSelection(store.getState(), getBeat()));
     requestMixUpdate();
     transport.refreshInputs();
   }
@@ -226,11 +194,7 @@ export function createAudioEngine(
     },
     closeEditor() {
       transport.stop();
-      store.setState({
-        isEditorOpen: false,
-        soloedTracks: [],
-        keyboardInstrumentId: 'bass',
-      });
+      store.setState(CLOSED_EDITOR_STATE);
       scheduleIdleSuspend();
     },
     retry() {

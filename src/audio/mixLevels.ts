@@ -34,3 +34,15 @@ export function getBusLevels(
 export function getTrackGain(beat: Beat, kind: TrackKind): number {
   return getChannelGain(findTrack(beat, kind) ?? createTrack(kind));
 }
+
+/** A soloed track that has been removed from `beat` no longer silences the others. */
+export function isSilencedBySolo(
+  beat: Beat,
+  kind: TrackKind,
+  soloedTracks: readonly TrackKind[],
+): boolean {
+  return (
+    !soloedTracks.includes(kind) &&
+    soloedTracks.some(soloedKind => findTrack(beat, soloedKind) !== undefined)
+  );
+}

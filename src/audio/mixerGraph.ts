@@ -7,7 +7,7 @@ import {
   TRACK_KINDS,
   type TrackKind,
 } from '../core/soundIds';
-import { getBusLevels, getTrackGain } from './mixLevels';
+import { getBusLevels, getTrackGain, isSilencedBySolo } from './mixLevels';
 import { createSoftClipper } from './softClipper';
 import type { AudioNode, AudioParam, BaseAudioContext } from './webAudio';
 
@@ -98,9 +98,9 @@ export function createMixerGraph(context: BaseAudioContext): MixerGraph {
       [master.fader.gain, convertVolumeToGain(beat.masterVolume)],
     ];
     for (const kind of TRACK_KINDS) {
-      const isAudible =
-        soloedTracks.length === 0 || soloedTracks.includes(kind);
-      const gain = isAudible ? getTrackGain(beat, kind) : 0;
+      const gain = isSilencedBySolo(beat, kind, soloedTracks)
+        ? 0
+        : getTrackGain(beat, kind);
       targets.push([tracks[kind].fader.gain, gain]);
     }
     for (const voiceId of DRUM_VOICE_IDS) {

@@ -36,7 +36,7 @@ interface BottomSheetProps extends PropsWithChildren {
 }
 
 /**
- * The body of a route with the `sheet` presentation. `navigation.goBack()`
+ * The body of a route in the navigator's sheet group. `navigation.goBack()`
  * closes it with an animation, as do a downward drag, the backdrop and Back.
  */
 export function BottomSheet({ children, footer }: BottomSheetProps) {

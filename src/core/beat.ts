@@ -5,7 +5,7 @@ export const SCHEMA_VERSION = 1;
 export const STEPS_PER_BEAT = 4;
 export const STEPS_PER_BAR = 16;
 export const MAX_NAME_LENGTH = 40;
-export const DEFAULT_TRACK_VOLUME = 80;
+const DEFAULT_TRACK_VOLUME = 80;
 
 export const BPM_RANGE = { min: 40, max: 240 };
 export const SWING_RANGE = { min: 0, max: 75 };

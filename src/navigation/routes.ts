@@ -1,22 +1,44 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { BillingRoutes } from './billingRoutes';
-import type { EditorSheetRoutes, EditorTabRoutes } from './editorRoutes';
-import type { LibraryRoutes } from './libraryRoutes';
-import type { SequencerRoutes } from './sequencerRoutes';
+import type { DrumVoiceId, InstrumentId } from '../core/soundIds';
 
-export type RootRoutes = LibraryRoutes &
-  BillingRoutes &
-  EditorSheetRoutes &
-  SequencerRoutes & {
-    Editor: NavigatorScreenParams<EditorTabRoutes> | undefined;
-    /** Without `beatId`, exports the beat in the editor. */
-    Export: { beatId: string } | undefined;
-    LatencyCalibration: undefined;
-    ScaleLock: undefined;
-    DrumMixer: undefined;
-  };
+export type LegalDocumentId = 'privacy' | 'terms' | 'credits';
+
+export type EditorTabRoutes = {
+  Studio: undefined;
+  Keys: undefined;
+  Sequencer: undefined;
+  Mixer: undefined;
+};
+
+export type RootRoutes = {
+  Library: undefined;
+  /** `isUnreadable` is set after an attempt to open the beat has failed. */
+  BeatActions: { beatId: string; isUnreadable?: boolean };
+  RenameBeat: { beatId: string };
+  DeleteBeat: { beatId: string };
+  /** Asks about the draft, then opens `nextBeatId` or, without it, a new beat. */
+  UnsavedChanges: { nextBeatId?: string };
+
+  Editor: NavigatorScreenParams<EditorTabRoutes> | undefined;
+  Save: undefined;
+  /** Without `beatId`, exports the beat in the editor. */
+  Export: { beatId: string } | undefined;
+  Tempo: undefined;
+  ScaleLock: undefined;
+  AddRow: undefined;
+  DropBar: undefined;
+  Grooves: undefined;
+  NoteEditor: { instrumentId: InstrumentId; index: number };
+  StepEditor: { voice: DrumVoiceId; index: number };
+  DrumMixer: undefined;
+
+  Settings: undefined;
+  LatencyCalibration: undefined;
+  Legal: { document: LegalDocumentId };
+  Paywall: undefined;
+};
 
 export type RootScreenProps<Name extends keyof RootRoutes> =
   NativeStackScreenProps<RootRoutes, Name>;

@@ -11,14 +11,13 @@ import type { ReadonlyStore } from '../core/readonlyStore';
 import type { DrumVoiceId } from '../core/soundIds';
 import { DEFAULT_STEP_VELOCITY } from '../core/stepEdits';
 import type { BeatEditor } from '../editor/beatEditor';
+import type { CountInBars, Settings } from '../settings/settings';
 import { createCaptureBuffer } from './captureBuffer';
 import { convertHeldTimeToSteps, type PerformedNote } from './performedNote';
 import { createTake, type Take } from './take';
 
 /** Capture is offered once the player has paused for this many steps. */
 const CAPTURE_PAUSE_STEP_COUNT = 8;
-
-export type CountInBars = 0 | 1 | 2;
 
 export interface RecorderState {
   /** True during the count-in too. */
@@ -59,7 +58,7 @@ interface RecorderDependencies {
   engine: AudioEngine;
   haptics: Haptics;
   clock: Clock;
-  settingsStore: ReadonlyStore<{ haptics: boolean; countInBars: CountInBars }>;
+  settingsStore: ReadonlyStore<Settings>;
 }
 
 export function createRecorder({

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 
 import { EditorFrame } from '../features/editor/EditorFrame';
-import type { EditorTabRoutes } from '../navigation/editorRoutes';
+import type { EditorTabRoutes } from '../navigation/routes';
 import { KeysScreen } from './KeysScreen';
 import { MixerScreen } from './MixerScreen';
 import { SequencerScreen } from './SequencerScreen';

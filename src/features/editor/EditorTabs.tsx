@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { OptionSelector } from '../../components/OptionSelector';
-import type { EditorTabRoutes } from '../../navigation/editorRoutes';
+import type { EditorTabRoutes } from '../../navigation/routes';
 import { EDITOR_MARGIN, EDITOR_TOUCH_TARGET } from '../../theme';
 
 type EditorTab = keyof EditorTabRoutes;

@@ -6,7 +6,7 @@ import { ClosingRule } from '../../components/LabeledRow';
 import { SheetHeader } from '../../components/SheetHeader';
 import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
-import type { LibraryRoutes } from '../../navigation/libraryRoutes';
+import type { RootRoutes } from '../../navigation/routes';
 import { useIsPro } from '../paywall/useIsPro';
 import { FailureRow } from './FailureRow';
 import { useEntryHeader } from './useEntryHeader';
@@ -15,7 +15,7 @@ import { useLibraryOperation } from './useLibraryOperation';
 export function BeatActionsSheet({
   beatId,
   isUnreadable = false,
-}: LibraryRoutes['BeatActions']) {
+}: RootRoutes['BeatActions']) {
   const { library, proAccess } = useApplication();
   const navigation = useNavigation();
   const toast = useToast();

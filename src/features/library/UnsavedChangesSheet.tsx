@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { useApplication } from '../../context/ApplicationContext';
 import { summarizeBeat } from '../../core/beatSummary';
-import type { LibraryRoutes } from '../../navigation/libraryRoutes';
+import type { RootRoutes } from '../../navigation/routes';
 import { FailureRow } from './FailureRow';
 import { useLibraryOperation } from './useLibraryOperation';
 
 export function UnsavedChangesSheet({
   nextBeatId,
-}: LibraryRoutes['UnsavedChanges']) {
+}: RootRoutes['UnsavedChanges']) {
   const { editor, library } = useApplication();
   const navigation = useNavigation();
   const { isBusy, failure, run } = useLibraryOperation();

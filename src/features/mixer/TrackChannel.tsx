@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { useStore } from 'zustand';
 
+import { isSilencedBySolo } from '../../audio/mixLevels';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
-import { findTrack, type Track } from '../../core/beat';
+import type { Track } from '../../core/beat';
 import { setTrackMuted } from '../../core/trackEdits';
 import { getTrackName } from '../../sounds/catalog';
 import { ChannelStrip } from './ChannelStrip';
@@ -23,9 +24,8 @@ export const TrackChannel = memo(function TrackChannelView({
 }: TrackChannelProps) {
   const { editor, engine } = useApplication();
   const soloedTracks = useStore(engine.store, state => state.soloedTracks);
-  // A soloed track can be removed, and then no longer silences the others.
-  const hasSolo = useBeat(beat =>
-    soloedTracks.some(soloedKind => findTrack(beat, soloedKind)),
+  const isSilenced = useBeat(beat =>
+    isSilencedBySolo(beat, kind, soloedTracks),
   );
   const isSoloed = soloedTracks.includes(kind);
   const name = getTrackName(kind);
@@ -36,7 +36,7 @@ export const TrackChannel = memo(function TrackChannelView({
       name={name}
       volume={volume}
       dragGroups={dragGroups}
-      isDimmed={muted || (hasSolo && !isSoloed)}
+      isDimmed={muted || isSilenced}
       heading={kind === 'drums' ? <DrumMixerButton /> : undefined}
     >
       <ChannelToggle

@@ -13,7 +13,7 @@ import { getOctave } from '../../core/pitch';
 import { SEMITONES_PER_OCTAVE } from '../../core/scales';
 import { getDefaultVoice } from '../../core/stepEdits';
 import type { UndoGroup } from '../../editor/beatEditor';
-import type { SequencerRoutes } from '../../navigation/sequencerRoutes';
+import type { RootRoutes } from '../../navigation/routes';
 import { getTrackName } from '../../sounds/catalog';
 import { PAGE_MARGIN, SPACING, useWindowLayout } from '../../theme';
 import { OctaveKeyboard } from '../keys/OctaveKeyboard';
@@ -53,7 +53,7 @@ function getLowestKey(octave: number): number {
 export function NoteEditorSheet({
   instrumentId,
   index,
-}: SequencerRoutes['NoteEditor']) {
+}: RootRoutes['NoteEditor']) {
   const { editor } = useApplication();
   const { isShort } = useWindowLayout();
   const scaleLock = useBeat(beat => beat.scaleLock);

@@ -4,7 +4,7 @@ import { type Option, OptionSelector } from '../../components/OptionSelector';
 import { SheetHeader } from '../../components/SheetHeader';
 import { useBeat } from '../../context/useBeat';
 import { PROBABILITY_RANGE } from '../../core/beat';
-import type { SequencerRoutes } from '../../navigation/sequencerRoutes';
+import type { RootRoutes } from '../../navigation/routes';
 import { useBeatSummary } from '../library/useBeatSummary';
 import {
   AddOrRemoveRow,
@@ -34,10 +34,7 @@ function formatTitle({ state, ratchetCount }: CellValues): string {
 }
 
 /** Edits the roll, velocity and chance of a drum step. */
-export function StepEditorSheet({
-  voice,
-  index,
-}: SequencerRoutes['StepEditor']) {
+export function StepEditorSheet({ voice, index }: RootRoutes['StepEditor']) {
   const cellEditor = useCellEditor(getRow(voice), index);
   const { cell, values, changeCell } = cellEditor;
   const rowName = useBeat(beat => getRowName(voice, beat.kitId));

@@ -2,12 +2,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
-import type { LibraryRoutes } from '../../navigation/libraryRoutes';
+import type { RootRoutes } from '../../navigation/routes';
 import { HAIRLINE, PAGE_MARGIN, SPACING, useColors } from '../../theme';
 import { ModalHeader } from '../paywall/ModalHeader';
 import { LEGAL_DOCUMENTS } from './legalDocuments';
 
-export function LegalPage({ document }: LibraryRoutes['Legal']) {
+export function LegalPage({ document }: RootRoutes['Legal']) {
   const colors = useColors();
   const { title, summary, sections } = LEGAL_DOCUMENTS[document];
 

@@ -1,5 +1,5 @@
 import { FREE_BEAT_LIMIT } from '../../billing/gating';
-import type { LegalDocumentId } from '../../navigation/libraryRoutes';
+import type { LegalDocumentId } from '../../navigation/routes';
 import {
   type Credit,
   FONT_CREDITS,

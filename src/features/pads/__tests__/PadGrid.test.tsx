@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import {
@@ -20,9 +21,11 @@ async function renderPadGrid(beat = createTestBeat()) {
   render(
     <GestureHandlerRootView>
       <ApplicationContext value={app.application}>
-        <Profiler id="pads" onRender={onRender}>
-          <PadGrid />
-        </Profiler>
+        <NavigationContainer>
+          <Profiler id="pads" onRender={onRender}>
+            <PadGrid />
+          </Profiler>
+        </NavigationContainer>
       </ApplicationContext>
     </GestureHandlerRootView>,
   );

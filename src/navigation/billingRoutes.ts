@@ -1,3 +1,0 @@
-export type BillingRoutes = {
-  Paywall: undefined;
-};
