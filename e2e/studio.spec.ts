@@ -159,3 +159,14 @@ test('leaves the editor on Back right after a pad tap', async ({ page }) => {
   await tapButton(page, 'Back');
   await expect(page.getByTestId('pad-kick')).toBeHidden();
 });
+
+test('a typed tempo replaces the old one', async ({ page }) => {
+  await openApp(page);
+  await startNewBeat(page);
+  await tapTargets(page, page.getByTestId('bpm-value'));
+  const field = page.getByRole('textbox', { name: 'Tempo in BPM' });
+  await expect(field).toBeFocused();
+  await expect(field).toHaveJSProperty('selectionStart', 0);
+  await page.keyboard.type('92,4\n');
+  await expect(page.getByTestId('bpm-value')).toHaveText('92');
+});

@@ -1,9 +1,10 @@
-import type { Ref } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import {
   HAIRLINE,
   MAX_FONT_SCALE,
+  MOTION,
   SPACING,
   TOUCH_TARGET,
   TYPOGRAPHY,
@@ -18,17 +19,37 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** A small label at the end of the line, such as a character count or a unit. */
   suffix?: string;
   error?: string;
-  ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, suffix, error, ...props }: TextFieldProps) {
+/** A field in a sheet. Focus selects its text, so that typing replaces it. */
+export function TextField({
+  label,
+  suffix,
+  error,
+  autoFocus,
+  ...props
+}: TextFieldProps) {
   const colors = useColors();
   useAnnouncement(error);
+
+  // iOS applies `selectTextOnFocus` on a `focus()` call, but not on the native
+  // `autoFocus`. The delay lets the sheet open before the keyboard does.
+  const inputRef = useRef<TextInput>(null);
+  useEffect(() => {
+    if (autoFocus) {
+      const focusInput = () => inputRef.current?.focus();
+      const timer = setTimeout(focusInput, MOTION.slow.duration);
+      return () => clearTimeout(timer);
+    }
+  }, [autoFocus]);
+
   return (
     <View>
       <View style={[styles.line, { borderColor: colors.foreground }]}>
         <TextInput
+          ref={inputRef}
           aria-label={label}
+          selectTextOnFocus
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.foreground}

@@ -57,7 +57,6 @@ export function TempoSheet() {
           submitBehavior="submit"
           inputMode="decimal"
           autoFocus={!isCompact}
-          selectTextOnFocus
           suffix={`${min}–${max}`}
           error={error}
         />

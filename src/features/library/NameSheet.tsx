@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
@@ -16,7 +16,7 @@ import {
   getNameLength,
   type NameError,
 } from '../../library/beatNames';
-import { MOTION, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 import { FailureRow } from './FailureRow';
 import { useLibraryOperation } from './useLibraryOperation';
 
@@ -28,7 +28,6 @@ const NAME_ERROR_TEXT: Record<NameError, string> = {
 interface NameSheetProps {
   header: SheetHeaderProps;
   initialName: string;
-  /** Selects the name once the sheet has opened, so that typing replaces it. */
   autoFocus: boolean;
   submitLabel: string;
   failureLabel: string;
@@ -60,16 +59,6 @@ export function NameSheet({
   const toast = useToast();
   useEffect(() => toast.hide(), [toast]);
 
-  // iOS applies `selectTextOnFocus` on a `focus()` call, but not on the native `autoFocus`.
-  const inputRef = useRef<TextInput>(null);
-  useEffect(() => {
-    if (autoFocus) {
-      const focusInput = () => inputRef.current?.focus();
-      const timer = setTimeout(focusInput, MOTION.slow.duration);
-      return () => clearTimeout(timer);
-    }
-  }, [autoFocus]);
-
   function handleChangeText(text: string): void {
     setName(text);
     setIsSubmitted(false);
@@ -97,14 +86,13 @@ export function NameSheet({
       <LabeledRow label="Name">
         {/* No maxLength: it counts UTF-16 units and would cut an emoji in half. */}
         <TextField
-          ref={inputRef}
           label="Name"
           value={name}
           onChangeText={handleChangeText}
           onSubmitEditing={handleSubmit}
           suffix={`${getNameLength(name)}/${MAX_NAME_LENGTH}`}
           error={visibleError && NAME_ERROR_TEXT[visibleError]}
-          selectTextOnFocus
+          autoFocus={autoFocus}
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
