@@ -1,3 +1,4 @@
+import { clipSoftly } from '../../src/core/gain';
 import { createHighPass } from './dsp/filters';
 import { measureHitLoudness } from './dsp/loudness';
 import {
@@ -45,19 +46,13 @@ function fadeEnds(signal: Signal): Signal {
   });
 }
 
-function clipSoftly(value: number): number {
-  const excess = Math.abs(value) - CLIPPER_KNEE;
-  const range = CLIPPER_CEILING - CLIPPER_KNEE;
-  return excess <= 0
-    ? value
-    : Math.sign(value) * (CLIPPER_KNEE + range * Math.tanh(excess / range));
-}
-
 function normalizeLoudness(signal: Signal, loudnessDb: number): Signal {
   let gain = convertDbToGain(loudnessDb - measureHitLoudness(signal));
   let output = signal;
   for (let iteration = 0; iteration < GAIN_ITERATION_COUNT; iteration += 1) {
-    output = scaleSignal(signal, gain).map(clipSoftly);
+    output = scaleSignal(signal, gain).map(value =>
+      clipSoftly(value, CLIPPER_KNEE, CLIPPER_CEILING),
+    );
     gain *= convertDbToGain(loudnessDb - measureHitLoudness(output));
   }
   return output;

@@ -1,22 +1,12 @@
+import { clipSoftly } from '../core/gain';
 import type { AudioNode, BaseAudioContext } from './webAudio';
 
 /** A WaveShaper's curve covers ±1, so the input is scaled down to represent ±4. */
 const INPUT_RANGE = 4;
-const LINEAR_LIMIT = 0.7;
+const KNEE = 0.7;
 const CEILING = 0.98;
 /** Odd, so that silence maps to exactly zero. */
 const CURVE_LENGTH = 2049;
-
-function softClip(sample: number): number {
-  const excess = Math.abs(sample) - LINEAR_LIMIT;
-  if (excess <= 0) {
-    return sample;
-  }
-  const headroom = CEILING - LINEAR_LIMIT;
-  return (
-    Math.sign(sample) * (LINEAR_LIMIT + headroom * Math.tanh(excess / headroom))
-  );
-}
 
 /**
  * Returns the input of a clipper that feeds `destination`. The phone's engine
@@ -30,7 +20,11 @@ export function createSoftClipper(
   input.gain.value = 1 / INPUT_RANGE;
   const shaper = context.createWaveShaper();
   shaper.curve = Float32Array.from({ length: CURVE_LENGTH }, (_, index) =>
-    softClip(((index / (CURVE_LENGTH - 1)) * 2 - 1) * INPUT_RANGE),
+    clipSoftly(
+      ((index / (CURVE_LENGTH - 1)) * 2 - 1) * INPUT_RANGE,
+      KNEE,
+      CEILING,
+    ),
   );
   input.connect(shaper);
   shaper.connect(destination);

@@ -17,3 +17,16 @@ export function getChannelGain(channel: {
 }): number {
   return channel.muted ? 0 : convertVolumeToGain(channel.volume);
 }
+
+/** Leaves `sample` unchanged up to `knee`, and bends it toward `ceiling` above. */
+export function clipSoftly(
+  sample: number,
+  knee: number,
+  ceiling: number,
+): number {
+  const excess = Math.abs(sample) - knee;
+  const headroom = ceiling - knee;
+  return excess <= 0
+    ? sample
+    : Math.sign(sample) * (knee + headroom * Math.tanh(excess / headroom));
+}
