@@ -1,4 +1,11 @@
-import { expect, openApp, startNewBeat, switchTab, test } from './support';
+import {
+  expect,
+  openApp,
+  startNewBeat,
+  switchTab,
+  tapButton,
+  test,
+} from './support';
 
 /** The page, its scripts, CanvasKit, the fonts and the samples. */
 const APP_FILE_PATTERN = /^\/$|\.(bundle|css|js|ttf|wasm|wav)$/;
@@ -11,21 +18,19 @@ test('requests nothing but its own files while a beat is made, saved, unlocked a
   const socketUrls = [];
   page.context().on('request', request => requests.push(request));
   page.on('websocket', socket => socketUrls.push(socket.url()));
-  const tapButton = (name, parent = page) =>
-    parent.getByRole('button', { name, exact: true }).last().tap();
 
   await openApp(page);
   await startNewBeat(page);
   await switchTab(page, 'Sequencer');
   await page.getByTestId('step-button-0').tap();
-  await tapButton('Play');
-  await tapButton('Save');
-  await tapButton('Save', page.getByRole('dialog'));
+  await tapButton(page, 'Play');
+  await tapButton(page, 'Save');
+  await tapButton(page.getByRole('dialog'), 'Save');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await tapButton('Export');
-  await tapButton('Buy');
+  await tapButton(page, 'Export');
+  await tapButton(page, 'Buy');
   const download = page.waitForEvent('download');
-  await tapButton('Export', page.getByRole('dialog'));
+  await tapButton(page.getByRole('dialog'), 'Export');
   await download;
 
   const otherRequests = requests.filter(request => {

@@ -1,9 +1,11 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { type Beat, hasSteps } from '../../src/core/beat';
 import { systemClock } from '../../src/core/clock';
-import { listAudibleTracks } from '../../src/export/exportPlan';
+import {
+  type ExportBlocker,
+  findExportBlocker,
+} from '../../src/export/exportPlan';
 import { createExportTask } from '../../src/export/exportTask';
 import { writeExportFiles } from '../../src/export/writeExportFiles';
 import { nodeAudio } from '../audio/nodeAudio';
@@ -12,16 +14,11 @@ import { createFakeFileSystem } from '../fileSystem.fake';
 import { parseArguments } from './parseArguments';
 import { readBeatFile } from './readBeatFile';
 
-function assertExportable(beat: Beat): void {
-  if (!hasSteps(beat)) {
-    throw new Error('tracks[].steps: the beat has no steps');
-  }
-  if (listAudibleTracks(beat).length === 0) {
-    throw new Error(
-      'masterVolume, tracks[].volume, tracks[].muted, tracks[].voiceMixes: everything is muted',
-    );
-  }
-}
+const BLOCKER_MESSAGES: Record<ExportBlocker, string> = {
+  empty: 'tracks[].steps: the beat has no steps',
+  muted:
+    'masterVolume, tracks[].volume, tracks[].muted, tracks[].voiceMixes: everything is muted',
+};
 
 /** Resolves relative paths against `workingDirectory`, and returns the paths written. */
 export async function runRenderCommand(
@@ -35,7 +32,10 @@ export async function runRenderCommand(
     throw new Error(`The output path "${outputPath}" is the input file`);
   }
   const beat = await readBeatFile(input);
-  assertExportable(beat);
+  const blocker = findExportBlocker(beat);
+  if (blocker !== undefined) {
+    throw new Error(BLOCKER_MESSAGES[blocker]);
+  }
 
   // Rendering into memory first leaves no partial file after a failure.
   const fileSystem = createFakeFileSystem();

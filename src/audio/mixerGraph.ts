@@ -1,6 +1,7 @@
 import type { Beat } from '../core/beat';
 import type { Sound } from '../core/chokes';
 import { convertVolumeToGain } from '../core/gain';
+import { findPeak } from '../core/math';
 import {
   DRUM_VOICE_IDS,
   type DrumVoiceId,
@@ -65,18 +66,6 @@ function createDrumBus(context: BaseAudioContext, destination: AudioNode) {
   return { panner, fader: createFader(context, panner) };
 }
 
-function findPeak(samples: Float32Array): number {
-  let peak = 0;
-  for (let index = 0; index < METER_FRAME_COUNT; index += 1) {
-    const sample = samples[index]!;
-    const magnitude = sample < 0 ? -sample : sample;
-    if (magnitude > peak) {
-      peak = magnitude;
-    }
-  }
-  return peak;
-}
-
 /** voice → (drum bus) → track → master → soft clipper; the metronome joins after master. */
 export function createMixerGraph(context: BaseAudioContext): MixerGraph {
   const clipper = createSoftClipper(context, context.destination);
@@ -137,7 +126,7 @@ export function createMixerGraph(context: BaseAudioContext): MixerGraph {
     readPeak(channel) {
       const { analyser } = channel === 'master' ? master : tracks[channel];
       analyser.getFloatTimeDomainData(meterSamples);
-      return findPeak(meterSamples);
+      return findPeak(meterSamples, 0, METER_FRAME_COUNT);
     },
   };
 }

@@ -13,3 +13,22 @@ export function wrap(value: number, divisor: number): number {
   'worklet';
   return ((value % divisor) + divisor) % divisor;
 }
+
+/** The largest magnitude from `start` up to `end`. On Hermes, comparisons are faster than `Math.max`. */
+export function findPeak(
+  samples: Float32Array,
+  start: number,
+  end: number,
+): number {
+  let maximum = 0;
+  let minimum = 0;
+  for (let index = start; index < end; index += 1) {
+    const sample = samples[index]!;
+    if (sample > maximum) {
+      maximum = sample;
+    } else if (sample < minimum) {
+      minimum = sample;
+    }
+  }
+  return Math.max(maximum, -minimum);
+}

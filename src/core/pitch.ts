@@ -10,6 +10,11 @@ export function getOctave(midiNote: number): number {
   return Math.floor(midiNote / SEMITONES_PER_OCTAVE) - 1;
 }
 
+/** `pitchClass` 0 is C. */
+export function getMidiNote(octave: number, pitchClass: number): number {
+  return (octave + 1) * SEMITONES_PER_OCTAVE + pitchClass;
+}
+
 export function formatNoteName(midiNote: number): string {
   const name = PITCH_CLASS_NAMES[midiNote % SEMITONES_PER_OCTAVE];
   return `${name}${getOctave(midiNote)}`;

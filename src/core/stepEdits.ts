@@ -1,7 +1,7 @@
 import { type Beat, findTrack, type Step } from './beat';
 import { snapToScale } from './pitch';
 import type { DrumVoiceId, InstrumentId, TrackKind } from './soundIds';
-import { updateTrack } from './trackEdits';
+import { updateSteps } from './trackEdits';
 
 export const DEFAULT_STEP_VELOCITY = 100;
 
@@ -29,17 +29,6 @@ function isInRow(step: Step, row: Row): boolean {
 
 function isInCell(step: Step, { row, index }: Cell): boolean {
   return step.index === index && isInRow(step, row);
-}
-
-function updateSteps(
-  beat: Beat,
-  trackKind: TrackKind,
-  update: (steps: Step[]) => Step[],
-): Beat {
-  return updateTrack(beat, trackKind, track => ({
-    ...track,
-    steps: update(track.steps),
-  }));
 }
 
 /** The steps of `row`, in the order in which they were added. */

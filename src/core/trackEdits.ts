@@ -2,6 +2,7 @@ import {
   type Beat,
   createTrack,
   findTrack,
+  type Step,
   type Track,
   type VoiceMix,
   VOLUME_RANGE,
@@ -30,7 +31,7 @@ export function removeTrack(beat: Beat, kind: InstrumentId): Beat {
 }
 
 /** Applies `update` to the track of `kind`, adding the track first if needed. */
-export function updateTrack(
+function updateTrack(
   beat: Beat,
   kind: TrackKind,
   update: (track: Track) => Track,
@@ -41,8 +42,19 @@ export function updateTrack(
   return { ...beat, tracks };
 }
 
+export function updateSteps(
+  beat: Beat,
+  trackKind: TrackKind,
+  update: (steps: Step[]) => Step[],
+): Beat {
+  return updateTrack(beat, trackKind, track => ({
+    ...track,
+    steps: update(track.steps),
+  }));
+}
+
 export function clearTrack(beat: Beat, kind: TrackKind): Beat {
-  return updateTrack(beat, kind, track => ({ ...track, steps: [] }));
+  return updateSteps(beat, kind, () => []);
 }
 
 export function setTrackVolume(

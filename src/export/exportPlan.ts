@@ -1,6 +1,6 @@
 import { getBusLevels, getTrackGain } from '../audio/mixLevels';
 import { SAMPLE_RATE } from '../audio/webAudio';
-import { type Beat, findTrack } from '../core/beat';
+import { type Beat, findTrack, hasSteps } from '../core/beat';
 import type { Sound } from '../core/chokes';
 import { convertVolumeToGain } from '../core/gain';
 import {
@@ -54,6 +54,16 @@ export function listAudibleTracks(beat: Beat): TrackKind[] {
       ({ voice }) => getSoundLevels(beat, { trackKind, voice }).gain > 0,
     ),
   );
+}
+
+export type ExportBlocker = 'empty' | 'muted';
+
+/** Why `beat` cannot be exported, if it cannot. */
+export function findExportBlocker(beat: Beat): ExportBlocker | undefined {
+  if (!hasSteps(beat)) {
+    return 'empty';
+  }
+  return listAudibleTracks(beat).length === 0 ? 'muted' : undefined;
 }
 
 export function getLoopFrameCount(beat: Beat): number {

@@ -1,3 +1,4 @@
+import { findPeak } from '../core/math';
 import type { ExportTask } from './exportTask';
 
 /** The frames processed between two yields: about 2 ms a pass on Hermes. */
@@ -63,20 +64,6 @@ export function addSamples(
   for (let index = 0; index < length; index += 1) {
     target[index]! += source[index]! * gain;
   }
-}
-
-function findPeak(samples: Float32Array, start: number, end: number): number {
-  let maximum = 0;
-  let minimum = 0;
-  for (let index = start; index < end; index += 1) {
-    const sample = samples[index]!;
-    if (sample > maximum) {
-      maximum = sample;
-    } else if (sample < minimum) {
-      minimum = sample;
-    }
-  }
-  return Math.max(maximum, -minimum);
 }
 
 /** The largest magnitude in each block. Reports `signal.frameCount` work. */

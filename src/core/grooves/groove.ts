@@ -1,7 +1,7 @@
 import type { Beat } from '../beat';
 import { setBars } from '../beatEdits';
 import { DRUM_VOICE_IDS, type DrumVoiceId } from '../soundIds';
-import { updateTrack } from '../trackEdits';
+import { updateSteps } from '../trackEdits';
 import { parseBassLine, parseDrumRow } from './notation';
 
 /** A two-bar pattern, in the notation of notation.ts. */
@@ -21,12 +21,6 @@ export function applyGroove(beat: Beat, groove: Groove): Beat {
   );
   const bassSteps = parseBassLine(groove.bassBars.join(' '));
   const retimed = { ...setBars(beat, 2), bpm: groove.bpm, swing: groove.swing };
-  const withDrums = updateTrack(retimed, 'drums', track => ({
-    ...track,
-    steps: drumSteps,
-  }));
-  return updateTrack(withDrums, 'bass', track => ({
-    ...track,
-    steps: bassSteps,
-  }));
+  const withDrums = updateSteps(retimed, 'drums', () => drumSteps);
+  return updateSteps(withDrums, 'bass', () => bassSteps);
 }

@@ -1,6 +1,5 @@
 import type { Step } from '../beat';
-import { PITCH_CLASS_NAMES } from '../pitch';
-import { SEMITONES_PER_OCTAVE } from '../scales';
+import { getMidiNote, PITCH_CLASS_NAMES } from '../pitch';
 import type { DrumVoiceId } from '../soundIds';
 
 const REST = '.';
@@ -47,7 +46,7 @@ function parseBassNote(token: string, index: number): Step {
   if (pitchClass < 0) {
     throw new Error(`Invalid note "${token}" at bass step ${index}`);
   }
-  const midiNote = (Number(octave) + 1) * SEMITONES_PER_OCTAVE + pitchClass;
+  const midiNote = getMidiNote(Number(octave), pitchClass);
   return { index, voice: String(midiNote), ...(ghostMark ? GHOST : NORMAL) };
 }
 

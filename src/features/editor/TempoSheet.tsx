@@ -6,12 +6,11 @@ import { Button } from '../../components/Button';
 import { ClosingRule, LabeledRow } from '../../components/LabeledRow';
 import { SheetHeader } from '../../components/SheetHeader';
 import { TextField } from '../../components/TextField';
-import { useBeat } from '../../context/useBeat';
 import { BPM_RANGE } from '../../core/beat';
-import { summarizeBeat } from '../../core/beatSummary';
 import { parseBpm } from '../../core/tempoInput';
 import { createUndoGroup } from '../../editor/beatEditor';
 import { SPACING, useWindowLayout } from '../../theme';
+import { useBeatSummary } from '../library/useBeatSummary';
 import { TempoButtons } from './TempoButtons';
 import { useTempo } from './useTempo';
 
@@ -20,7 +19,7 @@ const { min, max } = BPM_RANGE;
 export function TempoSheet() {
   const navigation = useNavigation();
   const tempo = useTempo();
-  const beat = useBeat(currentBeat => currentBeat);
+  const summary = useBeatSummary();
   const [typedText, setTypedText] = useState<string>();
   const [error, setError] = useState<string>();
   const { isCompact } = useWindowLayout();
@@ -43,11 +42,7 @@ export function TempoSheet() {
 
   return (
     <BottomSheet footer={<Button label="Set tempo" onPress={submitText} />}>
-      <SheetHeader
-        label="Tempo"
-        title="Set the tempo"
-        summary={summarizeBeat(beat)}
-      />
+      <SheetHeader label="Tempo" title="Set the tempo" summary={summary} />
       <LabeledRow label="BPM">
         <TextField
           label="Tempo in BPM"

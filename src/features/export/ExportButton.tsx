@@ -6,8 +6,9 @@ import { Button } from '../../components/Button';
 import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { useApplication } from '../../context/ApplicationContext';
 import type { Beat } from '../../core/beat';
+import { findExportBlocker } from '../../export/exportPlan';
 import { useIsPro } from '../paywall/useIsPro';
-import { BLOCKER_TEXT, findExportBlocker } from './exportText';
+import { BLOCKER_TEXT } from './exportText';
 
 /** The sheet's one action. It stays mounted as the job changes, so it keeps a screen reader's focus. */
 export function ExportButton({ beat }: { beat: Beat }) {

@@ -8,11 +8,11 @@ import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useApplication } from '../../context/ApplicationContext';
 import type { Beat } from '../../core/beat';
+import { findExportBlocker } from '../../export/exportPlan';
 import { useIsPro } from '../paywall/useIsPro';
 import {
   BLOCKER_TEXT,
   EXPORT_FAILURE_TEXT,
-  findExportBlocker,
   FORMAT_DESCRIPTIONS,
   STATUS_TEXT,
   type StatusText,

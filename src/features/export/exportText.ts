@@ -1,9 +1,9 @@
 import { SAMPLE_RATE } from '../../audio/webAudio';
-import { type Beat, hasSteps } from '../../core/beat';
+import type { Beat } from '../../core/beat';
 import { getLoopSeconds } from '../../core/timeline';
 import {
+  type ExportBlocker,
   type ExportOptions,
-  listAudibleTracks,
   listFileNames,
 } from '../../export/exportPlan';
 import type { ExportFailure } from '../../export/exportService';
@@ -16,8 +16,6 @@ export interface StatusText {
   title: string;
   detail: string;
 }
-
-type ExportBlocker = 'empty' | 'muted';
 
 export const BLOCKER_TEXT: Record<
   ExportBlocker,
@@ -78,13 +76,6 @@ export const FORMAT_DESCRIPTIONS: Record<ExportOptions['format'], string> = {
   stems: 'A WAV for each track, to mix elsewhere.',
   midi: 'The notes alone, to play on other sounds.',
 };
-
-export function findExportBlocker(beat: Beat): ExportBlocker | undefined {
-  if (!hasSteps(beat)) {
-    return 'empty';
-  }
-  return listAudibleTracks(beat).length === 0 ? 'muted' : undefined;
-}
 
 /** The name and the length of what `options` would export. */
 export function describeFiles(

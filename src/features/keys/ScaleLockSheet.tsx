@@ -9,9 +9,9 @@ import { Text } from '../../components/Text';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { setScaleLock } from '../../core/beatEdits';
-import { summarizeBeat } from '../../core/beatSummary';
 import { SCALE_IDS, type ScaleLock } from '../../core/scales';
 import { SPACING } from '../../theme';
+import { useBeatSummary } from '../library/useBeatSummary';
 import { formatScaleName } from './keyNames';
 import { RootPicker } from './RootPicker';
 
@@ -21,8 +21,8 @@ const DEFAULT_SCALE_LOCK: ScaleLock = { root: 0, scale: 'major' };
 
 export function ScaleLockSheet() {
   const { editor } = useApplication();
-  const beat = useBeat(currentBeat => currentBeat);
-  const { scaleLock } = beat;
+  const scaleLock = useBeat(beat => beat.scaleLock);
+  const summary = useBeatSummary();
 
   function changeLock(changes: Partial<ScaleLock>) {
     const nextLock = { ...(scaleLock ?? DEFAULT_SCALE_LOCK), ...changes };
@@ -37,7 +37,7 @@ export function ScaleLockSheet() {
         detail={
           scaleLock?.scale === 'pentatonic' ? 'Minor, five notes' : undefined
         }
-        summary={summarizeBeat(beat)}
+        summary={summary}
         closeLabel="Done"
       />
       <LabeledRow label="Scale">

@@ -9,7 +9,7 @@ import { useBeat } from '../../context/useBeat';
 import { getStepCount, MIDI_NOTE_RANGE } from '../../core/beat';
 import { choosePitch } from '../../core/cellEdits';
 import { clamp } from '../../core/math';
-import { getOctave } from '../../core/pitch';
+import { getMidiNote, getOctave } from '../../core/pitch';
 import { SEMITONES_PER_OCTAVE } from '../../core/scales';
 import { getDefaultVoice } from '../../core/stepEdits';
 import type { UndoGroup } from '../../editor/beatEditor';
@@ -43,10 +43,6 @@ const MAX_TITLE_LENGTH = 11;
 
 function getKeyboardOctave(midiNote: number): number {
   return clamp(getOctave(midiNote), OCTAVE_RANGE);
-}
-
-function getLowestKey(octave: number): number {
-  return (octave + 1) * SEMITONES_PER_OCTAVE;
 }
 
 /** Edits the pitch or chord, length and velocity of a melodic step. */
@@ -103,7 +99,7 @@ export function NoteEditorSheet({
         closeLabel="Done"
       />
       <OctaveKeyboard
-        lowestNote={getLowestKey(octave)}
+        lowestNote={getMidiNote(octave, 0)}
         selectedNotes={midiNotes}
         scaleLock={scaleLock}
         onSelect={selectNote}
