@@ -18,7 +18,7 @@ export interface IndexEntry {
   details: BeatDetails | undefined;
 }
 
-const salvageSchema = z.object({
+const unreadableBeatFieldsSchema = z.object({
   name: z.string().trim().min(1).catch(UNKNOWN_NAME),
   updatedAt: z.iso.datetime({ offset: true }).transform(Date.parse).catch(0),
 });
@@ -42,7 +42,7 @@ export function createUnreadableEntry(
   id: string,
   storedValue: unknown,
 ): IndexEntry {
-  const fields = salvageSchema.safeParse(storedValue).data;
+  const fields = unreadableBeatFieldsSchema.safeParse(storedValue).data;
   return {
     id,
     name: [...(fields?.name ?? UNKNOWN_NAME)]

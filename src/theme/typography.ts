@@ -28,9 +28,9 @@ export const TYPOGRAPHY = {
   },
   smallLabel: {
     fontFamily: FONTS.mono,
-    fontSize: 10,
-    lineHeight: 14,
-    letterSpacing: 1,
+    fontSize: 11,
+    lineHeight: 15,
+    letterSpacing: 0.5,
     textTransform: 'uppercase',
   },
 } satisfies Record<string, TextStyle>;
