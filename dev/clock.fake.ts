@@ -7,6 +7,8 @@ export interface FakeClock extends Clock {
   advance(durationMs: number): void;
   /** Moves time forward without running timers, as a blocked JS thread does. */
   stall(durationMs: number): void;
+  /** Shifts `getTimeMs` only, as setting the phone's clock does. `offsetMs` may be negative. */
+  jumpWallClock(offsetMs: number): void;
 }
 
 interface Timer {
@@ -16,7 +18,8 @@ interface Timer {
 
 export function createFakeClock(startTimeMs = FAKE_START_TIME_MS): FakeClock {
   const timers = new Set<Timer>();
-  let timeMs = startTimeMs;
+  let timeMs = 0;
+  let wallClockOffsetMs = startTimeMs;
 
   function findNextTimer(endTimeMs: number): Timer | undefined {
     return [...timers]
@@ -25,7 +28,8 @@ export function createFakeClock(startTimeMs = FAKE_START_TIME_MS): FakeClock {
   }
 
   return {
-    getTimeMs: () => timeMs,
+    getTimeMs: () => timeMs + wallClockOffsetMs,
+    getMonotonicTimeMs: () => timeMs,
     setTimer(callback, delayMs) {
       const timer = { dueTimeMs: timeMs + delayMs, callback };
       timers.add(timer);
@@ -44,6 +48,9 @@ export function createFakeClock(startTimeMs = FAKE_START_TIME_MS): FakeClock {
     },
     stall(durationMs) {
       timeMs += durationMs;
+    },
+    jumpWallClock(offsetMs) {
+      wallClockOffsetMs += offsetMs;
     },
   };
 }

@@ -62,7 +62,11 @@ export function createSimulatedContext(
   let resumeTimeMs: number | undefined;
 
   function getElapsedMs(): number {
-    return elapsedMs + clock.getTimeMs() - (resumeTimeMs ?? clock.getTimeMs());
+    return (
+      elapsedMs +
+      clock.getMonotonicTimeMs() -
+      (resumeTimeMs ?? clock.getMonotonicTimeMs())
+    );
   }
 
   const clampToPresent = (timeSeconds = 0) =>
@@ -149,7 +153,7 @@ export function createSimulatedContext(
       return resumeTimeMs === undefined ? 'suspended' : 'running';
     },
     async resume() {
-      resumeTimeMs ??= clock.getTimeMs();
+      resumeTimeMs ??= clock.getMonotonicTimeMs();
     },
     async suspend() {
       elapsedMs = getElapsedMs();
