@@ -15,6 +15,7 @@ import { fileSystem } from './src/platform/fileSystem';
 import { haptics } from './src/platform/haptics';
 import { keepAwake } from './src/platform/keepAwake';
 import { lifecycle } from './src/platform/lifecycle';
+import { reportError } from './src/platform/reportError';
 import { share } from './src/platform/share';
 import { storage } from './src/platform/storage';
 
@@ -28,6 +29,7 @@ const services = {
   haptics,
   keepAwake,
   lifecycle,
+  reportError,
   share,
   storage,
 };

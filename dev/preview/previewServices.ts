@@ -2,6 +2,7 @@ import type { Services } from '../../src/app/services';
 import { systemClock } from '../../src/core/clock';
 import { randomIds } from '../../src/core/randomIds';
 import { lifecycle } from '../../src/platform/lifecycle';
+import { reportError } from '../../src/platform/reportError';
 import { enforcePhoneLimits } from '../audio/phoneLimits';
 import {
   createFakeAudioSession,
@@ -43,6 +44,7 @@ export async function createPreviewServices(scenario: Scenario) {
     audio: enforcePhoneLimits(addAudioFaults(backend, faults)),
     clock: systemClock,
     lifecycle,
+    reportError,
     share: createDownloadShare(fakes.fileSystem),
     storage: addStorageFaults(storage, faults),
   };

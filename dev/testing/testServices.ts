@@ -9,6 +9,7 @@ import {
   createFakeHaptics,
   createFakeKeepAwake,
 } from '../device.fake';
+import { createFakeErrorReporter } from '../errorReporter.fake';
 import { createFakeFileSystem } from '../fileSystem.fake';
 import { createFakeShare } from '../share.fake';
 import { createFakeStorage } from '../storage.fake';
@@ -18,6 +19,7 @@ export function createTestServices() {
   const clock = createFakeClock();
   const output = createSimulatedAudio(clock);
   const fileSystem = createFakeFileSystem();
+  const { reportError, reportedErrors } = createFakeErrorReporter();
   let idCount = 0;
   const services = {
     audio: output.backend,
@@ -28,12 +30,13 @@ export function createTestServices() {
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
     lifecycle: createEventEmitter<AppLifecycleState>(),
+    reportError,
     share: createFakeShare(fileSystem),
     storage: createFakeStorage(),
     createId: () => `id-${(idCount += 1)}`,
     createSeed: () => 1,
   } satisfies Services;
-  return { ...services, output };
+  return { ...services, output, reportedErrors };
 }
 
 export type TestServices = ReturnType<typeof createTestServices>;

@@ -7,6 +7,7 @@ import type {
 import type { Billing } from '../billing/billing';
 import type { AppLifecycle } from '../core/appLifecycle';
 import type { Clock } from '../core/clock';
+import type { ReportError } from '../core/errorReporter';
 import type { FileSystem, ShareSheet } from '../export/exportPlatform';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
 
@@ -20,6 +21,7 @@ export interface Services {
   haptics: Haptics;
   keepAwake: KeepAwake;
   lifecycle: AppLifecycle;
+  reportError: ReportError;
   share: ShareSheet;
   storage: KeyValueStorage;
   createId(): string;
