@@ -22,6 +22,7 @@ const DEV_IMPORTS = {
 const NATIVE_MODULE_IMPORTS = {
   group: [
     '@react-native-async-storage/*',
+    '@react-native-documents/*',
     '@sayem314/react-native-keep-awake',
     'react-native-audio-api',
     'react-native-fs',

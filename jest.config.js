@@ -1,6 +1,7 @@
 const ES_MODULE_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
+  '@noble',
   '@react-navigation',
   '@shopify/react-native-skia',
   'uuid',

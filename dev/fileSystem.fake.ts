@@ -1,6 +1,14 @@
-import type { FileSystem } from '../src/export/exportPlatform';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
+
+import {
+  type FileSystem,
+  getBaseName,
+  getParentPath,
+} from '../src/core/fileSystem';
 
 const CACHE_DIRECTORY = '/cache';
+const DOCUMENT_DIRECTORY = '/documents';
 const DEFAULT_CAPACITY_BYTES = 1e9;
 const MAX_NAME_BYTES = 255;
 
@@ -11,27 +19,38 @@ export interface FakeFileSystem extends FileSystem {
   setCapacity(byteCount: number): void;
 }
 
-function countBytes(chunks: Uint8Array[]): number {
-  return chunks.reduce((sum, chunk) => sum + chunk.length, 0);
+/** `storage` doubles when it is full, so that appending takes linear time. */
+interface FakeFile {
+  storage: Uint8Array<ArrayBuffer>;
+  byteCount: number;
 }
 
-function getBaseName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
-}
-
-function getParentPath(path: string): string {
-  return path.slice(0, path.lastIndexOf('/'));
-}
-
-/** An in-memory file system that rejects what the phones reject. */
-export function createFakeFileSystem(): FakeFileSystem {
-  const directories = new Set([CACHE_DIRECTORY]);
-  const files = new Map<string, Uint8Array[]>();
-  let capacityBytes = DEFAULT_CAPACITY_BYTES;
-
-  function getFreeByteCount(): number {
-    return Math.max(0, capacityBytes - countBytes([...files.values()].flat()));
+function appendBytes(file: FakeFile, bytes: Uint8Array): void {
+  const byteCount = file.byteCount + bytes.length;
+  if (byteCount > file.storage.length) {
+    const storage = new Uint8Array(Math.max(byteCount, 2 * file.byteCount));
+    storage.set(file.storage);
+    file.storage = storage;
   }
+  file.storage.set(bytes, file.byteCount);
+  file.byteCount = byteCount;
+}
+
+function assertUriSafe(path: string): void {
+  if (!/^[\w./-]+$/.test(path)) {
+    throw new Error(`Android would parse path "${path}" as another URI`);
+  }
+}
+
+/** An in-memory file system that rejects what either phone rejects. */
+export function createFakeFileSystem(): FakeFileSystem {
+  const directories = new Set([CACHE_DIRECTORY, DOCUMENT_DIRECTORY]);
+  const files = new Map<string, FakeFile>();
+  let capacityBytes = DEFAULT_CAPACITY_BYTES;
+  let usedBytes = 0;
+
+  const getFreeByteCount = () => Math.max(0, capacityBytes - usedBytes);
+  const hasPath = (path: string) => files.has(path) || directories.has(path);
 
   function assertDirectory(path: string): void {
     if (!directories.has(path)) {
@@ -39,17 +58,52 @@ export function createFakeFileSystem(): FakeFileSystem {
     }
   }
 
-  function getChunks(path: string): Uint8Array[] {
-    const chunks = files.get(path);
-    if (chunks === undefined) {
+  function assertAvailable(path: string): void {
+    assertDirectory(getParentPath(path));
+    if (hasPath(path)) {
+      throw new Error(`EEXIST: "${path}"`);
+    }
+    if (new TextEncoder().encode(getBaseName(path)).length > MAX_NAME_BYTES) {
+      throw new Error(`ENAMETOOLONG: "${path}"`);
+    }
+  }
+
+  function getFile(path: string): FakeFile {
+    const file = files.get(path);
+    if (file === undefined) {
       throw new Error(`ENOENT: no file at "${path}"`);
     }
-    return chunks;
+    return file;
+  }
+
+  function getBytes(path: string): Uint8Array<ArrayBuffer> {
+    const { storage, byteCount } = getFile(path);
+    return storage.subarray(0, byteCount);
+  }
+
+  function appendFile(path: string, bytes: Uint8Array): void {
+    assertDirectory(getParentPath(path));
+    assertUriSafe(path);
+    if (bytes.length > getFreeByteCount()) {
+      // As on iOS, the message does not mention disk space.
+      throw new Error(`ERNFS0: error writing file "${path}"`);
+    }
+    const file = files.get(path) ?? { storage: new Uint8Array(), byteCount: 0 };
+    appendBytes(file, bytes);
+    files.set(path, file);
+    usedBytes += bytes.length;
+  }
+
+  function removeFile(path: string): void {
+    usedBytes -= getFile(path).byteCount;
+    files.delete(path);
   }
 
   return {
     cacheDirectory: CACHE_DIRECTORY,
+    documentDirectory: DOCUMENT_DIRECTORY,
     getFreeByteCount: async () => getFreeByteCount(),
+    hasPath: async path => hasPath(path),
     async createDirectory(path) {
       for (let parent = path; parent !== ''; parent = getParentPath(parent)) {
         directories.add(parent);
@@ -61,45 +115,33 @@ export function createFakeFileSystem(): FakeFileSystem {
         .filter(entry => getParentPath(entry) === path)
         .map(getBaseName);
     },
-    async appendFile(path, bytes) {
-      assertDirectory(getParentPath(path));
-      if (!/^[\w./-]+$/.test(path)) {
-        throw new Error(`Android would parse path "${path}" as another URI`);
-      }
-      if (bytes.length > getFreeByteCount()) {
-        // As on iOS, the message does not mention disk space.
-        throw new Error(`ERNFS0: error writing file "${path}"`);
-      }
-      files.set(path, [...(files.get(path) ?? []), bytes.slice()]);
-    },
-    async moveFile(sourcePath, destinationPath) {
-      assertDirectory(getParentPath(destinationPath));
-      const name = getBaseName(destinationPath);
-      if (new TextEncoder().encode(name).length > MAX_NAME_BYTES) {
-        throw new Error(`ENAMETOOLONG: "${name}"`);
-      }
-      files.set(destinationPath, getChunks(sourcePath));
-      files.delete(sourcePath);
-    },
     async removeDirectory(path) {
       assertDirectory(path);
-      for (const entry of [...directories, ...files.keys()]) {
-        if (`${entry}/`.startsWith(`${path}/`)) {
-          directories.delete(entry);
-          files.delete(entry);
-        }
+      const isInside = (entry: string) => `${entry}/`.startsWith(`${path}/`);
+      [...files.keys()].filter(isInside).forEach(removeFile);
+      for (const directory of [...directories].filter(isInside)) {
+        directories.delete(directory);
       }
     },
-    readFile(path) {
-      const chunks = getChunks(path);
-      const bytes = new Uint8Array(countBytes(chunks));
-      let offset = 0;
-      for (const chunk of chunks) {
-        bytes.set(chunk, offset);
-        offset += chunk.length;
-      }
-      return bytes;
+    getFileByteCount: async path => getFile(path).byteCount,
+    getFileSha256: async path => bytesToHex(sha256(getBytes(path))),
+    async readFileRange(path, offset, byteCount) {
+      assertUriSafe(path);
+      return getBytes(path).slice(offset, offset + byteCount);
     },
+    appendFile: async (path, bytes) => appendFile(path, bytes),
+    async moveFile(sourcePath, destinationPath) {
+      assertAvailable(destinationPath);
+      files.set(destinationPath, getFile(sourcePath));
+      files.delete(sourcePath);
+    },
+    async copyFile(sourcePath, destinationPath) {
+      assertUriSafe(sourcePath);
+      assertAvailable(destinationPath);
+      appendFile(destinationPath, getBytes(sourcePath));
+    },
+    removeFile: async path => removeFile(path),
+    readFile: path => getBytes(path).slice(),
     listFiles: () => [...files.keys()],
     setCapacity(byteCount) {
       capacityBytes = byteCount;

@@ -1,3 +1,4 @@
+import { getBaseName } from '../src/core/fileSystem';
 import type { ShareRequest, ShareSheet } from '../src/export/exportPlatform';
 import type { FakeFileSystem } from './fileSystem.fake';
 
@@ -18,7 +19,7 @@ export function readSharedFiles(
   { filePaths, mimeType }: ShareRequest,
 ): SharedFile[] {
   return filePaths.map(path => ({
-    name: path.slice(path.lastIndexOf('/') + 1),
+    name: getBaseName(path),
     mimeType,
     bytes: fileSystem.readFile(path),
   }));

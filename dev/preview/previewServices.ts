@@ -9,11 +9,12 @@ import {
   createFakeHaptics,
   createFakeKeepAwake,
 } from '../device.fake';
-import { createFakeFileSystem } from '../fileSystem.fake';
 import { createBrowserAudio } from './browserAudio';
+import { createBrowserDocumentPicker } from './browserDocumentPicker';
 import { createDownloadShare } from './downloadShare';
 import { addAudioFaults, addStorageFaults } from './faults';
 import { createPreviewBilling } from './previewBilling';
+import { openPreviewFileSystem } from './previewFileSystem';
 import { openPreviewStorage } from './previewStorage';
 import type { Scenario } from './scenarios';
 
@@ -30,7 +31,7 @@ export async function createPreviewServices(scenario: Scenario) {
   const fakes = {
     audioSession: createFakeAudioSession(),
     billing: await createPreviewBilling(storage, systemClock, scenario),
-    fileSystem: createFakeFileSystem(),
+    fileSystem: await openPreviewFileSystem(scenario),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
   };
@@ -43,6 +44,7 @@ export async function createPreviewServices(scenario: Scenario) {
     ...randomIds,
     audio: enforcePhoneLimits(addAudioFaults(backend, faults)),
     clock: systemClock,
+    documentPicker: createBrowserDocumentPicker(fakes.fileSystem),
     lifecycle,
     reportError,
     share: createDownloadShare(fakes.fileSystem),

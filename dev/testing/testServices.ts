@@ -9,6 +9,7 @@ import {
   createFakeHaptics,
   createFakeKeepAwake,
 } from '../device.fake';
+import { createFakeDocumentPicker } from '../documentPicker.fake';
 import { createFakeErrorReporter } from '../errorReporter.fake';
 import { createFakeFileSystem } from '../fileSystem.fake';
 import { createFakeShare } from '../share.fake';
@@ -26,6 +27,7 @@ export function createTestServices() {
     audioSession: createFakeAudioSession(),
     billing: createFakeBilling({ clock }),
     clock,
+    documentPicker: createFakeDocumentPicker(fileSystem),
     fileSystem,
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),

@@ -7,8 +7,10 @@ import type {
 import type { Billing } from '../billing/billing';
 import type { AppLifecycle } from '../core/appLifecycle';
 import type { Clock } from '../core/clock';
+import type { DocumentPicker } from '../core/documentPicker';
 import type { ReportError } from '../core/errorReporter';
-import type { FileSystem, ShareSheet } from '../export/exportPlatform';
+import type { FileSystem } from '../core/fileSystem';
+import type { ShareSheet } from '../export/exportPlatform';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
 
 /** Everything outside the app. index.js passes the phone's; dev/ and tests pass fakes. */
@@ -17,6 +19,7 @@ export interface Services {
   audioSession: AudioSession;
   billing: Billing;
   clock: Clock;
+  documentPicker: DocumentPicker;
   fileSystem: FileSystem;
   haptics: Haptics;
   keepAwake: KeepAwake;

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { AudioBackend } from '../audio/audioPlatform';
 import type { Beat } from '../core/beat';
 import type { Clock } from '../core/clock';
+import type { FileSystem } from '../core/fileSystem';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import {
   getExportDirectory,
@@ -16,7 +17,7 @@ import {
   getLoopFrameCount,
   listFileNames,
 } from './exportPlan';
-import type { FileSystem, ShareSheet } from './exportPlatform';
+import type { ShareSheet } from './exportPlatform';
 import { createExportTask } from './exportTask';
 import { getWavByteCount } from './wav';
 import { writeExportFiles } from './writeExportFiles';

@@ -1,7 +1,7 @@
 import type { AudioBackend } from '../audio/audioPlatform';
+import type { FileSystem } from '../core/fileSystem';
 import { exportMix, exportStems } from './audioExport';
 import { type ExportRequest, listFileNames } from './exportPlan';
-import type { FileSystem } from './exportPlatform';
 import type { ExportTask } from './exportTask';
 import { exportMidi } from './midiExport';
 

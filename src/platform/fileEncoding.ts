@@ -1,4 +1,5 @@
-/** Hermes has it, but React Native's types omit it. */
+// Hermes has both, but React Native's types omit them.
+declare function atob(data: string): string;
 declare function btoa(data: string): string;
 
 /** Keeps the argument list of `String.fromCharCode` far below Hermes's stack limit. */
@@ -14,7 +15,21 @@ export function encodeBase64(bytes: Uint8Array): string {
   return btoa(parts.join(''));
 }
 
+export function decodeBase64(text: string): Uint8Array<ArrayBuffer> {
+  const characters = atob(text);
+  const byteCount = characters.length;
+  const bytes = new Uint8Array(byteCount);
+  for (let index = 0; index < byteCount; index += 1) {
+    bytes[index] = characters.charCodeAt(index);
+  }
+  return bytes;
+}
+
 /** Both platforms parse a shared path as a URL, so `#`, `%` and spaces are escaped. */
 export function encodeFileUrl(path: string): string {
   return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+export function decodeFileUrl(url: string): string {
+  return decodeURIComponent(url.replace(/^file:\/\//, ''));
 }
