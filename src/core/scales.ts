@@ -1,3 +1,7 @@
+import { transpose } from '@tonaljs/pitch-distance';
+import { note as parseNote } from '@tonaljs/pitch-note';
+import { get as getScaleType } from '@tonaljs/scale-type';
+
 import { wrap } from './math';
 
 export const SEMITONES_PER_OCTAVE = 12;
@@ -11,22 +15,57 @@ export interface ScaleLock {
   scale: ScaleId;
 }
 
-/** Semitones above the root. The pentatonic scale is the minor one. */
-const SCALE_INTERVALS: Record<ScaleId, readonly number[]> = {
-  major: [0, 2, 4, 5, 7, 9, 11],
-  minor: [0, 2, 3, 5, 7, 8, 10],
-  pentatonic: [0, 3, 5, 7, 10],
+/** The scale's name in tonal, and the mode of its key signature. */
+const SCALES = {
+  major: { typeName: 'major', mode: 'major' },
+  minor: { typeName: 'minor', mode: 'minor' },
+  pentatonic: { typeName: 'minor pentatonic', mode: 'minor' },
+} as const;
+
+/** Each root's spelling with the fewest accidentals in its key signature. */
+const ROOT_NAMES = {
+  major: 'C Db D Eb E F F# G Ab A Bb B'.split(' '),
+  minor: 'C C# D Eb E F F# G G# A Bb B'.split(' '),
 };
+
+export function getPitchClass(midiNote: number): number {
+  return wrap(midiNote, SEMITONES_PER_OCTAVE);
+}
+
+/** `noteName` is a name such as `F#` or `Bb2`. */
+export function parsePitchClass(noteName: string): number {
+  return parseNote(noteName).chroma;
+}
+
+export function getMode({ scale }: ScaleLock): 'major' | 'minor' {
+  return SCALES[scale].mode;
+}
+
+export function getRootName(scaleLock: ScaleLock): string {
+  return ROOT_NAMES[getMode(scaleLock)][scaleLock.root]!;
+}
+
+export function formatScaleName(scaleLock: ScaleLock): string {
+  return `${getRootName(scaleLock)} ${scaleLock.scale}`;
+}
+
+/** The seven notes of the scale's key from its root up, without octaves. */
+export function getKeyNoteNames(scaleLock: ScaleLock): string[] {
+  const rootName = getRootName(scaleLock);
+  return getScaleType(getMode(scaleLock)).intervals.map(interval =>
+    transpose(rootName, interval),
+  );
+}
 
 /** True for every note when `scaleLock` is undefined. */
 export function isNoteInScale(
   midiNote: number,
   scaleLock: ScaleLock | undefined,
 ): boolean {
-  return (
-    scaleLock === undefined ||
-    SCALE_INTERVALS[scaleLock.scale].includes(
-      wrap(midiNote - scaleLock.root, SEMITONES_PER_OCTAVE),
-    )
-  );
+  if (scaleLock === undefined) {
+    return true;
+  }
+  // A chroma has one binary digit for each semitone above the root.
+  const { chroma } = getScaleType(SCALES[scaleLock.scale].typeName);
+  return chroma[getPitchClass(midiNote - scaleLock.root)] === '1';
 }

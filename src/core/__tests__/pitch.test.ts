@@ -9,6 +9,22 @@ describe('formatNoteName', () => {
   ])('names MIDI note %d "%s"', (midiNote, expectedName) => {
     expect(formatNoteName(midiNote)).toBe(expectedName);
   });
+
+  it('spells C sharp pentatonic with sharps only', () => {
+    const names = [61, 64, 66, 68, 71].map(midiNote =>
+      formatNoteName(midiNote, { root: 1, scale: 'pentatonic' }),
+    );
+    expect(names).toEqual(['C#4', 'E4', 'F#4', 'G#4', 'B4']);
+  });
+
+  it("spells a note outside the scale with the scale's accidental", () => {
+    expect(formatNoteName(61, { root: 5, scale: 'major' })).toBe('Db4');
+    expect(formatNoteName(63, { root: 7, scale: 'major' })).toBe('D#4');
+  });
+
+  it('counts the octave from the letter', () => {
+    expect(formatNoteName(59, { root: 3, scale: 'minor' })).toBe('Cb4');
+  });
 });
 
 describe('snapToScale', () => {

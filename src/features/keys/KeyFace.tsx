@@ -97,7 +97,7 @@ export function KeyFace({ frame, scaleLock, activeNote }: KeyFaceProps) {
         )}
         {hasLabel && (
           <Text variant="smallLabel" color={label} style={styles.label}>
-            {formatNoteName(activeNote ?? midiNote)}
+            {formatNoteName(activeNote ?? midiNote, scaleLock)}
           </Text>
         )}
       </View>

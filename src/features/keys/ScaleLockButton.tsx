@@ -4,9 +4,9 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import type { ScaleLock } from '../../core/scales';
+import { formatScaleName, type ScaleLock } from '../../core/scales';
 import { EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
-import { formatScaleName, spellAccidentals } from './keyNames';
+import { spellAccidentals } from './keyNames';
 
 interface ScaleLockButtonProps {
   scaleLock: ScaleLock | undefined;

@@ -9,10 +9,9 @@ import { Text } from '../../components/Text';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { setScaleLock } from '../../core/beatEdits';
-import { SCALE_IDS, type ScaleLock } from '../../core/scales';
+import { formatScaleName, SCALE_IDS, type ScaleLock } from '../../core/scales';
 import { SPACING } from '../../theme';
 import { useBeatSummary } from '../library/useBeatSummary';
-import { formatScaleName } from './keyNames';
 import { RootPicker } from './RootPicker';
 
 const SCALE_OPTIONS = SCALE_IDS.map(value => ({ value, label: value }));

@@ -1,4 +1,4 @@
-import { formatNoteName, PITCH_CLASS_NAMES } from '../../core/pitch';
+import { formatNoteName } from '../../core/pitch';
 import { isNoteInScale, type ScaleLock } from '../../core/scales';
 
 /** Screen readers pronounce `#` as "number" and `b` as a letter. */
@@ -14,10 +14,6 @@ export function getKeyAccessibleName(
   midiNote: number,
   scaleLock: ScaleLock | undefined,
 ): string {
-  const name = spellAccidentals(formatNoteName(midiNote));
+  const name = spellAccidentals(formatNoteName(midiNote, scaleLock));
   return isNoteInScale(midiNote, scaleLock) ? name : `${name}, out of scale`;
-}
-
-export function formatScaleName({ root, scale }: ScaleLock): string {
-  return `${PITCH_CLASS_NAMES[root]} ${scale}`;
 }

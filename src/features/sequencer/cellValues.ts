@@ -58,7 +58,7 @@ export function formatNoteNames(
   midiNotes: readonly number[],
   maxLength = Infinity,
 ): string {
-  const names = midiNotes.map(formatNoteName);
+  const names = midiNotes.map(midiNote => formatNoteName(midiNote));
   const pitchClasses = names.map(name => name.replace(/\d/, ''));
   const [lowestPitchClass = ''] = pitchClasses;
   const candidates = [
