@@ -6,7 +6,7 @@ import {
   type ExportBlocker,
   findExportBlocker,
 } from '../../src/export/exportPlan';
-import { createExportTask } from '../../src/export/exportTask';
+import { createTask } from '../../src/core/task';
 import { writeExportFiles } from '../../src/export/writeExportFiles';
 import { nodeAudio } from '../audio/nodeAudio';
 import { enforcePhoneLimits } from '../audio/phoneLimits';
@@ -45,7 +45,7 @@ export async function runRenderCommand(
     {
       audio: enforcePhoneLimits(nodeAudio),
       fileSystem,
-      task: createExportTask({ clock: systemClock }),
+      task: createTask({ clock: systemClock }),
     },
   );
 

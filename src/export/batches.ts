@@ -4,7 +4,7 @@ import { SAMPLE_RATE } from '../audio/webAudio';
 import type { Beat } from '../core/beat';
 import type { ExportNote } from './exportNotes';
 import { getLoopFrameCount } from './exportPlan';
-import type { ExportTask } from './exportTask';
+import type { Task } from '../core/task';
 
 /** The phone's graph queue holds 1,023 operations, and a voice takes four. */
 const MAX_VOICES_PER_BATCH = 64;
@@ -77,7 +77,7 @@ function createBatch(source: BatchSource, notes: ExportNote[]): Batch {
 export async function createBatches(
   source: BatchSource,
   notes: ExportNote[],
-  task: ExportTask,
+  task: Task,
 ): Promise<Batch[]> {
   const batches: Batch[] = [];
   let index = 0;

@@ -2,7 +2,7 @@ import { type Beat, findTrack, getStepCount, type Step } from '../core/beat';
 import { isChokedBy, type Sound } from '../core/chokes';
 import { DRUM_VOICE_IDS } from '../core/soundIds';
 import type { ExportNote } from './exportNotes';
-import type { ExportTask } from './exportTask';
+import type { Task } from '../core/task';
 
 export function listChanceSteps(beat: Beat): Step[] {
   const steps = findTrack(beat, 'drums')?.steps ?? [];
@@ -34,7 +34,7 @@ function createChanceTest(beat: Beat): (note: ExportNote) => boolean {
 export async function splitRepeatingNotes(
   beat: Beat,
   notes: ExportNote[],
-  task: ExportTask,
+  task: Task,
 ): Promise<{ repeating: ExportNote[]; varying: ExportNote[] }> {
   const dependsOnChance = createChanceTest(beat);
   const repeating: ExportNote[] = [];

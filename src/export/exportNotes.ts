@@ -3,7 +3,7 @@ import { createNoteEvents, type NoteEvent } from '../core/noteEvents';
 import { createPattern } from '../core/pattern';
 import { createTimeline } from '../core/timeline';
 import { getSoundLevels, type SoundLevels } from './exportPlan';
-import type { ExportTask } from './exportTask';
+import type { Task } from '../core/task';
 
 export interface ExportNote {
   /** Times count from the start of the loop. Humanize can make them negative. */
@@ -16,7 +16,7 @@ export interface ExportNote {
 export async function createExportNotes(
   { beat, seed }: { beat: Beat; seed: number },
   loopCount: number,
-  task: ExportTask,
+  task: Task,
 ): Promise<ExportNote[]> {
   const pattern = createPattern(beat);
   const stepCount = getStepCount(beat);

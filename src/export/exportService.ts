@@ -18,7 +18,7 @@ import {
   listFileNames,
 } from './exportPlan';
 import type { ShareSheet } from './exportPlatform';
-import { createExportTask } from './exportTask';
+import { createTask } from '../core/task';
 import { getWavByteCount } from './wav';
 import { writeExportFiles } from './writeExportFiles';
 
@@ -119,7 +119,7 @@ export function createExportService({
       return { state: 'failed', failure: 'storageFull' };
     }
     try {
-      const task = createExportTask({ clock, signal, onProgress: setProgress });
+      const task = createTask({ clock, signal, onProgress: setProgress });
       const filePaths = await writeExportFiles(request, directory, {
         audio,
         fileSystem,

@@ -19,7 +19,7 @@ import { getTrackName } from '../sounds/catalog';
 import type { ExportEnvironment } from './exportEnvironment';
 import { createExportNotes, type ExportNote } from './exportNotes';
 import { type ExportRequest, listAudibleTracks } from './exportPlan';
-import type { ExportTask } from './exportTask';
+import type { Task } from '../core/task';
 import { MIDI_CHANNELS, MIDI_DRUM_NOTES, MIDI_PROGRAMS } from './generalMidi';
 
 /** Hermes has it, but React Native's types omit it. */
@@ -118,7 +118,7 @@ async function groupByStartTick(
   beat: Beat,
   notes: ExportNote[],
   tickCount: number,
-  task: ExportTask,
+  task: Task,
 ): Promise<Map<number, MidiNote[]>> {
   const notesByTick = new Map<number, MidiNote[]>();
   for (const note of notes) {
@@ -138,7 +138,7 @@ async function createNoteMessages(
   notesByTick: Map<number, MidiNote[]>,
   channel: number,
   tickCount: number,
-  task: ExportTask,
+  task: Task,
 ): Promise<MidiEvent[]> {
   const events: MidiEvent[] = [];
   const soundingNotes = new Map<number, MidiNote>();

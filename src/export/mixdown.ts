@@ -3,7 +3,7 @@ import { type BatchSource, createBatches } from './batches';
 import { splitRepeatingNotes } from './chance';
 import type { ExportNote } from './exportNotes';
 import { getLoopFrameCount } from './exportPlan';
-import type { ExportTask } from './exportTask';
+import type { Task } from '../core/task';
 import { getRenderWork, renderBatches } from './renderBatches';
 import { repeatFirstFrames, type Signal, sliceSignal } from './signal';
 
@@ -20,7 +20,7 @@ export async function createMixdown(
   source: BatchSource,
   notes: ExportNote[],
   signal: Signal,
-  task: ExportTask,
+  task: Task,
 ): Promise<Mixdown> {
   const { repeating, varying } = await splitRepeatingNotes(
     source.beat,

@@ -6,7 +6,7 @@ import type {
   OfflineAudioContext,
 } from '../audio/webAudio';
 import type { Batch } from './batches';
-import type { ExportTask } from './exportTask';
+import type { Task } from '../core/task';
 import { addSamples, CHUNK_FRAME_COUNT, type Signal } from './signal';
 
 /** The phone distorts output above full scale. A power of two divides out exactly. */
@@ -32,7 +32,7 @@ export function getRenderWork(batches: Batch[]): number {
 async function createBatchContext(
   audio: AudioBackend,
   batch: Batch,
-  task: ExportTask,
+  task: Task,
 ): Promise<OfflineAudioContext> {
   const context = audio.createOfflineContext(batch.frameCount);
   const attenuator = context.createGain();
@@ -58,7 +58,7 @@ async function createBatchContext(
 
 async function renderContext(
   context: OfflineAudioContext,
-  task: ExportTask,
+  task: Task,
 ): Promise<AudioBuffer> {
   renderingContexts.add(context);
   try {
@@ -74,7 +74,7 @@ async function addBatch(
   signal: Signal,
   batch: Batch,
   buffer: AudioBuffer,
-  task: ExportTask,
+  task: Task,
 ): Promise<void> {
   const sources = signal.channels.map((_, index) =>
     buffer.getChannelData(index),
@@ -101,7 +101,7 @@ export async function renderBatches(
   audio: AudioBackend,
   batches: Batch[],
   signal: Signal,
-  task: ExportTask,
+  task: Task,
 ): Promise<void> {
   // Batches are added in order, so that equal input gives equal sums.
   const renders: { batch: Batch; rendering: Promise<AudioBuffer> }[] = [];

@@ -1,5 +1,5 @@
 import { findPeak } from '../core/math';
-import type { ExportTask } from './exportTask';
+import type { Task } from '../core/task';
 
 /** The frames processed between two yields: about 2 ms a pass on Hermes. */
 export const CHUNK_FRAME_COUNT = 16384;
@@ -36,7 +36,7 @@ export function sliceSignal(signal: Signal, frameCount: number): Signal {
 export async function repeatFirstFrames(
   signal: Signal,
   frameCount: number,
-  task: ExportTask,
+  task: Task,
 ): Promise<void> {
   for (const channel of signal.channels) {
     for (let start = frameCount; start < channel.length; start += frameCount) {
@@ -69,7 +69,7 @@ export function addSamples(
 /** The largest magnitude in each block. Reports `signal.frameCount` work. */
 export async function measureBlockPeaks(
   { channels, frameCount }: Signal,
-  task: ExportTask,
+  task: Task,
 ): Promise<Float32Array> {
   const blockCount = getBlockCount(frameCount);
   const peaks = new Float32Array(blockCount);
@@ -94,7 +94,7 @@ export async function measureBlockPeaks(
  */
 export async function measureSummingPeak(
   signals: Signal[],
-  task: ExportTask,
+  task: Task,
 ): Promise<number> {
   const frameCount = signals[0]?.frameCount ?? 0;
   const sum = new Float32Array(CHUNK_FRAME_COUNT);

@@ -1,6 +1,6 @@
 import { SAMPLE_RATE } from '../audio/webAudio';
 import type { AppendBytes } from './exportEnvironment';
-import type { ExportTask } from './exportTask';
+import type { Task } from '../core/task';
 import type { GainCurve } from './limiter';
 import { BLOCKS_PER_CHUNK, getBlockStart, type Signal } from './signal';
 
@@ -85,7 +85,7 @@ function encodeChunk(
 export async function writeWav(
   content: WavContent,
   appendBytes: AppendBytes,
-  task: ExportTask,
+  task: Task,
 ): Promise<void> {
   const { signal, gains, repeatCount } = content;
   async function appendChunk(chunk: Uint8Array): Promise<void> {

@@ -2,7 +2,7 @@ import type { AudioBackend } from '../audio/audioPlatform';
 import type { FileSystem } from '../core/fileSystem';
 import { exportMix, exportStems } from './audioExport';
 import { type ExportRequest, listFileNames } from './exportPlan';
-import type { ExportTask } from './exportTask';
+import type { Task } from '../core/task';
 import { exportMidi } from './midiExport';
 
 const EXPORTERS = { wav: exportMix, stems: exportStems, midi: exportMidi };
@@ -18,7 +18,7 @@ export async function writeExportFiles(
   }: {
     audio: AudioBackend;
     fileSystem: FileSystem;
-    task: ExportTask;
+    task: Task;
   },
 ): Promise<string[]> {
   // Android misreads `#`, `?` and `%` when it writes a file, but not when it renames one.

@@ -3,14 +3,14 @@ import { createTestBeat, fillRow } from '../../../dev/testing/testBeats';
 import type { Beat } from '../../core/beat';
 import { splitRepeatingNotes } from '../chance';
 import { createExportNotes, type ExportNote } from '../exportNotes';
-import { createExportTask } from '../exportTask';
+import { createTask } from '../../core/task';
 import { exportWav, getLargestDifference } from './testExport';
 
 const ALMOST_CERTAIN = 99.9999;
 const SHAKERS = fillRow('shaker', {}, 4);
 
 async function splitTwoLoops(beat: Beat) {
-  const task = createExportTask({ clock: createFakeClock() });
+  const task = createTask({ clock: createFakeClock() });
   const notes = await createExportNotes({ beat, seed: 1 }, 2, task);
   const { repeating, varying } = await splitRepeatingNotes(beat, notes, task);
   const describeNote = ({ event }: ExportNote) =>

@@ -4,7 +4,7 @@ import { createFakeClock } from '../../../dev/clock.fake';
 import { createTestBeat, fillRow } from '../../../dev/testing/testBeats';
 import { EXPORT_FORMATS, type ExportFormat } from '../exportPlan';
 import type { ExportDependencies } from '../exportService';
-import { createExportTask } from '../exportTask';
+import { createTask } from '../../core/task';
 import { createPulseAudio, createTestExporter } from './testExport';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -200,7 +200,7 @@ describe('removeExpiredFiles', () => {
 describe('the export task', () => {
   it('waits for a timer only after 8 ms of work', async () => {
     const clock = createFakeClock();
-    const task = createExportTask({ clock });
+    const task = createTask({ clock });
     const onResume = jest.fn();
     clock.stall(7);
     await task.advance();

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createFakeClock } from '../../../dev/clock.fake';
-import { createExportTask } from '../exportTask';
+import { createTask } from '../../core/task';
 import { createLimiterGain } from '../limiter';
 import { measureBlockPeaks } from '../signal';
 import { writeWav } from '../wav';
@@ -11,7 +11,7 @@ import { getLargestDifference, getPeak, readWav } from './testExport';
 const FRAME_COUNT = 44033;
 
 async function limit(getSample: (frame: number) => number, repeatCount = 1) {
-  const task = createExportTask({ clock: createFakeClock() });
+  const task = createTask({ clock: createFakeClock() });
   const samples = Float32Array.from({ length: FRAME_COUNT }, (_, frame) =>
     getSample(frame),
   );
