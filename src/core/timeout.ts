@@ -1,0 +1,22 @@
+import type { Clock } from './clock';
+
+interface TimeoutOptions {
+  clock: Clock;
+  timeoutMs: number;
+  /** Names the operation in the error. */
+  operation: string;
+}
+
+/** Settles as `promise` does, or rejects after `timeoutMs`. The operation is not cancelled. */
+export function rejectAfterTimeout<Result>(
+  promise: Promise<Result>,
+  { clock, timeoutMs, operation }: TimeoutOptions,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const cancelTimer = clock.setTimer(
+      () => reject(new Error(`${operation} timed out after ${timeoutMs} ms`)),
+      timeoutMs,
+    );
+    promise.then(resolve, reject).finally(cancelTimer);
+  });
+}
