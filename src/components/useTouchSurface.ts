@@ -20,11 +20,14 @@ export interface SurfaceTouch {
 
 type TouchWorklet = (touch: SurfaceTouch) => void;
 
-interface TouchSurfaceWorklets {
+interface TouchSurfaceOptions {
   onTouchStart: TouchWorklet;
   onTouchMove?: TouchWorklet;
-  /** Called for a lifted finger and for a canceled one. */
   onTouchEnd: TouchWorklet;
+  /** Defaults to `onTouchEnd`. */
+  onTouchCancel?: TouchWorklet;
+  /** A scroll view also cancels touches, so there a cancel indicates no back swipe. */
+  isInScrollView?: boolean;
 }
 
 function dispatchTouches(event: GestureTouchEvent, handler?: TouchWorklet) {
@@ -44,7 +47,9 @@ export function useTouchSurface({
   onTouchStart,
   onTouchMove,
   onTouchEnd,
-}: TouchSurfaceWorklets) {
+  onTouchCancel = onTouchEnd,
+  isInScrollView = false,
+}: TouchSurfaceOptions) {
   const reportCancel = useBackSwipeGuard();
   // Ending the gesture after the last finger has lifted can report a cancel too.
   const isTouched = useSharedValue(false);
@@ -68,8 +73,8 @@ export function useTouchSurface({
     },
     onTouchesCancel: event => {
       'worklet';
-      dispatchTouches(event, onTouchEnd);
-      if (isTouched.get()) {
+      dispatchTouches(event, onTouchCancel);
+      if (isTouched.get() && !isInScrollView) {
         scheduleOnRN(reportCancel, Date.now());
       }
     },
