@@ -11,6 +11,7 @@ import { randomIds } from './src/core/randomIds';
 import { audio } from './src/platform/audio';
 import { audioSession } from './src/platform/audioSession';
 import { createPlatformBilling } from './src/platform/billing';
+import { codec } from './src/platform/codec';
 import { documentPicker } from './src/platform/documentPicker';
 import { fileSystem } from './src/platform/fileSystem';
 import { haptics } from './src/platform/haptics';
@@ -26,6 +27,7 @@ const services = {
   audioSession,
   billing: createPlatformBilling(systemClock),
   clock: systemClock,
+  codec,
   documentPicker,
   fileSystem,
   haptics,

@@ -1,6 +1,8 @@
 const ES_MODULE_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
+  '@audio',
+  '@mediabunny',
   '@noble',
   '@react-navigation',
   '@shopify/react-native-skia',
@@ -18,6 +20,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['**/__tests__/**/*.test.ts'],
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       transformIgnorePatterns,
     },
     {

@@ -4,6 +4,7 @@ import { randomIds } from '../../src/core/randomIds';
 import { lifecycle } from '../../src/platform/lifecycle';
 import { reportError } from '../../src/platform/reportError';
 import { enforcePhoneLimits } from '../audio/phoneLimits';
+import { createFakeCodec } from '../codec/codec.fake';
 import {
   createFakeAudioSession,
   createFakeHaptics,
@@ -44,6 +45,7 @@ export async function createPreviewServices(scenario: Scenario) {
     ...randomIds,
     audio: enforcePhoneLimits(addAudioFaults(backend, faults)),
     clock: systemClock,
+    codec: createFakeCodec(fakes.fileSystem),
     documentPicker: createBrowserDocumentPicker(fakes.fileSystem),
     lifecycle,
     reportError,

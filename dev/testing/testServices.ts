@@ -4,6 +4,7 @@ import { createEventEmitter } from '../../src/core/eventEmitter';
 import { createSimulatedAudio } from '../audio/simulatedAudio';
 import { createFakeBilling } from '../billing.fake';
 import { createFakeClock } from '../clock.fake';
+import { createFakeCodec } from '../codec/codec.fake';
 import {
   createFakeAudioSession,
   createFakeHaptics,
@@ -27,6 +28,7 @@ export function createTestServices() {
     audioSession: createFakeAudioSession(),
     billing: createFakeBilling({ clock }),
     clock,
+    codec: createFakeCodec(fileSystem),
     documentPicker: createFakeDocumentPicker(fileSystem),
     fileSystem,
     haptics: createFakeHaptics(),

@@ -6,6 +6,7 @@ import type {
 } from '../audio/audioPlatform';
 import type { Billing } from '../billing/billing';
 import type { AppLifecycle } from '../core/appLifecycle';
+import type { AudioCodec } from '../core/audioCodec';
 import type { Clock } from '../core/clock';
 import type { DocumentPicker } from '../core/documentPicker';
 import type { ReportError } from '../core/errorReporter';
@@ -19,6 +20,7 @@ export interface Services {
   audioSession: AudioSession;
   billing: Billing;
   clock: Clock;
+  codec: AudioCodec;
   documentPicker: DocumentPicker;
   fileSystem: FileSystem;
   haptics: Haptics;
