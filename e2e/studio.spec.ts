@@ -170,3 +170,15 @@ test('a typed tempo replaces the old one', async ({ page }) => {
   await page.keyboard.type('92,4\n');
   await expect(page.getByTestId('bpm-value')).toHaveText('92');
 });
+
+test('+ in the landscape tempo sheet steps from the typed tempo', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(getButton(page, 'Tap tempo')).toHaveText('Tap tempo');
+  await tapTargets(page, page.getByTestId('bpm-value'));
+  const field = page.getByRole('textbox', { name: 'Tempo in BPM' });
+  await field.fill('90');
+  await tapButton(page, 'Increase tempo');
+  await expect(field).toHaveValue('91');
+});

@@ -1,8 +1,11 @@
 import { clamp, wrap } from './math';
 import { OUTPUT_LATENCY_MS_RANGE } from './outputRoute';
 
-/** Pulses are 750 ms apart: longer than any latency, so a tap matches one pulse only. */
-export const PULSE_BPM = 80;
+/**
+ * Pulses are 1,200 ms apart: over twice the longest latency, so a tap halfway
+ * between two pulses cannot pass for a delayed tap on one.
+ */
+export const PULSE_BPM = 50;
 export const CALIBRATION_TAP_COUNT = 12;
 export const LATENCY_INCREMENT_MS = 5;
 

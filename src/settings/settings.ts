@@ -6,8 +6,10 @@ import {
   type LatencyCalibration,
   OUTPUT_LATENCY_MS_RANGE,
 } from '../core/outputRoute';
+import type { InstrumentId } from '../core/soundIds';
 
 export const KEYBOARD_OCTAVE_RANGE = { min: -2, max: 2 };
+const DEFAULT_KEYBOARD_OCTAVES = { bass: -1, synth: 0, epiano: 0 };
 
 const HINT_IDS = ['padVelocity', 'stepLongPress'] as const;
 export type HintId = (typeof HINT_IDS)[number];
@@ -18,7 +20,9 @@ export interface Settings {
   haptics: boolean;
   countInBars: CountInBars;
   metronomeVolume: number;
-  keyboardOctave: number;
+  /** Stored by version 1.0 for every instrument. `keyboardOctaves` takes precedence. */
+  keyboardOctave?: number;
+  keyboardOctaves: Partial<Record<InstrumentId, number>>;
   latencyCalibration: LatencyCalibration;
   dismissedHints: HintId[];
 }
@@ -27,12 +31,17 @@ export const DEFAULT_SETTINGS: Settings = {
   haptics: true,
   countInBars: 1,
   metronomeVolume: 70,
-  keyboardOctave: -1,
+  keyboardOctaves: {},
   latencyCalibration: {},
   dismissedHints: [],
 };
 
 const latencySchema = createNumberSchema(OUTPUT_LATENCY_MS_RANGE)
+  .optional()
+  .catch(undefined);
+
+const octaveSchema = createNumberSchema(KEYBOARD_OCTAVE_RANGE)
+  .int()
   .optional()
   .catch(undefined);
 
@@ -43,9 +52,10 @@ export const settingsSchema: z.ZodType<Settings> = z.object({
   metronomeVolume: createNumberSchema(VOLUME_RANGE).catch(
     DEFAULT_SETTINGS.metronomeVolume,
   ),
-  keyboardOctave: createNumberSchema(KEYBOARD_OCTAVE_RANGE)
-    .int()
-    .catch(DEFAULT_SETTINGS.keyboardOctave),
+  keyboardOctave: octaveSchema,
+  keyboardOctaves: z
+    .object({ bass: octaveSchema, synth: octaveSchema, epiano: octaveSchema })
+    .catch(DEFAULT_SETTINGS.keyboardOctaves),
   latencyCalibration: z
     .object({
       speaker: latencySchema,
@@ -58,3 +68,14 @@ export const settingsSchema: z.ZodType<Settings> = z.object({
     .transform(stored => HINT_IDS.filter(hintId => stored.includes(hintId)))
     .catch(DEFAULT_SETTINGS.dismissedHints),
 });
+
+export function getKeyboardOctave(
+  settings: Settings,
+  instrumentId: InstrumentId,
+): number {
+  return (
+    settings.keyboardOctaves[instrumentId] ??
+    settings.keyboardOctave ??
+    DEFAULT_KEYBOARD_OCTAVES[instrumentId]
+  );
+}

@@ -7,8 +7,8 @@ function repeatOffset(offsetMs: number, count: number): number[] {
 describe('getTapOffsetMs', () => {
   it.each([
     [200, 200],
-    [3500, 500],
-    [1480, -20],
+    [5300, 500],
+    [2380, -20],
     [-20, -20],
   ])('reads a tap at %d ms as %d ms after its pulse', (elapsedMs, expected) => {
     expect(getTapOffsetMs(elapsedMs)).toBe(expected);
@@ -44,7 +44,7 @@ describe('estimateLatency', () => {
   });
 
   it('refuses taps at twice the tempo', () => {
-    const offsetsMs = [...repeatOffset(20, 6), ...repeatOffset(395, 6)];
+    const offsetsMs = [...repeatOffset(20, 6), ...repeatOffset(620, 6)];
     expect(estimateLatency(offsetsMs)).toEqual({ outcome: 'uneven' });
   });
 

@@ -13,8 +13,8 @@ import type { ReadonlyStore } from '../../core/readonlyStore';
 import { getStepSeconds } from '../../core/timeline';
 import type { SettingsService } from '../../settings/settingsService';
 
-/** 30 seconds. */
-const PULSE_BAR_COUNT = 10;
+/** 34 seconds. */
+const PULSE_BAR_COUNT = 7;
 const PULSE_STEP_MS = getStepSeconds(PULSE_BPM) * 1000;
 
 const PULSE_BEAT: Beat = {

@@ -29,7 +29,7 @@ export function TapTempoButton({
   const pressInTimeRef = useRef<number>(undefined);
 
   function addTap() {
-    const timeMs = pressInTimeRef.current ?? clock.getTimeMs();
+    const timeMs = pressInTimeRef.current ?? clock.getMonotonicTimeMs();
     pressInTimeRef.current = undefined;
     tapTimesRef.current = appendTap(tapTimesRef.current, timeMs);
     const bpm = getTappedBpm(tapTimesRef.current);
@@ -45,7 +45,7 @@ export function TapTempoButton({
     <Touchable
       aria-label="Tap tempo"
       onPressIn={() => {
-        pressInTimeRef.current = clock.getTimeMs();
+        pressInTimeRef.current = clock.getMonotonicTimeMs();
       }}
       onPress={addTap}
       style={[styles.button, { borderColor: colors.border }, style]}

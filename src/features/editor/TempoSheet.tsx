@@ -59,7 +59,10 @@ export function TempoSheet() {
       <LabeledRow height={SPACING.sm} />
       {isCompact && (
         <LabeledRow label="Adjust">
-          <TempoButtons onTempoChange={() => changeText()} />
+          <TempoButtons
+            typedBpm={parseBpm(text)}
+            onTempoChange={() => changeText()}
+          />
         </LabeledRow>
       )}
       <ClosingRule />

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 
 import { isInstrumentLocked } from '../../billing/gating';
 import { OptionSelector } from '../../components/OptionSelector';
@@ -8,14 +7,12 @@ import { INSTRUMENT_IDS, type InstrumentId } from '../../core/soundIds';
 import { INSTRUMENTS } from '../../sounds/catalog';
 import { EDITOR_TOUCH_TARGET } from '../../theme';
 import { useIsPro } from '../paywall/useIsPro';
+import { useKeyboardInstrument } from './useKeyboardInstrument';
 
 export function InstrumentPicker() {
   const { engine, proAccess } = useApplication();
   const isPro = useIsPro();
-  const selectedId = useStore(
-    engine.store,
-    state => state.keyboardInstrumentId,
-  );
+  const selectedId = useKeyboardInstrument();
 
   // Pro can expire while a Pro instrument is selected.
   useEffect(() => {

@@ -3,9 +3,9 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from '../../components/Text';
 import { formatNoteName } from '../../core/pitch';
 import {
+  getPitchClass,
   isNoteInScale,
   type ScaleLock,
-  SEMITONES_PER_OCTAVE,
 } from '../../core/scales';
 import {
   type ColorName,
@@ -19,28 +19,29 @@ import type { KeyFrame } from './keyboardLayout';
 const KEY_GAP = 2;
 const ROW_GAP = SPACING.sm;
 /** A sharp is drawn narrower than its touch area. */
-const SHARP_FACE_WIDTH = '85%';
+const SHARP_FACE_WIDTH = '80%';
 
 type Appearance = Record<'fill' | 'outline' | 'label', ColorName>;
 type KeyState =
   'natural' | 'sharp' | 'dimmedNatural' | 'dimmedSharp' | 'active';
 
+/** Keys outside the scale lose their strong outline and sink toward grey. */
 // prettier-ignore
 const LIGHT_APPEARANCES: Record<KeyState, Appearance> = {
-  natural: { fill: 'surface', outline: 'surface', label: 'textSecondary' },
+  natural: { fill: 'background', outline: 'foreground', label: 'foreground' },
   sharp: { fill: 'foreground', outline: 'foreground', label: 'background' },
-  dimmedNatural: { fill: 'background', outline: 'divider', label: 'textSecondary' },
-  dimmedSharp: { fill: 'divider', outline: 'divider', label: 'foreground' },
-  active: { fill: 'textSecondary', outline: 'textSecondary', label: 'background' },
+  dimmedNatural: { fill: 'divider', outline: 'border', label: 'foreground' },
+  dimmedSharp: { fill: 'border', outline: 'disabled', label: 'foreground' },
+  active: { fill: 'textSecondary', outline: 'foreground', label: 'background' },
 };
 
 /** Not the inverse of the light theme: the naturals stay lighter than the sharps. */
 // prettier-ignore
 const DARK_APPEARANCES: Record<KeyState, Appearance> = {
-  natural: { fill: 'border', outline: 'border', label: 'foreground' },
-  sharp: { fill: 'background', outline: 'textSecondary', label: 'foreground' },
-  dimmedNatural: { fill: 'surface', outline: 'surface', label: 'textSecondary' },
-  dimmedSharp: { fill: 'background', outline: 'divider', label: 'textSecondary' },
+  natural: { fill: 'textSecondary', outline: 'foreground', label: 'background' },
+  sharp: { fill: 'border', outline: 'foreground', label: 'foreground' },
+  dimmedNatural: { fill: 'surface', outline: 'border', label: 'textSecondary' },
+  dimmedSharp: { fill: 'background', outline: 'border', label: 'textSecondary' },
   active: { fill: 'foreground', outline: 'foreground', label: 'background' },
 };
 
@@ -70,7 +71,7 @@ export function KeyFace({ frame, scaleLock, activeNote }: KeyFaceProps) {
   const colors = useColors();
   const appearances = useIsDarkMode() ? DARK_APPEARANCES : LIGHT_APPEARANCES;
   const { midiNote, isSharp, rowIndex } = frame;
-  const pitchClass = midiNote % SEMITONES_PER_OCTAVE;
+  const pitchClass = getPitchClass(midiNote);
   const isActive = activeNote !== undefined;
   const isInScale = isNoteInScale(midiNote, scaleLock);
   const hasLabel = isActive || (scaleLock ? isInScale : pitchClass === 0);
@@ -82,7 +83,7 @@ export function KeyFace({ frame, scaleLock, activeNote }: KeyFaceProps) {
       aria-hidden
       style={[
         styles.gap,
-        isSharp && [styles.sharpGap, { backgroundColor: colors.background }],
+        isSharp && styles.sharp,
         !isSharp && rowIndex > 0 && styles.rowGap,
       ]}
     >
@@ -107,12 +108,7 @@ export function KeyFace({ frame, scaleLock, activeNote }: KeyFaceProps) {
 
 const styles = StyleSheet.create({
   gap: { flex: 1, paddingHorizontal: KEY_GAP / 2 },
-  sharpGap: {
-    width: SHARP_FACE_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: KEY_GAP,
-    paddingBottom: KEY_GAP,
-  },
+  sharp: { width: SHARP_FACE_WIDTH, alignSelf: 'center' },
   rowGap: { paddingBottom: ROW_GAP },
   face: {
     flex: 1,

@@ -1,36 +1,32 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useStore } from 'zustand';
 
 import { useElementSize } from '../../components/useElementSize';
-import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
-import { SEMITONES_PER_OCTAVE } from '../../core/scales';
 import { useWindowLayout } from '../../theme';
 import { KeyboardKey } from './KeyboardKey';
 import { layoutKeys } from './keyboardLayout';
 import { createPlayableKeys } from './playableKeys';
+import { useKeyboardOctave } from './useKeyboardOctave';
 import { useKeyTouches } from './useKeyTouches';
 
 const OCTAVE_COUNT = 2;
-const UNSHIFTED_LOWEST_NOTE = 48;
 
 /** Two octaves: one above the other in portrait, side by side in landscape. */
 export function Keyboard() {
-  const { settings } = useApplication();
-  const octave = useStore(settings.store, state => state.keyboardOctave);
+  const { lowestNote } = useKeyboardOctave();
   const scaleLock = useBeat(beat => beat.scaleLock);
   const rowCount = useWindowLayout().isLandscape ? 1 : OCTAVE_COUNT;
   const [size, onLayout] = useElementSize();
   const keys = useMemo(() => {
     const shape = {
-      lowestNote: UNSHIFTED_LOWEST_NOTE + octave * SEMITONES_PER_OCTAVE,
+      lowestNote,
       rowCount,
       octavesPerRow: OCTAVE_COUNT / rowCount,
     };
     return createPlayableKeys(layoutKeys(shape, size), scaleLock);
-  }, [octave, rowCount, size, scaleLock]);
+  }, [lowestNote, rowCount, size, scaleLock]);
   const { gesture, touchedKeys } = useKeyTouches(keys);
 
   return (

@@ -1,16 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
-import { useApplication } from '../../context/ApplicationContext';
 import { formatSignedNumber } from '../../core/signedNumber';
 import { KEYBOARD_OCTAVE_RANGE } from '../../settings/settings';
 import { EDITOR_TOUCH_TARGET } from '../../theme';
+import { useKeyboardOctave } from './useKeyboardOctave';
 
 export function OctaveStepper() {
-  const { settings } = useApplication();
-  const octave = useStore(settings.store, state => state.keyboardOctave);
+  const { octave, setOctave } = useKeyboardOctave();
   return (
     <View style={styles.row}>
       <Text variant="label" color="textSecondary" aria-hidden>
@@ -20,7 +18,7 @@ export function OctaveStepper() {
         label="Octave"
         value={octave}
         range={KEYBOARD_OCTAVE_RANGE}
-        onChange={keyboardOctave => settings.update({ keyboardOctave })}
+        onChange={setOctave}
         formatValue={formatSignedNumber}
         size={EDITOR_TOUCH_TARGET}
         valueWidth={28}

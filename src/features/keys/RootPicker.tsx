@@ -2,8 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { PITCH_CLASS_NAMES } from '../../core/pitch';
-import { isNoteInScale, type ScaleLock } from '../../core/scales';
+import { formatPitchClassName } from '../../core/pitch';
+import {
+  isNoteInScale,
+  type ScaleLock,
+  SEMITONES_PER_OCTAVE,
+} from '../../core/scales';
 import { HAIRLINE, TOUCH_TARGET, useColors } from '../../theme';
 import { spellAccidentals } from './keyNames';
 
@@ -16,14 +20,19 @@ interface RootPickerProps {
 export function RootPicker({ scaleLock, onChange }: RootPickerProps) {
   const colors = useColors();
 
-  function renderOption(name: string, pitchClass: number) {
+  function renderOption(pitchClass: number) {
+    // Each option is spelled as it would be as the root.
+    const name = formatPitchClassName(
+      pitchClass,
+      scaleLock && { ...scaleLock, root: pitchClass },
+    );
     const isRoot = pitchClass === scaleLock?.root;
     const isInScale = isNoteInScale(pitchClass, scaleLock);
     const shade = isInScale ? colors.divider : colors.background;
     const textColor = isInScale ? 'foreground' : 'textSecondary';
     return (
       <Touchable
-        key={name}
+        key={pitchClass}
         role="radio"
         aria-checked={isRoot}
         aria-label={spellAccidentals(name)}
@@ -49,7 +58,9 @@ export function RootPicker({ scaleLock, onChange }: RootPickerProps) {
 
   return (
     <View role="radiogroup" aria-label="Root" style={styles.grid}>
-      {PITCH_CLASS_NAMES.map(renderOption)}
+      {Array.from({ length: SEMITONES_PER_OCTAVE }, (_, pitchClass) =>
+        renderOption(pitchClass),
+      )}
     </View>
   );
 }

@@ -7,7 +7,7 @@ const DEFAULTS = {
   haptics: true,
   countInBars: 1,
   metronomeVolume: 70,
-  keyboardOctave: -1,
+  keyboardOctaves: {},
   latencyCalibration: {},
   dismissedHints: [],
 };
@@ -40,6 +40,7 @@ describe('loading', () => {
         countInBars: 3,
         metronomeVolume: '20',
         keyboardOctave: 2,
+        keyboardOctaves: { bass: -2, synth: 7 },
         latencyCalibration: { speaker: -5, wireless: 200 },
         dismissedHints: ['unknown', 'padVelocity'],
       }),
@@ -51,6 +52,7 @@ describe('loading', () => {
       countInBars: 1,
       metronomeVolume: 70,
       keyboardOctave: 2,
+      keyboardOctaves: { bass: -2 },
       latencyCalibration: { wireless: 200 },
       dismissedHints: ['padVelocity'],
     });

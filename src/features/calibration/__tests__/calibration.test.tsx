@@ -19,7 +19,7 @@ async function openCalibration() {
       pressButton('Start');
       await act(app.waitUntilIdle);
       for (let index = 0; index < 12; index += 1) {
-        act(() => app.advanceTo(index * 750 + getOffsetMs(index)));
+        act(() => app.advanceTo(index * 1200 + getOffsetMs(index)));
         fireEvent(screen.getByTestId('tap-pad'), 'accessibilityTap');
       }
     },

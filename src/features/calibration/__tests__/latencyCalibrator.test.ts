@@ -22,7 +22,7 @@ async function openCalibrator() {
     /** One tap for each offset, on consecutive pulses from the third. */
     tapAlong(offsetsMs: number[]) {
       offsetsMs.forEach((offsetMs, index) => {
-        app.advanceTo((index + 2) * 750 + offsetMs);
+        app.advanceTo((index + 2) * 1200 + offsetMs);
         calibrator.addTap(app.clock.getTimeMs());
       });
     },
@@ -34,11 +34,11 @@ function createOffsetsMs(latencyMs: number): number[] {
 }
 
 describe('the latency calibrator', () => {
-  it('plays a pulse every 750 ms', async () => {
+  it('plays a pulse every 1,200 ms', async () => {
     const app = await openCalibrator();
     await app.startPulse();
-    app.advanceTo(3100);
-    expect(app.listStartTimesMs()).toEqual([0, 750, 1500, 2250, 3000]);
+    app.advanceTo(3700);
+    expect(app.listStartTimesMs()).toEqual([0, 1200, 2400, 3600]);
   });
 
   it.each([0, 200, 480])(
@@ -92,6 +92,17 @@ describe('the latency calibrator', () => {
     expect(app.getCalibration().wireless).toBe(150);
   });
 
+  it.each([0, 200, 400])(
+    'refuses taps halfway between the clicks at a latency of %d ms',
+    async latencyMs => {
+      const app = await openCalibrator();
+      await app.startPulse();
+      app.tapAlong(createOffsetsMs(latencyMs + 600));
+      expect(app.getStatus()).toBe('offBeat');
+      expect(app.getCalibration()).toEqual({ speaker: 0 });
+    },
+  );
+
   it('discards the taps so far when the route changes', async () => {
     const app = await openCalibrator();
     await app.startPulse();
@@ -111,10 +122,10 @@ describe('the latency calibrator', () => {
     expect(app.getStatus()).toBe('interrupted');
   });
 
-  it('ends after 30 seconds without taps', async () => {
+  it('ends after 34 seconds without taps', async () => {
     const app = await openCalibrator();
     await app.startPulse();
-    app.advanceTo(31_000);
+    app.advanceTo(35_000);
     expect(app.getStatus()).toBe('interrupted');
   });
 

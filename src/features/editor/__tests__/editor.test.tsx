@@ -79,7 +79,7 @@ describe('tempo', () => {
 
   it.each([
     [' 92,4 ', '92'],
-    ['999', '240'],
+    ['240 bpm', '240'],
   ])(
     'sets the typed text "%s" as %s BPM and closes the sheet',
     async (text, expectedText) => {
@@ -92,12 +92,17 @@ describe('tempo', () => {
     },
   );
 
-  it('keeps the tempo and says why when the typed text is not a number', async () => {
-    const app = await openNewBeat();
-    typeTempo('fast');
-    expect(screen.getByText('Type a number from 40 to 240.')).toBeOnTheScreen();
-    expect(app.editor.getBeat().bpm).toBe(120);
-  });
+  it.each(['fast', '12', '300'])(
+    'keeps the tempo and the sheet, and names the range, for the typed text "%s"',
+    async text => {
+      const app = await openNewBeat();
+      typeTempo(text);
+      expect(
+        screen.getByText('Type a number from 40 to 240.'),
+      ).toBeOnTheScreen();
+      expect(app.editor.getBeat().bpm).toBe(120);
+    },
+  );
 });
 
 describe('transport', () => {

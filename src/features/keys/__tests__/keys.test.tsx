@@ -84,6 +84,7 @@ describe('the keyboard', () => {
   it('holds each note of a chord until its own finger lifts', async () => {
     const app = await openKeys();
     await app.selectInstrument('Synth');
+    pressButton('Decrease octave');
     await app.touchDown('c', 0);
     await app.touchDown('e', 1);
     await app.touchDown('g', 2);
@@ -98,6 +99,7 @@ describe('the keyboard', () => {
   it('plays each key of a slide once', async () => {
     const app = await openKeys();
     await app.selectInstrument('Synth');
+    pressButton('Decrease octave');
     await app.touchDown('c');
     for (const pointName of ['c', 'd', 'd', 'outside', 'e'] as const) {
       await app.touchMove(pointName);
@@ -142,7 +144,7 @@ describe('the keyboard', () => {
     act(() => app.advanceTo(875));
     await app.touchUp('e');
     expect(findTrack(app.editor.getBeat(), 'epiano')?.steps).toEqual([
-      { index: 4, voice: '52', velocity: 100, ghost: false, lengthInSteps: 3 },
+      { index: 4, voice: '64', velocity: 100, ghost: false, lengthInSteps: 3 },
     ]);
   });
 });
@@ -181,6 +183,29 @@ describe('a held note', () => {
 });
 
 describe('the octave shift', () => {
+  const readOctave = () =>
+    screen.getByLabelText('Octave').props['aria-valuenow'];
+
+  it('is remembered for each instrument', async () => {
+    const app = await openKeys();
+    pressButton('Decrease octave');
+    await app.selectInstrument('E-Piano');
+    expect(readOctave()).toBe(0);
+    await app.selectInstrument('Bass');
+    expect(readOctave()).toBe(-2);
+  });
+
+  it('starts from the octave that version 1.0 stored', async () => {
+    const app = await openKeys();
+    await act(async () => {
+      await app.settings.flush();
+      await app.services.storage.setItem('settings', '{"keyboardOctave":1}');
+      await app.settings.load();
+    });
+    await app.selectInstrument('Synth');
+    expect(readOctave()).toBe(1);
+  });
+
   it.each([
     ['decrement', 'key-24', 'Decrease octave'],
     ['increment', 'key-96', 'Increase octave'],
