@@ -1,36 +1,97 @@
-import { type Beat, createBeat, type Step } from '../../src/core/beat';
-import { isDrumVoiceId, type TrackKind } from '../../src/core/soundIds';
-import { putStep } from '../../src/core/stepEdits';
+import {
+  type BarCount,
+  type Beat,
+  createBeat,
+  findSection,
+  getNotes,
+  type SectionId,
+} from '../../src/core/beat';
+import { putNote } from '../../src/core/noteEdits';
+import {
+  DEFAULT_VELOCITY,
+  type DrumNote,
+  isDrumNote,
+  type PitchedNote,
+} from '../../src/core/notes';
+import { putSection, setSectionBars } from '../../src/core/sectionEdits';
+import type { Sound } from '../../src/core/sound';
+import {
+  type InstrumentId,
+  isDrumVoiceId,
+  type TrackKind,
+} from '../../src/core/soundIds';
+import { TICKS_PER_STEP } from '../../src/core/ticks';
 
-export type TestStep = Pick<Step, 'index' | 'voice'> &
-  Partial<Step> & { trackKind?: TrackKind };
+/** A note written on the step grid. Any field of a note overrides the short form. */
+export interface TestStep extends Partial<Omit<DrumNote & PitchedNote, 'voice'>> {
+  index?: number;
+  /** A drum voice id, or a MIDI note number. */
+  voice: string | number;
+  lengthInSteps?: number;
+  trackKind?: TrackKind;
+}
 
 /**
- * A new beat with `steps`. They default to velocity 100, and to the drums
+ * Adds `steps` to a section. They default to velocity 100, and to the drums
  * track for a drum voice or the Bass track for a MIDI note.
  */
+export function putTestSteps(beat: Beat, steps: TestStep[], sectionId: SectionId = 'A'): Beat {
+  return steps.reduce((result, step) => {
+    const { index = 0, lengthInSteps = 1, trackKind = 'bass', voice, ...fields } = step;
+    const sound: Sound =
+      typeof voice === 'string' && isDrumVoiceId(voice)
+        ? { trackKind: 'drums', voice }
+        : { trackKind: trackKind as InstrumentId, midiNote: Number(voice) };
+    return putNote(result, sectionId, sound, {
+      tick: index * TICKS_PER_STEP,
+      velocity: DEFAULT_VELOCITY,
+      durationTicks: lengthInSteps * TICKS_PER_STEP,
+      ...fields,
+    });
+  }, beat);
+}
+
+/** A new beat whose section A has `steps` and `fields.bars` bars. */
 export function createTestBeat(
   steps: TestStep[] = [],
-  fields: Partial<Beat> = {},
+  { bars = 1, ...fields }: Partial<Beat> & { bars?: BarCount } = {},
 ): Beat {
   const emptyBeat = createBeat({
     id: 'test-beat',
     name: 'Test beat',
     createdAt: '2027-01-01T00:00:00.000Z',
   });
-  return steps.reduce(
-    (beat, { trackKind, ...step }) =>
-      putStep(
-        beat,
-        trackKind ?? (isDrumVoiceId(step.voice) ? 'drums' : 'bass'),
-        {
-          velocity: 100,
-          ghost: false,
-          ...step,
-        },
-      ),
-    { ...emptyBeat, ...fields },
-  );
+  return putTestSteps({ ...setSectionBars(emptyBeat, 'A', bars), ...fields }, steps);
+}
+
+export function addTestSection(
+  beat: Beat,
+  id: SectionId,
+  steps: TestStep[],
+  bars: BarCount = 1,
+): Beat {
+  return putTestSteps(putSection(beat, { id, bars, notes: {} }), steps, id);
+}
+
+/** Gives `beat` a song of one pass for each letter of `sectionIds`, such as `ABA`. */
+export function addTestSong(beat: Beat, sectionIds: string): Beat {
+  const arrangement = [...sectionIds].map(id => ({
+    sectionId: id as SectionId,
+    repeatCount: 1,
+  }));
+  return { ...beat, arrangement };
+}
+
+/** A track's notes in the short form, in the order in which they were added. */
+export function listTestSteps(beat: Beat, kind: TrackKind, sectionId: SectionId = 'A') {
+  const section = findSection(beat, sectionId);
+  return (section ? getNotes(section, kind) : []).map(note => ({
+    ...note,
+    index: note.tick / TICKS_PER_STEP,
+    voice: isDrumNote(note) ? note.voice : String(note.midiNote),
+    ghost: note.ghost ?? false,
+    lengthInSteps: (note.durationTicks ?? TICKS_PER_STEP) / TICKS_PER_STEP,
+  }));
 }
 
 /** One step of `voice` at every index. */

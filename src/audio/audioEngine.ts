@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { AppLifecycle } from '../core/appLifecycle';
-import type { Beat } from '../core/beat';
+import type { Beat, SectionId } from '../core/beat';
 import type { CancelTimer, Clock } from '../core/clock';
 import { getOutputLatencyMs } from '../core/outputRoute';
 import type { ReadonlyStore } from '../core/readonlyStore';
+import { hasSong } from '../core/song';
 import type { InstrumentId, TrackKind } from '../core/soundIds';
 import { throttle } from '../core/throttle';
 import type { Settings } from '../settings/settings';
@@ -18,6 +18,8 @@ import {
 } from './engineState';
 import { createLiveNotes, type LiveNotes } from './liveNotes';
 import type { MeterChannel } from './mixerGraph';
+import type { OrderOptions } from './orderTracker';
+import type { PlaybackOptions } from './playback';
 import { createSampleCache } from './sampleCache';
 import { createSoundLoader, type SoundState } from './soundLoader';
 import { createTransport, type Transport } from './transport';
@@ -38,10 +40,18 @@ export interface AudioEngine extends LiveNotes {
   closeEditor(): void;
   /** Tries again after the context or the samples failed. */
   retry(): void;
+  /** Loops the selected section. If the song is playing, leaves it at the next bar line. */
   play(countInBars?: number): void;
+  /** If something is playing, changes to the part at the next bar line. */
+  playSong(partIndex?: number): void;
+  setSongLooping(isSongLooping: boolean): void;
   stop(): void;
-  /** Stops playback and plays `beat` instead, without the metronome or solo. */
+  /** Stops and suspends. Nothing resumes by itself; the next touch does. */
+  interrupt(): void;
+  /** Stops playback and loops the first section of `beat` instead, without the metronome or solo. */
   startPreview(beat: Beat, loopCount?: number): void;
+  /** Like `startPreview`, but plays the beat's song once if it has one. */
+  startSongPreview(beat: Beat): void;
   /** Leaves the editor's own playback running. */
   stopPreview(): void;
   setMetronomeOn(isMetronomeOn: boolean): void;
@@ -59,10 +69,9 @@ interface EngineDependencies {
   audio: AudioBackend;
   audioSession: AudioSession;
   keepAwake: KeepAwake;
-  lifecycle: AppLifecycle;
   clock: Clock;
   createSeed(): number;
-  beatStore: ReadonlyStore<{ beat: Beat }>;
+  beatStore: ReadonlyStore<{ beat: Beat; sectionId: SectionId }>;
   settingsStore: ReadonlyStore<Settings>;
 }
 
@@ -77,7 +86,6 @@ export function createAudioEngine(
   }));
   const output = createAudioOutput(audio, audioSession);
   const sounds = createSoundLoader(createSampleCache(audio));
-  // Subscribed before the transport, so that the mix is set before anything plays.
   output.store.subscribe(({ status }, previous) => {
     if (status !== previous.status) {
       applyMix('immediate');
@@ -88,10 +96,15 @@ export function createAudioEngine(
     sounds,
     clock,
     createSeed: dependencies.createSeed,
+    // A throttled write could still be pending at the first downbeat.
+    applyMix: () => applyMix('smooth'),
     getLatencyMs,
     getInputs() {
-      const { isMetronomeOn, previewBeat } = store.getState();
-      return { beat: getBeat(), isMetronomeOn: isMetronomeOn && !previewBeat };
+      const { isMetronomeOn, isSongLooping, previewBeat } = store.getState();
+      const { beat, sectionId } = beatStore.getState();
+      return previewBeat
+        ? { beat: previewBeat, sectionId: previewBeat.sections[0].id, isMetronomeOn: false, isSongLooping: false }
+        : { beat, sectionId, isMetronomeOn, isSongLooping };
     },
   });
   const liveNotes = createLiveNotes(output, sounds, getBeat);
@@ -141,7 +154,17 @@ export function createAudioEngine(
     transport.refreshInputs();
   }
 
-  /** Nothing resumes by itself; the next touch does. */
+  function start(options: PlaybackOptions): void {
+    output.refreshRoute();
+    transport.start(options);
+  }
+
+  function startPreview(previewBeat: Beat, options: OrderOptions): void {
+    transport.stop();
+    store.setState({ previewBeat });
+    start({ ...options, countInBars: 0 });
+  }
+
   function interrupt(): void {
     transport.stop();
     output.suspend();
@@ -152,21 +175,12 @@ export function createAudioEngine(
   settingsStore.subscribe(requestMixUpdate);
   transport.store.subscribe(({ status }, previous) => {
     const isStopped = status === 'stopped';
-    if (status === 'starting') {
-      // A throttled write could still be gliding at the first downbeat.
-      applyMix('smooth');
-    }
     if (isStopped !== (previous.status === 'stopped')) {
       dependencies.keepAwake.setEnabled(!isStopped);
     }
     if (isStopped && store.getState().previewBeat !== undefined) {
       store.setState({ previewBeat: undefined });
       scheduleIdleSuspend();
-    }
-  });
-  dependencies.lifecycle.subscribe(state => {
-    if (state === 'background') {
-      interrupt();
     }
   });
   audioSession.subscribe(event => {
@@ -203,17 +217,13 @@ export function createAudioEngine(
       }
       output.run();
     },
-    play(countInBars = 0) {
-      output.refreshRoute();
-      transport.start({ countInBars, loopCount: Infinity });
-    },
+    play: (countInBars = 0) => start({ countInBars }),
+    playSong: (partIndex = 0) => start({ countInBars: 0, partIndex }),
+    setSongLooping: isSongLooping => store.setState({ isSongLooping }),
     stop: transport.stop,
-    startPreview(previewBeat, loopCount = Infinity) {
-      transport.stop();
-      store.setState({ previewBeat });
-      output.refreshRoute();
-      transport.start({ countInBars: 0, loopCount });
-    },
+    interrupt,
+    startPreview: (beat, loopCount) => startPreview(beat, { loopCount }),
+    startSongPreview: beat => startPreview(beat, { partIndex: hasSong(beat) ? 0 : undefined }),
     stopPreview() {
       if (store.getState().previewBeat !== undefined) {
         transport.stop();

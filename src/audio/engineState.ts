@@ -10,6 +10,7 @@ import type { SoundSelection } from './soundBank';
 export interface EngineState {
   isEditorOpen: boolean;
   isMetronomeOn: boolean;
+  isSongLooping: boolean;
   soloedTracks: readonly TrackKind[];
   /** The keyboard's instrument, which stays decoded even without a track. */
   keyboardInstrumentId: InstrumentId;
@@ -20,6 +21,7 @@ export interface EngineState {
 /** The metronome keeps its state from one beat to the next. */
 export const CLOSED_EDITOR_STATE = {
   isEditorOpen: false,
+  isSongLooping: false,
   soloedTracks: [],
   keyboardInstrumentId: 'bass',
 } as const satisfies Partial<EngineState>;

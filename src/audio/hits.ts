@@ -1,10 +1,12 @@
-import { type Beat, STEPS_PER_BAR, STEPS_PER_BEAT } from '../core/beat';
+import { createNoteEvents, type NoteEvent } from '../core/noteEvents';
+import { getEndTick } from '../core/playOrder';
+import type { Sequence } from '../core/sequence';
 import {
-  createNoteEvents,
-  type NoteEvent,
-  type Sequence,
-} from '../core/noteEvents';
-import { getStepTime } from '../core/timeline';
+  TICKS_PER_BAR,
+  TICKS_PER_QUARTER_NOTE,
+  TICKS_PER_STEP,
+} from '../core/ticks';
+import { getTickTime } from '../core/timeline';
 import type { Metronome } from './metronome';
 import { createVoiceSpec, type SoundBank } from './soundBank';
 import type { VoiceSpec } from './voice';
@@ -12,6 +14,7 @@ import type { VoiceSpec } from './voice';
 /** A note or a metronome click, ready to start. */
 export interface Hit {
   key: string;
+  /** The step that contains the hit's absolute tick. */
   absoluteStep: number;
   spec: VoiceSpec;
   /** Undefined for a click. */
@@ -20,48 +23,44 @@ export interface Hit {
 
 /** Everything that decides what playback sounds like. */
 export interface PlaybackSource {
-  beat: Beat;
   sequence: Sequence;
   bank: SoundBank;
   metronome: Metronome;
   isMetronomeOn: boolean;
-  /** Absolute steps from `startStep` up to, but excluding, `endStep` play. */
-  startStep: number;
-  endStep: number;
+  /** 0, or minus the length of the count-in. */
+  startTick: number;
 }
 
-/** The count-in, which has negative steps, clicks even with the metronome off. */
+/** The count-in, which has negative ticks, clicks even with the metronome off. */
 function createClickHits(source: PlaybackSource, absoluteStep: number): Hit[] {
+  const { sequence, isMetronomeOn, startTick } = source;
+  const tick = absoluteStep * TICKS_PER_STEP;
   const hasClick =
-    absoluteStep % STEPS_PER_BEAT === 0 &&
-    (source.isMetronomeOn || absoluteStep < 0);
+    tick % TICKS_PER_QUARTER_NOTE === 0 &&
+    tick >= startTick &&
+    tick < getEndTick(sequence.order) &&
+    (isMetronomeOn || tick < 0);
   if (!hasClick) {
     return [];
   }
   const spec = source.metronome.createClickSpec(
-    getStepTime(source.sequence.timeline, absoluteStep),
-    absoluteStep % STEPS_PER_BAR === 0,
+    getTickTime(sequence.timeline, tick),
+    tick % TICKS_PER_BAR === 0,
   );
-  const key = `${absoluteStep}:click`;
-  return [{ key, absoluteStep, spec, note: undefined }];
+  return [{ key: `${tick}:click`, absoluteStep, spec, note: undefined }];
 }
 
 /** The hits of one step. Notes whose instrument is still decoding are left out. */
 export function createHits(
   source: PlaybackSource,
   absoluteStep: number,
+  options?: { includesMuted: boolean },
 ): Hit[] {
-  if (absoluteStep < source.startStep || absoluteStep >= source.endStep) {
-    return [];
-  }
   const hits = createClickHits(source, absoluteStep);
-  const { sequence, bank, beat } = source;
-  for (const note of createNoteEvents(
-    sequence,
-    absoluteStep,
-    absoluteStep + 1,
-  )) {
-    const spec = createVoiceSpec(bank, beat, note);
+  const { sequence, bank } = source;
+  const tick = absoluteStep * TICKS_PER_STEP;
+  for (const note of createNoteEvents(sequence, tick, tick + TICKS_PER_STEP, options)) {
+    const spec = createVoiceSpec(bank, sequence.beat, note);
     if (spec !== undefined) {
       hits.push({ key: note.key, absoluteStep, spec, note });
     }

@@ -1,5 +1,5 @@
 import type { Beat } from '../core/beat';
-import type { Sound } from '../core/chokes';
+import type { Sound } from '../core/sound';
 import type { AudioOutput } from './audioOutput';
 import { createVoiceSpec } from './soundBank';
 import type { SoundLoader } from './soundLoader';
@@ -43,7 +43,7 @@ export function createLiveNotes(
         const spec = bank && createVoiceSpec(bank, getBeat(), note);
         if (spec && !isReleased && pool.getStartBudget() > 0) {
           voice = pool.start(spec, sound, 'live');
-          pool.chokeByLiveHit(voice, sound, bank.kitId);
+          pool.chokeByLiveHit(voice, sound, getBeat());
         }
       });
       return {

@@ -1,10 +1,9 @@
 import type { Beat } from '../core/beat';
-import type { Sound } from '../core/chokes';
 import { convertVolumeToGain } from '../core/gain';
 import { findPeak } from '../core/math';
+import type { Sound } from '../core/sound';
 import {
   DRUM_VOICE_IDS,
-  type DrumVoiceId,
   TRACK_KINDS,
   type TrackKind,
 } from '../core/soundIds';
@@ -102,10 +101,10 @@ export function createMixerGraph(context: BaseAudioContext): MixerGraph {
 
   return {
     metronomeInput: metronome,
-    getInput: ({ trackKind, voice }) =>
-      trackKind === 'drums'
-        ? drumBuses[voice as DrumVoiceId].fader
-        : tracks[trackKind].fader,
+    getInput: sound =>
+      sound.trackKind === 'drums'
+        ? drumBuses[sound.voice].fader
+        : tracks[sound.trackKind].fader,
     applyMix(settings, transition) {
       for (const [parameter, value] of listTargets(settings)) {
         if (writtenValues.get(parameter) === value) {

@@ -1,62 +1,82 @@
 import isEqual from 'fast-deep-equal';
 
-import { type Beat, getStepCount, STEPS_PER_BAR } from '../core/beat';
-import type { Sound } from '../core/chokes';
+import { type Beat, findSection, getTickCount, type SectionId } from '../core/beat';
 import type { Clock } from '../core/clock';
+import { HUMANIZE_TIME_SECONDS } from '../core/hitTiming';
+import { wrap } from '../core/math';
 import type { NoteEvent } from '../core/noteEvents';
-import { createPattern } from '../core/pattern';
+import {
+  getAbsoluteBar,
+  getPlayedBar,
+  type PlayedBar,
+  type PlayOrder,
+} from '../core/playOrder';
+import { createSequence } from '../core/sequence';
+import type { Sound } from '../core/sound';
+import { TICKS_PER_BAR, TICKS_PER_QUARTER_NOTE } from '../core/ticks';
 import {
   createTimeline,
-  getStepIndex,
-  getStepPosition,
-  quantizeTime,
+  getSwungPosition,
+  getTickPosition,
+  quantizePosition,
   updateTimeline,
 } from '../core/timeline';
 import type { LiveGraph } from './audioOutput';
 import type { PlaybackSource } from './hits';
+import { createOrderTracker, type OrderInputs, type OrderOptions } from './orderTracker';
 import type { PlayheadAnchor } from './playhead';
 import { createScheduler } from './scheduler';
 import type { SoundBank } from './soundBank';
+import { RENDER_MARGIN_SECONDS } from './voice';
 
 export const TICK_INTERVAL_MS = 25;
 const TICK_SECONDS = TICK_INTERVAL_MS / 1000;
 /** Time for the first hits to reach the audio thread. */
 export const START_DELAY_SECONDS = 0.04;
-/** Hits in the last half step of the count-in belong to step 0. */
-const EARLIEST_RECORDED_POSITION = -0.5;
+/** This close to a bar line, the next bar's first hits can no longer be cancelled. */
+const BAR_COMMIT_SECONDS = RENDER_MARGIN_SECONDS + HUMANIZE_TIME_SECONDS;
 
-export interface PlaybackInputs {
-  beat: Beat;
+export interface PlaybackInputs extends OrderInputs {
   bank: SoundBank;
   isMetronomeOn: boolean;
 }
 
-export interface PlaybackOptions {
+export interface PlaybackOptions extends OrderOptions {
   countInBars: number;
-  /** Infinity loops until stopped. */
-  loopCount: number;
 }
 
 /** Where a touch falls in what the player hears. */
 export interface TouchPosition {
-  /** The fractional absolute step. */
+  /** The fractional absolute tick. */
   position: number;
-  /** The nearest swung step; negative during the count-in. */
-  absoluteStep: number;
-  index: number;
+  /** The nearest swung grid line; negative during the count-in. */
+  absoluteTick: number;
+  /** How late the touch was for that grid line. */
+  offsetTicks: number;
+  /** The section that plays there; undefined during the count-in and after the song. */
+  sectionId: SectionId | undefined;
+  /** The grid line within that section. */
+  tick: number;
 }
 
-/** One run of the loop, from Play to Stop. */
+/** What is being heard. */
+export interface PlaybackPosition {
+  anchor: PlayheadAnchor;
+  /** The first bar until that starts; undefined once the last one is over. */
+  bar: PlayedBar | undefined;
+}
+
+/** One run of a loop or of the song, from Play to Stop. */
 export interface Playback {
   /** Applies changed inputs at the next tick, and a changed tempo from now on. */
   update(inputs: PlaybackInputs): void;
+  /** From the next bar line, plays the song from `partIndex` or, without it, loops the section. */
+  switchTo(partIndex: number | undefined): void;
   /** Schedules ahead, and returns the notes that have just become audible. */
   tick(): NoteEvent[];
-  getPlayheadAnchor(): PlayheadAnchor;
-  locateTouch(touchTimeMs: number): TouchPosition;
-  skipOccurrence(sound: Sound, absoluteStep: number): void;
-  /** The absolute step at which playback is over. */
-  endStep: number;
+  getPosition(): PlaybackPosition;
+  locateTouch(touchTimeMs: number, gridTicks: number): TouchPosition;
+  skipOccurrence(sound: Sound, absoluteTick: number): void;
 }
 
 interface PlaybackDependencies {
@@ -66,13 +86,9 @@ interface PlaybackDependencies {
   getLatencyMs(): number;
 }
 
-/** Volume and mute act on the mixer's gains, so they change no hit. */
-function omitLevels(beat: Beat) {
-  const tracks = beat.tracks.map(track => ({
-    ...track,
-    volume: undefined,
-    muted: undefined,
-  }));
+/** Volumes act on the mixer's gains, so they change no hit. */
+function omitVolumes(beat: Beat) {
+  const tracks = beat.tracks.map(track => ({ ...track, volume: undefined }));
   return { ...beat, masterVolume: undefined, tracks };
 }
 
@@ -80,7 +96,10 @@ function hasSameHits(a: PlaybackInputs, b: PlaybackInputs): boolean {
   return (
     a.bank === b.bank &&
     a.isMetronomeOn === b.isMetronomeOn &&
-    isEqual(omitLevels(a.beat), omitLevels(b.beat))
+    a.sectionId === b.sectionId &&
+    a.isSongLooping === b.isSongLooping &&
+    a.beat.arrangement === b.beat.arrangement &&
+    isEqual(omitVolumes(a.beat), omitVolumes(b.beat))
   );
 }
 
@@ -91,13 +110,13 @@ export function createPlayback(
 ): Playback {
   const { context, pool, metronome } = graph;
   const scheduler = createScheduler(pool);
-  const startStep = 0 - options.countInBars * STEPS_PER_BAR;
-  const endStep = options.loopCount * getStepCount(initialInputs.beat);
+  const orders = createOrderTracker(initialInputs, options);
+  const startTick = 0 - options.countInBars * TICKS_PER_BAR;
   let inputs = initialInputs;
   let timeline = createTimeline(
     inputs.beat,
     context.currentTime + START_DELAY_SECONDS,
-    startStep,
+    startTick,
   );
   let source: PlaybackSource | undefined;
   let reportedUntilSeconds = 0;
@@ -107,62 +126,94 @@ export function createPlayback(
     return context.currentTime - delayMs / 1000;
   }
 
+  function schedule(): void {
+    const order = orders.getOrder();
+    source ??= {
+      ...inputs,
+      sequence: createSequence(inputs.beat, { order, timeline, seed }),
+      metronome,
+      startTick,
+    };
+    scheduler.tick(source, context.currentTime);
+  }
+
+  /** Another next bar is scheduled at once, because the next tick may come after the bar line. */
+  function changeOrder(change: (currentBar: number) => void): void {
+    const currentBar = getAbsoluteBar(
+      getTickPosition(timeline, context.currentTime + BAR_COMMIT_SECONDS),
+    );
+    const getNextBar = (order: PlayOrder) => getPlayedBar(order, currentBar + 1);
+    const previousNextBar = getNextBar(orders.getOrder());
+    change(currentBar);
+    source = undefined;
+    if (!isEqual(previousNextBar, getNextBar(orders.getOrder()))) {
+      schedule();
+    }
+  }
+
+  function getPosition(): PlaybackPosition {
+    const wallTimeMs = clock.getTimeMs();
+    const position = getTickPosition(timeline, getHeardTime(wallTimeMs));
+    const absoluteBar = Math.max(0, getAbsoluteBar(position));
+    const bar = getPlayedBar(orders.getOrder(), absoluteBar);
+    const section = bar && findSection(inputs.beat, bar.sectionId);
+    const sectionTickCount = getTickCount(section ?? { bars: 1 });
+    const getStartTick = (barIndex: number) => (absoluteBar - barIndex) * TICKS_PER_BAR;
+    const anchor = {
+      wallTimeMs,
+      position,
+      tickMs: (timeline.quarterNoteSeconds * 1000) / TICKS_PER_QUARTER_NOTE,
+      sectionTickCount,
+      sectionStartTick: wrap(getStartTick(bar?.barIndex ?? 0), sectionTickCount),
+      songStartTick: bar?.song && getStartTick(bar.song.songBarIndex),
+      startTick,
+    };
+    return { anchor, bar };
+  }
+
   return {
-    endStep,
     update(next) {
       if (!hasSameHits(inputs, next)) {
         inputs = next;
         timeline = updateTimeline(timeline, next.beat, context.currentTime);
-        source = undefined;
+        changeOrder(currentBar => orders.update(next, currentBar));
       }
     },
+    switchTo: partIndex => changeOrder(currentBar => orders.switchTo(partIndex, currentBar)),
     tick() {
-      source ??= {
-        ...inputs,
-        sequence: { pattern: createPattern(inputs.beat), timeline, seed },
-        metronome,
-        startStep,
-        endStep,
-      };
+      schedule();
       const nowSeconds = context.currentTime;
-      scheduler.tick(source, nowSeconds);
       // Only imminent notes choke live hits, since an edit may remove later ones.
       pool.chokeBySequencedHits(
         scheduler.listNotesBetween(
           nowSeconds - TICK_SECONDS,
           nowSeconds + 1.5 * TICK_SECONDS,
         ),
-        inputs.beat.kitId,
+        inputs.beat,
       );
 
       const fromSeconds = reportedUntilSeconds;
       reportedUntilSeconds = getHeardTime(clock.getTimeMs()) + TICK_SECONDS / 2;
       return scheduler.listNotesBetween(fromSeconds, reportedUntilSeconds);
     },
-    getPlayheadAnchor() {
-      const wallTimeMs = clock.getTimeMs();
+    getPosition,
+    locateTouch(touchTimeMs, gridTicks) {
+      const position = getTickPosition(timeline, getHeardTime(touchTimeMs));
+      const nearestTick = quantizePosition(timeline, position, gridTicks);
+      // The last half cell of the count-in belongs to tick 0, whatever the swing.
+      const absoluteTick =
+        position >= -gridTicks / 2 ? Math.max(0, nearestTick) : nearestTick;
+      const bar = getPlayedBar(orders.getOrder(), getAbsoluteBar(absoluteTick));
       return {
-        wallTimeMs,
-        position: getStepPosition(timeline, getHeardTime(wallTimeMs)),
-        stepMs: timeline.stepSeconds * 1000,
-        stepCount: timeline.stepCount,
-        loopStartStep: timeline.loopStartStep,
-        startStep,
+        position,
+        absoluteTick,
+        offsetTicks: position - getSwungPosition(timeline, absoluteTick),
+        sectionId: bar?.sectionId,
+        tick: (bar?.barIndex ?? 0) * TICKS_PER_BAR + wrap(absoluteTick, TICKS_PER_BAR),
       };
     },
-    locateTouch(touchTimeMs) {
-      const timeSeconds = getHeardTime(touchTimeMs);
-      const position = getStepPosition(timeline, timeSeconds);
-      const nearestStep = quantizeTime(timeline, timeSeconds);
-      const absoluteStep =
-        position >= EARLIEST_RECORDED_POSITION
-          ? Math.max(0, nearestStep)
-          : nearestStep;
-      const index = getStepIndex(timeline, absoluteStep);
-      return { position, absoluteStep, index };
-    },
-    skipOccurrence(sound, absoluteStep) {
-      scheduler.skipOccurrence(sound, absoluteStep, context.currentTime);
+    skipOccurrence(sound, absoluteTick) {
+      scheduler.skipOccurrence(sound, absoluteTick, context.currentTime);
     },
   };
 }

@@ -3,14 +3,17 @@ import { wrap } from '../core/math';
 /** Lets the UI thread compute the audible position from `Date.now()` alone. */
 export interface PlayheadAnchor {
   wallTimeMs: number;
-  /** The fractional absolute step heard at `wallTimeMs`; negative during the count-in. */
+  /** The fractional absolute tick heard at `wallTimeMs`; negative during the count-in. */
   position: number;
-  stepMs: number;
-  stepCount: number;
-  /** An absolute step whose index in the loop is 0. */
-  loopStartStep: number;
-  /** The first step of playback: 0, or minus the length of the count-in. */
-  startStep: number;
+  tickMs: number;
+  /** The length of the section being heard. */
+  sectionTickCount: number;
+  /** The first absolute tick from 0 on which that section would start. */
+  sectionStartTick: number;
+  /** The absolute tick on which the song would have started; undefined in a loop. */
+  songStartTick: number | undefined;
+  /** The first tick of playback: 0, or minus the length of the count-in. */
+  startTick: number;
 }
 
 export function getAbsolutePosition(
@@ -18,10 +21,10 @@ export function getAbsolutePosition(
   wallTimeMs: number,
 ): number {
   'worklet';
-  return anchor.position + (wallTimeMs - anchor.wallTimeMs) / anchor.stepMs;
+  return anchor.position + (wallTimeMs - anchor.wallTimeMs) / anchor.tickMs;
 }
 
-/** The fractional index in the loop; 0 until the first step is heard. */
+/** The fractional tick in the section; 0 until the first tick is heard. */
 export function getLoopPosition(
   anchor: PlayheadAnchor,
   wallTimeMs: number,
@@ -30,5 +33,15 @@ export function getLoopPosition(
   const position = getAbsolutePosition(anchor, wallTimeMs);
   return position < 0
     ? 0
-    : wrap(position - anchor.loopStartStep, anchor.stepCount);
+    : wrap(position - anchor.sectionStartTick, anchor.sectionTickCount);
+}
+
+/** The fractional tick in the song. */
+export function getSongPosition(
+  anchor: PlayheadAnchor,
+  wallTimeMs: number,
+): number {
+  'worklet';
+  const position = Math.max(0, getAbsolutePosition(anchor, wallTimeMs));
+  return position - (anchor.songStartTick ?? position);
 }

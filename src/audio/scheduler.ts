@@ -1,8 +1,11 @@
-import type { Sound } from '../core/chokes';
+import isEqual from 'fast-deep-equal';
+
 import { createEventKey, type NoteEvent } from '../core/noteEvents';
-import { getStepPosition } from '../core/timeline';
+import { getLaneKey, type Sound } from '../core/sound';
+import { TICKS_PER_STEP } from '../core/ticks';
+import { getTickPosition } from '../core/timeline';
 import { createHits, type Hit, type PlaybackSource } from './hits';
-import { RENDER_MARGIN_SECONDS, type Voice, type VoiceSpec } from './voice';
+import { RENDER_MARGIN_SECONDS, type Voice } from './voice';
 import type { VoicePool } from './voicePool';
 
 /** The JS thread may stall for almost this long without a late hit. */
@@ -17,6 +20,9 @@ const LIVE_START_RESERVE = 8;
 /** A sounded hit is remembered this long, so that no edit can play it again. */
 const HISTORY_SECONDS = 1;
 const TIME_TOLERANCE_SECONDS = 1e-6;
+/** Swing and a played offset move a hit less than this far from its step. */
+const MAX_LATE_STEP_COUNT = 3;
+const MAX_EARLY_STEP_COUNT = 1;
 
 interface StartedHit {
   hit: Hit;
@@ -28,7 +34,7 @@ export interface Scheduler {
   /** Passing a different `source` object than last time reconciles the started voices with it. */
   tick(source: PlaybackSource, nowSeconds: number): void;
   /** Silences the one occurrence of `sound` that a live hit has already played. */
-  skipOccurrence(sound: Sound, absoluteStep: number, nowSeconds: number): void;
+  skipOccurrence(sound: Sound, absoluteTick: number, nowSeconds: number): void;
   /** The started notes with a time in (`fromSeconds`, `toSeconds`]. */
   listNotesBetween(fromSeconds: number, toSeconds: number): NoteEvent[];
 }
@@ -40,8 +46,9 @@ function isSameTime(aSeconds: number, bSeconds: number): boolean {
   );
 }
 
-function isSameSpec(a: VoiceSpec, b: VoiceSpec): boolean {
+function isSameHit({ spec: a, note }: Hit, { spec: b, note: otherNote }: Hit): boolean {
   return (
+    isEqual(note?.glides, otherNote?.glides) &&
     a.buffer === b.buffer &&
     a.gain === b.gain &&
     a.detuneCents === b.detuneCents &&
@@ -50,16 +57,27 @@ function isSameSpec(a: VoiceSpec, b: VoiceSpec): boolean {
   );
 }
 
+/** The hits that `source` now has on the steps of `started`, by key. */
+function mapCurrentHits(
+  source: PlaybackSource,
+  started: readonly StartedHit[],
+  includesMuted: boolean,
+): Map<string, Hit> {
+  const steps = new Set(started.map(({ hit }) => hit.absoluteStep));
+  const hits = [...steps].flatMap(step => createHits(source, step, { includesMuted }));
+  return new Map(hits.map(hit => [hit.key, hit]));
+}
+
 export function createScheduler(pool: VoicePool): Scheduler {
   const startedHits = new Map<string, StartedHit>();
-  /** Absolute step by key. */
+  /** Absolute tick by key. */
   const skippedKeys = new Map<string, number>();
   /** Hits of the steps before `nextStep` that have not started yet. */
   let queue: Hit[] = [];
   let nextStep = -Infinity;
   let currentSource: PlaybackSource | undefined;
 
-  function forgetOldHits(nowSeconds: number, firstStep: number): void {
+  function removeExpiredHits(nowSeconds: number, firstStep: number): void {
     startedHits.forEach(({ hit, voice }, key) => {
       if (
         hit.spec.timeSeconds < nowSeconds - HISTORY_SECONDS &&
@@ -68,8 +86,8 @@ export function createScheduler(pool: VoicePool): Scheduler {
         startedHits.delete(key);
       }
     });
-    skippedKeys.forEach((absoluteStep, key) => {
-      if (absoluteStep < firstStep) {
+    skippedKeys.forEach((absoluteTick, key) => {
+      if (absoluteTick < firstStep * TICKS_PER_STEP) {
         skippedKeys.delete(key);
       }
     });
@@ -80,23 +98,27 @@ export function createScheduler(pool: VoicePool): Scheduler {
     const active = [...startedHits.values()].filter(
       ({ voice }) => voice.sustainEndTimeSeconds > nowSeconds,
     );
-    const steps = new Set(active.map(({ hit }) => hit.absoluteStep));
-    const expectedHits = new Map(
-      [...steps]
-        .flatMap(step => createHits(source, step))
-        .map(hit => [hit.key, hit]),
-    );
+    const isSounding = ({ hit }: StartedHit) =>
+      hit.spec.timeSeconds <= nowSeconds + RENDER_MARGIN_SECONDS;
+
+    // A mute or a part's switch stops notes from starting, and cuts none.
+    const sounding = active.filter(isSounding);
+    const soundingHits = mapCurrentHits(source, sounding, true);
+    for (const { hit, voice } of sounding) {
+      const expected = soundingHits.get(hit.key);
+      if (expected !== undefined) {
+        voice.setEndTime(expected.spec.endTimeSeconds);
+      } else if (hit.note !== undefined && hit.note.trackKind !== 'drums') {
+        voice.setEndTime(nowSeconds);
+      }
+    }
 
     queue = [];
-    for (const { hit, voice } of active) {
-      const expected = expectedHits.get(hit.key);
-      if (hit.spec.timeSeconds <= nowSeconds + RENDER_MARGIN_SECONDS) {
-        if (expected !== undefined) {
-          voice.setEndTime(expected.spec.endTimeSeconds);
-        } else if (hit.note !== undefined && hit.note.trackKind !== 'drums') {
-          voice.setEndTime(nowSeconds);
-        }
-      } else if (!expected || !isSameSpec(hit.spec, expected.spec)) {
+    const pending = active.filter(started => !isSounding(started));
+    const pendingHits = mapCurrentHits(source, pending, false);
+    for (const { hit, voice } of pending) {
+      const expected = pendingHits.get(hit.key);
+      if (!expected || !isSameHit(hit, expected)) {
         voice.cancel();
         startedHits.delete(hit.key);
         // Less swing can move a pending hit into the past; it must still sound.
@@ -121,6 +143,7 @@ export function createScheduler(pool: VoicePool): Scheduler {
         return false;
       }
       if (
+        leadSeconds > LOOKAHEAD_SECONDS ||
         startBudget <= 0 ||
         (pendingBudget <= 0 && leadSeconds > URGENT_SECONDS)
       ) {
@@ -136,9 +159,10 @@ export function createScheduler(pool: VoicePool): Scheduler {
 
   function tick(source: PlaybackSource, nowSeconds: number): void {
     const { timeline } = source.sequence;
-    // Swing and rolls delay a hit by less than two steps.
-    const firstStep = Math.floor(getStepPosition(timeline, nowSeconds)) - 2;
-    const lastStep = getStepPosition(timeline, nowSeconds + LOOKAHEAD_SECONDS);
+    const getStep = (timeSeconds: number) =>
+      Math.floor(getTickPosition(timeline, timeSeconds) / TICKS_PER_STEP);
+    const firstStep = getStep(nowSeconds) - MAX_LATE_STEP_COUNT;
+    const lastStep = getStep(nowSeconds + LOOKAHEAD_SECONDS) + MAX_EARLY_STEP_COUNT;
 
     if (source !== currentSource) {
       currentSource = source;
@@ -147,7 +171,7 @@ export function createScheduler(pool: VoicePool): Scheduler {
     }
     nextStep = Math.max(nextStep, firstStep);
     if (nextStep <= lastStep) {
-      forgetOldHits(nowSeconds, firstStep);
+      removeExpiredHits(nowSeconds, firstStep);
       for (; nextStep <= lastStep; nextStep += 1) {
         queue.push(...createHits(source, nextStep));
       }
@@ -160,14 +184,13 @@ export function createScheduler(pool: VoicePool): Scheduler {
 
   return {
     tick,
-    skipOccurrence(sound, absoluteStep, nowSeconds) {
-      skippedKeys.set(createEventKey(sound, absoluteStep), absoluteStep);
-      // The live hit replaces the step's note, and on Bass any other pitch too.
+    skipOccurrence(sound, absoluteTick, nowSeconds) {
+      skippedKeys.set(createEventKey(sound, absoluteTick), absoluteTick);
+      // The live hit replaces the note on its tick and lane.
       startedHits.forEach(({ hit: { note }, voice }) => {
         if (
-          note?.absoluteStep === absoluteStep &&
-          note.trackKind === sound.trackKind &&
-          (note.voice === sound.voice || sound.trackKind === 'bass')
+          note?.absoluteTick === absoluteTick &&
+          getLaneKey(note) === getLaneKey(sound)
         ) {
           voice.cut(nowSeconds);
         }

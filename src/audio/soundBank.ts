@@ -1,8 +1,8 @@
 import type { Beat } from '../core/beat';
-import type { Sound } from '../core/chokes';
 import { convertVelocityToGain } from '../core/gain';
 import type { NoteEvent } from '../core/noteEvents';
-import type { DrumVoiceId, InstrumentId, KitId } from '../core/soundIds';
+import type { Sound } from '../core/sound';
+import type { InstrumentId, KitId } from '../core/soundIds';
 import { INSTRUMENTS, KITS } from '../sounds/catalog';
 import { getVoiceMix } from './mixLevels';
 import type { Samples } from './sampleCache';
@@ -48,7 +48,7 @@ export function selectSample(
   note: Sound & Pick<NoteEvent, 'velocity'>,
 ): { sampleFile: string } & Pick<VoiceSpec, 'detuneCents' | 'releaseSeconds'> {
   if (note.trackKind === 'drums') {
-    const voiceId = note.voice as DrumVoiceId;
+    const voiceId = note.voice;
     const { sampleFile } = KITS[kitId].voices[voiceId].layers.reduce(
       (selected, layer) =>
         note.velocity >= layer.minVelocity ? layer : selected,
@@ -60,7 +60,7 @@ export function selectSample(
       releaseSeconds: CUT_SECONDS,
     };
   }
-  const midiNote = Number(note.voice);
+  const { midiNote } = note;
   const { sampleFile, rootNote } = findNearestRoot(note.trackKind, midiNote);
   return {
     sampleFile,

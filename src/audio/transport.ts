@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { SectionId } from '../core/beat';
 import type { CancelTimer, Clock } from '../core/clock';
 import { createEventEmitter } from '../core/eventEmitter';
 import type { NoteEvent } from '../core/noteEvents';
@@ -10,6 +11,7 @@ import {
   type Playback,
   type PlaybackInputs,
   type PlaybackOptions,
+  type PlaybackPosition,
   TICK_INTERVAL_MS,
 } from './playback';
 import { getAbsolutePosition, type PlayheadAnchor } from './playhead';
@@ -17,18 +19,27 @@ import type { SoundLoader } from './soundLoader';
 
 /** The audio clock advances in blocks; smaller differences are that jitter, not drift. */
 const MAX_PLAYHEAD_DRIFT_MS = 25;
-/** Lets the last hits of a finite playback ring. */
-const TAIL_STEP_COUNT = 2;
 
 export interface TransportState {
   /** `starting` lasts until the context runs and the sounds are decoded. */
   status: 'stopped' | 'starting' | 'countIn' | 'playing';
   /** Changes during playback: copy it to a shared value instead of rendering from it. */
   playheadAnchor: PlayheadAnchor | undefined;
+  /** The section being heard. The selected one follows it at the next bar line. */
+  sectionId: SectionId | undefined;
+  /** The song's part being heard; undefined in a loop. */
+  partIndex: number | undefined;
 }
 
+const STOPPED_STATE: TransportState = {
+  status: 'stopped',
+  playheadAnchor: undefined,
+  sectionId: undefined,
+  partIndex: undefined,
+};
+
 export interface TransportTick {
-  /** The fractional absolute step being heard. */
+  /** The fractional absolute tick being heard. */
   position: number;
   /** The sequenced notes that have just become audible. */
   notes: NoteEvent[];
@@ -37,6 +48,7 @@ export interface TransportTick {
 export interface Transport {
   store: ReadonlyStore<TransportState>;
   subscribeToTicks(listener: (tick: TransportTick) => void): () => void;
+  /** During playback, changes to what `options` names at the next bar line. */
   start(options: PlaybackOptions): void;
   stop(): void;
   /** Call when a value of `getInputs` has changed. */
@@ -49,18 +61,21 @@ interface TransportDependencies {
   sounds: SoundLoader;
   clock: Clock;
   createSeed(): number;
+  /** Called before the first hit of a playback is scheduled. */
+  applyMix(): void;
   getLatencyMs(): number;
   getInputs(): Omit<PlaybackInputs, 'bank'>;
 }
 
 function isAnchorCurrent(published: PlayheadAnchor, actual: PlayheadAnchor) {
-  const driftSteps =
+  const driftTicks =
     getAbsolutePosition(published, actual.wallTimeMs) - actual.position;
   return (
-    published.stepMs === actual.stepMs &&
-    published.stepCount === actual.stepCount &&
-    published.loopStartStep === actual.loopStartStep &&
-    Math.abs(driftSteps * actual.stepMs) <= MAX_PLAYHEAD_DRIFT_MS
+    published.tickMs === actual.tickMs &&
+    published.sectionTickCount === actual.sectionTickCount &&
+    published.sectionStartTick === actual.sectionStartTick &&
+    published.songStartTick === actual.songStartTick &&
+    Math.abs(driftTicks * actual.tickMs) <= MAX_PLAYHEAD_DRIFT_MS
   );
 }
 
@@ -69,56 +84,62 @@ export function createTransport({
   sounds,
   clock,
   createSeed,
+  applyMix,
   getLatencyMs,
   getInputs,
 }: TransportDependencies): Transport {
-  const store = createStore<TransportState>(() => ({
-    status: 'stopped',
-    playheadAnchor: undefined,
-  }));
+  const store = createStore(() => STOPPED_STATE);
   const ticks = createEventEmitter<TransportTick>();
   let requestedOptions: PlaybackOptions | undefined;
   let playback: Playback | undefined;
   let cancelTick: CancelTimer | undefined;
 
-  function stop(): void {
+  /** Ends playback and lets the sounding voices ring out. */
+  function finish(): void {
     cancelTick?.();
     requestedOptions = undefined;
     playback = undefined;
-    output.getRunningGraph()?.pool.cutAll();
     if (store.getState().status !== 'stopped') {
-      store.setState({ status: 'stopped', playheadAnchor: undefined });
+      store.setState(STOPPED_STATE);
     }
   }
 
-  function publishPosition(anchor: PlayheadAnchor): void {
+  function stop(): void {
+    output.getRunningGraph()?.pool.cutAll();
+    finish();
+  }
+
+  function publishPosition({ anchor, bar }: PlaybackPosition): void {
     const published = store.getState();
     const isCountIn =
-      anchor.startStep < 0 &&
+      anchor.startTick < 0 &&
       anchor.position < 0 &&
       published.status !== 'playing';
     const status = isCountIn ? 'countIn' : 'playing';
+    const sectionId = bar?.sectionId;
+    const partIndex = bar?.song?.partIndex;
     if (
       status !== published.status ||
+      sectionId !== published.sectionId ||
+      partIndex !== published.partIndex ||
       published.playheadAnchor === undefined ||
       !isAnchorCurrent(published.playheadAnchor, anchor)
     ) {
-      store.setState({ status, playheadAnchor: anchor });
+      store.setState({ status, playheadAnchor: anchor, sectionId, partIndex });
     }
   }
 
   function tick(current: Playback): void {
-    const anchor = current.getPlayheadAnchor();
-    const isFinished = anchor.position >= current.endStep + TAIL_STEP_COUNT;
+    const position = current.getPosition();
     // The system can stop the context without reporting an interruption.
-    if (isFinished || output.getRunningGraph() === undefined) {
-      stop();
+    if (position.bar === undefined || output.getRunningGraph() === undefined) {
+      finish();
       return;
     }
     cancelTick = clock.setTimer(() => tick(current), TICK_INTERVAL_MS);
     const notes = current.tick();
-    publishPosition(anchor);
-    ticks.emit({ position: anchor.position, notes });
+    publishPosition(position);
+    ticks.emit({ position: position.anchor.position, notes });
   }
 
   function startWhenReady(): void {
@@ -133,6 +154,7 @@ export function createTransport({
     ) {
       stop();
     } else if (graph && bank && status !== 'loading') {
+      applyMix();
       playback = createPlayback(
         { graph, clock, seed: createSeed(), getLatencyMs },
         { ...getInputs(), bank },
@@ -160,7 +182,8 @@ export function createTransport({
     store,
     subscribeToTicks: ticks.subscribe,
     start(options) {
-      if (store.getState().status !== 'stopped') {
+      if (playback !== undefined) {
+        playback.switchTo(options.partIndex);
         return;
       }
       output.run();

@@ -1,6 +1,6 @@
-import { isChokedBy, type Sound } from '../core/chokes';
+import { type BeatSounds, isChokedBy } from '../core/chokes';
 import type { NoteEvent } from '../core/noteEvents';
-import type { KitId } from '../core/soundIds';
+import type { Sound } from '../core/sound';
 import type { MixerGraph } from './mixerGraph';
 import { startVoice, type Voice, type VoiceSpec } from './voice';
 import type { BaseAudioContext } from './webAudio';
@@ -29,9 +29,9 @@ export interface VoicePool {
   countPendingVoices(): number;
   start(spec: VoiceSpec, sound: Sound | undefined, origin: VoiceOrigin): Voice;
   /** Ends the other sounding voices that `liveVoice`, playing `sound`, chokes. */
-  chokeByLiveHit(liveVoice: Voice, sound: Sound, kitId: KitId): void;
+  chokeByLiveHit(liveVoice: Voice, sound: Sound, beat: BeatSounds): void;
   /** Ends the live drum hits that sequenced `notes` choke. Held keys keep sounding. */
-  chokeBySequencedHits(notes: readonly NoteEvent[], kitId: KitId): void;
+  chokeBySequencedHits(notes: readonly NoteEvent[], beat: BeatSounds): void;
   cutAll(): void;
   cancelAll(): void;
 }
@@ -99,10 +99,10 @@ export function createVoicePool(
     candidates: PoolEntry[],
     later: Sound,
     timeSeconds: number,
-    kitId: KitId,
+    beat: BeatSounds,
   ): void {
     for (const { voice, sound } of candidates) {
-      if (sound !== undefined && isChokedBy(sound, later, kitId)) {
+      if (sound !== undefined && isChokedBy(sound, later, beat)) {
         voice.cut(timeSeconds);
       }
     }
@@ -127,14 +127,14 @@ export function createVoicePool(
       startCount += 1;
       return voice;
     },
-    chokeByLiveHit(liveVoice, later, kitId) {
+    chokeByLiveHit(liveVoice, later, beat) {
       const { timeSeconds } = liveVoice.spec;
       const others = entries.filter(
         ({ voice }) => voice !== liveVoice && isSounding(voice, timeSeconds),
       );
-      choke(others, later, timeSeconds, kitId);
+      choke(others, later, timeSeconds, beat);
     },
-    chokeBySequencedHits(notes, kitId) {
+    chokeBySequencedHits(notes, beat) {
       if (notes.length === 0) {
         return;
       }
@@ -145,7 +145,7 @@ export function createVoicePool(
         const earlier = liveDrums.filter(
           ({ voice }) => voice.spec.timeSeconds < note.timeSeconds,
         );
-        choke(earlier, note, note.timeSeconds, kitId);
+        choke(earlier, note, note.timeSeconds, beat);
       }
     },
     cutAll() {

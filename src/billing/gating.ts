@@ -1,10 +1,18 @@
 import isEqual from 'fast-deep-equal';
 
-import { type Beat, findTrack } from '../core/beat';
+import {
+  type Beat,
+  findTrack,
+  getPresetId,
+  hasNotes,
+  type PadSound,
+} from '../core/beat';
 import {
   type InstrumentId,
   isInstrumentId,
   type KitId,
+  PRESET_IDS,
+  type PresetId,
   TRACK_KINDS,
   type TrackKind,
 } from '../core/soundIds';
@@ -19,6 +27,8 @@ export interface GatedChange {
   origin: 'edit' | 'history';
 }
 
+type BeatSounds = Pick<Beat, 'kitId' | 'tracks'>;
+
 export function isKitLocked(kitId: KitId, isPro: boolean): boolean {
   return !isPro && KITS[kitId].proOnly;
 }
@@ -27,48 +37,95 @@ export function isInstrumentLocked(id: InstrumentId, isPro: boolean): boolean {
   return !isPro && INSTRUMENTS[id].proOnly;
 }
 
-/** The drums track is locked when the beat's kit is. */
+/** Only the default preset of a free instrument is free. */
+export function isPresetLocked(
+  id: InstrumentId,
+  presetId: PresetId,
+  isPro: boolean,
+): boolean {
+  return isInstrumentLocked(id, isPro) || (!isPro && presetId !== PRESET_IDS[id][0]);
+}
+
+function isProPad(pad: PadSound): boolean {
+  return pad.kind === 'kit' && isKitLocked(pad.kitId, false);
+}
+
+function listPads(beat: BeatSounds, kind: TrackKind): [string, PadSound][] {
+  return Object.entries(findTrack(beat, kind)?.padSounds ?? {});
+}
+
+/** A key for each Pro sound that the track plays, or would play once added. */
+function listProSounds(beat: BeatSounds, kind: TrackKind): string[] {
+  if (isInstrumentId(kind)) {
+    const presetId = getPresetId(beat, kind);
+    return isPresetLocked(kind, presetId, false) ? [presetId] : [];
+  }
+  const padKeys = listPads(beat, kind)
+    .filter(([, pad]) => isProPad(pad))
+    .map(entry => JSON.stringify(entry));
+  return isKitLocked(beat.kitId, false) ? [beat.kitId, ...padKeys] : padKeys;
+}
+
+/** A track is locked when its kit, a borrowed pad or its preset is. */
 export function isTrackLocked(
-  beat: Pick<Beat, 'kitId'>,
+  beat: BeatSounds,
   kind: TrackKind,
   isPro: boolean,
 ): boolean {
-  return isInstrumentId(kind)
-    ? isInstrumentLocked(kind, isPro)
-    : isKitLocked(beat.kitId, isPro);
+  return !isPro && listProSounds(beat, kind).length > 0;
 }
 
 export function canAddBeat(savedCount: number, isPro: boolean): boolean {
   return isPro || savedCount < FREE_BEAT_LIMIT;
 }
 
-/** Everything about a track that a lock protects: all but volume and mute. */
+/** What a lock protects: all but volume, mute and the way back to free sounds. */
 function getProtectedFields(beat: Beat, kind: TrackKind) {
   const track = findTrack(beat, kind);
-  return track && { ...track, volume: null, muted: null, bars: beat.bars };
+  return (
+    track && {
+      ...track,
+      volume: null,
+      muted: null,
+      presetId: null,
+      padSounds: listPads(beat, kind).filter(([, pad]) => !isProPad(pad)),
+      sections: beat.sections
+        .filter(({ notes }) => notes[kind] !== undefined)
+        .map(({ id, bars, notes }) => [id, bars, notes[kind]]),
+    }
+  );
 }
 
-function isLockedKitSelected({ before, after, origin }: GatedChange): boolean {
-  if (before.kitId === after.kitId || !isKitLocked(after.kitId, false)) {
-    return false;
-  }
-  const revertsSwitchToFreeKit =
-    origin === 'history' && !isKitLocked(before.kitId, false);
-  return !revertsSwitchToFreeKit;
+function isProSoundSelected(change: GatedChange, kind: TrackKind): boolean {
+  const before = listProSounds(change.before, kind);
+  const after = listProSounds(change.after, kind);
+  const revertsSwitchToFreeSound =
+    change.origin === 'history' && before.every(key => after.includes(key));
+  return after.some(key => !before.includes(key)) && !revertsSwitchToFreeSound;
 }
 
-function isLockedTrackChanged({ before, after }: GatedChange): boolean {
-  return TRACK_KINDS.some(
-    kind =>
-      [before, after].some(beat => isTrackLocked(beat, kind, false)) &&
-      !isEqual(
-        getProtectedFields(before, kind),
-        getProtectedFields(after, kind),
-      ),
+/** An empty row holds no work, so it can always be removed, and that can be undone. */
+function isEmptyRowRemoval({ before, after, origin }: GatedChange, kind: TrackKind) {
+  return (
+    !hasNotes(before, kind) &&
+    !hasNotes(after, kind) &&
+    (findTrack(after, kind) === undefined ||
+      (origin === 'history' && findTrack(before, kind) === undefined))
+  );
+}
+
+function isLockedTrackChanged({ before, after }: GatedChange, kind: TrackKind) {
+  return (
+    [before, after].some(beat => isTrackLocked(beat, kind, false)) &&
+    !isEqual(getProtectedFields(before, kind), getProtectedFields(after, kind))
   );
 }
 
 /** Compares the two versions of the beat, so it covers every kind of edit. */
 export function isProRequired(change: GatedChange): boolean {
-  return isLockedKitSelected(change) || isLockedTrackChanged(change);
+  return TRACK_KINDS.some(
+    kind =>
+      !(isInstrumentId(kind) && isEmptyRowRemoval(change, kind)) &&
+      (isProSoundSelected(change, kind) || isLockedTrackChanged(change, kind)),
+  );
 }

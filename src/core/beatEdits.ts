@@ -1,15 +1,20 @@
 import {
-  type BarCount,
   type Beat,
+  BEAT_DEFAULTS,
   BPM_RANGE,
-  type Step,
-  STEPS_PER_BAR,
+  QUANTIZE_RANGE,
   SWING_RANGE,
   VOLUME_RANGE,
 } from './beat';
+import { omitDefaults } from './defaults';
 import { clamp } from './math';
 import type { ScaleLock } from './scales';
 import type { KitId } from './soundIds';
+
+/** A field that is changed to undefined or to its default is removed. */
+export function updateBeat(beat: Beat, changes: Partial<Beat>): Beat {
+  return omitDefaults({ ...beat, ...changes }, BEAT_DEFAULTS);
+}
 
 export function setBpm(beat: Beat, bpm: number): Beat {
   return { ...beat, bpm: clamp(Math.round(bpm), BPM_RANGE) };
@@ -21,6 +26,11 @@ export function setSwing(beat: Beat, swing: number): Beat {
 
 export function setHumanize(beat: Beat, humanize: boolean): Beat {
   return { ...beat, humanize };
+}
+
+export function setQuantizeStrength(beat: Beat, strength: number): Beat {
+  const quantizeStrength = clamp(Math.round(strength), QUANTIZE_RANGE);
+  return updateBeat(beat, { quantizeStrength });
 }
 
 export function setKit(beat: Beat, kitId: KitId): Beat {
@@ -36,46 +46,5 @@ export function setScaleLock(
   beat: Beat,
   scaleLock: ScaleLock | undefined,
 ): Beat {
-  const edited = { ...beat, scaleLock };
-  if (scaleLock === undefined) {
-    delete edited.scaleLock;
-  }
-  return edited;
-}
-
-function copyFirstBar(steps: Step[]): Step[] {
-  const copies = steps.map(step => ({
-    ...step,
-    index: step.index + STEPS_PER_BAR,
-  }));
-  return [...steps, ...copies];
-}
-
-function dropSecondBar(steps: Step[]): Step[] {
-  return steps
-    .filter(step => step.index < STEPS_PER_BAR)
-    .map(step =>
-      (step.lengthInSteps ?? 1) > STEPS_PER_BAR
-        ? { ...step, lengthInSteps: STEPS_PER_BAR }
-        : step,
-    );
-}
-
-/** Going to 2 bars copies bar 1 into bar 2. Going to 1 bar drops bar 2. */
-export function setBars(beat: Beat, bars: BarCount): Beat {
-  if (bars === beat.bars) {
-    return beat;
-  }
-  const resizeSteps = bars === 2 ? copyFirstBar : dropSecondBar;
-  const tracks = beat.tracks.map(track => ({
-    ...track,
-    steps: resizeSteps(track.steps),
-  }));
-  return { ...beat, bars, tracks };
-}
-
-export function countSecondBarSteps(beat: Beat): number {
-  return beat.tracks
-    .flatMap(track => track.steps)
-    .filter(step => step.index >= STEPS_PER_BAR).length;
+  return updateBeat(beat, { scaleLock });
 }

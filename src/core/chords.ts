@@ -2,7 +2,7 @@ import { detect } from '@tonaljs/chord-detect';
 import { transpose } from '@tonaljs/pitch-distance';
 import { get as getScaleType } from '@tonaljs/scale-type';
 
-import { MIDI_NOTE_RANGE } from './beat';
+import { MIDI_NOTE_RANGE } from './notes';
 import { formatPitchClassName } from './pitch';
 import {
   getMode,

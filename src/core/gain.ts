@@ -1,4 +1,5 @@
-import { VELOCITY_RANGE, VOLUME_RANGE } from './beat';
+import { VOLUME_RANGE } from './beat';
+import { VELOCITY_RANGE } from './notes';
 
 export const GHOST_VELOCITY_RATIO = 0.35;
 

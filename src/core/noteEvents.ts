@@ -1,232 +1,167 @@
-import { VELOCITY_RANGE } from './beat';
-import type { Sound } from './chokes';
-import { GHOST_VELOCITY_RATIO } from './gain';
-import { clamp } from './math';
-import type { Pattern, PatternNote } from './pattern';
-import { combineHash, convertHashToFraction } from './random';
-import { getStepIndex, getStepTime, type Timeline } from './timeline';
+import { getPadSound } from './beat';
+import {
+  continuesPreviousVoice,
+  findChoker,
+  getReleaseTick,
+  isGlide,
+} from './hitNeighbors';
+import {
+  getHitTime,
+  getHitVelocity,
+  getReleaseTime,
+  isPlayed,
+} from './hitTiming';
+import type { PitchedNote } from './notes';
+import { getAbsoluteBar } from './playOrder';
+import {
+  findTrackBar,
+  getAbsoluteTick,
+  type HitOccurrence,
+  isDrumMuted,
+  type Sequence,
+} from './sequence';
+import { type DrumSound, getSoundKey, type Sound } from './sound';
+import { TRACK_KINDS, type TrackKind } from './soundIds';
+import { TICKS_PER_BAR, TICKS_PER_QUARTER_NOTE, TICKS_PER_STEP } from './ticks';
 
-const HUMANIZE_TIME_SECONDS = 0.01;
-const HUMANIZE_VELOCITY_RATIO = 0.1;
-/** No drum sample rings longer, even tuned down an octave. */
-const CHOKE_SEARCH_SECONDS = 10;
+/** No pad rings longer, even tuned down an octave. */
+const MAX_RING_SECONDS = { kit: 10, sample: 60 };
 
-/** Keeps the three random values of one hit independent. */
-const RANDOM_STREAMS = { probability: 0, time: 1, velocity: 2 };
-
-/** One hit of one note on one pass of the loop. */
-export interface NoteEvent extends Sound {
-  /** Identifies the hit across edits and tempo changes. */
-  key: string;
-  absoluteStep: number;
+/** A later note that bends a voice to its pitch. */
+export interface Glide {
   timeSeconds: number;
-  /** When the release starts, chokes included. Infinity lets the sample ring out. */
-  endTimeSeconds: number;
-  /** After humanize and ghost; fractional, and below 1 for a soft ghost step. */
+  midiNote: number;
   velocity: number;
 }
 
-export interface Sequence {
-  pattern: Pattern;
-  timeline: Timeline;
-  /** Humanize and probability are functions of this integer and the hit. */
-  seed: number;
-  /**
-   * For a file that loops: its length in steps. Random values repeat after it,
-   * so a note that rings past the end is choked by the hit at the file's start.
-   */
-  periodInSteps?: number;
+/** One voice: a hit of one note on one pass of its section. */
+export type NoteEvent = Sound & {
+  /** Identifies the hit across edits and tempo changes. */
+  key: string;
+  /** The hit's position on the grid; fractional within a roll. */
+  absoluteTick: number;
+  timeSeconds: number;
+  /** When the release starts, chokes and glides included. Infinity lets the sample ring out. */
+  endTimeSeconds: number;
+  /** After humanize and ghost; fractional, and below 1 for a soft ghost note. */
+  velocity: number;
+  /** In time order. The notes that glide have no events of their own. */
+  glides?: Glide[];
+};
+
+type VoiceEnding = Pick<NoteEvent, 'endTimeSeconds' | 'glides'>;
+
+export function createEventKey(sound: Sound, noteTick: number): string {
+  return `${noteTick}:${getSoundKey(sound)}:0`;
 }
 
-export function createEventKey(
-  sound: Sound,
-  absoluteStep: number,
-  ratchetIndex = 0,
-): string {
-  return `${absoluteStep}:${sound.trackKind}:${sound.voice}:${ratchetIndex}`;
-}
-
-function getStepInPeriod({ periodInSteps }: Sequence, absoluteStep: number) {
-  return periodInSteps === undefined
-    ? absoluteStep
-    : absoluteStep % periodInSteps;
-}
-
-function getRandomFraction(
+function getDrumEnding(
   sequence: Sequence,
-  noteHash: number,
-  absoluteStep: number,
-  stream: number,
-): number {
-  const stepHash = combineHash(
-    combineHash(sequence.seed, noteHash),
-    getStepInPeriod(sequence, absoluteStep),
-  );
-  return convertHashToFraction(combineHash(stepHash, stream));
+  occurrence: HitOccurrence,
+  { voice }: DrumSound,
+): VoiceEnding {
+  const ringSeconds = MAX_RING_SECONDS[getPadSound(sequence.beat, voice).kind];
+  const ringTicks =
+    (ringSeconds / sequence.timeline.quarterNoteSeconds) * TICKS_PER_QUARTER_NOTE;
+  const lastTick = getAbsoluteTick(occurrence) + ringTicks;
+  const choker = findChoker(sequence, occurrence, lastTick);
+  return { endTimeSeconds: choker ? getHitTime(sequence, choker) : Infinity };
 }
 
-function isPlayed(sequence: Sequence, note: PatternNote, absoluteStep: number) {
-  if (note.probability === 100) {
-    return true;
-  }
-  const stream = RANDOM_STREAMS.probability;
-  const draw = getRandomFraction(
-    sequence,
-    note.voiceHash,
-    absoluteStep,
-    stream,
-  );
-  return draw * 100 < note.probability;
-}
-
-/** A roll moves as one, so that its hits stay evenly spaced. */
-function getHumanizeSeconds(
+function getPitchedEnding(
   sequence: Sequence,
-  note: PatternNote,
-  absoluteStep: number,
-): number {
-  if (!sequence.pattern.humanize) {
-    return 0;
+  occurrence: HitOccurrence,
+): VoiceEnding {
+  const next = findChoker(sequence, occurrence, getReleaseTick(occurrence));
+  if (next === undefined || !isGlide(occurrence, next)) {
+    const chokeTime = next ? getHitTime(sequence, next) : Infinity;
+    const releaseTime = getReleaseTime(sequence, occurrence);
+    return { endTimeSeconds: Math.min(releaseTime, chokeTime) };
   }
-  const stream = RANDOM_STREAMS.time;
-  const draw = getRandomFraction(
-    sequence,
-    note.timingHash,
-    absoluteStep,
-    stream,
-  );
-  const offsetSeconds = (draw * 2 - 1) * HUMANIZE_TIME_SECONDS;
-  // Nothing sounds before the start of playback or of the file.
-  return getStepInPeriod(sequence, absoluteStep) === 0
-    ? Math.max(0, offsetSeconds)
-    : offsetSeconds;
+  const { endTimeSeconds, glides = [] } = getPitchedEnding(sequence, next);
+  const glide = {
+    timeSeconds: getHitTime(sequence, next),
+    midiNote: (next.hit.note as PitchedNote).midiNote,
+    velocity: getHitVelocity(sequence, next),
+  };
+  return { endTimeSeconds, glides: [glide, ...glides] };
 }
 
-/** A roll divides the swung step evenly, so it never runs into the next step. */
-function getHitTime(
+function createNoteEvent(
   sequence: Sequence,
-  note: PatternNote,
-  absoluteStep: number,
-  ratchetIndex: number,
-): number {
-  const stepTime = getStepTime(sequence.timeline, absoluteStep);
-  const hitTime = stepTime + getHumanizeSeconds(sequence, note, absoluteStep);
-  if (ratchetIndex === 0) {
-    return hitTime;
-  }
-  const spanSeconds =
-    getStepTime(sequence.timeline, absoluteStep + 1) - stepTime;
-  return hitTime + (spanSeconds * ratchetIndex) / note.ratchetCount;
+  occurrence: HitOccurrence,
+): NoteEvent {
+  const { hit, bar } = occurrence;
+  const { sound } = hit;
+  const timeSeconds = getHitTime(sequence, occurrence);
+  const ending =
+    sound.trackKind === 'drums'
+      ? getDrumEnding(sequence, occurrence, sound)
+      : getPitchedEnding(sequence, occurrence);
+  return {
+    ...sound,
+    ...ending,
+    key: `${bar.sectionStartTick + hit.note.tick}:${hit.soundKey}:${hit.ratchetIndex}`,
+    absoluteTick: getAbsoluteTick(occurrence),
+    timeSeconds,
+    endTimeSeconds: Math.max(timeSeconds, ending.endTimeSeconds),
+    velocity: getHitVelocity(sequence, occurrence),
+  };
 }
 
-function getHitVelocity(
+/** The hits that start a voice unless they are muted. */
+function listAttacks(
   sequence: Sequence,
-  note: PatternNote,
-  absoluteStep: number,
-  ratchetIndex: number,
-): number {
-  let velocity = note.step.velocity;
-  if (sequence.pattern.humanize) {
-    const stream = RANDOM_STREAMS.velocity + ratchetIndex;
-    const draw = getRandomFraction(
-      sequence,
-      note.voiceHash,
-      absoluteStep,
-      stream,
-    );
-    const ratio = 1 + (draw * 2 - 1) * HUMANIZE_VELOCITY_RATIO;
-    velocity = clamp(velocity * ratio, VELOCITY_RANGE);
-  }
-  return note.step.ghost ? velocity * GHOST_VELOCITY_RATIO : velocity;
-}
-
-/**
- * The time of the first hit that chokes this one, or Infinity. Hits are ordered
- * by grid position, so humanize never decides whether one chokes another.
- */
-function findChokeTime(
-  sequence: Sequence,
-  note: PatternNote,
-  absoluteStep: number,
-  ratchetIndex: number,
-): number {
-  const { timeline } = sequence;
-  if (note.chokersByIndex === undefined) {
-    return Infinity;
-  }
-  const searchStepCount = Math.min(
-    note.lengthInSteps,
-    CHOKE_SEARCH_SECONDS / timeline.stepSeconds,
-  );
-  let chokeTime = Infinity;
-  for (
-    let offset = 0;
-    offset <= searchStepCount && chokeTime === Infinity;
-    offset += 1
-  ) {
-    const step = absoluteStep + offset;
-    const chokers = note.chokersByIndex[getStepIndex(timeline, step)] ?? [];
-    for (const choker of chokers) {
-      const nextRatchetIndex =
-        offset > 0
-          ? 0
-          : Math.floor(
-              (ratchetIndex * choker.ratchetCount) / note.ratchetCount,
-            ) + 1;
-      if (
-        nextRatchetIndex < choker.ratchetCount &&
-        isPlayed(sequence, choker, step)
-      ) {
-        const hitTime = getHitTime(sequence, choker, step, nextRatchetIndex);
-        chokeTime = Math.min(chokeTime, hitTime);
+  kind: TrackKind,
+  fromTick: number,
+  toTick: number,
+): HitOccurrence[] {
+  const attacks: HitOccurrence[] = [];
+  const firstBar = Math.max(0, getAbsoluteBar(fromTick));
+  for (let absoluteBar = firstBar; absoluteBar * TICKS_PER_BAR < toTick; absoluteBar += 1) {
+    const bar = findTrackBar(sequence, kind, absoluteBar);
+    if (bar === undefined) {
+      continue;
+    }
+    const barTick = absoluteBar * TICKS_PER_BAR;
+    const start = Math.max(fromTick, barTick) - bar.sectionStartTick;
+    const end = Math.min(toTick, barTick + TICKS_PER_BAR) - bar.sectionStartTick;
+    for (let step = Math.floor(start / TICKS_PER_STEP); step * TICKS_PER_STEP < end; step += 1) {
+      for (const hit of bar.hits.byStep[step] ?? []) {
+        const occurrence = { hit, bar };
+        if (
+          hit.position >= start &&
+          hit.position < end &&
+          isPlayed(sequence, occurrence) &&
+          !continuesPreviousVoice(sequence, occurrence)
+        ) {
+          attacks.push(occurrence);
+        }
       }
     }
   }
-  return chokeTime;
+  return attacks;
 }
 
-function getReleaseTime(
-  sequence: Sequence,
-  note: PatternNote,
-  absoluteStep: number,
-): number {
-  return note.lengthInSteps === Infinity
-    ? Infinity
-    : getStepTime(sequence.timeline, absoluteStep + note.lengthInSteps);
+function isMuted({ beat }: Sequence, { hit: { sound }, bar }: HitOccurrence) {
+  return (
+    bar.isMuted || (sound.trackKind === 'drums' && isDrumMuted(beat, sound.voice))
+  );
 }
 
 /**
- * The hits of absolute steps `fromStep` (inclusive) to `toStep` (exclusive), in
- * time order. Playback and every export format use this function, and equal
- * arguments give equal events.
+ * The audible hits from `fromTick` (inclusive) to `toTick` (exclusive), in time
+ * order. Playback and every export format use this function, and equal
+ * arguments give equal events. A hit belongs to the range by its grid position.
  */
 export function createNoteEvents(
   sequence: Sequence,
-  fromStep: number,
-  toStep: number,
+  fromTick: number,
+  toTick: number,
+  { includesMuted = false } = {},
 ): NoteEvent[] {
-  const events: NoteEvent[] = [];
-  for (let step = Math.max(0, fromStep); step < toStep; step += 1) {
-    const index = getStepIndex(sequence.timeline, step);
-    for (const note of sequence.pattern.notesByIndex[index] ?? []) {
-      const hitCount = isPlayed(sequence, note, step) ? note.ratchetCount : 0;
-      for (let ratchetIndex = 0; ratchetIndex < hitCount; ratchetIndex += 1) {
-        const timeSeconds = getHitTime(sequence, note, step, ratchetIndex);
-        const endTimeSeconds = Math.min(
-          getReleaseTime(sequence, note, step),
-          findChokeTime(sequence, note, step, ratchetIndex),
-        );
-        events.push({
-          key: createEventKey(note, step, ratchetIndex),
-          trackKind: note.trackKind,
-          voice: note.voice,
-          absoluteStep: step,
-          timeSeconds,
-          endTimeSeconds: Math.max(timeSeconds, endTimeSeconds),
-          velocity: getHitVelocity(sequence, note, step, ratchetIndex),
-        });
-      }
-    }
-  }
-  return events.sort((a, b) => a.timeSeconds - b.timeSeconds);
+  return TRACK_KINDS.flatMap(kind => listAttacks(sequence, kind, fromTick, toTick))
+    .filter(occurrence => includesMuted || !isMuted(sequence, occurrence))
+    .map(occurrence => createNoteEvent(sequence, occurrence))
+    .sort((a, b) => a.timeSeconds - b.timeSeconds);
 }

@@ -1,6 +1,6 @@
 import { note as parseNote } from '@tonaljs/pitch-note';
 
-import { MIDI_NOTE_RANGE } from './beat';
+import { MIDI_NOTE_RANGE } from './notes';
 import { clamp } from './math';
 import {
   getPitchClass,

@@ -4,6 +4,14 @@ export type KitId = (typeof KIT_IDS)[number];
 export const INSTRUMENT_IDS = ['bass', 'synth', 'epiano'] as const;
 export type InstrumentId = (typeof INSTRUMENT_IDS)[number];
 
+/** The first preset of each instrument is its default. */
+export const PRESET_IDS = {
+  bass: ['finger', '808', 'upright'],
+  synth: ['saw', 'pad', 'pluck', 'bell'],
+  epiano: ['tine', 'piano', 'organ'],
+} as const satisfies Record<InstrumentId, readonly string[]>;
+export type PresetId = (typeof PRESET_IDS)[InstrumentId][number];
+
 export const TRACK_KINDS = ['drums', ...INSTRUMENT_IDS] as const;
 export type TrackKind = (typeof TRACK_KINDS)[number];
 

@@ -1,98 +1,97 @@
-import { type Beat, getStepCount, STEPS_PER_BEAT } from './beat';
+import type { Beat } from './beat';
 import { wrap } from './math';
+import { TICKS_PER_QUARTER_NOTE, TICKS_PER_STEP } from './ticks';
 
 /**
- * Maps steps to audio time. An absolute step counts from the start of playback
- * and never wraps; count-in steps are negative. Times come from the anchor,
+ * Maps ticks to audio time. An absolute tick counts from the start of playback
+ * and never wraps; count-in ticks are negative. Times come from the anchor,
  * never from accumulated sums, so they do not drift.
  */
 export interface Timeline {
   anchorTimeSeconds: number;
-  /** The fractional absolute step at `anchorTimeSeconds`. */
-  anchorStep: number;
-  stepSeconds: number;
+  /** The fractional absolute tick at `anchorTimeSeconds`. */
+  anchorTick: number;
+  quarterNoteSeconds: number;
   swing: number;
-  stepCount: number;
-  /** An absolute step whose index in the loop is 0. */
-  loopStartStep: number;
 }
 
-type BeatTiming = Pick<Beat, 'bpm' | 'swing' | 'bars'>;
+type BeatTiming = Pick<Beat, 'bpm' | 'swing'>;
 
-export function getStepSeconds(bpm: number): number {
-  return 60 / bpm / STEPS_PER_BEAT;
-}
-
-export function getLoopSeconds(beat: Pick<Beat, 'bpm' | 'bars'>): number {
-  return getStepCount(beat) * getStepSeconds(beat.bpm);
-}
-
-/** A timeline on which absolute step `startStep` falls at `startTimeSeconds`. */
+/** A timeline on which absolute tick `startTick` falls at `startTimeSeconds`. */
 export function createTimeline(
   beat: BeatTiming,
-  startTimeSeconds: number,
-  startStep = 0,
+  startTimeSeconds = 0,
+  startTick = 0,
 ): Timeline {
   return {
     anchorTimeSeconds: startTimeSeconds,
-    anchorStep: startStep,
-    stepSeconds: getStepSeconds(beat.bpm),
+    anchorTick: startTick,
+    quarterNoteSeconds: 60 / beat.bpm,
     swing: beat.swing,
-    stepCount: getStepCount(beat),
-    loopStartStep: 0,
   };
 }
 
-/** The fractional absolute step at `timeSeconds`, without swing. */
-export function getStepPosition(
+/** The fractional absolute tick at `timeSeconds`, without swing. */
+export function getTickPosition(
   timeline: Timeline,
   timeSeconds: number,
 ): number {
-  const elapsedSeconds = timeSeconds - timeline.anchorTimeSeconds;
-  return timeline.anchorStep + elapsedSeconds / timeline.stepSeconds;
+  const quarterNoteCount =
+    (timeSeconds - timeline.anchorTimeSeconds) / timeline.quarterNoteSeconds;
+  return timeline.anchorTick + quarterNoteCount * TICKS_PER_QUARTER_NOTE;
 }
 
-/** The time of a whole absolute step. Swing delays odd steps by up to half a step. */
-export function getStepTime(timeline: Timeline, absoluteStep: number): number {
-  const swingSteps = absoluteStep % 2 === 0 ? 0 : (timeline.swing / 100) * 0.5;
-  const offsetSteps = absoluteStep + swingSteps - timeline.anchorStep;
-  return timeline.anchorTimeSeconds + offsetSteps * timeline.stepSeconds;
+/** The inverse of `getTickPosition`. */
+export function getPositionTime(timeline: Timeline, position: number): number {
+  const quarterNoteCount =
+    (position - timeline.anchorTick) / TICKS_PER_QUARTER_NOTE;
+  return (
+    timeline.anchorTimeSeconds + quarterNoteCount * timeline.quarterNoteSeconds
+  );
 }
 
-export function getStepIndex(timeline: Timeline, absoluteStep: number): number {
-  return wrap(absoluteStep - timeline.loopStartStep, timeline.stepCount);
+/** Swing delays the odd steps by up to half a step, and no tick between steps. */
+export function getSwungPosition(
+  { swing }: Pick<Timeline, 'swing'>,
+  tick: number,
+): number {
+  const isOddStep = wrap(tick, 2 * TICKS_PER_STEP) === TICKS_PER_STEP;
+  return isOddStep ? tick + (swing / 100) * (TICKS_PER_STEP / 2) : tick;
 }
 
-/** The absolute step whose swung time is nearest to `timeSeconds`. */
-export function quantizeTime(timeline: Timeline, timeSeconds: number): number {
-  let step = Math.floor(getStepPosition(timeline, timeSeconds)) - 1;
+/** The time of a note on `absoluteTick`, swing included. */
+export function getTickTime(timeline: Timeline, absoluteTick: number): number {
+  return getPositionTime(timeline, getSwungPosition(timeline, absoluteTick));
+}
+
+/** The multiple of `gridTicks` whose swung position is nearest to `position`. */
+export function quantizePosition(
+  timeline: Pick<Timeline, 'swing'>,
+  position: number,
+  gridTicks: number,
+): number {
+  let tick = (Math.floor(position / gridTicks) - 1) * gridTicks;
   const getDistance = (candidate: number) =>
-    Math.abs(getStepTime(timeline, candidate) - timeSeconds);
-  while (getDistance(step + 1) <= getDistance(step)) {
-    step += 1;
+    Math.abs(getSwungPosition(timeline, candidate) - position);
+  while (getDistance(tick + gridTicks) <= getDistance(tick)) {
+    tick += gridTicks;
   }
-  return step;
+  return tick;
 }
 
 /**
- * Applies the beat's tempo, swing and length from `timeSeconds` on, keeping
- * the position in the loop. Returns `timeline` itself when none of them changed.
+ * Applies the beat's tempo and swing from `timeSeconds` on, keeping the
+ * position. Returns `timeline` itself when neither changed.
  */
 export function updateTimeline(
   timeline: Timeline,
   beat: BeatTiming,
   timeSeconds: number,
 ): Timeline {
-  const position = getStepPosition(timeline, timeSeconds);
+  const position = getTickPosition(timeline, timeSeconds);
   const updated = createTimeline(beat, timeSeconds, position);
-  if (
-    updated.stepSeconds === timeline.stepSeconds &&
-    updated.swing === timeline.swing &&
-    updated.stepCount === timeline.stepCount
-  ) {
-    return timeline;
-  }
-  const currentStep = Math.max(0, Math.floor(position));
-  const loopStartStep = currentStep - getStepIndex(timeline, currentStep);
-  return { ...updated, loopStartStep };
+  const isUnchanged =
+    updated.quarterNoteSeconds === timeline.quarterNoteSeconds &&
+    updated.swing === timeline.swing;
+  return isUnchanged ? timeline : updated;
 }

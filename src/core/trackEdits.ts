@@ -2,15 +2,19 @@ import {
   type Beat,
   createTrack,
   findTrack,
-  type Step,
+  getTrackDefaults,
+  hasNotes,
+  type Section,
   type Track,
   type VoiceMix,
   VOLUME_RANGE,
 } from './beat';
+import { omitDefaults } from './defaults';
 import { clamp } from './math';
 import {
   type DrumVoiceId,
   type InstrumentId,
+  type PresetId,
   TRACK_KINDS,
   type TrackKind,
 } from './soundIds';
@@ -26,35 +30,47 @@ export function addTrack(beat: Beat, kind: TrackKind): Beat {
   return { ...beat, tracks };
 }
 
-export function removeTrack(beat: Beat, kind: InstrumentId): Beat {
-  return { ...beat, tracks: beat.tracks.filter(track => track.kind !== kind) };
+/** Adds a track for each kind that has notes and no track. */
+export function addMissingTracks(beat: Beat): Beat {
+  return TRACK_KINDS.filter(kind => hasNotes(beat, kind)).reduce(addTrack, beat);
 }
 
-/** Applies `update` to the track of `kind`, adding the track first if needed. */
-function updateTrack(
+/** Removes the track with its notes in every section. */
+export function removeTrack(beat: Beat, kind: InstrumentId): Beat {
+  const omitNotes = (section: Section): Section =>
+    section.notes[kind] === undefined
+      ? section
+      : { ...section, notes: omitDefaults({ ...section.notes, [kind]: undefined }) };
+  return {
+    ...beat,
+    tracks: beat.tracks.filter(track => track.kind !== kind),
+    sections: beat.sections.map(omitNotes) as Beat['sections'],
+  };
+}
+
+/**
+ * Applies `update` to the track of `kind`, adding the track first if needed.
+ * A field that is changed to undefined or to its default is removed.
+ */
+export function updateTrack(
   beat: Beat,
   kind: TrackKind,
   update: (track: Track) => Track,
 ): Beat {
   const tracks = addTrack(beat, kind).tracks.map(track =>
-    track.kind === kind ? update(track) : track,
+    track.kind === kind
+      ? omitDefaults(update(track), getTrackDefaults(kind))
+      : track,
   );
   return { ...beat, tracks };
 }
 
-export function updateSteps(
+export function setPreset(
   beat: Beat,
-  trackKind: TrackKind,
-  update: (steps: Step[]) => Step[],
+  instrumentId: InstrumentId,
+  presetId: PresetId,
 ): Beat {
-  return updateTrack(beat, trackKind, track => ({
-    ...track,
-    steps: update(track.steps),
-  }));
-}
-
-export function clearTrack(beat: Beat, kind: TrackKind): Beat {
-  return updateSteps(beat, kind, () => []);
+  return updateTrack(beat, instrumentId, track => ({ ...track, presetId }));
 }
 
 export function setTrackVolume(

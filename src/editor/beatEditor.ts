@@ -1,19 +1,39 @@
 import isEqual from 'fast-deep-equal';
-import { temporal } from 'zundo';
 import { createStore } from 'zustand/vanilla';
 
-import type { Beat, BeatEdit, BeatMetadata } from '../core/beat';
+import {
+  type Beat,
+  type BeatEdit,
+  type BeatMetadata,
+  findSection,
+  type Section,
+  type SectionId,
+} from '../core/beat';
+import { createEventEmitter } from '../core/eventEmitter';
+import { findLimitOfEdit, type Limit } from '../core/limits';
 import type { ReadonlyStore } from '../core/readonlyStore';
-
-const HISTORY_LIMIT = 100;
+import {
+  getRowKey,
+  GRID_TICKS,
+  type Row,
+  type RowGrid,
+  type RowGrids,
+} from '../core/rows';
+import type { Sound } from '../core/sound';
+import {
+  addEntry,
+  EMPTY_HISTORY,
+  type HistoryEntry,
+  type HistoryState,
+  mergeSectionEntries,
+} from './history';
 
 export interface EditorState {
   beat: Beat;
-}
-
-export interface HistoryState {
-  pastStates: readonly unknown[];
-  futureStates: readonly unknown[];
+  /** The section that Pads, Keys and the Sequencer play and edit. It always exists. */
+  sectionId: SectionId;
+  /** Where each row's new notes land. They are not saved. */
+  rowGrids: RowGrids;
 }
 
 export interface BeatChange {
@@ -28,19 +48,25 @@ export interface BeatChange {
  */
 export type ChangeGuard = (change: BeatChange, retry: () => void) => boolean;
 
-/** Consecutive edits with the same group, such as a take or a drag, undo as one. */
+/** Consecutive edits with the same group, such as a pass of a take or a drag, undo as one. */
 export type UndoGroup = symbol;
 
 export interface BeatEditor {
   store: ReadonlyStore<EditorState>;
   history: ReadonlyStore<HistoryState>;
   getBeat(): Beat;
-  /** Replaces the beat and clears the history. */
+  getSection(): Section;
+  /** Replaces the beat, selects its first section and clears the history. */
   load(beat: Beat): void;
-  /** Returns false when the guard refused the edit. */
+  /** Returns false when the guard or a limit refused the edit. */
   apply(edit: BeatEdit, group?: UndoGroup): boolean;
+  subscribeToLimits(listener: (exceededLimit: Limit) => void): () => void;
   undo(): void;
   redo(): void;
+  /** Returns a function that makes the edits to the selected section since now one undo entry. */
+  beginSectionEntry(): () => void;
+  selectSection(sectionId: SectionId): void;
+  setRowGrid(row: Row, grid: RowGrid): void;
   /** Changes the beat and its whole history, so that undo never reverts a name. */
   setMetadata(metadata: Partial<BeatMetadata>): void;
 }
@@ -49,30 +75,53 @@ export function createUndoGroup(): UndoGroup {
   return Symbol('undo group');
 }
 
+export function getSelectedSection({ beat, sectionId }: EditorState): Section {
+  return findSection(beat, sectionId) ?? beat.sections[0];
+}
+
+export function getRowGridTicks(state: EditorState, row: Row | Sound): number {
+  return GRID_TICKS[state.rowGrids[getRowKey(row)] ?? 'straight'];
+}
+
+function createEditorState(beat: Beat): EditorState {
+  return { beat, sectionId: beat.sections[0].id, rowGrids: {} };
+}
+
+/** `sectionId` if the beat has it, or else the section before it. */
+function findNearestSectionId(beat: Beat, sectionId: SectionId): SectionId {
+  const earlier = beat.sections.filter(({ id }) => id < sectionId).at(-1);
+  return (findSection(beat, sectionId) ?? earlier ?? beat.sections[0]).id;
+}
+
+/** The section that differs between the versions, when exactly one does. */
+function findChangedSectionId(before: Beat, after: Beat): SectionId | undefined {
+  const changed = after.sections.filter(
+    section => !isEqual(section, findSection(before, section.id)),
+  );
+  return changed.length === 1 ? changed[0]?.id : undefined;
+}
+
 export function createBeatEditor(
   initialBeat: Beat,
   isChangeAllowed: ChangeGuard,
 ): BeatEditor {
-  const store = createStore<EditorState>()(
-    temporal(() => ({ beat: initialBeat }), { limit: HISTORY_LIMIT }),
-  );
-  const history = store.temporal;
+  const store = createStore(() => createEditorState(initialBeat));
+  const history = createStore(() => EMPTY_HISTORY);
+  const exceededLimits = createEventEmitter<Limit>();
   let currentGroup: UndoGroup | undefined;
+  let editCount = 0;
 
   function getBeat(): Beat {
     return store.getState().beat;
   }
 
-  function setBeatWithoutHistory(beat: Beat): void {
-    history.getState().pause();
-    store.setState({ beat });
-    history.getState().resume();
+  function setBeat(beat: Beat, sectionId = store.getState().sectionId): void {
+    store.setState({ beat, sectionId: findNearestSectionId(beat, sectionId) });
   }
 
-  function load(beat: Beat): void {
-    currentGroup = undefined;
-    setBeatWithoutHistory(beat);
-    history.getState().clear();
+  function createEntry(): HistoryEntry {
+    editCount += 1;
+    return { beat: getBeat(), editNumber: editCount };
   }
 
   function apply(edit: BeatEdit, group?: UndoGroup): boolean {
@@ -81,53 +130,87 @@ export function createBeatEditor(
     if (isEqual(before, after)) {
       return true;
     }
+    const limit = findLimitOfEdit(before, after);
+    if (limit !== undefined) {
+      exceededLimits.emit(limit);
+      return false;
+    }
     const retry = () => apply(edit, group);
     if (!isChangeAllowed({ before, after, origin: 'edit' }, retry)) {
       return false;
     }
-    if (group !== undefined && group === currentGroup) {
-      setBeatWithoutHistory(after);
-    } else {
+    if (group === undefined || group !== currentGroup) {
       currentGroup = group;
-      store.setState({ beat: after });
+      history.setState(state => addEntry(state, createEntry()));
     }
+    setBeat(after);
     return true;
   }
 
-  function moveInHistory(direction: 'undo' | 'redo'): void {
-    const { pastStates, futureStates } = history.getState();
-    const after = (direction === 'undo' ? pastStates : futureStates).at(
-      -1,
-    )?.beat;
-    const retry = () => moveInHistory(direction);
-    if (
-      after !== undefined &&
-      isChangeAllowed({ before: getBeat(), after, origin: 'history' }, retry)
-    ) {
+  function moveInHistory(from: 'past' | 'future', to: 'past' | 'future'): void {
+    const stacks = history.getState();
+    const entry = stacks[from].at(-1);
+    if (entry === undefined) {
+      return;
+    }
+    const change = { before: getBeat(), after: entry.beat };
+    const retry = () => moveInHistory(from, to);
+    if (isChangeAllowed({ ...change, origin: 'history' }, retry)) {
       currentGroup = undefined;
-      history.getState()[direction]();
+      history.setState({
+        [from]: stacks[from].slice(0, -1),
+        [to]: [...stacks[to], { ...entry, beat: change.before }],
+      });
+      // An undo must not change a section unseen.
+      setBeat(change.after, findChangedSectionId(change.before, change.after));
     }
   }
 
+  function beginSectionEntry(): () => void {
+    const { sectionId } = store.getState();
+    const firstEditNumber = editCount + 1;
+    currentGroup = undefined;
+    return () => {
+      currentGroup = undefined;
+      history.setState(({ past }) => ({
+        past: mergeSectionEntries(past, createEntry(), sectionId, firstEditNumber),
+      }));
+    };
+  }
+
   function setMetadata(metadata: Partial<BeatMetadata>): void {
-    const updateState = ({ beat }: Partial<EditorState>) => ({
-      beat: beat && { ...beat, ...metadata },
+    const updateEntry = (entry: HistoryEntry) => ({
+      ...entry,
+      beat: { ...entry.beat, ...metadata },
     });
-    history.setState(({ pastStates, futureStates }) => ({
-      pastStates: pastStates.map(updateState),
-      futureStates: futureStates.map(updateState),
+    history.setState(({ past, future }) => ({
+      past: past.map(updateEntry),
+      future: future.map(updateEntry),
     }));
-    setBeatWithoutHistory({ ...getBeat(), ...metadata });
+    setBeat({ ...getBeat(), ...metadata });
   }
 
   return {
     store,
     history,
     getBeat,
-    load,
+    getSection: () => getSelectedSection(store.getState()),
+    load(beat) {
+      currentGroup = undefined;
+      history.setState(EMPTY_HISTORY);
+      store.setState(createEditorState(beat));
+    },
     apply,
-    undo: () => moveInHistory('undo'),
-    redo: () => moveInHistory('redo'),
+    subscribeToLimits: exceededLimits.subscribe,
+    undo: () => moveInHistory('past', 'future'),
+    redo: () => moveInHistory('future', 'past'),
+    beginSectionEntry,
+    selectSection: sectionId => setBeat(getBeat(), sectionId),
+    setRowGrid(row, grid) {
+      store.setState(({ rowGrids }) => ({
+        rowGrids: { ...rowGrids, [getRowKey(row)]: grid },
+      }));
+    },
     setMetadata,
   };
 }

@@ -1,15 +1,13 @@
 import { findOnsetsMs, measurePeak } from '../../../dev/testing/signal';
-import { createTestBeat, fillRow } from '../../../dev/testing/testBeats';
+import { createTestBeat, fillRow, putTestSteps } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
-import { setBars, setBpm, setSwing } from '../../core/beatEdits';
+import { setBpm, setSwing } from '../../core/beatEdits';
+import { clearTrack } from '../../core/noteEdits';
+import { setSectionBars } from '../../core/sectionEdits';
 import { DRUM_VOICE_IDS } from '../../core/soundIds';
-import { clearCell, cycleCell } from '../../core/stepEdits';
 import { getLoopPosition } from '../playhead';
 
-const createRimCell = index => ({
-  row: { trackKind: 'drums', voice: 'rim' },
-  index,
-});
+const addRimOnStep4 = beat => putTestSteps(beat, [{ index: 4, voice: 'rim' }]);
 
 async function startPlayback(steps, fields) {
   const studio = await openTestEditor({ beat: createTestBeat(steps, fields) });
@@ -82,7 +80,7 @@ describe('the loop', () => {
 });
 
 describe('the metronome', () => {
-  it('clicks on every beat while it is on', async () => {
+  it('clicks on every quarter note while it is on', async () => {
     const studio = await openTestEditor();
     studio.engine.setMetronomeOn(true);
     studio.engine.play();
@@ -133,7 +131,7 @@ describe('edits during playback', () => {
   it('plays a step that was added 51 ms before its time', async () => {
     const studio = await startPlayback([]);
     studio.advanceTo(449);
-    studio.editor.apply(beat => cycleCell(beat, createRimCell(4)));
+    studio.editor.apply(addRimOnStep4);
     studio.advanceTo(1000);
     expect(studio.listStartTimesMs()).toEqual([500]);
   });
@@ -141,7 +139,7 @@ describe('edits during playback', () => {
   it('leaves out a step that was removed 51 ms before its time', async () => {
     const studio = await startPlayback([{ index: 4, voice: 'rim' }]);
     studio.advanceTo(449);
-    studio.editor.apply(beat => clearCell(beat, createRimCell(4)));
+    studio.editor.apply(beat => clearTrack(beat, 'A', 'drums'));
     studio.advanceTo(1000);
     expect(measurePeak((await studio.render()).left)).toBe(0);
   });
@@ -170,7 +168,7 @@ describe('edits during playback', () => {
   it('keeps its position when a second bar is added', async () => {
     const studio = await startPlayback([]);
     studio.advanceTo(2250);
-    studio.editor.apply(beat => cycleCell(setBars(beat, 2), createRimCell(4)));
+    studio.editor.apply(beat => addRimOnStep4(setSectionBars(beat, 'A', 2)));
     studio.advanceTo(7000);
     expect(studio.listStartTimesMs()).toEqual([2500, 6500]);
   });
@@ -193,7 +191,7 @@ describe('edits during playback', () => {
     ]);
     studio.advanceTo(500);
     studio.editor.apply(beat =>
-      clearCell(beat, { row: { trackKind: 'bass' }, index: 0 }),
+      clearTrack(beat, 'A', 'bass'),
     );
     studio.advanceTo(1000);
     expect(measurePeak((await studio.render()).left, 0.65, 1)).toBe(0);
@@ -269,7 +267,7 @@ describe('the playhead', () => {
     const { playheadAnchor } = studio.engine.transport.store.getState();
     expect(
       getLoopPosition(playheadAnchor, studio.clock.getTimeMs()),
-    ).toBeCloseTo(6);
+    ).toBeCloseTo(6 * 240);
   });
 
   it('is not published again during steady playback', async () => {

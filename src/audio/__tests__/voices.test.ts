@@ -57,7 +57,7 @@ describe('Stop', () => {
 
 it('fades a released key without a click', async () => {
   const studio = await openTestEditor();
-  const note = studio.engine.playNote({ trackKind: 'bass', voice: '36' }, 100);
+  const note = studio.engine.playNote({ trackKind: 'bass', midiNote: 36 }, 100);
   studio.advanceTo(500);
   note.release();
   studio.advanceTo(1000);
@@ -69,9 +69,9 @@ it('fades a released key without a click', async () => {
 
 it('ends a live Bass note when the next one starts', async () => {
   const studio = await openTestEditor();
-  studio.engine.playNote({ trackKind: 'bass', voice: '36' }, 100);
+  studio.engine.playNote({ trackKind: 'bass', midiNote: 36 }, 100);
   studio.advanceTo(200);
-  studio.engine.playNote({ trackKind: 'bass', voice: '43' }, 100);
+  studio.engine.playNote({ trackKind: 'bass', midiNote: 43 }, 100);
   studio.advanceTo(400);
   expect(
     studio.listVoices().map(voice => Math.round(voice.stopTimeMs)),

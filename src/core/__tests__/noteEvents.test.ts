@@ -1,17 +1,16 @@
 import { createTestBeat, fillRow } from '../../../dev/testing/testBeats';
 import { createNoteEvents } from '../noteEvents';
-import { createPattern } from '../pattern';
-import { createTimeline } from '../timeline';
+import { createLoopOrder } from '../playOrder';
+import { createSequence } from '../sequence';
 
 function createEvents(steps, fields = {}, { passCount = 1, ...options } = {}) {
   const beat = createTestBeat(steps, fields);
-  const sequence = {
-    pattern: createPattern(beat),
-    timeline: createTimeline(beat, 0),
+  const sequence = createSequence(beat, {
+    order: createLoopOrder(beat.sections[0]),
     seed: 1,
     ...options,
-  };
-  return createNoteEvents(sequence, 0, 16 * passCount);
+  });
+  return createNoteEvents(sequence, 0, 3840 * passCount);
 }
 
 const listTimes = events => events.map(event => event.timeSeconds);
@@ -34,7 +33,7 @@ describe('humanize', () => {
     { passCount: 50 },
   );
   const offsetsMs = events.map(
-    event => event.timeSeconds * 1000 - event.absoluteStep * 125,
+    event => event.timeSeconds * 1000 - (event.absoluteTick / 240) * 125,
   );
 
   it('spreads timing over ±10 ms', () => {
@@ -159,7 +158,7 @@ describe('chokes', () => {
     const [first, last] = createEvents(
       steps,
       { humanize: true },
-      { periodInSteps: 16 },
+      { periodTicks: 3840 },
     );
     expect(last.endTimeSeconds).toBeCloseTo(2 + first.timeSeconds, 9);
   });
@@ -200,7 +199,7 @@ describe('probability', () => {
       { index: 0, voice: 'snare', probability: 50, ratchetCount: 3 },
     ];
     const events = createEvents(steps, {}, { passCount: 20 });
-    const playedSteps = new Set(events.map(event => event.absoluteStep));
+    const playedSteps = new Set(events.map(event => Math.floor(event.absoluteTick / 240)));
     expect(events).toHaveLength(playedSteps.size * 3);
   });
 });

@@ -42,7 +42,7 @@ it('starts a new entry when a group continues after an undo', () => {
 it('adds no entry for an edit that changes nothing', () => {
   const editor = createEditor();
   editor.apply(createBpmEdit(120));
-  expect(editor.history.getState().pastStates).toHaveLength(0);
+  expect(editor.history.getState().past).toHaveLength(0);
 });
 
 it('keeps the last 100 entries', () => {

@@ -4,27 +4,25 @@ import { useStore } from 'zustand';
 
 import { Text } from '../../components/Text';
 import { useApplication } from '../../context/ApplicationContext';
-import { STEPS_PER_BAR, STEPS_PER_BEAT } from '../../core/beat';
+import { QUARTER_NOTES_PER_BAR, TICKS_PER_QUARTER_NOTE } from '../../core/ticks';
 import { HAIRLINE, useColors } from '../../theme';
-
-const BEATS_PER_BAR = STEPS_PER_BAR / STEPS_PER_BEAT;
 
 /** One numbered cell for each click of the count-in, filled as it sounds. */
 export function CountInDisplay() {
   const { transport } = useApplication().engine;
   const colors = useColors();
-  const startStep = useStore(
+  const startTick = useStore(
     transport.store,
-    state => state.playheadAnchor?.startStep ?? 0,
+    state => state.playheadAnchor?.startTick ?? 0,
   );
   const [clickIndex, setClickIndex] = useState(-1);
 
   useEffect(
     () =>
       transport.subscribeToTicks(({ position }) =>
-        setClickIndex(Math.floor((position - startStep) / STEPS_PER_BEAT)),
+        setClickIndex(Math.floor((position - startTick) / TICKS_PER_QUARTER_NOTE)),
       ),
-    [transport, startStep],
+    [transport, startTick],
   );
 
   const heardStyle = {
@@ -33,7 +31,7 @@ export function CountInDisplay() {
   };
   return (
     <View accessible aria-label="Counting in" style={styles.row}>
-      {Array.from({ length: -startStep / STEPS_PER_BEAT }, (_, index) => {
+      {Array.from({ length: -startTick / TICKS_PER_QUARTER_NOTE }, (_, index) => {
         const isHeard = index <= clickIndex;
         return (
           <View
@@ -48,7 +46,7 @@ export function CountInDisplay() {
               color={isHeard ? 'background' : 'textSecondary'}
               maxFontSizeMultiplier={1}
             >
-              {(index % BEATS_PER_BAR) + 1}
+              {(index % QUARTER_NOTES_PER_BAR) + 1}
             </Text>
           </View>
         );

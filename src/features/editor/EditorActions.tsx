@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useApplication } from '../../context/ApplicationContext';
-import { hasSteps } from '../../core/beat';
+import { hasNotes } from '../../core/beat';
 import { EDITOR_MARGIN, EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
 
 /** Undo, Redo, Export and Save, at the end of the header. */
@@ -15,17 +15,17 @@ export function EditorActions() {
   const { editor, proAccess } = useApplication();
   const canUndo = useStore(
     editor.history,
-    state => state.pastStates.length > 0,
+    state => state.past.length > 0,
   );
   const canRedo = useStore(
     editor.history,
-    state => state.futureStates.length > 0,
+    state => state.future.length > 0,
   );
 
   function openExport() {
     const openSheet = () => navigation.navigate('Export');
     // An empty beat goes to the sheet, which says why it cannot be exported.
-    if (hasSteps(editor.getBeat())) {
+    if (hasNotes(editor.getBeat())) {
       proAccess.requirePro(openSheet);
     } else {
       openSheet();

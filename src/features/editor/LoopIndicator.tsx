@@ -14,8 +14,8 @@ import { useStore } from 'zustand';
 import { createPaint } from '../../components/createPaint';
 import { useElementSize } from '../../components/useElementSize';
 import { useApplication } from '../../context/ApplicationContext';
-import { useBeat } from '../../context/useBeat';
-import { getStepCount, STEPS_PER_BAR, STEPS_PER_BEAT } from '../../core/beat';
+import { useSection } from '../../context/useSection';
+import { STEPS_PER_BAR, STEPS_PER_QUARTER_NOTE, TICKS_PER_STEP } from '../../core/ticks';
 import { HAIRLINE, useColors } from '../../theme';
 import { CountInDisplay } from './CountInDisplay';
 import { usePlayhead } from './usePlayhead';
@@ -30,7 +30,7 @@ function getTickHeight(stepIndex: number): number {
   if (stepIndex % STEPS_PER_BAR === 0) {
     return 18;
   }
-  return stepIndex % STEPS_PER_BEAT === 0 ? 12 : 6;
+  return stepIndex % STEPS_PER_QUARTER_NOTE === 0 ? 12 : 6;
 }
 
 function createTickPicture(width: number, stepCount: number, color: string) {
@@ -51,7 +51,7 @@ function createTickPicture(width: number, stepCount: number, color: string) {
 function LoopScale({ width }: { width: number }) {
   const { recorder } = useApplication();
   const { border, foreground, recording } = useColors();
-  const stepCount = useBeat(getStepCount);
+  const stepCount = useSection(section => section.bars * STEPS_PER_BAR);
   const isRecording = useStore(recorder.store, state => state.isRecording);
   const playhead = usePlayhead();
 
@@ -63,7 +63,7 @@ function LoopScale({ width }: { width: number }) {
       ] as const,
     [width, stepCount, border, foreground],
   );
-  const playheadX = useDerivedValue(() => (playhead.get() / stepCount) * width);
+  const playheadX = useDerivedValue(() => (playhead.get() / TICKS_PER_STEP / stepCount) * width);
   const elapsedRect = useDerivedValue(() => ({
     x: 0,
     y: 0,

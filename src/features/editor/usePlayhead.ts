@@ -7,17 +7,18 @@ import {
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { getLoopPosition, type PlayheadAnchor } from '../../audio/playhead';
-import type { TransportState } from '../../audio/transport';
 import { useApplication } from '../../context/ApplicationContext';
+import { useSection } from '../../context/useSection';
 
 const NO_POSITION = -1;
 
 /**
- * The fractional step being heard, or −1 while stopped or counting in. It
- * advances on the UI thread and causes no render.
+ * The fractional tick being heard in the selected section, or −1 while that is
+ * not playing. It advances on the UI thread and causes no render.
  */
 export function usePlayhead(): SharedValue<number> {
   const { engine } = useApplication();
+  const selectedId = useSection(section => section.id);
   const position = useSharedValue(NO_POSITION);
   const anchor = useSharedValue<PlayheadAnchor | undefined>(undefined);
 
@@ -31,15 +32,16 @@ export function usePlayhead(): SharedValue<number> {
   const frameCallback = useFrameCallback(updatePosition, false);
 
   useEffect(() => {
-    function followTransport({ status, playheadAnchor }: TransportState) {
-      const isPlaying = status === 'playing';
+    function followTransport() {
+      const { status, sectionId, playheadAnchor } = engine.transport.store.getState();
+      const isPlaying = status === 'playing' && sectionId === selectedId;
       anchor.set(isPlaying ? playheadAnchor : undefined);
       frameCallback.setActive(isPlaying);
       scheduleOnUI(updatePosition);
     }
-    followTransport(engine.transport.store.getState());
+    followTransport();
     return engine.transport.store.subscribe(followTransport);
-  }, [engine, anchor, frameCallback, updatePosition]);
+  }, [engine, selectedId, anchor, frameCallback, updatePosition]);
 
   return position;
 }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import type { Size } from '../../components/useElementSize';
-import { VELOCITY_RANGE } from '../../core/beat';
+import { VELOCITY_RANGE } from '../../core/notes';
 import type { KitId } from '../../core/soundIds';
 import { TYPOGRAPHY, useColors, useFontScale } from '../../theme';
 import { createPadPicture } from './padArtwork';

@@ -1,0 +1,17 @@
+/**
+ * `value` without the fields that are undefined or equal to their entry in
+ * `defaults`. Returns `value` itself when it has none.
+ */
+export function omitDefaults<Value extends object>(
+  value: Value,
+  defaults: object = {},
+): Value {
+  let result = value;
+  for (const key in value) {
+    if (value[key] === undefined || value[key] === (defaults as Value)[key]) {
+      result = { ...result };
+      delete result[key];
+    }
+  }
+  return result;
+}
