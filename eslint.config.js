@@ -7,10 +7,10 @@ const LAYERS = [
   ['features'],
   ['context', 'navigation', 'components'],
   ['theme', 'platform'],
-  ['library', 'export', 'recording'],
+  ['library', 'export', 'recording', 'sampler'],
   ['audio', 'editor'],
   ['billing', 'settings'],
-  ['storage', 'sounds'],
+  ['storage', 'samples', 'sounds'],
   ['core'],
 ];
 

@@ -1,0 +1,15 @@
+export interface DecodedAudio {
+  sampleRate: number;
+  channels: Float32Array[];
+}
+
+/** The audio engine's decoder, for MP3, FLAC and compressed WAV. Both calls reject a bad file. */
+export interface AudioFileDecoder {
+  /** Counts the frames of an MP3 without decoding them. */
+  getDurationSeconds(path: string): Promise<number>;
+  /**
+   * Decodes the whole file into memory at `sampleRate`. The phone interpolates
+   * poorly, so for playback that must be the file's rate or divide it.
+   */
+  decodeFile(path: string, sampleRate: number): Promise<DecodedAudio>;
+}

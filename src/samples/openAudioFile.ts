@@ -1,0 +1,80 @@
+import type { AudioCodec } from '../core/audioCodec';
+import type { FileSystem } from '../core/fileSystem';
+import type { AudioFileDecoder } from './audioFileDecoder';
+import type { AudioSource } from './audioSource';
+import { openCompressedSource } from './compressedSource';
+import { openBinaryFile } from './formats/binaryFile';
+import { createPcmSource } from './formats/pcmSource';
+import { readAudioHeader } from './formats/readAudioHeader';
+import { SampleError } from './sampleError';
+import { MAX_SOURCE_SECONDS } from './sampleLimits';
+import {
+  assertSupportedDimensions,
+  assertSupportedDuration,
+  assertSupportedFormat,
+} from './sourceChecks';
+
+export interface AudioFileServices {
+  audioFileDecoder: AudioFileDecoder;
+  codec: Pick<AudioCodec, 'decodeM4a'>;
+  fileSystem: FileSystem;
+}
+
+async function openMp4Source(
+  { codec, fileSystem }: AudioFileServices,
+  path: string,
+): Promise<AudioSource> {
+  // iOS selects a file's parser by its extension.
+  const sourcePath = `${path}.m4a`;
+  const destinationPath = `${path}.pcm`;
+  await fileSystem.moveFile(path, sourcePath);
+  const dimensions = await codec
+    .decodeM4a({
+      sourcePath,
+      destinationPath,
+      maxDurationSeconds: MAX_SOURCE_SECONDS + 1,
+    })
+    .catch(cause => {
+      throw new SampleError({ kind: 'damaged' }, cause);
+    });
+  assertSupportedDimensions(dimensions);
+  return createPcmSource(await openBinaryFile(fileSystem, destinationPath), {
+    ...dimensions,
+    dataOffset: 0,
+    bytesPerSample: 2,
+    sampleType: 'signed',
+    isLittleEndian: true,
+  });
+}
+
+async function openSource(
+  services: AudioFileServices,
+  path: string,
+): Promise<AudioSource> {
+  const file = await openBinaryFile(services.fileSystem, path);
+  const header = await readAudioHeader(file);
+  switch (header.kind) {
+    case 'pcm':
+      assertSupportedFormat(header);
+      return createPcmSource(file, header);
+    case 'compressed':
+      return openCompressedSource(services.audioFileDecoder, path, header);
+    case 'mp4':
+      assertSupportedDuration(header.durationSeconds);
+      return openMp4Source(services, path);
+  }
+}
+
+/**
+ * Opens a WAV, AIFF, FLAC, MP3 or M4A file, or rejects with a `SampleError`.
+ * `path` is a temporary copy in a directory of its own, which the source uses
+ * until the caller removes it.
+ */
+export async function openAudioFile(
+  services: AudioFileServices,
+  path: string,
+): Promise<AudioSource> {
+  const source = await openSource(services, path);
+  assertSupportedDimensions(source);
+  return source;
+}
