@@ -21,6 +21,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['**/__tests__/**/*.test.ts'],
       transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      testPathIgnorePatterns: ['/node_modules/', '\\.engine\\.test\\.'],
       transformIgnorePatterns,
     },
     {

@@ -1,4 +1,5 @@
 import type { Clock } from '../src/core/clock';
+import { createEventEmitter } from '../src/core/eventEmitter';
 
 const FAKE_START_TIME_MS = Date.UTC(2027, 0, 10, 9, 0);
 
@@ -9,6 +10,8 @@ export interface FakeClock extends Clock {
   stall(durationMs: number): void;
   /** Shifts `getTimeMs` only, as setting the phone's clock does. `offsetMs` may be negative. */
   jumpWallClock(offsetMs: number): void;
+  /** Calls `listener` whenever time has moved, in a stall too, before any timer runs. */
+  subscribeToTime(listener: () => void): () => void;
 }
 
 interface Timer {
@@ -18,8 +21,14 @@ interface Timer {
 
 export function createFakeClock(startTimeMs = FAKE_START_TIME_MS): FakeClock {
   const timers = new Set<Timer>();
+  const timeChanges = createEventEmitter<void>();
   let timeMs = 0;
   let wallClockOffsetMs = startTimeMs;
+
+  function setTime(nextTimeMs: number): void {
+    timeMs = nextTimeMs;
+    timeChanges.emit();
+  }
 
   function findNextTimer(endTimeMs: number): Timer | undefined {
     return [...timers]
@@ -40,15 +49,16 @@ export function createFakeClock(startTimeMs = FAKE_START_TIME_MS): FakeClock {
       let timer = findNextTimer(endTimeMs);
       while (timer !== undefined) {
         timers.delete(timer);
-        timeMs = Math.max(timeMs, timer.dueTimeMs);
+        setTime(Math.max(timeMs, timer.dueTimeMs));
         timer.callback();
         timer = findNextTimer(endTimeMs);
       }
-      timeMs = endTimeMs;
+      setTime(endTimeMs);
     },
     stall(durationMs) {
-      timeMs += durationMs;
+      setTime(timeMs + durationMs);
     },
+    subscribeToTime: timeChanges.subscribe,
     jumpWallClock(offsetMs) {
       wallClockOffsetMs += offsetMs;
     },

@@ -1,12 +1,17 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
+import { GainNode, OfflineAudioContext } from 'node-web-audio-api';
 
-import { OfflineAudioContext } from 'node-web-audio-api';
-
-import type { AudioBackend } from '../../src/audio/audioPlatform';
-import { SAMPLE_RATE } from '../../src/audio/webAudio';
-
-const SOUND_DIRECTORY = path.join(__dirname, '../../assets/sounds');
+import {
+  addExplicitGainFactory,
+  type AudioParam,
+  SAMPLE_RATE,
+} from '../../src/audio/webAudio';
+import {
+  type AudioImplementation,
+  createOfflineBackend,
+} from './audioImplementation';
+import { truncateStartTimes } from './frameAlignment';
+import { listParameters, observeEvents, observeNodes } from './observeCalls';
+import { createSimulatedOutput } from './simulatedContext';
 
 /**
  * node-web-audio-api 1.0 extrapolates a future `setTargetAtTime` backwards, to
@@ -16,43 +21,38 @@ const SOUND_DIRECTORY = path.join(__dirname, '../../assets/sounds');
 function anchorTargetEvents(parameter: AudioParam): void {
   const setTargetAtTime = parameter.setTargetAtTime.bind(parameter);
   let getValueAt = (_time: number) => parameter.value;
+  observeEvents(parameter, value => (getValueAt = () => value));
   parameter.setTargetAtTime = (target, startTime, timeConstant) => {
     const startValue = timeConstant === 0 ? target : getValueAt(startTime);
+    parameter.setValueAtTime(startValue, startTime);
     getValueAt = time =>
       target +
       (startValue - target) * Math.exp((startTime - time) / timeConstant || 0);
-    parameter.setValueAtTime(startValue, startTime);
     return setTargetAtTime(target, startTime, timeConstant);
   };
 }
 
-function createOfflineContext(frameCount: number): OfflineAudioContext {
-  const context = new OfflineAudioContext(2, frameCount, SAMPLE_RATE);
-  const createGain = context.createGain.bind(context);
-  const createStereoPanner = context.createStereoPanner.bind(context);
-  context.createGain = () => {
-    const node = createGain();
-    anchorTargetEvents(node.gain);
-    return node;
-  };
-  context.createStereoPanner = () => {
-    const node = createStereoPanner();
-    anchorTargetEvents(node.pan);
-    return node;
-  };
-  return context;
+function createOfflineContext(frameCount: number) {
+  const context = addExplicitGainFactory(
+    new OfflineAudioContext(2, frameCount, SAMPLE_RATE),
+    GainNode,
+  );
+  observeNodes(context, node =>
+    listParameters(node).forEach(anchorTargetEvents),
+  );
+  return truncateStartTimes(context);
 }
 
-/** Offline Web Audio under Node. Wrap it in `enforcePhoneLimits`. */
-export const nodeAudio: AudioBackend = {
-  createContext() {
-    throw new Error('Node has no live context; use createSimulatedAudio');
-  },
+/** node-web-audio-api, which follows the specification as a browser does. */
+export const webImplementation: AudioImplementation = {
+  createLiveOutput: stream =>
+    createSimulatedOutput(stream, createOfflineContext),
   createOfflineContext,
-  async decodeSample(sampleFile) {
-    const bytes = await readFile(path.join(SOUND_DIRECTORY, sampleFile));
-    return new OfflineAudioContext(1, 1, SAMPLE_RATE).decodeAudioData(
+  decodeBytes: bytes =>
+    new OfflineAudioContext(1, 1, SAMPLE_RATE).decodeAudioData(
       new Uint8Array(bytes).buffer,
-    );
-  },
+    ),
 };
+
+/** Offline Web Audio under Node. Wrap it in `enforcePhoneLimits`. */
+export const nodeAudio = createOfflineBackend(webImplementation);

@@ -1,205 +1,185 @@
 import {
   type AudioBuffer,
+  type AudioBufferSourceNode,
   type AudioContext,
   type AudioNode,
-  type AudioParam,
   type BaseAudioContext,
   type OfflineAudioContext,
   SAMPLE_RATE,
-  type ScheduledSourceNode,
 } from '../../src/audio/webAudio';
-import type { Clock } from '../../src/core/clock';
+import type { LiveOutput } from './audioImplementation';
+import {
+  createSimulatedParameter,
+  type SimulatedParameter,
+} from './simulatedParameter';
+import type { FakeStream } from './stream.fake';
 
-interface ParameterEvent {
-  value: number;
-  timeSeconds: number;
-  /** Undefined for an immediate change. */
-  timeConstant?: number;
+type CreateRealNode<Fields> = (
+  context: BaseAudioContext,
+  fields: Fields,
+) => AudioNode;
+
+interface NodeRecord {
+  node: AudioNode;
+  parameters: Record<string, SimulatedParameter>;
+  /** Nodes and parameters. */
+  destinations: object[];
+  createRealNode(context: BaseAudioContext): AudioNode;
 }
 
-interface SimulatedParameter extends AudioParam {
-  events: ParameterEvent[];
-}
-
-export interface SimulatedNode extends AudioNode {
-  destination?: SimulatedNode;
-  gain?: SimulatedParameter;
-  /** Creates the real node, with everything that was scheduled on this one. */
-  build(context: BaseAudioContext): AudioNode;
-}
-
-export interface SimulatedSource extends SimulatedNode, ScheduledSourceNode {
-  buffer: AudioBuffer | null;
-  detune: SimulatedParameter;
-  startTimeSeconds: number;
-  stopTimeSeconds: number;
+/** Rebuilds the recorded graph on `context`. Every connection exists from time 0. */
+function replayGraph(records: NodeRecord[], context: BaseAudioContext): void {
+  const realObjects = new Map<object, AudioNode>();
+  for (const { node, parameters, createRealNode } of records) {
+    const realNode = createRealNode(context);
+    realObjects.set(node, realNode);
+    for (const [name, parameter] of Object.entries(parameters)) {
+      const realParameter = Reflect.get(realNode, name);
+      parameter.replay(realParameter);
+      realObjects.set(parameter, realParameter);
+    }
+  }
+  for (const { node, destinations } of records) {
+    for (const destination of destinations) {
+      realObjects.get(node)!.connect(realObjects.get(destination)!);
+    }
+  }
 }
 
 /**
- * A live context on a fake clock. It stores what is scheduled, with times in
- * the past moved to the present, and renders it afterwards with real Web Audio.
+ * A live context for an implementation that cannot render on request. It stores
+ * what is scheduled, with times in the past moved to the present, and renders
+ * it afterwards on an offline context.
  */
-export interface SimulatedContext extends AudioContext {
-  sources: SimulatedSource[];
-  /** The stereo output from time 0 to `currentTime`. */
-  render(): Promise<AudioBuffer>;
-}
-
-function replayEvents(simulated: SimulatedParameter, real: AudioParam): void {
-  for (const { value, timeSeconds, timeConstant } of simulated.events) {
-    // A time constant of zero is an immediate change.
-    real.setTargetAtTime(value, timeSeconds, timeConstant ?? 0);
-  }
-}
-
-export function createSimulatedContext(
-  clock: Clock,
+export function createSimulatedOutput(
+  stream: FakeStream,
   createOfflineContext: (frameCount: number) => OfflineAudioContext,
-): SimulatedContext {
-  const nodes: SimulatedNode[] = [];
-  const sources: SimulatedSource[] = [];
-  let elapsedMs = 0;
-  let resumeTimeMs: number | undefined;
-
-  function getElapsedMs(): number {
-    return (
-      elapsedMs +
-      clock.getMonotonicTimeMs() -
-      (resumeTimeMs ?? clock.getMonotonicTimeMs())
-    );
-  }
+): LiveOutput {
+  const records: NodeRecord[] = [];
+  let isClosed = false;
 
   const clampToPresent = (timeSeconds = 0) =>
-    Math.max(timeSeconds, getElapsedMs() / 1000);
+    Math.max(timeSeconds, stream.getTimeSeconds());
 
-  function createParameter(defaultValue: number): SimulatedParameter {
-    return {
-      events: [],
-      get value() {
-        return this.events.at(-1)?.value ?? defaultValue;
-      },
-      set value(value) {
-        this.events.push({ value, timeSeconds: clampToPresent() });
-      },
-      setTargetAtTime(value, time, timeConstant) {
-        const timeSeconds = clampToPresent(time);
-        this.events.push({ value, timeSeconds, timeConstant });
-      },
-      cancelScheduledValues(time) {
-        this.events = this.events.filter(
-          ({ timeSeconds }) => timeSeconds < clampToPresent(time),
-        );
-      },
-    };
-  }
-
-  function addNode<Fields extends object>(
+  function addNode<Name extends string, Fields extends object>(
+    defaultValues: Record<Name, number>,
     fields: Fields,
-    build: (context: BaseAudioContext, fields: Fields) => AudioNode,
-  ): SimulatedNode & NoInfer<Fields> {
-    const node: SimulatedNode & Fields = {
-      ...fields,
-      connect(destination: SimulatedNode) {
-        node.destination = destination;
-      },
-      build: context => build(context, node),
-    };
-    nodes.push(node);
+    createRealNode: CreateRealNode<Fields>,
+  ): AudioNode & NoInfer<Fields & Record<Name, SimulatedParameter>> {
+    const parameters = Object.fromEntries(
+      Object.entries<number>(defaultValues).map(([name, value]) => [
+        name,
+        createSimulatedParameter(stream.getTimeSeconds, value),
+      ]),
+    ) as Record<Name, SimulatedParameter>;
+    const destinations: object[] = [];
+    const connect = (destination: object) => destinations.push(destination);
+    const node = { ...fields, ...parameters, connect };
+    records.push({
+      node,
+      parameters,
+      destinations,
+      createRealNode: context => createRealNode(context, node),
+    });
     return node;
   }
 
-  function createBufferSource(): SimulatedSource {
-    const source: SimulatedSource = addNode(
-      {
-        buffer: null as AudioBuffer | null,
-        detune: createParameter(0),
-        startTimeSeconds: Infinity,
-        stopTimeSeconds: Infinity,
-        start(time?: number) {
-          source.startTimeSeconds = clampToPresent(time);
-          sources.push(source);
-        },
-        stop(time?: number) {
-          if (source.stopTimeSeconds > clampToPresent()) {
-            source.stopTimeSeconds = clampToPresent(time);
-          }
-        },
+  function createBufferSource(): AudioBufferSourceNode {
+    let startTimeSeconds = Infinity;
+    let stopTimeSeconds = Infinity;
+    const fields = {
+      buffer: null as AudioBuffer | null,
+      loop: false,
+      loopStart: 0,
+      loopEnd: 0,
+      start(time?: number) {
+        startTimeSeconds = clampToPresent(time);
       },
-      context => {
-        const real = context.createBufferSource();
-        real.buffer = source.buffer;
-        real.detune.value = source.detune.value;
-        if (source.startTimeSeconds < source.stopTimeSeconds) {
-          real.start(source.startTimeSeconds);
-          if (source.stopTimeSeconds !== Infinity) {
-            real.stop(source.stopTimeSeconds);
-          }
+      stop(time?: number) {
+        if (stopTimeSeconds > clampToPresent()) {
+          stopTimeSeconds = clampToPresent(time);
         }
-        return real;
       },
-    );
-    return source;
+    };
+    return addNode({ detune: 0 }, fields, (context, source) => {
+      const { buffer, loop, loopStart, loopEnd } = source;
+      const real = context.createBufferSource();
+      Object.assign(real, { buffer, loop, loopStart, loopEnd });
+      if (startTimeSeconds < stopTimeSeconds) {
+        real.start(startTimeSeconds);
+        if (stopTimeSeconds !== Infinity) {
+          real.stop(stopTimeSeconds);
+        }
+      }
+      return real;
+    });
   }
 
-  // Analysers and silent constant sources leave the output unchanged.
-  const createPassThrough = (context: BaseAudioContext) => context.createGain();
-
-  return {
-    sources,
+  const context: AudioContext = {
     get currentTime() {
-      return getElapsedMs() / 1000;
+      return stream.getTimeSeconds();
     },
     get state() {
-      return resumeTimeMs === undefined ? 'suspended' : 'running';
+      if (isClosed) {
+        return 'closed';
+      }
+      return stream.isRunning() ? 'running' : 'suspended';
     },
-    async resume() {
-      resumeTimeMs ??= clock.getMonotonicTimeMs();
+    resume: async () => stream.requestStart(),
+    suspend: async () => stream.stop(),
+    async close() {
+      isClosed = true;
+      stream.fail();
     },
-    async suspend() {
-      elapsedMs = getElapsedMs();
-      resumeTimeMs = undefined;
-    },
-    destination: addNode({}, context => context.destination),
+    destination: addNode({}, {}, real => real.destination),
     createBuffer: (channels, length, rate) =>
       createOfflineContext(1).createBuffer(channels, length, rate),
     createBufferSource,
     createAnalyser: () =>
+      addNode({}, { fftSize: 2048, getFloatTimeDomainData() {} }, real =>
+        real.createGain(),
+      ),
+    createBiquadFilter: () =>
       addNode(
-        { fftSize: 2048, getFloatTimeDomainData() {} },
-        createPassThrough,
+        { frequency: 350, Q: 1, gain: 0 },
+        { type: 'lowpass' },
+        (real, { type }) => Object.assign(real.createBiquadFilter(), { type }),
       ),
     createConstantSource: () =>
       addNode(
-        { offset: createParameter(1), start() {}, stop() {} },
-        createPassThrough,
+        {},
+        {
+          start() {},
+          stop() {},
+          offset: createSimulatedParameter(stream.getTimeSeconds, 1),
+        },
+        real => real.createGain(),
       ),
-    createGain: () =>
-      addNode({ gain: createParameter(1) }, (context, { gain }) => {
-        const real = context.createGain();
-        replayEvents(gain, real.gain);
-        return real;
-      }),
+    createDelay: maxDelaySeconds =>
+      addNode({ delayTime: 0 }, {}, real => real.createDelay(maxDelaySeconds)),
+    createExplicitGain: channelCount =>
+      addNode({ gain: 1 }, {}, real => real.createExplicitGain(channelCount)),
+    createGain: () => addNode({ gain: 1 }, {}, real => real.createGain()),
     createStereoPanner: () =>
-      addNode({ pan: createParameter(0) }, (context, { pan }) => {
-        const real = context.createStereoPanner();
-        replayEvents(pan, real.pan);
-        return real;
-      }),
+      addNode({ pan: 0 }, {}, real => real.createStereoPanner()),
     createWaveShaper: () =>
-      addNode({ curve: null as Float32Array | null }, (context, { curve }) =>
-        Object.assign(context.createWaveShaper(), { curve }),
+      addNode({}, { curve: null as Float32Array | null }, (real, { curve }) =>
+        Object.assign(real.createWaveShaper(), { curve }),
       ),
-    render() {
-      const context = createOfflineContext(
-        Math.ceil((getElapsedMs() / 1000) * SAMPLE_RATE),
+  };
+
+  return {
+    context,
+    async render() {
+      const offlineContext = createOfflineContext(
+        Math.ceil(stream.getTimeSeconds() * SAMPLE_RATE),
       );
-      const realNodes = new Map(nodes.map(node => [node, node.build(context)]));
-      for (const [node, real] of realNodes) {
-        if (node.destination !== undefined) {
-          real.connect(realNodes.get(node.destination)!);
-        }
-      }
-      return context.startRendering();
+      replayGraph(records, offlineContext);
+      const buffer = await offlineContext.startRendering();
+      return {
+        left: buffer.getChannelData(0).slice(),
+        right: buffer.getChannelData(1).slice(),
+      };
     },
   };
 }

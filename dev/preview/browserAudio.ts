@@ -1,5 +1,6 @@
 import type { AudioBackend } from '../../src/audio/audioPlatform';
-import { SAMPLE_RATE } from '../../src/audio/webAudio';
+import { addExplicitGainFactory, SAMPLE_RATE } from '../../src/audio/webAudio';
+import { truncateStartTimes } from '../audio/frameAlignment';
 
 /** 743 ms at 44,100 Hz, the longest window that an analyser keeps. */
 const PEAK_WINDOW_FRAME_COUNT = 32768;
@@ -35,8 +36,12 @@ export function createBrowserAudio(): {
   function createLoggedSource(context: AudioContext): AudioBufferSourceNode {
     const source = new AudioBufferSourceNode(context);
     const { start, stop } = AudioBufferSourceNode.prototype;
-    source.start = (startTime = 0) => {
+    source.start = startTime => {
       start.call(source, startTime);
+      // A source without a start time keeps a node running, and is not a voice.
+      if (startTime === undefined) {
+        return;
+      }
       const voice: StartedVoice = {
         sampleFile: source.buffer ? sampleFiles.get(source.buffer) : undefined,
         detuneCents: source.detune.value,
@@ -61,10 +66,15 @@ export function createBrowserAudio(): {
       outputAnalyser.connect(context.destination);
       Object.defineProperty(context, 'destination', { value: outputAnalyser });
       context.createBufferSource = () => createLoggedSource(context);
-      return context;
+      return truncateStartTimes(addExplicitGainFactory(context, GainNode));
     },
     createOfflineContext: frameCount =>
-      new OfflineAudioContext(2, frameCount, SAMPLE_RATE),
+      truncateStartTimes(
+        addExplicitGainFactory(
+          new OfflineAudioContext(2, frameCount, SAMPLE_RATE),
+          GainNode,
+        ),
+      ),
     async decodeSample(sampleFile) {
       const response = await fetch(`/sounds/${sampleFile}`);
       if (!response.ok) {

@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-
 import {
   createApplication,
   startApplication,
@@ -39,11 +37,17 @@ export async function openTestEditor({
     }
   });
 
-  /** Waits for pending promises and for the sounds to decode. */
+  const isResuming = () => engine.outputStore.getState().status === 'resuming';
+
+  /** Waits for pending promises and the sounds, and advances the clock until the output has started. */
   async function waitUntilIdle(): Promise<void> {
-    do {
-      await setImmediate();
-    } while (engine.soundStore.getState().status === 'loading');
+    await output.waitForPendingCalls();
+    while (isResuming() || engine.soundStore.getState().status === 'loading') {
+      if (isResuming()) {
+        clock.advance(1);
+      }
+      await output.waitForPendingCalls();
+    }
   }
 
   await startApplication(application);

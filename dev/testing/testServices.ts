@@ -1,7 +1,8 @@
 import type { Services } from '../../src/app/services';
 import type { AppLifecycleState } from '../../src/core/appLifecycle';
 import { createEventEmitter } from '../../src/core/eventEmitter';
-import { createSimulatedAudio } from '../audio/simulatedAudio';
+import { createTestAudio } from '../audio/testAudio';
+import { testImplementation } from '../audio/testImplementation';
 import { createFakeBilling } from '../billing.fake';
 import { createFakeClock } from '../clock.fake';
 import { createFakeCodec } from '../codec/codec.fake';
@@ -17,9 +18,9 @@ import { createFakeShare } from '../share.fake';
 import { createFakeStorage } from '../storage.fake';
 
 /** Deterministic fakes of every service. `output` is what the live context played. */
-export function createTestServices() {
+export function createTestServices(audioImplementation = testImplementation) {
   const clock = createFakeClock();
-  const output = createSimulatedAudio(clock);
+  const output = createTestAudio(clock, audioImplementation);
   const fileSystem = createFakeFileSystem();
   const { reportError, reportedErrors } = createFakeErrorReporter();
   let idCount = 0;

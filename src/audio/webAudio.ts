@@ -10,6 +10,9 @@ export const SAMPLE_RATE = 44100;
 
 export interface AudioParam {
   value: number;
+  setValueAtTime(value: number, time: number): unknown;
+  linearRampToValueAtTime(value: number, endTime: number): unknown;
+  exponentialRampToValueAtTime(value: number, endTime: number): unknown;
   setTargetAtTime(target: number, time: number, timeConstant: number): unknown;
   cancelScheduledValues(time: number): unknown;
 }
@@ -17,13 +20,16 @@ export interface AudioParam {
 export interface AudioBuffer {
   readonly length: number;
   readonly duration: number;
+  readonly sampleRate: number;
+  readonly numberOfChannels: number;
   /** A writable view of the channel's samples. */
   getChannelData(channel: number): Float32Array;
 }
 
 export interface AudioNode {
-  /** On the phone nodes process in place, so a node has one destination only. */
+  /** On the phone nodes process in place: only explicit gains can split a signal. */
   connect(destination: AudioNode): unknown;
+  connect(destination: AudioParam): unknown;
 }
 
 export interface ScheduledSourceNode extends AudioNode {
@@ -32,7 +38,11 @@ export interface ScheduledSourceNode extends AudioNode {
 }
 
 export interface AudioBufferSourceNode extends ScheduledSourceNode {
+  /** On the phone, assigning it resets `loopEnd`. */
   buffer: AudioBuffer | null;
+  loop: boolean;
+  loopStart: number;
+  loopEnd: number;
   readonly detune: AudioParam;
 }
 
@@ -41,6 +51,17 @@ export interface ConstantSourceNode extends ScheduledSourceNode {
 }
 
 export interface GainNode extends AudioNode {
+  readonly gain: AudioParam;
+}
+
+export interface DelayNode extends AudioNode {
+  readonly delayTime: AudioParam;
+}
+
+export interface BiquadFilterNode extends AudioNode {
+  type: string;
+  readonly frequency: AudioParam;
+  readonly Q: AudioParam;
   readonly gain: AudioParam;
 }
 
@@ -61,9 +82,13 @@ export interface BaseAudioContext {
   readonly currentTime: number;
   readonly destination: AudioNode;
   createAnalyser(): AnalyserNode;
+  createBiquadFilter(): BiquadFilterNode;
   createBuffer(channels: number, length: number, rate: number): AudioBuffer;
   createBufferSource(): AudioBufferSourceNode;
   createConstantSource(): ConstantSourceNode;
+  createDelay(maxDelaySeconds: number): DelayNode;
+  /** A gain that sums its inputs into its own buffer. See `addExplicitGainFactory`. */
+  createExplicitGain(channelCount: number): GainNode;
   createGain(): GainNode;
   createStereoPanner(): StereoPannerNode;
   createWaveShaper(): WaveShaperNode;
@@ -73,8 +98,25 @@ export interface AudioContext extends BaseAudioContext {
   readonly state: string;
   resume(): Promise<void>;
   suspend(): Promise<void>;
+  close(): Promise<void>;
 }
 
 export interface OfflineAudioContext extends BaseAudioContext {
   startRendering(): Promise<AudioBuffer>;
+}
+
+type GainNodeClass<Context, Node> = new (
+  context: Context,
+  options: { channelCount: number; channelCountMode: 'explicit' },
+) => Node;
+
+/** On the phone, only a node's constructor can set its `channelCountMode`. */
+export function addExplicitGainFactory<Context extends object, Node>(
+  context: Context,
+  GainClass: GainNodeClass<NoInfer<Context>, Node>,
+) {
+  return Object.assign(context, {
+    createExplicitGain: (channelCount: number) =>
+      new GainClass(context, { channelCount, channelCountMode: 'explicit' }),
+  });
 }

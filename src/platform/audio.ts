@@ -1,17 +1,25 @@
 import {
   AudioContext,
   decodeAudioData,
+  GainNode,
   OfflineAudioContext,
 } from 'react-native-audio-api';
 
 import type { AudioBackend } from '../audio/audioPlatform';
-import { SAMPLE_RATE } from '../audio/webAudio';
+import { addExplicitGainFactory, SAMPLE_RATE } from '../audio/webAudio';
 import { SAMPLE_ASSETS } from '../sounds/sampleAssets';
 
 export const audio: AudioBackend = {
-  createContext: () => new AudioContext({ sampleRate: SAMPLE_RATE }),
+  createContext: () =>
+    addExplicitGainFactory(
+      new AudioContext({ sampleRate: SAMPLE_RATE }),
+      GainNode,
+    ),
   createOfflineContext: frameCount =>
-    new OfflineAudioContext(2, frameCount, SAMPLE_RATE),
+    addExplicitGainFactory(
+      new OfflineAudioContext(2, frameCount, SAMPLE_RATE),
+      GainNode,
+    ),
   async decodeSample(sampleFile) {
     const asset = SAMPLE_ASSETS[sampleFile];
     if (asset === undefined) {

@@ -1,7 +1,6 @@
 import { WaveFile } from 'wavefile';
 
-import { nodeAudio } from '../../../dev/audio/nodeAudio';
-import { enforcePhoneLimits } from '../../../dev/audio/phoneLimits';
+import { testOfflineAudio } from '../../../dev/audio/testImplementation';
 import {
   createTestBeat,
   fillRow,
@@ -22,10 +21,10 @@ export const PULSE_FRAME_COUNT = 20;
 
 /** Every sample is a constant 0.5 for `frameCount` frames, so levels and onsets can be read. */
 export function createPulseAudio(frameCount = PULSE_FRAME_COUNT): AudioBackend {
-  const context = nodeAudio.createOfflineContext(1);
+  const context = testOfflineAudio.createOfflineContext(1);
   const buffer = context.createBuffer(1, frameCount, 44100);
   buffer.getChannelData(0).fill(0.5);
-  return enforcePhoneLimits({ ...nodeAudio, decodeSample: async () => buffer });
+  return { ...testOfflineAudio, decodeSample: async () => buffer };
 }
 
 export function createTestExporter(overrides: Partial<ExportDependencies>) {

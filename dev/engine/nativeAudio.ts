@@ -1,0 +1,104 @@
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
+
+import {
+  addExplicitGainFactory,
+  type AudioBuffer,
+  SAMPLE_RATE,
+} from '../../src/audio/webAudio';
+import {
+  type AudioImplementation,
+  createOfflineBackend,
+  type LiveOutput,
+} from '../audio/audioImplementation';
+import type { FakeStream } from '../audio/stream.fake';
+import { loadLibrary } from './library';
+import { createStreamRecorder } from './streamRecorder';
+
+/** A context holds six threads until it is garbage-collected. */
+const CONTEXTS_PER_COLLECTION = 16;
+
+let contextCount = 0;
+
+function collectOldContexts(): void {
+  contextCount += 1;
+  if (contextCount % CONTEXTS_PER_COLLECTION === 0) {
+    setFlagsFromString('--expose-gc');
+    runInNewContext('gc')();
+  }
+}
+
+/** The addon's pending promises do not keep Node's event loop running. */
+async function keepProcessAlive<Result>(call: Promise<Result>) {
+  const timer = setInterval(() => {}, 1000);
+  try {
+    return await call;
+  } finally {
+    clearInterval(timer);
+  }
+}
+
+function createOfflineContext(frameCount: number) {
+  const { GainNode, OfflineAudioContext } = loadLibrary();
+  collectOldContexts();
+  const context = new OfflineAudioContext(2, frameCount, SAMPLE_RATE);
+  const startRendering = context.startRendering.bind(context);
+  context.startRendering = () => keepProcessAlive(startRendering());
+  return addExplicitGainFactory(context, GainNode);
+}
+
+function createLiveOutput(stream: FakeStream): LiveOutput {
+  const { AudioContext, GainNode, getLatestStream } = loadLibrary();
+  collectOldContexts();
+
+  class DrivenAudioContext extends AudioContext {
+    override async resume() {
+      await keepProcessAlive(super.resume());
+      stream.requestStart();
+    }
+    override async suspend() {
+      await keepProcessAlive(super.suspend());
+      stream.stop();
+    }
+    override async close() {
+      await keepProcessAlive(super.close());
+      stream.fail();
+    }
+    /**
+     * The engine's own clock moves in steps of 128 frames. This one is less than
+     * a step ahead of it, so that tests have the same times on both engines.
+     */
+    override get currentTime() {
+      return stream.getTimeSeconds();
+    }
+  }
+
+  const context = new DrivenAudioContext({ sampleRate: SAMPLE_RATE });
+  const readOutput = createStreamRecorder(stream, getLatestStream());
+  return {
+    context: addExplicitGainFactory(context, GainNode),
+    render: async () => readOutput(),
+  };
+}
+
+/** Decodes an audio file at its own sample rate, by path or from memory. */
+export function decodeNatively(
+  input: string | ArrayBuffer,
+): Promise<AudioBuffer> {
+  return keepProcessAlive(loadLibrary().decodeAudioData(input));
+}
+
+/** react-native-audio-api. It needs `npm run build:engine` once a method is called. */
+export const nativeImplementation: AudioImplementation = {
+  createLiveOutput,
+  createOfflineContext,
+  async decodeBytes(bytes) {
+    const copy = new Uint8Array(new ArrayBuffer(bytes.length));
+    copy.set(bytes);
+    // The decoder keeps only a pointer, so the callback retains `copy`.
+    return decodeNatively(copy.buffer).finally(() => copy);
+  },
+};
+
+/** The phone's engine for offline work under Node. Wrap it in `enforcePhoneLimits`. */
+export const nativeAudio = createOfflineBackend(nativeImplementation);
