@@ -11,5 +11,5 @@ module.exports = {
     '<rootDir>/src/{audio,export,recording,samples}/**/*.test.ts',
     '**/*.engine.test.ts',
   ],
-  testPathIgnorePatterns: ['/node_modules/', '\\.long\\.test\\.'],
+  testPathIgnorePatterns: ['/node_modules/'],
 };
