@@ -1,10 +1,4 @@
-import {
-  type Beat,
-  createBeat,
-  createTrack,
-  type Step,
-  type Track,
-} from '../src/core/beat';
+import type { BarCount, Beat } from '../src/core/beat';
 import { combineHash, convertHashToFraction } from '../src/core/random';
 import {
   type DrumVoiceId,
@@ -15,6 +9,7 @@ import { createIndexEntry, sortEntries } from '../src/storage/indexEntry';
 import { serializeIndex } from '../src/storage/indexFormat';
 import type { KeyValueStorage } from '../src/storage/keyValueStorage';
 import { getBeatKey, INDEX_KEY } from '../src/storage/storageKeys';
+import { createTestBeat, type TestStep } from './testing/testBeats';
 
 const HOUR_MS = 60 * 60 * 1000;
 const NEWEST_TIME_MS = Date.UTC(2027, 0, 10, 1, 12);
@@ -26,37 +21,41 @@ const NAME_SUFFIXES = ['Train', 'Groove', 'Sketch', 'Bounce', 'Señal', 'Walk'];
 type DrumRows = Partial<Record<DrumVoiceId, string>>;
 type Note = [index: number, midiNote: number, lengthInSteps: number];
 
-function createDrumTrack(rows: DrumRows): Track {
-  const steps = Object.entries(rows).flatMap(([voice, row]) =>
-    [...row].flatMap((symbol, index): Step[] =>
-      symbol === '.'
-        ? []
-        : [{ index, voice, velocity: 100, ghost: symbol === 'o' }],
+function createDrumSteps(rows: DrumRows): TestStep[] {
+  return Object.entries(rows).flatMap(([voice, row]) =>
+    [...row].flatMap((symbol, index) =>
+      symbol === '.' ? [] : [{ index, voice, ghost: symbol === 'o' }],
     ),
   );
-  return { ...createTrack('drums'), steps };
 }
 
-function createMelodicTrack(kind: InstrumentId, notes: Note[]): Track {
-  const steps = notes.map(([index, midiNote, lengthInSteps]) => ({
+function createPitchedSteps(
+  trackKind: InstrumentId,
+  notes: Note[],
+): TestStep[] {
+  return notes.map(([index, voice, lengthInSteps]) => ({
+    trackKind,
     index,
-    voice: String(midiNote),
-    velocity: 100,
-    ghost: false,
+    voice,
     lengthInSteps,
   }));
-  return { ...createTrack(kind), steps };
+}
+
+interface SampleBeatFields extends Partial<Beat> {
+  bars?: BarCount;
+  steps: TestStep[][];
 }
 
 function createSampleBeat(
   ageHours: number,
-  fields: Pick<Beat, 'id' | 'name' | 'tracks'> & Partial<Beat>,
+  { steps, ...fields }: SampleBeatFields,
 ): Beat {
   const createdAt = new Date(NEWEST_TIME_MS - ageHours * HOUR_MS).toISOString();
-  return {
-    ...createBeat({ id: fields.id, name: fields.name, createdAt }),
+  return createTestBeat(steps.flat(), {
     ...fields,
-  };
+    createdAt,
+    updatedAt: createdAt,
+  });
 }
 
 /** Three beats that use only free sounds, newest first: exactly the free limit. */
@@ -67,14 +66,14 @@ export const FREE_SAMPLE_BEATS: Beat[] = [
     bpm: 92,
     bars: 2,
     swing: 30,
-    tracks: [
-      createDrumTrack({
+    steps: [
+      createDrumSteps({
         kick: 'x.........x.....x.....x...x.....',
         snare: '....x.......x..o....x.......x...',
         hatClosed: 'x.x.x.x.x.x.x.x.x.x.x.x.x.x.x...',
         hatOpen: '..............................x.',
       }),
-      createMelodicTrack('bass', [
+      createPitchedSteps('bass', [
         [0, 36, 6],
         [10, 39, 4],
         [16, 41, 4],
@@ -86,8 +85,8 @@ export const FREE_SAMPLE_BEATS: Beat[] = [
     id: 'kitchen-disco',
     name: 'Kitchen Disco',
     bpm: 122,
-    tracks: [
-      createDrumTrack({
+    steps: [
+      createDrumSteps({
         kick: 'x...x...x...x...',
         snare: '....x.......x...',
         hatOpen: '..x...x...x...x.',
@@ -99,8 +98,8 @@ export const FREE_SAMPLE_BEATS: Beat[] = [
     id: 'stairwell',
     name: 'Stairwell',
     bpm: 168,
-    tracks: [
-      createDrumTrack({
+    steps: [
+      createDrumSteps({
         kick: 'x.x.......xx....',
         snare: '....x..o.o..x..o',
         ride: 'x.x.x.x.x.x.x.x.',
@@ -116,17 +115,17 @@ export const LAPSED_PRO_BEAT: Beat = createSampleBeat(60, {
   bpm: 140,
   bars: 2,
   kitId: 'trap',
-  tracks: [
-    createDrumTrack({
+  steps: [
+    createDrumSteps({
       kick: 'x......x.....x.....x.....x......',
       snare: '........x...............x.......',
       hatClosed: 'x.x.x.x.x.x.xxx.x.x.x.x.x.x.xxxx',
     }),
-    createMelodicTrack('bass', [
+    createPitchedSteps('bass', [
       [0, 33, 7],
       [19, 29, 6],
     ]),
-    createMelodicTrack('epiano', [
+    createPitchedSteps('epiano', [
       [0, 57, 12],
       [0, 60, 12],
       [0, 64, 12],
@@ -148,8 +147,8 @@ export const PRO_SAMPLE_BEATS: Beat[] = [
     swing: 55,
     humanize: true,
     kitId: 'lofi',
-    tracks: [
-      createDrumTrack({
+    steps: [
+      createDrumSteps({
         kick: 'x......x.x......',
         snare: '....x.......x...',
         hatClosed: 'x.x.x.xox.x.x.xo',
@@ -161,13 +160,13 @@ export const PRO_SAMPLE_BEATS: Beat[] = [
     name: 'Low Orbit',
     bpm: 104,
     kitId: 'electro808',
-    tracks: [
-      createDrumTrack({
+    steps: [
+      createDrumSteps({
         kick: 'x..x....x..x....',
         clap: '......x.......x.',
         hatClosed: 'x.x.x...x.x.x...',
       }),
-      createMelodicTrack('synth', [
+      createPitchedSteps('synth', [
         [0, 60, 3],
         [8, 63, 3],
       ]),
@@ -196,8 +195,8 @@ export function generateBeats(beatCount: number, seed = 1): Beat[] {
       bpm: 70 + getRandomIndex(100),
       bars,
       kitId: pickItem(KIT_IDS),
-      tracks: [
-        createDrumTrack({
+      steps: [
+        createDrumSteps({
           kick: createRow('x...', 'x...', '..x.', '....'),
           snare: createRow('x...', '....', '....', '...o'),
           hatClosed: createRow('x.x.', '..x.', 'x.xx'),

@@ -1,7 +1,7 @@
 import type { Beat } from '../beat';
-import { setBars } from '../beatEdits';
+import { updateNotes } from '../noteEdits';
+import { setSectionBars } from '../sectionEdits';
 import { DRUM_VOICE_IDS, type DrumVoiceId } from '../soundIds';
-import { updateSteps } from '../trackEdits';
 import { parseBassLine, parseDrumRow } from './notation';
 
 /** A two-bar pattern, in the notation of notation.ts. */
@@ -20,7 +20,12 @@ export function applyGroove(beat: Beat, groove: Groove): Beat {
     parseDrumRow(voice, groove.drums[voice] ?? ''),
   );
   const bassSteps = parseBassLine(groove.bassBars.join(' '));
-  const retimed = { ...setBars(beat, 2), bpm: groove.bpm, swing: groove.swing };
-  const withDrums = updateSteps(retimed, 'drums', () => drumSteps);
-  return updateSteps(withDrums, 'bass', () => bassSteps);
+  const { id } = beat.sections[0];
+  const retimed = {
+    ...setSectionBars(beat, id, 2),
+    bpm: groove.bpm,
+    swing: groove.swing,
+  };
+  const withDrums = updateNotes(retimed, id, 'drums', () => drumSteps);
+  return updateNotes(withDrums, id, 'bass', () => bassSteps);
 }

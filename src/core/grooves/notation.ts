@@ -1,15 +1,16 @@
-import type { Step } from '../beat';
+import type { DrumNote, PitchedNote } from '../notes';
 import { getMidiNote, PITCH_CLASS_NAMES } from '../pitch';
 import type { DrumVoiceId } from '../soundIds';
+import { TICKS_PER_STEP } from '../ticks';
 
 const REST = '.';
 const TIE = '-';
 
-type Dynamics = Pick<Step, 'velocity' | 'ghost' | 'ratchetCount'>;
+type Dynamics = Pick<DrumNote, 'velocity' | 'ghost' | 'ratchetCount'>;
 
-const ACCENT: Dynamics = { velocity: 118, ghost: false };
-const NORMAL: Dynamics = { velocity: 100, ghost: false };
-const SOFT: Dynamics = { velocity: 68, ghost: false };
+const ACCENT: Dynamics = { velocity: 118 };
+const NORMAL: Dynamics = { velocity: 100 };
+const SOFT: Dynamics = { velocity: 68 };
 const GHOST: Dynamics = { velocity: 100, ghost: true };
 
 const DRUM_SYMBOLS: Record<string, Dynamics> = {
@@ -26,7 +27,7 @@ const DRUM_SYMBOLS: Record<string, Dynamics> = {
  * One character a step: `X` accent, `x` normal, `o` soft, `g` ghost, `2` to `4`
  * a roll of that many hits, `.` rest. Spaces and `|` are ignored.
  */
-export function parseDrumRow(voice: DrumVoiceId, row: string): Step[] {
+export function parseDrumRow(voice: DrumVoiceId, row: string): DrumNote[] {
   return [...row.replace(/[ |]/g, '')].flatMap((symbol, index) => {
     if (symbol === REST) {
       return [];
@@ -35,11 +36,11 @@ export function parseDrumRow(voice: DrumVoiceId, row: string): Step[] {
     if (dynamics === undefined) {
       throw new Error(`Invalid symbol "${symbol}" at ${voice} step ${index}`);
     }
-    return [{ index, voice, ...dynamics }];
+    return [{ tick: index * TICKS_PER_STEP, voice, ...dynamics }];
   });
 }
 
-function parseBassNote(token: string, index: number): Step {
+function parseBassNote(token: string, index: number): PitchedNote {
   const [, ghostMark, name = '', octave] =
     /^(\(?)(\D+)(\d)\)?$/.exec(token) ?? [];
   const pitchClass = PITCH_CLASS_NAMES.indexOf(name);
@@ -47,14 +48,18 @@ function parseBassNote(token: string, index: number): Step {
     throw new Error(`Invalid note "${token}" at bass step ${index}`);
   }
   const midiNote = getMidiNote(Number(octave), pitchClass);
-  return { index, voice: String(midiNote), ...(ghostMark ? GHOST : NORMAL) };
+  return {
+    tick: index * TICKS_PER_STEP,
+    midiNote,
+    ...(ghostMark ? GHOST : NORMAL),
+  };
 }
 
 /**
  * One token a step: a note name such as `Bb1`, a ghost note in parentheses,
  * `-` to hold the note, `.` rest. Spaces and `|` separate tokens.
  */
-export function parseBassLine(line: string): Step[] {
+export function parseBassLine(line: string): PitchedNote[] {
   const tokens = line.match(/[^ |]+/g) ?? [];
   return tokens.flatMap((token, index) => {
     if (token === REST || token === TIE) {
@@ -64,6 +69,11 @@ export function parseBassLine(line: string): Step[] {
     while (tokens[index + lengthInSteps] === TIE) {
       lengthInSteps += 1;
     }
-    return [{ ...parseBassNote(token, index), lengthInSteps }];
+    return [
+      {
+        ...parseBassNote(token, index),
+        durationTicks: lengthInSteps * TICKS_PER_STEP,
+      },
+    ];
   });
 }

@@ -8,7 +8,6 @@ import { Button } from '../../components/Button';
 import { ClosingRule } from '../../components/LabeledRow';
 import { SheetHeader } from '../../components/SheetHeader';
 import { useApplication } from '../../context/ApplicationContext';
-import { setBars } from '../../core/beatEdits';
 import { summarizeBeat } from '../../core/beatSummary';
 import { applyGroove, type Groove, STARTER_GROOVES } from '../../core/grooves';
 import { useWindowLayout } from '../../theme';
@@ -25,8 +24,7 @@ export function GroovesSheet() {
   const [previews] = useState(() =>
     STARTER_GROOVES.map(groove => {
       const beat = applyGroove(editor.getBeat(), groove);
-      // The kicks of both bars would fill the small thumbnail.
-      return { groove, beat, summary: summarizeBeat(setBars(beat, 1)) };
+      return { groove, beat, summary: summarizeBeat(beat) };
     }),
   );
 

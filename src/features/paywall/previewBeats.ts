@@ -1,6 +1,7 @@
 import { type Beat, createBeat } from '../../core/beat';
-import { setBars, setKit } from '../../core/beatEdits';
+import { setKit } from '../../core/beatEdits';
 import { applyGroove, STARTER_GROOVES } from '../../core/grooves';
+import { setSectionBars } from '../../core/sectionEdits';
 import type { KitId } from '../../core/soundIds';
 import { removeTrack } from '../../core/trackEdits';
 
@@ -12,7 +13,7 @@ function createPreviewBeat(kitId: KitId, grooveId: string): Beat {
   }
   const emptyBeat = createBeat({ id: kitId, name: groove.name, createdAt: '' });
   const drums = removeTrack(applyGroove(emptyBeat, groove), 'bass');
-  return setKit(setBars(drums, 1), kitId);
+  return setKit(setSectionBars(drums, 'A', 1), kitId);
 }
 
 export const PREVIEW_BEATS: Record<KitId, Beat> = {
