@@ -13,3 +13,17 @@ export interface AudioFileDecoder {
    */
   decodeFile(path: string, sampleRate: number): Promise<DecodedAudio>;
 }
+
+/** Views the channels of a Web Audio buffer without copying them. */
+export function getDecodedAudio(buffer: {
+  sampleRate: number;
+  numberOfChannels: number;
+  getChannelData(channel: number): Float32Array;
+}): DecodedAudio {
+  return {
+    sampleRate: buffer.sampleRate,
+    channels: Array.from({ length: buffer.numberOfChannels }, (_, channel) =>
+      buffer.getChannelData(channel),
+    ),
+  };
+}

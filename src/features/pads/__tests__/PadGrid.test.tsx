@@ -6,7 +6,11 @@ import {
   GestureHandlerRootView,
 } from 'react-native-gesture-handler';
 
-import { createTestBeat, fillRow } from '../../../../dev/testing/testBeats';
+import {
+  createTestBeat,
+  fillRow,
+  listTestSteps,
+} from '../../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../../dev/testing/testEditor';
 import { performAction } from '../../../app/__tests__/renderApp';
 import { ApplicationContext } from '../../../context/ApplicationContext';
@@ -51,7 +55,7 @@ it('records each finger of one touch event with the velocity of its position', a
 
   await sendTouches(KICK_TOP, SNARE_BOTTOM);
 
-  expect(app.editor.getBeat().tracks[0]?.steps).toEqual([
+  expect(listTestSteps(app.editor.getBeat(), 'drums')).toEqual([
     { index: 4, voice: 'kick', velocity: 127, ghost: false },
     { index: 4, voice: 'snare', velocity: 40, ghost: false },
   ]);
