@@ -1,9 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import { z } from 'zod';
-
 import type { Beat } from '../../src/core/beat';
-import { beatSchema } from '../../src/core/beatSchema';
+import { parseBeat } from '../../src/core/parseBeat';
 
 async function readJson(inputPath: string): Promise<unknown> {
   try {
@@ -19,11 +17,9 @@ async function readJson(inputPath: string): Promise<unknown> {
 }
 
 export async function readBeatFile(inputPath: string): Promise<Beat> {
-  const beat = beatSchema.safeParse(await readJson(inputPath));
-  if (!beat.success) {
-    throw new Error(
-      `"${inputPath}" is not a valid beat:\n${z.prettifyError(beat.error)}`,
-    );
+  const { beat, error } = parseBeat(await readJson(inputPath));
+  if (error !== undefined) {
+    throw new Error(`"${inputPath}" is not a valid beat:\n${error.message}`);
   }
-  return beat.data;
+  return beat;
 }

@@ -1,7 +1,6 @@
 import { createSampleCache } from '../audio/sampleCache';
 import { selectSample } from '../audio/soundBank';
-import type { Beat } from '../core/beat';
-import { listChanceSteps } from './chance';
+import { type Beat, getNotes } from '../core/beat';
 import type { ExportEnvironment } from './exportEnvironment';
 import { createExportNotes } from './exportNotes';
 import {
@@ -15,7 +14,12 @@ import { createSignal, measureBlockPeaks, measureSummingPeak } from './signal';
 import { writeWav } from './wav';
 
 function isRandom(beat: Beat): boolean {
-  return beat.humanize || listChanceSteps(beat).length > 0;
+  return (
+    beat.humanize ||
+    getNotes(beat.sections[0], 'drums').some(
+      note => note.probability !== undefined,
+    )
+  );
 }
 
 /** The period is what gets rendered: one loop if all are equal, else the whole file. */

@@ -1,6 +1,8 @@
-import { type Beat, getStepCount } from '../core/beat';
+import { type Beat, getTickCount } from '../core/beat';
 import { createNoteEvents, type NoteEvent } from '../core/noteEvents';
-import { createPattern } from '../core/pattern';
+import { createLoopOrder } from '../core/playOrder';
+import { createSequence } from '../core/sequence';
+import { TICKS_PER_STEP } from '../core/ticks';
 import { createTimeline } from '../core/timeline';
 import { getSoundLevels, type SoundLevels } from './exportPlan';
 import type { Task } from '../core/task';
@@ -18,16 +20,26 @@ export async function createExportNotes(
   loopCount: number,
   task: Task,
 ): Promise<ExportNote[]> {
-  const pattern = createPattern(beat);
-  const stepCount = getStepCount(beat);
-  const periodInSteps = loopCount * stepCount;
+  const [section] = beat.sections;
+  const tickCount = getTickCount(section);
+  const periodTicks = loopCount * tickCount;
+  const order = createLoopOrder(section);
   const notes: ExportNote[] = [];
-  for (let step = 0; step < periodInSteps; step += 1) {
+  for (let tick = 0; tick < periodTicks; tick += TICKS_PER_STEP) {
     await task.advance();
-    const loopIndex = Math.floor(step / stepCount);
-    const timeline = createTimeline(beat, 0, loopIndex * stepCount);
-    const sequence = { pattern, timeline, seed, periodInSteps };
-    for (const event of createNoteEvents(sequence, step, step + 1)) {
+    const loopIndex = Math.floor(tick / tickCount);
+    const timeline = createTimeline(beat, 0, loopIndex * tickCount);
+    const sequence = createSequence(beat, {
+      order,
+      timeline,
+      seed,
+      periodTicks,
+    });
+    for (const event of createNoteEvents(
+      sequence,
+      tick,
+      tick + TICKS_PER_STEP,
+    )) {
       const levels = getSoundLevels(beat, event);
       if (levels.gain > 0) {
         notes.push({ event, loopIndex, levels });

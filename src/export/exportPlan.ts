@@ -1,14 +1,11 @@
 import { getBusLevels, getTrackGain } from '../audio/mixLevels';
 import { SAMPLE_RATE } from '../audio/webAudio';
-import { type Beat, findTrack, hasSteps } from '../core/beat';
-import type { Sound } from '../core/chokes';
+import { type Beat, getNotes, getTickCount, hasNotes } from '../core/beat';
+import { getNoteSound } from '../core/notes';
+import type { Sound } from '../core/sound';
 import { convertVolumeToGain } from '../core/gain';
-import {
-  type DrumVoiceId,
-  TRACK_KINDS,
-  type TrackKind,
-} from '../core/soundIds';
-import { getLoopSeconds } from '../core/timeline';
+import { TRACK_KINDS, type TrackKind } from '../core/soundIds';
+import { convertTicksToSeconds } from '../core/ticks';
 import { getTrackName } from '../sounds/catalog';
 import { sanitizeBeatName } from './fileNames';
 
@@ -43,15 +40,15 @@ export function getSoundLevels(beat: Beat, sound: Sound): SoundLevels {
   if (sound.trackKind !== 'drums') {
     return { gain, pan: undefined };
   }
-  const bus = getBusLevels(beat, sound.voice as DrumVoiceId);
+  const bus = getBusLevels(beat, sound.voice);
   return { gain: gain * bus.gain, pan: bus.pan };
 }
 
 /** The tracks with at least one step that is neither muted nor at volume 0. */
 export function listAudibleTracks(beat: Beat): TrackKind[] {
   return TRACK_KINDS.filter(trackKind =>
-    findTrack(beat, trackKind)?.steps.some(
-      ({ voice }) => getSoundLevels(beat, { trackKind, voice }).gain > 0,
+    getNotes(beat.sections[0], trackKind).some(
+      note => getSoundLevels(beat, getNoteSound(trackKind, note)).gain > 0,
     ),
   );
 }
@@ -60,10 +57,14 @@ export type ExportBlocker = 'empty' | 'muted';
 
 /** Why `beat` cannot be exported, if it cannot. */
 export function findExportBlocker(beat: Beat): ExportBlocker | undefined {
-  if (!hasSteps(beat)) {
+  if (!hasNotes(beat)) {
     return 'empty';
   }
   return listAudibleTracks(beat).length === 0 ? 'muted' : undefined;
+}
+
+export function getLoopSeconds(beat: Beat): number {
+  return convertTicksToSeconds(getTickCount(beat.sections[0]), beat.bpm);
 }
 
 export function getLoopFrameCount(beat: Beat): number {

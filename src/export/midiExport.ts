@@ -1,20 +1,12 @@
 import { type MidiEvent, writeMidi } from 'midi-file';
 
 import { getBusLevels, getTrackGain } from '../audio/mixLevels';
-import {
-  type Beat,
-  getStepCount,
-  STEPS_PER_BEAT,
-  VELOCITY_RANGE,
-} from '../core/beat';
+import { type Beat, getTickCount } from '../core/beat';
+import { VELOCITY_RANGE } from '../core/notes';
 import { convertVolumeToGain } from '../core/gain';
 import { clamp } from '../core/math';
-import {
-  type DrumVoiceId,
-  isInstrumentId,
-  type TrackKind,
-} from '../core/soundIds';
-import { getStepSeconds } from '../core/timeline';
+import { isInstrumentId, type TrackKind } from '../core/soundIds';
+import { TICKS_PER_QUARTER_NOTE, TICKS_PER_STEP } from '../core/ticks';
 import { getTrackName } from '../sounds/catalog';
 import type { ExportEnvironment } from './exportEnvironment';
 import { createExportNotes, type ExportNote } from './exportNotes';
@@ -25,8 +17,6 @@ import { MIDI_CHANNELS, MIDI_DRUM_NOTES, MIDI_PROGRAMS } from './generalMidi';
 /** Hermes has it, but React Native's types omit it. */
 declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 
-const TICKS_PER_BEAT = 960;
-const TICKS_PER_STEP = TICKS_PER_BEAT / STEPS_PER_BEAT;
 const MICROSECONDS_PER_MINUTE = 60e6;
 const VOLUME_CONTROLLER = 7;
 const MAX_CONTROLLER_VALUE = 127;
@@ -93,20 +83,18 @@ function createMidiNote(
 ): MidiNote {
   const convertToTick = (timeSeconds: number) =>
     Math.round(
-      (loopIndex * getStepCount(beat) +
-        timeSeconds / getStepSeconds(beat.bpm)) *
-        TICKS_PER_STEP,
+      loopIndex * getTickCount(beat.sections[0]) +
+        ((timeSeconds * beat.bpm) / 60) * TICKS_PER_QUARTER_NOTE,
     );
   const isDrum = event.trackKind === 'drums';
-  const voiceId = event.voice as DrumVoiceId;
   const startTick = Math.min(convertToTick(event.timeSeconds), tickCount - 1);
   const endTick = isDrum
     ? startTick + TICKS_PER_STEP
     : convertToTick(event.endTimeSeconds);
   // All drums share a channel, so velocity carries each drum's own volume.
-  const gain = isDrum ? getBusLevels(beat, voiceId).gain : 1;
+  const gain = isDrum ? getBusLevels(beat, event.voice).gain : 1;
   return {
-    noteNumber: isDrum ? MIDI_DRUM_NOTES[voiceId] : Number(event.voice),
+    noteNumber: isDrum ? MIDI_DRUM_NOTES[event.voice] : event.midiNote,
     velocity: clamp(Math.round(event.velocity * gain), VELOCITY_RANGE),
     startTick,
     endTick: clamp(endTick, { min: startTick + 1, max: tickCount }),
@@ -184,7 +172,7 @@ export async function exportMidi(
   { task, openFile }: ExportEnvironment,
 ): Promise<void> {
   const { beat, loops } = request;
-  const tickCount = loops * getStepCount(beat) * TICKS_PER_STEP;
+  const tickCount = loops * getTickCount(beat.sections[0]);
   const notes = await createExportNotes(request, loops, task);
   task.setTotalWork(notes.length);
 
@@ -203,7 +191,7 @@ export async function exportMidi(
     header: {
       format: 1,
       numTracks: tracks.length,
-      ticksPerBeat: TICKS_PER_BEAT,
+      ticksPerBeat: TICKS_PER_QUARTER_NOTE,
     },
     tracks,
   });

@@ -1,9 +1,9 @@
 import { SAMPLE_RATE } from '../../audio/webAudio';
 import type { Beat } from '../../core/beat';
-import { getLoopSeconds } from '../../core/timeline';
 import {
   type ExportBlocker,
   type ExportOptions,
+  getLoopSeconds,
   listFileNames,
 } from '../../export/exportPlan';
 import type { ExportFailure } from '../../export/exportService';
