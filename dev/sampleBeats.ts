@@ -8,7 +8,7 @@ import {
 import { createIndexEntry, sortEntries } from '../src/storage/indexEntry';
 import { serializeIndex } from '../src/storage/indexFormat';
 import type { KeyValueStorage } from '../src/storage/keyValueStorage';
-import { getBeatKey, INDEX_KEY } from '../src/storage/storageKeys';
+import { getBeatKey } from '../src/storage/storageKeys';
 import { createTestBeat, type TestStep } from './testing/testBeats';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -215,6 +215,6 @@ export function seedBeats(
     ...Object.fromEntries(
       beats.map(beat => [getBeatKey(beat.id), JSON.stringify(beat)]),
     ),
-    [INDEX_KEY]: serializeIndex(sortEntries(beats.map(createIndexEntry))),
+    ...serializeIndex(sortEntries(beats.map(createIndexEntry))),
   });
 }

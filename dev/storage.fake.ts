@@ -1,15 +1,23 @@
 import type { KeyValueStorage } from '../src/storage/keyValueStorage';
 
-const DISK_FULL_MESSAGE = 'database or disk is full (code 13 SQLITE_FULL)';
+/** What AsyncStorage rejects a write with on a full disk. Its errors carry no code. */
+export const DISK_FULL_MESSAGES = {
+  android: 'database or disk is full (code 13 SQLITE_FULL)',
+  androidJournal: 'write failed: ENOSPC (No space left on device)',
+  ios: 'Error code: 13, message: database or disk is full',
+  browser: 'The quota has been exceeded.',
+};
 const IO_ERROR_MESSAGE = 'disk I/O error (code 10 SQLITE_IOERR)';
 
 /**
  * - `fail`: the call rejects and changes nothing.
  * - `full`: a write rejects as on a full disk; reads and removals succeed.
+ * - `delay`: the call takes effect and settles only at `finishDelayedCalls`.
  * - `killBefore`, `killAfter`: the process dies before or after the call takes
  *   effect, so neither this call nor any later one settles.
  */
-export type StorageFault = 'fail' | 'full' | 'killBefore' | 'killAfter';
+export type StorageFault =
+  'fail' | 'full' | 'delay' | 'killBefore' | 'killAfter';
 
 export interface StorageCall {
   method: keyof KeyValueStorage;
@@ -32,13 +40,16 @@ export interface FakeStorage extends KeyValueStorage {
   /** Replaces the current selector. */
   injectFaults(selectFault: FaultSelector): void;
   clearFaults(): void;
+  finishDelayedCalls(): void;
 }
 
 export function createFakeStorage(
   initialValues: Record<string, string> = {},
+  diskFullMessage = DISK_FULL_MESSAGES.android,
 ): FakeStorage {
   const values = new Map(Object.entries(initialValues));
   const calls: StorageCall[] = [];
+  const delayedCalls: (() => void)[] = [];
   let selectFault: FaultSelector | undefined;
   let callIndex = 0;
   let isKilled = false;
@@ -65,11 +76,14 @@ export function createFakeStorage(
       resolveKilled();
       return new Promise(() => {});
     }
+    if (fault === 'delay') {
+      await new Promise<void>(resolve => delayedCalls.push(resolve));
+    }
     if (fault === 'fail') {
       throw new Error(IO_ERROR_MESSAGE);
     }
     if (fault === 'full' && (method === 'setItem' || method === 'setMany')) {
-      throw new Error(DISK_FULL_MESSAGE);
+      throw new Error(diskFullMessage);
     }
     return execute();
   }
@@ -104,6 +118,9 @@ export function createFakeStorage(
     },
     clearFaults() {
       selectFault = undefined;
+    },
+    finishDelayedCalls() {
+      delayedCalls.splice(0).forEach(finishCall => finishCall());
     },
   };
 }

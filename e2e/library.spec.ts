@@ -70,7 +70,9 @@ test('rename, duplicate and delete last through a reload', async ({ page }) => {
 
   await tapButton(page, 'Actions for Night Bus');
   await tapButton(page, 'Delete');
-  await expect(page.getByText('This can’t be undone.')).toBeVisible();
+  await expect(
+    page.getByText('Delete this beat from your phone?'),
+  ).toBeVisible();
   await tapButton(page, 'Delete');
   await waitForSheetToClose(page);
   await reloadApp(page);

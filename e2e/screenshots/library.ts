@@ -56,7 +56,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
   {
     name: 'pro-lapsed',
     scenario: 'pro-lapsed',
-    setUp: page => page.getByText('6/3 beats').scrollIntoViewIfNeeded(),
+    setUp: page => waitForText(page, 'Your 6 beats stay'),
   },
   {
     name: 'load-failed',

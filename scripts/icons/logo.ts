@@ -8,7 +8,6 @@ import {
 /** The side of the square, centred on the origin, that contains the logo. */
 export const LOGO_SIZE = 64;
 
-const STEP_COUNT = 16;
 const SNARE_RADIUS = 3.2;
 const HAT_RADIUS = 1.7;
 /** The ring stops at the centre of each snare's outline. */
@@ -33,25 +32,15 @@ function createRingPath(): string {
 export const LOGO_SHAPES: LogoShape[] = [
   { path: createRingPath(), opacity: 0.5, strokeWidth: 0.9 },
   {
-    path: createKickPath({
-      stepCount: STEP_COUNT,
-      kickMask: createStepMask([0, 4, 8, 12]),
-      snareMask: 0,
-      hatMask: 0,
-      noteMask: 0,
-    }),
+    path: createKickPath(createStepMask([0, 4, 8, 12])),
     opacity: 1,
   },
   {
-    path: createMarkerPath(
-      createStepMask([2, 6, 10, 14]),
-      STEP_COUNT,
-      HAT_RADIUS,
-    ),
+    path: createMarkerPath(createStepMask([2, 6, 10, 14]), HAT_RADIUS),
     opacity: 1,
   },
   {
-    path: createMarkerPath(createStepMask([4, 12]), STEP_COUNT, SNARE_RADIUS),
+    path: createMarkerPath(createStepMask([4, 12]), SNARE_RADIUS),
     opacity: 1,
     strokeWidth: 1.5,
   },

@@ -13,6 +13,7 @@ import {
   ApplicationContext,
 } from '../context/ApplicationContext';
 import { DarkModeContext, getColors } from '../theme';
+import { preserveWork } from './createApplication';
 import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './RootNavigator';
 
@@ -29,12 +30,6 @@ export function AppRoot({ application }: { application: Application }) {
     [isDark, background],
   );
 
-  function preserveWork() {
-    // Stopping ends the take, so that the draft includes it.
-    application.engine.stop();
-    void application.library.flushDraft();
-  }
-
   return (
     <GestureHandlerRootView
       style={[styles.root, { backgroundColor: background }]}
@@ -42,7 +37,7 @@ export function AppRoot({ application }: { application: Application }) {
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <DarkModeContext value={isDark}>
-          <ErrorBoundary onError={preserveWork}>
+          <ErrorBoundary onError={() => preserveWork(application)}>
             <ApplicationContext value={application}>
               <ToastProvider>
                 <NavigationContainer

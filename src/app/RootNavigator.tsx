@@ -10,6 +10,7 @@ import type { RootRoutes } from '../navigation/routes';
 import { AddRowScreen } from '../screens/AddRowScreen';
 import { BeatActionsScreen } from '../screens/BeatActionsScreen';
 import { DeleteBeatScreen } from '../screens/DeleteBeatScreen';
+import { DiscardDraftScreen } from '../screens/DiscardDraftScreen';
 import { DropBarScreen } from '../screens/DropBarScreen';
 import { DrumMixerScreen } from '../screens/DrumMixerScreen';
 import { EditorScreen } from '../screens/EditorScreen';
@@ -77,6 +78,7 @@ export function RootNavigator() {
         <Stack.Screen name="BeatActions" component={BeatActionsScreen} />
         <Stack.Screen name="RenameBeat" component={RenameBeatScreen} />
         <Stack.Screen name="DeleteBeat" component={DeleteBeatScreen} />
+        <Stack.Screen name="DiscardDraft" component={DiscardDraftScreen} />
         <Stack.Screen name="UnsavedChanges" component={UnsavedChangesScreen} />
         <Stack.Screen name="Save" component={SaveScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />

@@ -8,8 +8,19 @@ import { createExportService } from '../export/exportService';
 import { getDefaultName } from '../library/beatNames';
 import { createLibraryService } from '../library/libraryService';
 import { createRecorder } from '../recording/recorder';
+import { createSampleStore } from '../samples/sampleStore';
 import { createSettingsService } from '../settings/settingsService';
 import type { Services } from './services';
+
+/** Call when the app may be about to end. */
+export function preserveWork({
+  engine,
+  library,
+}: Pick<Application, 'engine' | 'library'>): void {
+  // This ends the take, so that the draft includes it.
+  engine.interrupt();
+  void library.flushDraft();
+}
 
 export function createApplication(services: Services): Application {
   const { clock } = services;
@@ -24,13 +35,12 @@ export function createApplication(services: Services): Application {
     }),
     proAccess.isChangeAllowed,
   );
+  const sampleStore = createSampleStore(services);
   const engine = createAudioEngine({
     ...services,
     beatStore: editor.store,
     settingsStore: settings.store,
   });
-  // Created after the engine, whose background handler ends the take before
-  // the library's handler writes the draft.
   const library = createLibraryService({ ...services, editor, proAccess });
   const recorder = createRecorder({
     ...services,
@@ -39,6 +49,12 @@ export function createApplication(services: Services): Application {
     settingsStore: settings.store,
   });
   const exporter = createExportService(services);
+
+  services.lifecycle.subscribe(state => {
+    if (state === 'background') {
+      preserveWork({ engine, library });
+    }
+  });
 
   return {
     clock,
@@ -49,6 +65,7 @@ export function createApplication(services: Services): Application {
     library,
     proAccess,
     recorder,
+    sampleStore,
     settings,
   };
 }

@@ -16,7 +16,6 @@ const HAT_RADIUS = 1.1;
 
 /** The beat that the app icon shows. */
 const LOGO_SUMMARY: BeatSummary = {
-  stepCount: 16,
   kickMask: createStepMask([0, 4, 8, 12]),
   snareMask: createStepMask([4, 12]),
   hatMask: createStepMask([2, 6, 10, 14]),
@@ -29,25 +28,22 @@ interface BeatThumbnailProps {
   size?: number;
 }
 
-/** The loop as a clock face: kicks are the filled shape, snares rings, hats dots, notes arcs. */
+/** One bar as a clock face: kicks are the filled shape, snares rings, hats dots, notes arcs. */
 export const BeatThumbnail = memo(function BeatThumbnailView({
   summary = LOGO_SUMMARY,
   size = 64,
 }: BeatThumbnailProps) {
   const { background, border, foreground } = useColors();
-  const { stepCount, snareMask, hatMask } = summary;
+  const { kickMask, snareMask, hatMask, noteMask } = summary;
   return (
     <Svg width={size} height={size} viewBox="-32 -32 64 64" aria-hidden>
       <Circle r={OUTER_RADIUS} fill="none" stroke={border} />
       <Circle r={INNER_RADIUS} fill="none" stroke={border} />
-      <Path d={createKickPath(summary)} fill={foreground} />
-      <Path d={createNotePath(summary)} fill="none" stroke={foreground} />
+      <Path d={createKickPath(kickMask)} fill={foreground} />
+      <Path d={createNotePath(noteMask)} fill="none" stroke={foreground} />
+      <Path d={createMarkerPath(hatMask, HAT_RADIUS)} fill={foreground} />
       <Path
-        d={createMarkerPath(hatMask, stepCount, HAT_RADIUS)}
-        fill={foreground}
-      />
-      <Path
-        d={createMarkerPath(snareMask, stepCount, SNARE_RADIUS)}
+        d={createMarkerPath(snareMask, SNARE_RADIUS)}
         fill={background}
         stroke={foreground}
         strokeWidth={1.2}

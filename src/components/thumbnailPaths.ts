@@ -1,11 +1,13 @@
-import { type BeatSummary, getMaskIndexes } from '../core/beatSummary';
+import { getMaskIndexes } from '../core/beatSummary';
+import { STEPS_PER_BAR } from '../core/ticks';
 
 // Lengths are in the units of a 64 × 64 view box centered on the origin.
 export const OUTER_RADIUS = 28;
 export const INNER_RADIUS = 20;
 const NOTE_RADIUS = 23.5;
 const HAND_HALF_WIDTH = 4.5;
-const MIN_POLYGON_KICK_COUNT = 3;
+const STAR_NOTCH_RADIUS = 10;
+const POLYGON_KICK_COUNT_RANGE = { min: 3, max: 6 };
 /** The part of a step left open after each arc, so that a fully held loop is still an arc. */
 const ARC_GAP_IN_STEPS = 0.3;
 
@@ -17,8 +19,8 @@ function getPoint(turns: number, radius: number): string {
   return `${Number(x.toFixed(2))} ${Number(y.toFixed(2))}`;
 }
 
-function getTurns(mask: number, stepCount: number): number[] {
-  return getMaskIndexes(mask, stepCount).map(index => index / stepCount);
+function getTurns(index: number): number {
+  return index / STEPS_PER_BAR;
 }
 
 function createCirclePath(center: string, radius: number): string {
@@ -27,13 +29,11 @@ function createCirclePath(center: string, radius: number): string {
 }
 
 /** One circle of `radius` on the outer ring for each step in `mask`. */
-export function createMarkerPath(
-  mask: number,
-  stepCount: number,
-  radius: number,
-): string {
-  return getTurns(mask, stepCount)
-    .map(turns => createCirclePath(getPoint(turns, OUTER_RADIUS), radius))
+export function createMarkerPath(mask: number, radius: number): string {
+  return getMaskIndexes(mask)
+    .map(index =>
+      createCirclePath(getPoint(getTurns(index), OUTER_RADIUS), radius),
+    )
     .join('');
 }
 
@@ -43,35 +43,44 @@ function createHandPath(turns: number): string {
   return `M${left}L${getPoint(turns, INNER_RADIUS)}L${right}Z`;
 }
 
-/** The polygon through the kicks. One or two are clock hands; none is a hairline hand. */
-export function createKickPath({ kickMask, stepCount }: BeatSummary): string {
-  const kickTurns = getTurns(kickMask, stepCount);
+/**
+ * The polygon through the kicks. None is a hairline hand, one or two are clock
+ * hands, and so many that they would fill the circle are a star.
+ */
+export function createKickPath(kickMask: number): string {
+  const kickTurns = getMaskIndexes(kickMask).map(getTurns);
   if (kickTurns.length === 0) {
     return `${createCirclePath('0 0', 2)}M-0.5 0V${-INNER_RADIUS}h1V0Z`;
   }
-  if (kickTurns.length < MIN_POLYGON_KICK_COUNT) {
+  if (kickTurns.length < POLYGON_KICK_COUNT_RANGE.min) {
     const hubPath = createCirclePath('0 0', HAND_HALF_WIDTH);
     return hubPath + kickTurns.map(createHandPath).join('');
   }
+  const isStar = kickTurns.length > POLYGON_KICK_COUNT_RANGE.max;
   const points = kickTurns.flatMap((turns, index) => {
     const nextTurns = kickTurns[index + 1] ?? Math.min(...kickTurns) + 1;
     const point = getPoint(turns, INNER_RADIUS);
-    // Kicks within one half of the loop would form a sliver without the center.
-    return nextTurns - turns > 0.5 ? [point, '0 0'] : [point];
+    // Kicks within one half of the bar would form a sliver without the center.
+    if (nextTurns - turns > 0.5) {
+      return [point, '0 0'];
+    }
+    return isStar
+      ? [point, getPoint((turns + nextTurns) / 2, STAR_NOTCH_RADIUS)]
+      : [point];
   });
   return `M${points.join('L')}Z`;
 }
 
 /** One arc for each run of consecutive held steps. */
-export function createNotePath({ noteMask, stepCount }: BeatSummary): string {
-  const indexes = getMaskIndexes(noteMask, stepCount);
+export function createNotePath(noteMask: number): string {
+  const indexes = getMaskIndexes(noteMask);
   return indexes
     .map(index => {
       const length = indexes.includes(index + 1) ? 1 : 1 - ARC_GAP_IN_STEPS;
       const start = indexes.includes(index - 1)
         ? ''
-        : `M${getPoint(index / stepCount, NOTE_RADIUS)}`;
-      const end = getPoint((index + length) / stepCount, NOTE_RADIUS);
+        : `M${getPoint(getTurns(index), NOTE_RADIUS)}`;
+      const end = getPoint(getTurns(index + length), NOTE_RADIUS);
       return `${start}A${NOTE_RADIUS} ${NOTE_RADIUS} 0 0 1 ${end}`;
     })
     .join('');

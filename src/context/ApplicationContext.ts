@@ -8,6 +8,7 @@ import type { BeatEditor } from '../editor/beatEditor';
 import type { ExportService } from '../export/exportService';
 import type { LibraryService } from '../library/library';
 import type { Recorder } from '../recording/recorder';
+import type { SampleStore } from '../samples/sampleStore';
 import type { SettingsService } from '../settings/settingsService';
 
 /** The domain services of one app instance. They live outside React. */
@@ -20,6 +21,7 @@ export interface Application {
   library: LibraryService;
   proAccess: ProAccess;
   recorder: Recorder;
+  sampleStore: SampleStore;
   settings: SettingsService;
 }
 

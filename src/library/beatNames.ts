@@ -1,11 +1,10 @@
 import { MAX_NAME_LENGTH } from '../core/beat';
+import { isInvisibleText } from '../core/visibleText';
 
-const COPY_SUFFIX = ' copy';
+const COPY_SUFFIX_PATTERN = / copy(?: \d+)?$/;
 // Up to 15 digits, so that the next number is an exact integer.
 const DEFAULT_NAME_PATTERN = /^Beat (\d{1,15})$/;
 const LINE_BREAK_PATTERN = /[\t\n\v\f\r\u2028\u2029]+/g;
-// White space, zero-width characters and direction marks.
-const INVISIBLE_NAME_PATTERN = /^[\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]*$/;
 // U+200D joins the parts of an emoji and must not end a shortened name.
 const TRAILING_SEPARATOR_PATTERN = /[\s\u200d]+$/;
 
@@ -22,7 +21,7 @@ export function getNameLength(input: string): number {
 }
 
 export function getNameError(input: string): NameError | undefined {
-  if (INVISIBLE_NAME_PATTERN.test(input)) {
+  if (isInvisibleText(input)) {
     return 'empty';
   }
   return getNameLength(input) > MAX_NAME_LENGTH ? 'tooLong' : undefined;
@@ -38,11 +37,24 @@ export function getDefaultName(beats: readonly { name: string }[]): string {
   return `Beat ${highestNumber + 1}`;
 }
 
-/** "<name> copy", with `name` shortened to fit `MAX_NAME_LENGTH`. */
-export function getCopyName(name: string): string {
+/** Shortens `name` so that the result fits `MAX_NAME_LENGTH`. */
+export function appendNameSuffix(name: string, suffix: string): string {
   const shortenedName = [...name]
-    .slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length)
+    .slice(0, MAX_NAME_LENGTH - suffix.length)
     .join('')
     .replace(TRAILING_SEPARATOR_PATTERN, '');
-  return shortenedName + COPY_SUFFIX;
+  return shortenedName + suffix;
+}
+
+/** The first of "<name> copy", "<name> copy 2", … that is not in `usedNames`. */
+export function getCopyName(
+  name: string,
+  usedNames: ReadonlySet<string>,
+): string {
+  const baseName = name.replace(COPY_SUFFIX_PATTERN, '');
+  let copyName = appendNameSuffix(baseName, ' copy');
+  for (let copyNumber = 2; usedNames.has(copyName); copyNumber += 1) {
+    copyName = appendNameSuffix(baseName, ` copy ${copyNumber}`);
+  }
+  return copyName;
 }

@@ -31,7 +31,11 @@ function foldText(text: string): string {
     .replace(PLAIN_FORM_PATTERN, match => PLAIN_FORMS[match] ?? match);
 }
 
-/** The beats whose name contains every word of `query`, ignoring case and accents. */
+/**
+ * The beats whose name contains every word of `query`, ignoring case and
+ * accents: exact matches, then prefix matches, then the rest, each in the order
+ * of `beats`.
+ */
 export function searchBeats<Named extends { name: string }>(
   beats: readonly Named[],
   query: string,
@@ -40,8 +44,17 @@ export function searchBeats<Named extends { name: string }>(
   if (words === null) {
     return beats;
   }
-  return beats.filter(({ name }) => {
-    const foldedName = foldText(name);
-    return words.every(word => foldedName.includes(word));
+  const phrase = words.join(' ');
+  const exactMatches: Named[] = [];
+  const prefixMatches: Named[] = [];
+  const otherMatches: Named[] = [];
+  beats.forEach(beat => {
+    const name = foldText(beat.name);
+    if (name.startsWith(phrase)) {
+      (name === phrase ? exactMatches : prefixMatches).push(beat);
+    } else if (words.every(word => name.includes(word))) {
+      otherMatches.push(beat);
+    }
   });
+  return exactMatches.concat(prefixMatches, otherMatches);
 }

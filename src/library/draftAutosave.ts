@@ -1,8 +1,4 @@
 import type { CancelTimer, Clock } from '../core/clock';
-import {
-  getStorageFailure,
-  type StorageFailure,
-} from '../storage/storageFailure';
 
 /** Counted from the first change, so that continuous editing cannot postpone the write. */
 const AUTOSAVE_DELAY_MS = 500;
@@ -18,15 +14,16 @@ interface DraftAutosaveOptions {
   clock: Clock;
   runExclusive(task: () => Promise<void>): Promise<void>;
   writeDraft(): Promise<void>;
-  /** Receives undefined after a successful write. */
-  onResult(failure: StorageFailure | undefined): void;
+  onSuccess(): void;
+  onFailure(cause: unknown): void;
 }
 
 export function createDraftAutosave({
   clock,
   runExclusive,
   writeDraft,
-  onResult,
+  onSuccess,
+  onFailure,
 }: DraftAutosaveOptions): DraftAutosave {
   let isStale = false;
   let cancelTimer: CancelTimer | undefined;
@@ -38,10 +35,10 @@ export function createDraftAutosave({
     isStale = false;
     try {
       await writeDraft();
-      onResult(undefined);
-    } catch (error) {
+      onSuccess();
+    } catch (cause) {
       isStale = true;
-      onResult(getStorageFailure(error));
+      onFailure(cause);
     }
   }
 

@@ -1,94 +1,108 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import { canAddBeat } from '../billing/gating';
 import type { ProAccess } from '../billing/proAccess';
-import type { AppLifecycle } from '../core/appLifecycle';
-import { type Beat, createBeat } from '../core/beat';
 import type { Clock } from '../core/clock';
+import type { ReportError } from '../core/errorReporter';
 import type { BeatEditor } from '../editor/beatEditor';
-import { createIndexEntry, putEntry } from '../storage/indexEntry';
 import { createBeatRepository } from '../storage/beatRepository';
 import { createDraftRepository } from '../storage/draftRepository';
+import { collectSampleIds, createIndexEntry } from '../storage/indexEntry';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
 import { loadIndex } from '../storage/loadIndex';
-import { getCopyName, getDefaultName, normalizeName } from './beatNames';
+import { getStorageFailure } from '../storage/storageFailure';
+import { addStorageTimeout } from '../storage/storageTimeout';
+import { createBeatOperations } from './beatOperations';
 import { createDraftAutosave } from './draftAutosave';
 import type { LibraryService, LibraryState, SaveStatus } from './library';
 import { LibraryError } from './libraryError';
-import { createWorkingCopy, getMetadata } from './workingCopy';
+import { createSavedBeats } from './savedBeats';
+import { createWorkingCopy } from './workingCopy';
 
 interface LibraryDependencies {
   storage: KeyValueStorage;
   editor: BeatEditor;
   proAccess: Pick<ProAccess, 'isPro'>;
   clock: Clock;
-  lifecycle: AppLifecycle;
   createId(): string;
+  reportError: ReportError;
 }
 
-export function createLibraryService({
-  storage,
-  editor,
-  proAccess,
-  clock,
-  lifecycle,
-  createId,
-}: LibraryDependencies): LibraryService {
-  const beats = createBeatRepository(storage);
-  const drafts = createDraftRepository(storage);
-  const workingCopy = createWorkingCopy(editor);
+export function createLibraryService(
+  dependencies: LibraryDependencies,
+): LibraryService {
+  const { editor, proAccess, clock, reportError } = dependencies;
   const mutex = new Mutex();
   const store = createStore<LibraryState>(() => ({
     loadStatus: 'loading',
     entries: [],
     saveStatus: 'new',
     draftFailure: undefined,
+    hasSkippedDraft: false,
   }));
+  // A late write may have replaced the draft with an older one.
+  const storage = addStorageTimeout(dependencies.storage, clock, scheduleDraft);
+  const beats = createBeatRepository(storage, reportError);
+  const drafts = createDraftRepository(storage, reportError);
+  const savedBeats = createSavedBeats(beats, store, proAccess.isPro);
+  const workingCopy = createWorkingCopy(editor);
+  const operations = createBeatOperations({
+    ...dependencies,
+    store,
+    beats,
+    drafts,
+    savedBeats,
+    workingCopy,
+  });
   const autosave = createDraftAutosave({
     clock,
     runExclusive: task => mutex.runExclusive(task),
     writeDraft: () => drafts.writeDraft(workingCopy.getDraft()),
-    onResult: failure =>
-      store.setState({ draftFailure: workingCopy.getDraft() && failure }),
+    onSuccess: () => store.setState({ draftFailure: undefined }),
+    onFailure(cause) {
+      reportError('write the draft', cause);
+      const draftFailure = workingCopy.getDraft() && getStorageFailure(cause);
+      store.setState({ draftFailure });
+    },
   });
+  /** Incremented by everything that supersedes a pending `openBeat`. */
+  let sequenceNumber = 0;
 
-  const getEntries = () => store.getState().entries;
-  const getTimestamp = () => new Date(clock.getTimeMs()).toISOString();
-  const isLoaded = () => store.getState().loadStatus === 'ready';
-  const isSaved = (beatId: string) =>
-    getEntries().some(({ id }) => id === beatId);
+  function isLoaded(): boolean {
+    return store.getState().loadStatus === 'ready';
+  }
 
   function getSaveStatus(): SaveStatus {
     if (workingCopy.getDraft() !== undefined) {
       return 'edited';
     }
-    return isSaved(editor.getBeat().id) ? 'saved' : 'new';
+    return savedBeats.isSaved(editor.getBeat().id) ? 'saved' : 'new';
   }
 
-  function handleEditorChange(): void {
-    store.setState({ saveStatus: getSaveStatus() });
+  function scheduleDraft(): void {
     // Until the library has loaded, a write could replace an unread draft.
     if (isLoaded()) {
       autosave.schedule();
     }
   }
 
-  function runOperation<Result>(operation: () => Promise<Result>) {
-    return mutex.runExclusive(() => {
-      if (!isLoaded()) {
-        throw new Error('Library operations require loadStatus "ready"');
+  function runOperation<Result>(
+    name: string,
+    operation: () => Promise<Result>,
+  ): Promise<Result> {
+    return mutex.runExclusive(async () => {
+      try {
+        if (!isLoaded()) {
+          throw new Error('Library operations require loadStatus "ready"');
+        }
+        return await operation();
+      } catch (cause) {
+        if (!(cause instanceof LibraryError)) {
+          reportError(name, cause);
+        }
+        throw cause;
       }
-      return operation();
     });
-  }
-
-  async function restoreDraft(draft: Beat): Promise<void> {
-    const savedBeat = await beats.readBeat(draft.id);
-    // Saving the draft under the id of an unreadable beat would overwrite it.
-    const id = isSaved(draft.id) && !savedBeat ? createId() : draft.id;
-    const baseline = savedBeat ?? createBeat({ ...getMetadata(draft), id });
-    workingCopy.open(baseline, { ...draft, ...getMetadata(baseline) });
   }
 
   async function loadLibrary(): Promise<void> {
@@ -97,115 +111,78 @@ export function createLibraryService({
     }
     store.setState({ loadStatus: 'loading' });
     try {
-      const draft = await drafts.recoverDraft();
-      store.setState({ entries: await loadIndex(storage) });
-      if (draft !== undefined) {
-        await restoreDraft(draft);
-      }
+      const keys = await storage.getAllKeys();
+      const { draft, addedKeys, hasSkippedDraft } =
+        await drafts.recoverDraft(keys);
+      const source = { storage, reportError };
+      const entries = await loadIndex(source, keys.concat(addedKeys));
+      store.setState({ entries, hasSkippedDraft });
+      await operations.restoreWork({ draft });
       store.setState({ loadStatus: 'ready' });
-    } catch {
+    } catch (cause) {
+      reportError('load the library', cause);
       store.setState({ loadStatus: 'failed' });
     }
   }
 
-  async function readBeat(beatId: string): Promise<Beat> {
-    const beat = await beats.readBeat(beatId);
-    if (beat === undefined) {
-      throw new LibraryError(
-        'unreadableBeat',
-        `Beat "${beatId}" is missing, invalid or has a newer schemaVersion`,
-      );
+  function openBeat(beatId: string): Promise<boolean> {
+    const requestNumber = (sequenceNumber += 1);
+    return runOperation('open a beat', async () => {
+      const isDraft = workingCopy.getDraft()?.id === beatId;
+      const beat = isDraft ? undefined : await savedBeats.readBeat(beatId);
+      const isCurrent = requestNumber === sequenceNumber;
+      if (isCurrent && beat !== undefined) {
+        workingCopy.open(beat);
+      }
+      return isCurrent;
+    });
+  }
+
+  function saveEditorBeat(name: string, isCopy: boolean): Promise<void> {
+    const capturedBeat = editor.getBeat();
+    return runOperation('save a beat', async () => {
+      await operations.saveBeat(capturedBeat, { name, isCopy });
+      // Removes the draft that the save wrote.
+      scheduleDraft();
+    });
+  }
+
+  async function listUsedSampleIds(): Promise<Set<string> | undefined> {
+    const { entries, hasSkippedDraft } = store.getState();
+    return isLoaded() && !hasSkippedDraft
+      ? collectSampleIds([...entries, createIndexEntry(editor.getBeat())])
+      : undefined;
+  }
+
+  editor.store.subscribe(({ beat }, previous) => {
+    if (beat !== previous.beat) {
+      sequenceNumber += 1;
     }
-    return beat;
-  }
-
-  async function writeBeat(beat: Beat, draft?: Beat): Promise<void> {
-    const savedCount = getEntries().length;
-    if (!isSaved(beat.id) && !canAddBeat(savedCount, proAccess.isPro())) {
-      throw new LibraryError(
-        'beatLimit',
-        `Adding a beat requires Pro when savedCount is ${savedCount}`,
-      );
-    }
-    const entries = putEntry(getEntries(), createIndexEntry(beat));
-    await beats.writeBeat(beat, entries, draft);
-    store.setState({ entries });
-  }
-
-  function startNewBeat(): void {
-    const name = getDefaultName(getEntries());
-    workingCopy.open(
-      createBeat({ id: createId(), name, createdAt: getTimestamp() }),
-    );
-  }
-
-  async function openBeat(beatId: string): Promise<void> {
-    if (workingCopy.getDraft()?.id !== beatId) {
-      workingCopy.open(await readBeat(beatId));
-    }
-  }
-
-  async function saveBeat(capturedBeat: Beat, name: string): Promise<void> {
-    const changes = { name: normalizeName(name), updatedAt: getTimestamp() };
-    const beat = { ...capturedBeat, ...changes };
-    // The draft joins the transaction. Otherwise an older draft would hide the
-    // saved version after a crash.
-    const draft = workingCopy.isOpen(beat.id)
-      ? { ...editor.getBeat(), ...changes }
-      : workingCopy.getDraft();
-    await writeBeat(beat, draft ?? beat);
-    if (workingCopy.isOpen(beat.id)) {
-      workingCopy.markSaved(beat);
-    }
-    autosave.schedule();
-  }
-
-  async function renameBeat(beatId: string, name: string): Promise<void> {
-    const beat = { ...(await readBeat(beatId)), name: normalizeName(name) };
-    await writeBeat(beat);
-    if (workingCopy.isOpen(beatId)) {
-      workingCopy.rename(beat.name);
-    }
-  }
-
-  async function duplicateBeat(beatId: string): Promise<void> {
-    const beat = await readBeat(beatId);
-    const createdAt = getTimestamp();
-    const name = getCopyName(beat.name);
-    const id = createId();
-    await writeBeat({ ...beat, id, name, createdAt, updatedAt: createdAt });
-  }
-
-  async function deleteBeat(beatId: string): Promise<void> {
-    const entries = getEntries().filter(({ id }) => id !== beatId);
-    const includeDraft = workingCopy.isOpen(beatId);
-    await beats.deleteBeat(beatId, entries, { includeDraft });
-    store.setState({ entries });
-    if (workingCopy.isOpen(beatId)) {
-      startNewBeat();
-    }
-  }
-
-  editor.store.subscribe(handleEditorChange);
-  lifecycle.subscribe(state => {
-    if (state === 'background') {
-      void autosave.flush();
-    }
+    store.setState({ saveStatus: getSaveStatus() });
+    scheduleDraft();
   });
 
   return {
     store,
     load: () => mutex.runExclusive(loadLibrary),
-    readBeat: beatId => runOperation(() => readBeat(beatId)),
-    startNewBeat,
-    openBeat: beatId => runOperation(() => openBeat(beatId)),
-    saveBeat(name) {
-      const capturedBeat = editor.getBeat();
-      return runOperation(() => saveBeat(capturedBeat, name));
-    },
-    renameBeat: (beatId, name) => runOperation(() => renameBeat(beatId, name)),
-    duplicateBeat: beatId => runOperation(() => duplicateBeat(beatId)),
-    deleteBeat: beatId => runOperation(() => deleteBeat(beatId)),
+    getDraft: workingCopy.getDraft,
+    readBeat: id => runOperation('read a beat', () => savedBeats.readBeat(id)),
+    readBeatValue: id => runOperation('read a beat', () => beats.readValue(id)),
+    startNewBeat: operations.startNewBeat,
+    openBeat,
+    saveBeat: name => saveEditorBeat(name, false),
+    saveCopy: name => saveEditorBeat(name, true),
+    renameBeat: (id, name) =>
+      runOperation('rename a beat', () => operations.renameBeat(id, name)),
+    duplicateBeat: id =>
+      runOperation('duplicate a beat', () => operations.duplicateBeat(id)),
+    deleteBeat: id =>
+      runOperation('delete a beat', () => operations.deleteBeat(id)),
+    restoreWork: work =>
+      runOperation('undo a removal', () => operations.restoreWork(work)),
+    addBeats: addAll =>
+      runOperation('add beats', () => savedBeats.addBeats(addAll)),
     flushDraft: autosave.flush,
+    listUsedSampleIds: () => mutex.runExclusive(listUsedSampleIds),
   };
 }

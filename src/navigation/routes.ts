@@ -18,6 +18,7 @@ export type RootRoutes = {
   BeatActions: { beatId: string; isUnreadable?: boolean };
   RenameBeat: { beatId: string };
   DeleteBeat: { beatId: string };
+  DiscardDraft: undefined;
   /** Asks about the draft, then opens `nextBeatId` or, without it, a new beat. */
   UnsavedChanges: { nextBeatId?: string };
 

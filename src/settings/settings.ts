@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { VOLUME_RANGE } from '../core/beat';
-import { createNumberSchema } from '../core/beatSchema';
+import { createNumberSchema } from '../core/formats/sharedFields';
 import {
   type LatencyCalibration,
   OUTPUT_LATENCY_MS_RANGE,

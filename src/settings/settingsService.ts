@@ -1,6 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
+import type { Clock } from '../core/clock';
+import type { ReportError } from '../core/errorReporter';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
 import { createSettingsRepository } from '../storage/settingsRepository';
@@ -8,6 +10,7 @@ import {
   getStorageFailure,
   type StorageFailure,
 } from '../storage/storageFailure';
+import { addStorageTimeout } from '../storage/storageTimeout';
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from './settings';
 
 export interface SettingsState extends Settings {
@@ -17,7 +20,7 @@ export interface SettingsState extends Settings {
 
 export interface SettingsService {
   store: ReadonlyStore<SettingsState>;
-  /** Never rejects: when the read fails, the defaults stay in force. */
+  /** Never rejects: when the read fails, the defaults apply until the next load or write. */
   load(): Promise<void>;
   /** Applies `changes` synchronously and stores them in the background. */
   update(changes: Partial<Settings>): void;
@@ -25,12 +28,21 @@ export interface SettingsService {
   flush(): Promise<void>;
 }
 
+interface SettingsDependencies {
+  storage: KeyValueStorage;
+  clock: Clock;
+  reportError: ReportError;
+}
+
 export function createSettingsService({
   storage,
-}: {
-  storage: KeyValueStorage;
-}): SettingsService {
-  const repository = createSettingsRepository(storage);
+  clock,
+  reportError,
+}: SettingsDependencies): SettingsService {
+  // A late write may have replaced newer values.
+  const repository = createSettingsRepository(
+    addStorageTimeout(storage, clock, () => update(sessionChanges)),
+  );
   const mutex = new Mutex();
   const store = createStore<SettingsState>(() => ({
     ...DEFAULT_SETTINGS,
@@ -38,25 +50,36 @@ export function createSettingsService({
   }));
   // Only changed fields are written, so a failed load never replaces stored
   // values with defaults.
-  let pendingChanges: Partial<Settings> = {};
+  let sessionChanges: Partial<Settings> = {};
+  let isStale = false;
+  let hasLoadFailed = false;
 
   async function readSettings(): Promise<void> {
-    const fields = await repository.readFields().catch(() => ({}));
-    store.setState({ ...settingsSchema.parse(fields), ...pendingChanges });
+    try {
+      const fields = await repository.readFields();
+      store.setState({ ...settingsSchema.parse(fields), ...sessionChanges });
+      hasLoadFailed = false;
+    } catch (cause) {
+      reportError('read the settings', cause);
+      hasLoadFailed = true;
+    }
   }
 
   async function writePendingChanges(): Promise<void> {
-    const changes = pendingChanges;
-    if (Object.keys(changes).length === 0) {
+    if (!isStale) {
       return;
     }
-    pendingChanges = {};
+    if (hasLoadFailed) {
+      await readSettings();
+    }
+    isStale = false;
     try {
-      await repository.mergeFields(changes);
+      await repository.mergeFields(sessionChanges);
       store.setState({ writeFailure: undefined });
-    } catch (error) {
-      pendingChanges = { ...changes, ...pendingChanges };
-      store.setState({ writeFailure: getStorageFailure(error) });
+    } catch (cause) {
+      reportError('write the settings', cause);
+      isStale = true;
+      store.setState({ writeFailure: getStorageFailure(cause) });
     }
   }
 
@@ -65,7 +88,8 @@ export function createSettingsService({
   }
 
   function update(changes: Partial<Settings>): void {
-    pendingChanges = { ...pendingChanges, ...changes };
+    sessionChanges = { ...sessionChanges, ...changes };
+    isStale = true;
     store.setState(changes);
     void flush();
   }

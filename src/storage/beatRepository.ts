@@ -1,32 +1,36 @@
 import type { Beat } from '../core/beat';
-import { beatSchema } from '../core/beatSchema';
+import type { ReportError } from '../core/errorReporter';
+import { parseBeat } from '../core/parseBeat';
 import type { IndexEntry } from './indexEntry';
 import { serializeIndex } from './indexFormat';
-import type { KeyValueStorage } from './keyValueStorage';
+import type { KeyValueStorage, StoredValues } from './keyValueStorage';
 import { parseJson } from './parseJson';
-import {
-  DRAFT_KEY,
-  getBeatKey,
-  getTemporaryKey,
-  INDEX_KEY,
-} from './storageKeys';
+import { getBeatKey, getTemporaryKey } from './storageKeys';
 
 /** Calls must not overlap: AsyncStorage does not order concurrent calls. */
 export interface BeatRepository {
-  /** Resolves to undefined when the beat is missing, invalid or of a newer version. */
-  readBeat(beatId: string): Promise<Beat | undefined>;
-  /** Writes `beat`, the index and, when given, `draft` in one transaction. */
-  writeBeat(
-    beat: Beat,
-    entries: readonly IndexEntry[],
-    draft?: Beat,
-  ): Promise<void>;
-  /** `entries` is the index without the beat. */
-  deleteBeat(
+  /** The beat's JSON as it is stored, valid or not. */
+  readValue(beatId: string): Promise<string | null>;
+  /** Writes the beat's `value`, the index and `otherValues` in one transaction. */
+  writeValue(
     beatId: string,
+    value: string,
     entries: readonly IndexEntry[],
-    options: { includeDraft: boolean },
+    otherValues?: StoredValues,
   ): Promise<void>;
+  /** Writes new beats in one transaction. Follow the last call with `writeIndex`. */
+  addBeats(beats: readonly Beat[]): Promise<void>;
+  /** Removes the beat and `otherKeys` in one transaction. Follow it with `writeIndex`. */
+  deleteBeat(beatId: string, otherKeys: string[]): Promise<void>;
+  /** Never rejects: `loadIndex` finds added and deleted beats at the next launch. */
+  writeIndex(entries: readonly IndexEntry[]): Promise<void>;
+}
+
+/** Migrates any released format. Returns undefined when `value` is missing, invalid or of a newer version. */
+export function parseBeatValue(
+  value: string | null | undefined,
+): Beat | undefined {
+  return parseBeat(parseJson(value)).beat;
 }
 
 /** The key identifies a beat, so `beatId` replaces the id inside `value`. */
@@ -34,43 +38,55 @@ export function parseStoredBeat(
   beatId: string,
   value: string | null | undefined,
 ): Beat | undefined {
-  const beat = beatSchema.safeParse(parseJson(value)).data;
+  const beat = parseBeatValue(value);
   return beat && { ...beat, id: beatId };
 }
 
-/** For writes that `loadIndex` repeats at the next launch. */
-export async function ignoreFailure(write: Promise<void>): Promise<void> {
-  await write.catch(() => {});
+/** Throws for an invalid beat, which must not replace a readable version. */
+export function serializeBeat(beat: Beat): string {
+  const { beat: validBeat, error } = parseBeat(beat);
+  if (error !== undefined) {
+    throw new Error(`Beat "${beat.id}" is invalid:\n${error.message}`);
+  }
+  return JSON.stringify(validBeat);
 }
 
-export function createBeatRepository(storage: KeyValueStorage): BeatRepository {
+export function createBeatRepository(
+  storage: KeyValueStorage,
+  reportError: ReportError,
+): BeatRepository {
   return {
-    async readBeat(beatId) {
-      return parseStoredBeat(beatId, await storage.getItem(getBeatKey(beatId)));
-    },
+    readValue: beatId => storage.getItem(getBeatKey(beatId)),
 
-    async writeBeat(beat, entries, draft) {
-      // Throws for an invalid beat, which must not replace a readable version.
-      const value = JSON.stringify(beatSchema.parse(beat));
-      const temporaryKey = getTemporaryKey(beat.id);
+    async writeValue(beatId, value, entries, otherValues) {
+      const temporaryKey = getTemporaryKey(beatId);
       await storage.setItem(temporaryKey, value);
       try {
         await storage.setMany({
-          [getBeatKey(beat.id)]: value,
-          [INDEX_KEY]: serializeIndex(entries),
-          ...(draft && { [DRAFT_KEY]: JSON.stringify(draft) }),
+          [getBeatKey(beatId)]: value,
+          ...serializeIndex(entries),
+          ...otherValues,
         });
       } finally {
-        await ignoreFailure(storage.removeItem(temporaryKey));
+        await storage
+          .removeItem(temporaryKey)
+          .catch(cause => reportError('remove a temporary beat', cause));
       }
     },
 
-    async deleteBeat(beatId, entries, { includeDraft }) {
-      // The removal is the commit point, so that deleting does not depend on
-      // free space for a new index.
-      const beatKey = getBeatKey(beatId);
-      await storage.removeMany(includeDraft ? [beatKey, DRAFT_KEY] : [beatKey]);
-      await ignoreFailure(storage.setItem(INDEX_KEY, serializeIndex(entries)));
-    },
+    addBeats: beats =>
+      storage.setMany(
+        Object.fromEntries(
+          beats.map(beat => [getBeatKey(beat.id), JSON.stringify(beat)]),
+        ),
+      ),
+
+    deleteBeat: (beatId, otherKeys) =>
+      storage.removeMany([getBeatKey(beatId), ...otherKeys]),
+
+    writeIndex: entries =>
+      storage
+        .setMany(serializeIndex(entries))
+        .catch(cause => reportError('write the index', cause)),
   };
 }

@@ -1,44 +1,77 @@
 import type { Beat } from '../core/beat';
-import { beatSchema } from '../core/beatSchema';
+import type { ReportError } from '../core/errorReporter';
 import { hashText } from '../core/random';
+import { parseBeatValue } from './beatRepository';
 import type { KeyValueStorage } from './keyValueStorage';
-import { parseJson } from './parseJson';
-import { DRAFT_KEY, getBeatKey } from './storageKeys';
+import { getBeatKey, getDraftKey, listDraftSlots } from './storageKeys';
 
+interface DraftRecovery {
+  draft: Beat | undefined;
+  /** The beat keys that other drafts were moved to. */
+  addedKeys: string[];
+  /** True when a draft could be neither read nor moved, and stays in its slot. */
+  hasSkippedDraft: boolean;
+}
+
+/** A draft that was not read is never overwritten: the next one takes a higher slot. */
 export interface DraftRepository {
   /**
-   * Resolves to undefined without a readable draft. An invalid or newer-version
-   * draft is moved to a beat key, where the next draft cannot overwrite it and
-   * `loadIndex` lists it.
+   * Finds the latest readable draft among the stored `keys`. Every other draft
+   * is moved to a beat key, where `loadIndex` lists it. Never rejects.
    */
-  recoverDraft(): Promise<Beat | undefined>;
+  recoverDraft(keys: readonly string[]): Promise<DraftRecovery>;
+  /** Valid after `recoverDraft`. */
+  getKey(): string;
   /** An undefined `draft` removes the stored one. */
   writeDraft(draft: Beat | undefined): Promise<void>;
 }
 
 export function createDraftRepository(
   storage: KeyValueStorage,
+  reportError: ReportError,
 ): DraftRepository {
-  async function recoverDraft(): Promise<Beat | undefined> {
-    const value = await storage.getItem(DRAFT_KEY);
-    if (value === null) {
-      return undefined;
+  let draftKey = getDraftKey(0);
+
+  async function moveToBeatKey(key: string, value: string): Promise<string> {
+    // The id derives from the value, so repeating an interrupted move adds no copy.
+    const beatKey = getBeatKey(`draft-${hashText(value) >>> 0}`);
+    await storage.setItem(beatKey, value);
+    await storage.removeItem(key);
+    return beatKey;
+  }
+
+  async function recoverDraft(keys: readonly string[]): Promise<DraftRecovery> {
+    const addedKeys: string[] = [];
+    let recovered: { draft: Beat; key: string } | undefined;
+    let freeSlotIndex = 0;
+    for (const slotIndex of listDraftSlots(keys)) {
+      const key = getDraftKey(slotIndex);
+      try {
+        const value = await storage.getItem(key);
+        const draft = recovered ? undefined : parseBeatValue(value);
+        if (draft !== undefined) {
+          recovered = { draft, key };
+        } else if (value !== null) {
+          addedKeys.push(await moveToBeatKey(key, value));
+        }
+      } catch (cause) {
+        reportError(`recover "${key}"`, cause);
+        freeSlotIndex = Math.max(freeSlotIndex, slotIndex + 1);
+      }
     }
-    const draft = beatSchema.safeParse(parseJson(value)).data;
-    if (draft === undefined) {
-      // The id derives from the value, so repeating an interrupted move adds no copy.
-      const beatId = `draft-${hashText(value) >>> 0}`;
-      await storage.setItem(getBeatKey(beatId), value);
-      await storage.removeItem(DRAFT_KEY);
-    }
-    return draft;
+    draftKey = recovered?.key ?? getDraftKey(freeSlotIndex);
+    return {
+      draft: recovered?.draft,
+      addedKeys,
+      hasSkippedDraft: freeSlotIndex > 0,
+    };
   }
 
   function writeDraft(draft: Beat | undefined): Promise<void> {
     return draft === undefined
-      ? storage.removeItem(DRAFT_KEY)
-      : storage.setItem(DRAFT_KEY, JSON.stringify(draft));
+      ? storage.removeItem(draftKey)
+      : storage.setItem(draftKey, JSON.stringify(draft));
   }
 
-  return { recoverDraft, writeDraft };
+  return { recoverDraft, getKey: () => draftKey, writeDraft };
 }

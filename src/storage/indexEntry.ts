@@ -2,10 +2,18 @@ import { z } from 'zod';
 
 import { type Beat, MAX_NAME_LENGTH } from '../core/beat';
 import { type BeatSummary, summarizeBeat } from '../core/beatSummary';
+import { listSampleIds } from '../core/padSounds';
+import { getSongSeconds } from '../core/song';
+import { getVisibleName } from '../core/visibleText';
+import { parseJson } from './parseJson';
 
-const UNKNOWN_NAME = 'Untitled';
+const SAMPLE_ID_PATTERN = /[0-9a-f]{64}/g;
 
-export interface BeatDetails extends Pick<Beat, 'bpm' | 'bars' | 'kitId'> {
+export interface BeatDetails extends Pick<Beat, 'bpm' | 'kitId'> {
+  /** The length of the first section. */
+  bars: number;
+  /** In whole seconds; 0 without a song. */
+  songSeconds: number;
   summary: BeatSummary;
 }
 
@@ -16,41 +24,67 @@ export interface IndexEntry {
   updatedAtMs: number;
   /** Undefined for a beat that had no index row and is unreadable. */
   details: BeatDetails | undefined;
+  /** Undefined when the beat's value could not be read. */
+  sampleIds: readonly string[] | undefined;
 }
 
 const unreadableBeatFieldsSchema = z.object({
-  name: z.string().trim().min(1).catch(UNKNOWN_NAME),
+  name: z.string().trim().catch(''),
   updatedAt: z.iso.datetime({ offset: true }).transform(Date.parse).catch(0),
 });
 
 export function getBeatDetails(beat: Beat): BeatDetails {
-  const { bpm, bars, kitId } = beat;
-  return { bpm, bars, kitId, summary: summarizeBeat(beat) };
+  return {
+    bpm: beat.bpm,
+    bars: beat.sections[0].bars,
+    songSeconds: Math.round(getSongSeconds(beat)),
+    kitId: beat.kitId,
+    summary: summarizeBeat(beat),
+  };
 }
 
 export function createIndexEntry(beat: Beat): IndexEntry {
   return {
     id: beat.id,
-    name: beat.name,
+    name: getVisibleName(beat.name),
     updatedAtMs: Date.parse(beat.updatedAt),
     details: getBeatDetails(beat),
+    sampleIds: listSampleIds(beat),
   };
 }
 
-/** Keeps the name and date of `storedValue` where they are readable. */
+/** Keeps what is readable in `value`, which is undefined when its read failed. */
 export function createUnreadableEntry(
   id: string,
-  storedValue: unknown,
+  value: string | undefined,
 ): IndexEntry {
-  const fields = unreadableBeatFieldsSchema.safeParse(storedValue).data;
+  const fields = unreadableBeatFieldsSchema.safeParse(parseJson(value)).data;
   return {
     id,
-    name: [...(fields?.name ?? UNKNOWN_NAME)]
+    name: [...getVisibleName(fields?.name ?? '')]
       .slice(0, MAX_NAME_LENGTH)
       .join(''),
     updatedAtMs: fields?.updatedAt ?? 0,
     details: undefined,
+    sampleIds:
+      value === undefined
+        ? undefined
+        : [...new Set(value.match(SAMPLE_ID_PATTERN))],
   };
+}
+
+/** Only these count toward the free limit. */
+export function countReadableBeats(entries: readonly IndexEntry[]): number {
+  return entries.filter(({ details }) => details !== undefined).length;
+}
+
+/** Undefined when the samples of one entry are unknown. */
+export function collectSampleIds(
+  entries: readonly IndexEntry[],
+): Set<string> | undefined {
+  return entries.every(({ sampleIds }) => sampleIds !== undefined)
+    ? new Set(entries.flatMap(({ sampleIds }) => sampleIds ?? []))
+    : undefined;
 }
 
 /** Newest first. */

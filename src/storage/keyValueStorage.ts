@@ -1,3 +1,5 @@
+export type StoredValues = Record<string, string>;
+
 /** The part of AsyncStorage's named-storage API that the app uses. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -5,7 +7,7 @@ export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   setItem(key: string, value: string): Promise<void>;
   /** Writes all entries in one transaction. */
-  setMany(entries: Record<string, string>): Promise<void>;
+  setMany(entries: StoredValues): Promise<void>;
   removeItem(key: string): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 }

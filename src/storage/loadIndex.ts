@@ -1,37 +1,82 @@
+import type { ReportError } from '../core/errorReporter';
+import { createBeatRepository, parseStoredBeat } from './beatRepository';
 import {
   createIndexEntry,
   createUnreadableEntry,
   type IndexEntry,
   sortEntries,
 } from './indexEntry';
-import { parseIndex, serializeIndex } from './indexFormat';
-import { ignoreFailure, parseStoredBeat } from './beatRepository';
+import { parseIndexPage } from './indexFormat';
 import type { KeyValueStorage } from './keyValueStorage';
-import { parseJson } from './parseJson';
 import {
   BEAT_KEY_PREFIX,
   getBeatKey,
-  INDEX_KEY,
+  getIndexKey,
   TEMPORARY_KEY_PREFIX,
 } from './storageKeys';
 
 /** Beats per `getMany`. Bounds memory and stays below SQLite's 999 parameters. */
-const READ_BATCH_SIZE = 200;
+const READ_BATCH_SIZE = 50;
+
+interface IndexSource {
+  storage: KeyValueStorage;
+  reportError: ReportError;
+}
+
+/** Stops at the first page that cannot be read. */
+async function readStoredEntries({
+  storage,
+  reportError,
+}: IndexSource): Promise<IndexEntry[]> {
+  const entries: IndexEntry[] = [];
+  try {
+    for (let pageIndex = 0, isLastPage = false; !isLastPage; pageIndex += 1) {
+      const page = parseIndexPage(
+        await storage.getItem(getIndexKey(pageIndex)),
+      );
+      entries.push(...page.entries);
+      isLastPage = page.isLastPage;
+    }
+  } catch (cause) {
+    reportError('read the index', cause);
+  }
+  return entries;
+}
+
+/** Omits each key whose read fails, so that one bad value does not hide its batch. */
+async function readValues(
+  source: IndexSource,
+  keys: string[],
+): Promise<Record<string, string | null>> {
+  try {
+    return await source.storage.getMany(keys);
+  } catch (cause) {
+    const values = {};
+    if (keys.length === 1) {
+      source.reportError(`read "${keys[0]}"`, cause);
+    } else {
+      for (const key of keys) {
+        Object.assign(values, await readValues(source, [key]));
+      }
+    }
+    return values;
+  }
+}
 
 async function createEntriesFromBeats(
-  storage: KeyValueStorage,
+  source: IndexSource,
   beatIds: string[],
 ): Promise<IndexEntry[]> {
   const entries: IndexEntry[] = [];
   for (let start = 0; start < beatIds.length; start += READ_BATCH_SIZE) {
     const batchIds = beatIds.slice(start, start + READ_BATCH_SIZE);
-    const values = await storage.getMany(batchIds.map(getBeatKey));
+    const values = await readValues(source, batchIds.map(getBeatKey));
     for (const beatId of batchIds) {
-      const value = values[getBeatKey(beatId)];
+      const value = values[getBeatKey(beatId)] ?? undefined;
       const beat = parseStoredBeat(beatId, value);
       entries.push(
         beat === undefined
-          ? createUnreadableEntry(beatId, parseJson(value))
+          ? createUnreadableEntry(beatId, value)
           : createIndexEntry(beat),
       );
     }
@@ -40,16 +85,16 @@ async function createEntriesFromBeats(
 }
 
 /**
- * Reads the index, newest first, and reconciles it with the beat keys: an entry
- * without a key is dropped, and a key without a valid entry gets a new one.
- * Also removes the temporary values of interrupted saves. Rejects when a read
- * fails.
+ * Reads the index, newest first, and reconciles it with the stored `keys`: an
+ * entry without a beat key is dropped, and a beat key without a valid entry gets
+ * a new one. Also removes the temporary values of interrupted saves. Never rejects.
  */
 export async function loadIndex(
-  storage: KeyValueStorage,
+  source: IndexSource,
+  keys: readonly string[],
 ): Promise<IndexEntry[]> {
-  const storedEntries = parseIndex(await storage.getItem(INDEX_KEY));
-  const keys = await storage.getAllKeys();
+  const { storage, reportError } = source;
+  const storedEntries = await readStoredEntries(source);
 
   const unlistedIds = new Set<string>();
   const temporaryKeys: string[] = [];
@@ -61,7 +106,9 @@ export async function loadIndex(
     }
   }
   if (temporaryKeys.length > 0) {
-    await ignoreFailure(storage.removeMany(temporaryKeys));
+    await storage
+      .removeMany(temporaryKeys)
+      .catch(cause => reportError('remove temporary beats', cause));
   }
 
   // delete() is false for an entry without a key and for a repeated entry.
@@ -72,8 +119,8 @@ export async function loadIndex(
     return listedEntries;
   }
 
-  const addedEntries = await createEntriesFromBeats(storage, [...unlistedIds]);
+  const addedEntries = await createEntriesFromBeats(source, [...unlistedIds]);
   const entries = sortEntries([...listedEntries, ...addedEntries]);
-  await ignoreFailure(storage.setItem(INDEX_KEY, serializeIndex(entries)));
+  await createBeatRepository(storage, reportError).writeIndex(entries);
   return entries;
 }

@@ -22,6 +22,10 @@ export function BeatActionsSheet({
   const isPro = useIsPro();
   const header = useEntryHeader(beatId);
   const { isBusy, failure, run } = useLibraryOperation();
+  const detail =
+    library.getDraft()?.id === beatId
+      ? 'Without your unsaved changes'
+      : undefined;
 
   function replaceSheet(name: 'RenameBeat' | 'Export' | 'DeleteBeat'): void {
     navigation.dispatch(StackActions.replace(name, { beatId }));
@@ -50,13 +54,14 @@ export function BeatActionsSheet({
           />
           <ActionRow
             title="Duplicate"
+            detail={detail}
             isBusy={isBusy}
             onPress={duplicateBeat}
           />
           {failure && <FailureRow label="Not copied" failure={failure} />}
           <ActionRow
             title="Export"
-            aria-label={isPro ? 'Export' : 'Export, locked'}
+            aria-label={isPro ? undefined : 'Export, locked'}
             icon={isPro ? undefined : 'lock'}
             onPress={() => proAccess.requirePro(() => replaceSheet('Export'))}
           />

@@ -1,25 +1,31 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { canAddBeat, FREE_BEAT_LIMIT } from '../../billing/gating';
+import { FREE_BEAT_LIMIT } from '../../billing/gating';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useApplication } from '../../context/ApplicationContext';
 import { SPACING } from '../../theme';
-import { useIsPro } from '../paywall/useIsPro';
 
-/** Draws nothing while another beat can be saved. */
+/** For a user without Pro whose `savedCount` is at or above the free limit. */
 export function BeatLimitRow({ savedCount }: { savedCount: number }) {
   const { proAccess } = useApplication();
-  const isPro = useIsPro();
-  if (canAddBeat(savedCount, isPro)) {
-    return null;
-  }
   return (
     <Touchable onPress={() => proAccess.requirePro()} style={styles.row}>
-      <Text style={styles.text}>
-        {`${savedCount}/${FREE_BEAT_LIMIT} beats – upgrade for unlimited`}
-      </Text>
+      <View style={styles.text}>
+        {savedCount > FREE_BEAT_LIMIT ? (
+          <>
+            <Text>Pro is no longer active</Text>
+            <Text variant="caption" color="textSecondary">
+              {`Your ${savedCount} beats stay, and you can still play and edit them. Saving a new one needs Pro.`}
+            </Text>
+          </>
+        ) : (
+          <Text>
+            {`${savedCount}/${FREE_BEAT_LIMIT} beats – upgrade for unlimited`}
+          </Text>
+        )}
+      </View>
       <Icon name="chevronRight" />
     </Touchable>
   );
@@ -29,7 +35,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.sm,
     paddingVertical: SPACING.md,
   },
-  text: { flex: 1 },
+  text: { flex: 1, gap: 2 },
 });

@@ -1,18 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
+import { canAddBeat, FREE_BEAT_LIMIT } from '../../billing/gating';
 import { MessageBlock } from '../../components/MessageBlock';
+import { Text } from '../../components/Text';
 import { useStableCallback } from '../../components/useStableCallback';
+import { useApplication } from '../../context/ApplicationContext';
 import { searchBeats } from '../../library/beatSearch';
-import type { IndexEntry } from '../../storage/indexEntry';
-import { HAIRLINE, PAGE_MARGIN, useColors } from '../../theme';
+import { countReadableBeats, type IndexEntry } from '../../storage/indexEntry';
+import { HAIRLINE, PAGE_MARGIN, SPACING, useColors } from '../../theme';
+import { useIsPro } from '../paywall/useIsPro';
 import { BeatLimitRow } from './BeatLimitRow';
 import { BeatRow } from './BeatRow';
 import { DraftCard } from './DraftCard';
 import { EmptyLibrary } from './EmptyLibrary';
-import { createEditedDateFormatter } from './libraryText';
-import { useCurrentTimeMs } from './useCurrentTimeMs';
+import { useEditedDateFormatter } from './useEditedDateFormatter';
 import { useSaveStatus } from './useSaveStatus';
 
 /** Fills the tallest phone. */
@@ -29,11 +33,22 @@ interface BeatListProps {
 export function BeatList({ entries, query, onOpen }: BeatListProps) {
   const navigation = useNavigation();
   const colors = useColors();
-  const nowMs = useCurrentTimeMs();
+  const { library } = useApplication();
+  const isPro = useIsPro();
+  const hasSkippedDraft = useStore(
+    library.store,
+    state => state.hasSkippedDraft,
+  );
   const hasDraft = useSaveStatus() === 'edited';
-  const formatEditedDate = useMemo(() => createEditedDateFormatter(), []);
+  const formatEditedDate = useEditedDateFormatter();
   const matches = useMemo(() => searchBeats(entries, query), [entries, query]);
   const isSearching = matches !== entries;
+  const savedCount = useMemo(() => countReadableBeats(entries), [entries]);
+  const limitRow = !isSearching && !canAddBeat(savedCount, isPro) && (
+    <BeatLimitRow savedCount={savedCount} />
+  );
+  // After a lapse the end of the list may be far away.
+  const isLimitRowFirst = savedCount > FREE_BEAT_LIMIT;
 
   // A saved beat, a copy and a new draft all appear at the top.
   const listRef = useRef<FlatList<IndexEntry>>(null);
@@ -47,14 +62,21 @@ export function BeatList({ entries, query, onOpen }: BeatListProps) {
     navigation.navigate('BeatActions', { beatId: id, isUnreadable: !details });
   });
 
-  function renderHeader() {
-    if (hasDraft && !isSearching) {
-      return <DraftCard />;
-    }
-    return matches.length === 0 ? null : (
-      <View style={[styles.rule, { backgroundColor: colors.divider }]} />
-    );
-  }
+  const header = (
+    <>
+      {hasSkippedDraft && (
+        <Text variant="caption" color="textSecondary" style={styles.warning}>
+          An unsaved beat couldn’t be read. Tactus keeps it, and tries again the
+          next time it starts.
+        </Text>
+      )}
+      {isLimitRowFirst && limitRow}
+      {hasDraft && <DraftCard />}
+      {!hasDraft && matches.length > 0 && (
+        <View style={[styles.rule, { backgroundColor: colors.divider }]} />
+      )}
+    </>
+  );
 
   function renderEmptyState() {
     if (isSearching) {
@@ -85,16 +107,14 @@ export function BeatList({ entries, query, onOpen }: BeatListProps) {
       renderItem={({ item }) => (
         <BeatRow
           entry={item}
-          editedDate={formatEditedDate(item.updatedAtMs, nowMs)}
+          editedDate={formatEditedDate(item.updatedAtMs)}
           onOpen={onOpen}
           onShowActions={showActions}
         />
       )}
-      ListHeaderComponent={renderHeader()}
+      ListHeaderComponent={header}
       ListEmptyComponent={renderEmptyState()}
-      ListFooterComponent={
-        isSearching ? null : <BeatLimitRow savedCount={entries.length} />
-      }
+      ListFooterComponent={<>{!isLimitRowFirst && limitRow}</>}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={RENDER_WINDOW_SIZE}
       keyboardDismissMode="on-drag"
@@ -107,5 +127,6 @@ export function BeatList({ entries, query, onOpen }: BeatListProps) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: PAGE_MARGIN },
   fill: { flexGrow: 1 },
+  warning: { marginBottom: SPACING.md },
   rule: { height: HAIRLINE },
 });

@@ -5,9 +5,9 @@ import { BeatThumbnail } from '../../components/BeatThumbnail';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { EMPTY_SUMMARY } from '../../core/beatSummary';
 import type { IndexEntry } from '../../storage/indexEntry';
 import { HAIRLINE, SPACING, useColors } from '../../theme';
-import { EMPTY_SUMMARY } from './emptySummary';
 import { FAILURE_TEXT, formatDetails } from './libraryText';
 
 export const BEAT_ROW_HEIGHT = 92;

@@ -2,30 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
 import { FailureRow } from './FailureRow';
 import { useEntryHeader } from './useEntryHeader';
 import { useLibraryOperation } from './useLibraryOperation';
+import { useUndoOffer } from './useUndoOffer';
 
 export function DeleteBeatSheet({ beatId }: { beatId: string }) {
-  const { editor, library } = useApplication();
+  const { library } = useApplication();
   const navigation = useNavigation();
-  const toast = useToast();
+  const { reportDeletion } = useUndoOffer();
   const { title: name, summary } = useEntryHeader(beatId);
   const { isBusy, failure, run } = useLibraryOperation();
-  const [hasDraft] = useState(
-    editor.getBeat().id === beatId &&
-      library.store.getState().saveStatus === 'edited',
-  );
+  const [hasDraft] = useState(() => library.getDraft()?.id === beatId);
 
   function deleteBeat(): void {
     void run(
-      () => library.deleteBeat(beatId),
-      () => {
-        navigation.goBack();
-        toast.show('Beat deleted');
-      },
+      () => library.deleteBeat(beatId).then(reportDeletion),
+      () => navigation.goBack(),
     );
   }
 
@@ -39,7 +33,6 @@ export function DeleteBeatSheet({ beatId }: { beatId: string }) {
           ? 'Delete this beat and its unsaved changes?'
           : 'Delete this beat from your phone?'
       }
-      note="This can’t be undone."
       confirmLabel="Delete"
       onConfirm={deleteBeat}
       isBusy={isBusy}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { BeatThumbnail } from '../../components/BeatThumbnail';
-import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useApplication } from '../../context/ApplicationContext';
@@ -27,38 +27,50 @@ export function DraftCard() {
   const draftFailure = useStore(library.store, state => state.draftFailure);
 
   return (
-    <Touchable
-      testID="draft-card"
-      onPress={() => navigation.navigate('Editor')}
-      style={[styles.card, { backgroundColor: colors.surface }]}
-    >
-      <BeatThumbnail summary={summary} size={THUMBNAIL_SIZE} />
-      <View style={styles.text}>
-        <Text variant="smallLabel" color="textSecondary">
-          {isSaved ? 'Unsaved changes' : 'Not saved yet'}
-        </Text>
-        <Text variant="action">{`Continue ${name}`}</Text>
-        {draftFailure && (
-          <Text variant="caption" color="textSecondary">
-            Save it before you close Tactus, or your latest edits will be lost.
+    <View style={[styles.card, { backgroundColor: colors.surface }]}>
+      <Touchable
+        testID="draft-card"
+        onPress={() => navigation.navigate('Editor')}
+        style={styles.content}
+      >
+        <BeatThumbnail summary={summary} size={THUMBNAIL_SIZE} />
+        <View style={styles.text}>
+          <Text variant="smallLabel" color="textSecondary">
+            {isSaved ? 'Unsaved changes' : 'Not saved yet'}
           </Text>
-        )}
-      </View>
-      <Icon name="chevronRight" />
-    </Touchable>
+          <Text variant="action">{`Continue ${name}`}</Text>
+          {draftFailure && (
+            <Text variant="caption" color="textSecondary">
+              Save it before you close Tactus, or your latest edits will be
+              lost.
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      <IconButton
+        icon="close"
+        label={`Discard changes to ${name}`}
+        color="textSecondary"
+        onPress={() => navigation.navigate('DiscardDraft')}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: SPACING.sm,
+  },
+  content: {
+    flex: 1,
     minHeight: BEAT_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: INSET,
-    marginBottom: SPACING.sm,
     paddingVertical: INSET,
     paddingLeft: INSET,
-    paddingRight: SPACING.sm,
   },
   text: { flex: 1, gap: SPACING.xs },
 });

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 
 import { MessageBlock } from '../../components/MessageBlock';
-import { STEPS_PER_BAR, STEPS_PER_BEAT } from '../../core/beat';
+import { STEPS_PER_BAR, STEPS_PER_QUARTER_NOTE } from '../../core/ticks';
 import { HAIRLINE, useColors, useWindowLayout } from '../../theme';
 
 const LOOP_RADIUS = 104;
@@ -15,7 +15,7 @@ const STEP_MARKERS = Array.from({ length: STEPS_PER_BAR }, (_, index) => {
   return {
     x: LOOP_RADIUS * Math.sin(angle),
     y: -LOOP_RADIUS * Math.cos(angle),
-    isOnBeat: index % STEPS_PER_BEAT === 0,
+    isQuarterNote: index % STEPS_PER_QUARTER_NOTE === 0,
   };
 });
 
@@ -37,14 +37,14 @@ function EmptyLoop() {
       ))}
       <Line y2={-LOOP_RADIUS} stroke={foreground} />
       <Circle r={2.5} fill={foreground} />
-      {STEP_MARKERS.map(({ x, y, isOnBeat }, index) => (
+      {STEP_MARKERS.map(({ x, y, isQuarterNote }, index) => (
         <Circle
           key={index}
           cx={x}
           cy={y}
-          r={isOnBeat ? 5 : 2.5}
+          r={isQuarterNote ? 5 : 2.5}
           fill={background}
-          stroke={isOnBeat ? foreground : disabled}
+          stroke={isQuarterNote ? foreground : disabled}
         />
       ))}
     </Svg>

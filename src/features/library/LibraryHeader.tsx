@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { PAGE_MARGIN, SPACING } from '../../theme';
 import { ProBadge } from '../paywall/ProBadge';
-import { formatBeatCount } from './libraryText';
+import { formatCount } from './libraryText';
 
 interface LibraryHeaderProps extends PropsWithChildren {
   beatCount: number;
@@ -34,7 +34,7 @@ export function LibraryHeader({ beatCount, children }: LibraryHeaderProps) {
         </Text>
         {beatCount > 0 && (
           <Text variant="label" color="textSecondary" style={styles.count}>
-            {formatBeatCount(beatCount)}
+            {formatCount(beatCount, 'beat')}
           </Text>
         )}
       </View>

@@ -28,6 +28,9 @@ export function LibraryPage() {
   const isLoaded = loadStatus === 'ready';
   const beatCount = isLoaded ? entries.length : 0;
   const isSearchable = beatCount >= MIN_SEARCHABLE_BEAT_COUNT;
+  if (!isSearchable && query !== '') {
+    setQuery('');
+  }
 
   function startNewBeat(): void {
     // A search would hide the new beat on return.
@@ -56,11 +59,7 @@ export function LibraryPage() {
         </View>
         <View style={[styles.main, isLandscape && styles.landscapeMain]}>
           {isLoaded ? (
-            <BeatList
-              entries={entries}
-              query={isSearchable ? query : ''}
-              onOpen={openSavedBeat}
-            />
+            <BeatList entries={entries} query={query} onOpen={openSavedBeat} />
           ) : (
             <LibraryPlaceholder hasFailed={loadStatus === 'failed'} />
           )}

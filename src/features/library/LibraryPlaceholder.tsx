@@ -8,7 +8,13 @@ import { PAGE_MARGIN, SPACING } from '../../theme';
 
 /** Stands in for the list until the library has loaded. */
 export function LibraryPlaceholder({ hasFailed }: { hasFailed: boolean }) {
-  const { library } = useApplication();
+  const { library, settings } = useApplication();
+
+  function retryLoad(): void {
+    void settings.load();
+    void library.load();
+  }
+
   return (
     <View style={styles.container}>
       {hasFailed ? (
@@ -16,7 +22,7 @@ export function LibraryPlaceholder({ hasFailed }: { hasFailed: boolean }) {
           variant="error"
           title="Couldn’t load your beats"
           message="Nothing was deleted. If this keeps happening, free some space on your phone and restart it."
-          action={{ label: 'Try again', onPress: library.load }}
+          action={{ label: 'Try again', onPress: retryLoad }}
         />
       ) : (
         <View aria-busy style={styles.loading}>

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
@@ -8,6 +8,7 @@ import {
   SheetHeader,
   type SheetHeaderProps,
 } from '../../components/SheetHeader';
+import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useToast } from '../../components/Toast';
 import { MAX_NAME_LENGTH } from '../../core/beat';
@@ -25,15 +26,22 @@ const NAME_ERROR_TEXT: Record<NameError, string> = {
   tooLong: `Use ${MAX_NAME_LENGTH} characters or fewer.`,
 };
 
+export interface NameAction {
+  label: string;
+  submitName(name: string): Promise<void>;
+  onSuccess(): void;
+}
+
 interface NameSheetProps {
   header: SheetHeaderProps;
   initialName: string;
   autoFocus: boolean;
-  submitLabel: string;
+  /** A sentence below the field. */
+  note?: string;
   failureLabel: string;
   reassurance: string;
-  submitName(name: string): Promise<void>;
-  onSuccess(): void;
+  action: NameAction;
+  secondaryAction?: NameAction;
 }
 
 /** The form shared by Save and Rename. */
@@ -41,15 +49,16 @@ export function NameSheet({
   header,
   initialName,
   autoFocus,
-  submitLabel,
+  note,
   failureLabel,
   reassurance,
-  submitName,
-  onSuccess,
+  action,
+  secondaryAction,
 }: NameSheetProps) {
   const { isBusy, failure, run } = useLibraryOperation();
   const [name, setName] = useState(initialName);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const [lastActionLabel, setLastActionLabel] = useState<string>();
   const nameError = getNameError(name);
   // An empty field is a normal step in retyping a name, so it is reported on submit.
   const visibleError =
@@ -64,22 +73,34 @@ export function NameSheet({
     setIsSubmitted(false);
   }
 
-  function handleSubmit(): void {
+  function submit({ label, submitName, onSuccess }: NameAction): void {
     setIsSubmitted(true);
-    if (nameError === undefined) {
+    if (nameError === undefined && !isBusy) {
+      setLastActionLabel(label);
       Keyboard.dismiss();
       void run(() => submitName(name), onSuccess);
     }
   }
 
+  function renderButton(shown: NameAction, variant: 'primary' | 'outlined') {
+    const isLastAction = shown.label === lastActionLabel;
+    return (
+      <Button
+        label={failure && isLastAction ? 'Try again' : shown.label}
+        variant={variant}
+        isBusy={isBusy && isLastAction}
+        onPress={() => submit(shown)}
+      />
+    );
+  }
+
   return (
     <BottomSheet
       footer={
-        <Button
-          label={failure ? 'Try again' : submitLabel}
-          isBusy={isBusy}
-          onPress={handleSubmit}
-        />
+        <>
+          {secondaryAction && renderButton(secondaryAction, 'outlined')}
+          {renderButton(action, 'primary')}
+        </>
       }
     >
       <SheetHeader {...header} />
@@ -89,7 +110,7 @@ export function NameSheet({
           label="Name"
           value={name}
           onChangeText={handleChangeText}
-          onSubmitEditing={handleSubmit}
+          onSubmitEditing={() => submit(action)}
           suffix={`${getNameLength(name)}/${MAX_NAME_LENGTH}`}
           error={visibleError && NAME_ERROR_TEXT[visibleError]}
           autoFocus={autoFocus}
@@ -100,7 +121,13 @@ export function NameSheet({
           submitBehavior="submit"
         />
       </LabeledRow>
-      <LabeledRow height={SPACING.md} />
+      <LabeledRow height={SPACING.md}>
+        {note !== undefined && (
+          <Text variant="caption" color="textSecondary" style={styles.note}>
+            {note}
+          </Text>
+        )}
+      </LabeledRow>
       {failure && (
         <>
           <FailureRow
@@ -114,3 +141,7 @@ export function NameSheet({
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { paddingVertical: SPACING.sm },
+});

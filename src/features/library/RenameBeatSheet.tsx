@@ -14,11 +14,13 @@ export function RenameBeatSheet({ beatId }: { beatId: string }) {
       header={{ label: 'Rename', title: 'Name this beat', summary }}
       initialName={name}
       autoFocus
-      submitLabel="Rename"
       failureLabel="Not renamed"
       reassurance="The beat is unchanged."
-      submitName={newName => library.renameBeat(beatId, newName)}
-      onSuccess={() => navigation.goBack()}
+      action={{
+        label: 'Rename',
+        submitName: newName => library.renameBeat(beatId, newName),
+        onSuccess: () => navigation.goBack(),
+      }}
     />
   );
 }

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
-import { NameSheet } from './NameSheet';
+import { NameSheet, type NameAction } from './NameSheet';
 import { useBeatSummary } from './useBeatSummary';
 import { useIsBeatSaved } from './useIsBeatSaved';
 
@@ -11,21 +12,37 @@ export function SaveSheet() {
   const navigation = useNavigation();
   const toast = useToast();
   const summary = useBeatSummary();
-  const isSaved = useIsBeatSaved();
+  // Saving changes both while the sheet is still closing.
+  const [{ name }] = useState(editor.getBeat);
+  const [isSaved] = useState(useIsBeatSaved());
+
+  function closeSheet(message: string): void {
+    navigation.goBack();
+    toast.show(message);
+  }
+
+  const copyAction: NameAction = {
+    label: 'Save as a copy',
+    submitName: library.saveCopy,
+    onSuccess: () => closeSheet(`Saved as ${editor.getBeat().name}`),
+  };
 
   return (
     <NameSheet
       header={{ label: 'Save', title: 'Name this beat', summary }}
-      initialName={editor.getBeat().name}
+      initialName={name}
       autoFocus={!isSaved}
-      submitLabel="Save"
+      note={
+        isSaved ? `Save replaces “${name}”. A copy leaves it as is.` : undefined
+      }
       failureLabel="Not saved"
       reassurance="Your edits are still here."
-      submitName={library.saveBeat}
-      onSuccess={() => {
-        navigation.goBack();
-        toast.show('Beat saved');
+      action={{
+        label: 'Save',
+        submitName: library.saveBeat,
+        onSuccess: () => closeSheet('Beat saved'),
       }}
+      secondaryAction={isSaved ? copyAction : undefined}
     />
   );
 }

@@ -7,6 +7,7 @@ import { summarizeBeat } from '../../core/beatSummary';
 import type { RootRoutes } from '../../navigation/routes';
 import { FailureRow } from './FailureRow';
 import { useLibraryOperation } from './useLibraryOperation';
+import { useUndoOffer } from './useUndoOffer';
 
 export function UnsavedChangesSheet({
   nextBeatId,
@@ -14,14 +15,21 @@ export function UnsavedChangesSheet({
   const { editor, library } = useApplication();
   const navigation = useNavigation();
   const { isBusy, failure, run } = useLibraryOperation();
+  const { reportDiscard } = useUndoOffer();
   // The editor holds the next beat before this sheet has left the screen.
   const [draft] = useState(editor.getBeat);
 
-  async function loadNextBeat(): Promise<void> {
-    if (nextBeatId === undefined) {
-      library.startNewBeat();
-    } else {
-      await library.openBeat(nextBeatId);
+  async function loadNextBeat(): Promise<boolean> {
+    if (nextBeatId !== undefined) {
+      return library.openBeat(nextBeatId);
+    }
+    library.startNewBeat();
+    return true;
+  }
+
+  async function discardDraft(): Promise<void> {
+    if (await loadNextBeat()) {
+      reportDiscard(draft);
     }
   }
 
@@ -49,7 +57,7 @@ export function UnsavedChangesSheet({
       isBusy={isBusy}
       alternative={{
         label: 'Discard',
-        onPress: () => run(loadNextBeat, showEditor),
+        onPress: () => run(discardDraft, showEditor),
       }}
     >
       {failure && (

@@ -1,3 +1,4 @@
+import { formatDuration } from '../../core/formatDuration';
 import type { LibraryFailure } from '../../library/libraryError';
 import { KITS } from '../../sounds/catalog';
 import type { BeatDetails } from '../../storage/indexEntry';
@@ -12,7 +13,8 @@ export const FAILURE_TEXT: Record<
   },
   storageFailed: {
     title: 'Something went wrong',
-    advice: 'Your phone’s storage didn’t respond. Try again.',
+    advice:
+      'Your phone’s storage didn’t respond. Check that it has free space, then try again.',
   },
   unreadableBeat: {
     title: "Can't open this beat",
@@ -21,17 +23,26 @@ export const FAILURE_TEXT: Record<
   },
 };
 
-export function formatBeatCount(beatCount: number): string {
-  return beatCount === 1 ? '1 beat' : `${beatCount} beats`;
+/** "1 beat", "2 beats". */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-export function formatDetails({ bpm, bars, kitId }: BeatDetails): string {
-  const length = bars === 1 ? '1 bar' : `${bars} bars`;
+export function formatDetails({
+  bpm,
+  bars,
+  songSeconds,
+  kitId,
+}: BeatDetails): string {
+  const length =
+    songSeconds > 0
+      ? `${formatDuration(songSeconds)} song`
+      : formatCount(bars, 'bar');
   return `${bpm} BPM · ${length} · ${KITS[kitId].shortName}`;
 }
 
-/** Formats in the phone's time zone and, without `locale`, in its locale. */
-export function createEditedDateFormatter(locale?: string) {
+/** Formats in the time zone that the phone has now and, without `locale`, in its locale. */
+export function createEditedDateFormatter(nowMs: number, locale?: string) {
   const dayOptions = { day: 'numeric', month: 'short' } as const;
   const timeFormat = new Intl.DateTimeFormat(locale, {
     hour: 'numeric',
@@ -43,12 +54,12 @@ export function createEditedDateFormatter(locale?: string) {
     year: 'numeric',
   });
 
-  return function formatEditedDate(timeMs: number, nowMs: number): string {
-    const date = new Date(timeMs);
-    const today = new Date(nowMs);
-    const yesterday = new Date(nowMs);
-    yesterday.setDate(today.getDate() - 1);
+  const today = new Date(nowMs);
+  const yesterday = new Date(nowMs);
+  yesterday.setDate(today.getDate() - 1);
 
+  return function formatEditedDate(timeMs: number): string {
+    const date = new Date(timeMs);
     if (date.toDateString() === today.toDateString()) {
       return `Today, ${timeFormat.format(date)}`;
     }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { SheetHeaderProps } from '../../components/SheetHeader';
 import { useApplication } from '../../context/ApplicationContext';
-import { EMPTY_SUMMARY } from './emptySummary';
+import { EMPTY_SUMMARY } from '../../core/beatSummary';
 import { formatDetails } from './libraryText';
 
 /**

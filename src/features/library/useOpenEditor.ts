@@ -1,22 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 
-import { useToast } from '../../components/Toast';
 import { useStableCallback } from '../../components/useStableCallback';
 import { useApplication } from '../../context/ApplicationContext';
-import { getLibraryFailure } from '../../library/libraryError';
+import { useReadFailureReport } from './useReadFailureReport';
 
 /** Opens a saved beat or a new one, asking first when that would replace the draft. */
 export function useOpenEditor() {
-  const { editor, library } = useApplication();
+  const { library } = useApplication();
   const navigation = useNavigation();
-  const toast = useToast();
-
-  const hasDraft = () => library.store.getState().saveStatus === 'edited';
+  const reportReadFailure = useReadFailureReport();
 
   function openNewBeat(): void {
     Keyboard.dismiss();
-    if (hasDraft()) {
+    if (library.getDraft() !== undefined) {
       navigation.navigate('UnsavedChanges', {});
     } else {
       library.startNewBeat();
@@ -26,20 +23,21 @@ export function useOpenEditor() {
 
   async function openSavedBeat(beatId: string): Promise<void> {
     Keyboard.dismiss();
+    const draft = library.getDraft();
+    // The user may have left the Library by the time that a slow read ends.
     try {
-      if (hasDraft() && editor.getBeat().id !== beatId) {
+      if (draft !== undefined && draft.id !== beatId) {
         // An unreadable beat is reported before the draft is put in question.
         await library.readBeat(beatId);
-        navigation.navigate('UnsavedChanges', { nextBeatId: beatId });
-      } else {
-        await library.openBeat(beatId);
+        if (navigation.isFocused()) {
+          navigation.navigate('UnsavedChanges', { nextBeatId: beatId });
+        }
+      } else if ((await library.openBeat(beatId)) && navigation.isFocused()) {
         navigation.navigate('Editor');
       }
     } catch (error) {
-      if (getLibraryFailure(error) === 'unreadableBeat') {
-        navigation.navigate('BeatActions', { beatId, isUnreadable: true });
-      } else {
-        toast.show('Couldn’t read this beat. Try again.');
+      if (navigation.isFocused()) {
+        reportReadFailure(beatId, error);
       }
     }
   }

@@ -22,6 +22,8 @@ describe('name rules', () => {
     ['nothing', '', 'empty'],
     ['only spaces', '   \u00a0\u3000', 'empty'],
     ['only invisible characters', '\u200b\u200f', 'empty'],
+    ['only a Hangul filler', '\u3164', 'empty'],
+    ['only other blank letters', '\u115f\u2800\uffa0\xad\u{e0020}', 'empty'],
     ['41 characters', 'a'.repeat(41), 'tooLong'],
     ['41 emoji', '🥁'.repeat(41), 'tooLong'],
   ])('rejects %s', (_, name, expectedError) => {
@@ -52,15 +54,26 @@ describe('getDefaultName', () => {
 
 describe('getCopyName', () => {
   it('appends "copy"', () => {
-    expect(getCopyName('Night Bus')).toBe('Night Bus copy');
+    expect(getCopyName('Night Bus', new Set())).toBe('Night Bus copy');
   });
 
+  it.each(['Night Bus', 'Night Bus copy', 'Night Bus copy 2'])(
+    'numbers a further copy of "%s"',
+    name => {
+      const usedNames = new Set(['Night Bus copy', 'Night Bus copy 2']);
+
+      expect(getCopyName(name, usedNames)).toBe('Night Bus copy 3');
+    },
+  );
+
   it('shortens a long name to 40 code points without splitting an emoji', () => {
-    expect(getCopyName('🥁'.repeat(40))).toBe(`${'🥁'.repeat(35)} copy`);
+    expect(getCopyName('🥁'.repeat(40), new Set())).toBe(
+      `${'🥁'.repeat(35)} copy`,
+    );
   });
 
   it('leaves one space when the name is shortened after a space', () => {
-    expect(getCopyName(`${'a'.repeat(34)} bcdef`)).toBe(
+    expect(getCopyName(`${'a'.repeat(34)} bcdef`, new Set())).toBe(
       `${'a'.repeat(34)} copy`,
     );
   });

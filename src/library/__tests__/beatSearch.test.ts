@@ -29,6 +29,16 @@ describe('searchBeats', () => {
     );
   });
 
+  it('ranks the exact match and then prefix matches first among 500 default names', () => {
+    const beats = Array.from({ length: 500 }, (_, index) => ({
+      name: `Beat ${500 - index}`,
+    }));
+    const names = searchBeats(beats, 'beat  5 ').map(({ name }) => name);
+
+    expect(names.slice(0, 3)).toEqual(['Beat 5', 'Beat 500', 'Beat 59']);
+    expect(names.slice(11, 13)).toEqual(['Beat 50', 'Beat 495']);
+  });
+
   it('returns the same list for a blank query', () => {
     expect(searchBeats(BEATS, '  ')).toBe(BEATS);
   });

@@ -70,7 +70,7 @@ describe('writing the draft', () => {
     expect(app.storage.getValues().draft).toBeUndefined();
   });
 
-  it('reports a failed write and repeats it on going to the background', async () => {
+  it('reports a failed write and repeats it on a flush', async () => {
     const app = await launchLibrary();
     app.storage.injectFaults(() => 'full');
     app.setBpm(97);
@@ -78,11 +78,37 @@ describe('writing the draft', () => {
     expect(app.getState().draftFailure).toBe('storageFull');
 
     app.storage.clearFaults();
-    app.lifecycle.emit('background');
-    await setImmediate();
+    await app.library.flushDraft();
 
     expect(app.getState().draftFailure).toBeUndefined();
     expect((await app.restart()).editor.getBeat().bpm).toBe(97);
+  });
+
+  it('reports a write that never answers, and stores the next edit', async () => {
+    const app = await launchLibrary();
+    app.storage.injectFaults((_, index) => (index === 0 ? 'delay' : undefined));
+    app.setBpm(97);
+    await app.advance(500);
+    await app.advance(10_000);
+    expect(app.getState().draftFailure).toBe('storageFailed');
+
+    app.setBpm(140);
+    await app.advance(500);
+    expect((await app.restart()).editor.getBeat().bpm).toBe(140);
+  });
+
+  it('writes again when a write that timed out takes effect after a newer one', async () => {
+    const app = await launchLibrary();
+    app.storage.injectFaults((_, index) => (index === 0 ? 'delay' : undefined));
+    app.setBpm(97);
+    await app.advance(500);
+    app.setBpm(140);
+    await app.advance(10_000);
+    app.storage.finishDelayedCalls();
+    await setImmediate();
+    await app.advance(500);
+
+    expect((await app.restart()).editor.getBeat().bpm).toBe(140);
   });
 
   it('writes an edit that arrives during a draft write', async () => {

@@ -15,7 +15,7 @@ interface Operation {
   name: string;
   /** Changes only memory. */
   prepare?(app: TestLibrary): void;
-  run(app: TestLibrary): Promise<void>;
+  run(app: TestLibrary): Promise<unknown>;
   callCount: number;
   expected: Contents;
 }
@@ -42,6 +42,12 @@ const OPERATIONS: Operation[] = [
     expected: { beats: ['Bus 140', ...OLD_BEATS.slice(1)], draft: undefined },
   },
   {
+    name: 'saving a copy',
+    run: app => app.library.saveCopy('Bus'),
+    callCount: 3,
+    expected: { beats: ['Bus 97', ...OLD_BEATS], draft: undefined },
+  },
+  {
     name: 'renaming',
     run: app => app.library.renameBeat('night-bus', 'Bus'),
     callCount: 4,
@@ -56,7 +62,7 @@ const OPERATIONS: Operation[] = [
   {
     name: 'deleting',
     run: app => app.library.deleteBeat('night-bus'),
-    callCount: 2,
+    callCount: 3,
     expected: { beats: OLD_BEATS.slice(1), draft: undefined },
   },
   {

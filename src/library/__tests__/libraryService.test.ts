@@ -163,6 +163,17 @@ describe('rename, duplicate and delete', () => {
     expect(app.listNames()).toHaveLength(4);
   });
 
+  it('gives two copies different names', async () => {
+    const app = await launchWithBeats(FREE_SAMPLE_BEATS);
+    await app.library.duplicateBeat('stairwell');
+    await app.library.duplicateBeat('stairwell');
+
+    expect(app.listNames().slice(0, 2)).toEqual([
+      'Stairwell copy 2',
+      'Stairwell copy',
+    ]);
+  });
+
   it('deletes a beat on a full disk', async () => {
     const app = await launchWithBeats(FREE_SAMPLE_BEATS);
     app.storage.injectFaults(() => 'full');

@@ -1,18 +1,16 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { createFakeClock } from '../../../dev/clock.fake';
+import { createFakeErrorReporter } from '../../../dev/errorReporter.fake';
 import { seedBeats } from '../../../dev/sampleBeats';
 import { createFakeStorage } from '../../../dev/storage.fake';
 import { createTestBeat } from '../../../dev/testing/testBeats';
-import type { AppLifecycleState } from '../../core/appLifecycle';
 import type { Beat } from '../../core/beat';
 import { setBpm } from '../../core/beatEdits';
-import { createEventEmitter } from '../../core/eventEmitter';
 import { createBeatEditor } from '../../editor/beatEditor';
+import type { StoredValues } from '../../storage/keyValueStorage';
 import { getLibraryFailure } from '../libraryError';
 import { createLibraryService } from '../libraryService';
-
-type StoredValues = Record<string, string>;
 
 let idCount = 0;
 
@@ -31,7 +29,7 @@ export async function createStoredValues(beats: Beat[]): Promise<StoredValues> {
 export function createTestLibrary(values: StoredValues = {}, isPro = true) {
   const storage = createFakeStorage(values);
   const clock = createFakeClock();
-  const lifecycle = createEventEmitter<AppLifecycleState>();
+  const { reportError, reportedErrors } = createFakeErrorReporter();
   const initialBeatId = createId();
   const editor = createBeatEditor(
     createTestBeat([], { id: initialBeatId }),
@@ -41,7 +39,7 @@ export function createTestLibrary(values: StoredValues = {}, isPro = true) {
     storage,
     editor,
     clock,
-    lifecycle,
+    reportError,
     proAccess: { isPro: () => isPro },
     createId,
   });
@@ -50,7 +48,7 @@ export function createTestLibrary(values: StoredValues = {}, isPro = true) {
     initialBeatId,
     storage,
     clock,
-    lifecycle,
+    reportedErrors,
     editor,
     library,
     getState: library.store.getState,

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { createFakeStorage } from '../../../dev/storage.fake';
 import { openTestEditor } from '../../../dev/testing/testEditor';
 import { createTestServices } from '../../../dev/testing/testServices';
@@ -14,8 +16,10 @@ const DEFAULTS = {
 
 function createTestSettings(value?: string) {
   const storage = createFakeStorage(value ? { settings: value } : {});
-  const settings = createSettingsService({ storage });
+  const { clock, reportError } = createTestServices();
+  const settings = createSettingsService({ storage, clock, reportError });
   return {
+    clock,
     storage,
     settings,
     getStoredFields: () => JSON.parse(storage.getValues().settings),
@@ -84,6 +88,32 @@ describe('writing', () => {
       laterField: 1,
       haptics: false,
     });
+  });
+
+  it('applies the stored fields with the first write after a failed load', async () => {
+    const { settings, storage } = createTestSettings('{"countInBars":2}');
+    storage.injectFaults((_, index) => (index === 0 ? 'fail' : undefined));
+    await settings.load();
+    settings.update({ haptics: false });
+    await settings.flush();
+
+    expect(settings.store.getState()).toMatchObject({
+      countInBars: 2,
+      haptics: false,
+    });
+  });
+
+  it('reports a write that never answers', async () => {
+    const { settings, storage, clock } = createTestSettings();
+    storage.injectFaults(({ method }) =>
+      method === 'setItem' ? 'delay' : undefined,
+    );
+    settings.update({ haptics: false });
+    await setImmediate();
+    clock.advance(10_000);
+    await setImmediate();
+
+    expect(settings.store.getState().writeFailure).toBe('storageFailed');
   });
 
   it('stores a burst of changes in one write', async () => {

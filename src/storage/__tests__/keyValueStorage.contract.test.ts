@@ -2,12 +2,17 @@ import 'fake-indexeddb/auto';
 
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
+import { createFakeErrorReporter } from '../../../dev/errorReporter.fake';
 import { FREE_SAMPLE_BEATS } from '../../../dev/sampleBeats';
-import { createFakeStorage } from '../../../dev/storage.fake';
+import {
+  createFakeStorage,
+  DISK_FULL_MESSAGES,
+} from '../../../dev/storage.fake';
 import { createBeatRepository } from '../beatRepository';
 import { createIndexEntry } from '../indexEntry';
 import type { KeyValueStorage } from '../keyValueStorage';
 import { loadIndex } from '../loadIndex';
+import { getStorageFailure } from '../storageFailure';
 
 let databaseCount = 0;
 
@@ -90,12 +95,64 @@ describe.each(IMPLEMENTATIONS)('%s', (_, createStorage) => {
 
   it('supports saving, listing and deleting a beat', async () => {
     const [beat] = FREE_SAMPLE_BEATS;
-    const repository = createBeatRepository(storage);
-    await repository.writeBeat(beat, [createIndexEntry(beat)]);
-    expect(await loadIndex(storage)).toMatchObject([{ name: 'Night Bus' }]);
-    expect(await repository.readBeat('night-bus')).toEqual(beat);
+    const { reportError } = createFakeErrorReporter();
+    const repository = createBeatRepository(storage, reportError);
+    await repository.writeValue(beat.id, '{}', [createIndexEntry(beat)]);
+    const keys = await storage.getAllKeys();
+    expect(await loadIndex({ storage, reportError }, keys)).toMatchObject([
+      { name: 'Night Bus' },
+    ]);
+    expect(await repository.readValue('night-bus')).toBe('{}');
 
-    await repository.deleteBeat('night-bus', [], { includeDraft: true });
+    await repository.deleteBeat('night-bus', ['draft']);
     expect(await storage.getAllKeys()).toEqual(['index']);
   });
+});
+
+function createFullFakeStorage(message: string): KeyValueStorage {
+  const storage = createFakeStorage({ a: '1' }, message);
+  storage.injectFaults(() => 'full');
+  return storage;
+}
+
+async function createFullWebStorage(): Promise<KeyValueStorage> {
+  const storage = createAsyncStorage('contract-full');
+  await storage.setItem('a', '1');
+  jest.spyOn(IDBObjectStore.prototype, 'put').mockImplementation(() => {
+    throw new DOMException(DISK_FULL_MESSAGES.browser, 'QuotaExceededError');
+  });
+  return storage;
+}
+
+describe.each<[string, () => KeyValueStorage | Promise<KeyValueStorage>]>([
+  ...Object.values(DISK_FULL_MESSAGES).map(
+    (message): [string, () => KeyValueStorage] => [
+      `the storage fake with "${message}"`,
+      () => createFullFakeStorage(message),
+    ],
+  ),
+  ["AsyncStorage's web build", createFullWebStorage],
+])('on a full disk, %s', (_, createStorage) => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it('rejects a write as "storageFull" and keeps the old value', async () => {
+    const storage = await createStorage();
+    const write = storage.setMany({ a: '2', b: '2' });
+
+    expect(await write.catch(getStorageFailure)).toBe('storageFull');
+    expect(await storage.getMany(['a', 'b'])).toEqual({ a: '1', b: null });
+  });
+
+  it('still removes a value', async () => {
+    const storage = await createStorage();
+    await storage.removeMany(['a']);
+
+    expect(await storage.getAllKeys()).toEqual([]);
+  });
+});
+
+it('does not take a locked database for a full disk', () => {
+  const error = new Error('database is locked (code 5 SQLITE_BUSY)');
+
+  expect(getStorageFailure(error)).toBe('storageFailed');
 });

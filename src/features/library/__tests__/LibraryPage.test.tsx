@@ -46,6 +46,29 @@ describe('the list', () => {
     expect(screen.getAllByTestId('beat-row')).toHaveLength(3);
   });
 
+  it('also reloads the settings on Try again', async () => {
+    const app = await renderLibrary([], {
+      async prepareStorage(storage) {
+        await storage.setItem('settings', '{"countInBars":2}');
+        storage.injectFaults(() => 'fail');
+      },
+    });
+    app.storage.clearFaults();
+    await app.pressButton('Try again');
+
+    expect(app.settings.store.getState().countInBars).toBe(2);
+  });
+
+  it('changes "Today" to "Yesterday" at midnight', async () => {
+    const app = await renderLibrary([]);
+    await act(() => app.library.saveBeat('Late'));
+    act(() => app.engine.closeEditor());
+    expect(screen.getByText(/^Today, /)).toBeTruthy();
+
+    act(() => app.clock.advance(24 * 60 * 60 * 1000));
+    expect(screen.getByText('Yesterday')).toBeTruthy();
+  });
+
   it('explains an unreadable beat without asking about the draft', async () => {
     const app = await renderLibrary(FREE_SAMPLE_BEATS, {
       prepareStorage: storage => storage.setItem('beat/stairwell', '{'),
@@ -75,15 +98,33 @@ describe('search', () => {
     expect(screen.getByText('Night Bus')).toBeTruthy();
   });
 
-  it('ends when a new beat starts, so that the draft is listed on return', async () => {
+  it('is empty when the field reappears', async () => {
+    const app = await renderLibrary(
+      [...FREE_SAMPLE_BEATS, ...generateBeats(9)],
+      { isPro: true },
+    );
+    fireEvent.changeText(screen.getByLabelText('Search beats'), 'kitchen');
+    await act(() => app.library.deleteBeat('kitchen-disco'));
+    await act(() => app.library.duplicateBeat('night-bus'));
+
+    expect(screen.getByLabelText('Search beats').props.value).toBe('');
+  });
+
+  it('leaves the draft in view', async () => {
     const app = await renderLibrary(generateBeats(12));
+    await app.createDraft();
     fireEvent.changeText(screen.getByLabelText('Search beats'), 'polka');
 
+    expect(screen.getByTestId('draft-card')).toBeTruthy();
+  });
+
+  it('ends when a new beat starts, so that it is listed on return', async () => {
+    const app = await renderLibrary(generateBeats(12));
+    fireEvent.changeText(screen.getByLabelText('Search beats'), 'polka');
     await app.pressButton('New Beat');
-    await app.createDraft();
     await app.pressButton('Back');
 
-    expect(screen.getByTestId('draft-card')).toBeTruthy();
+    expect(screen.getByLabelText('Search beats').props.value).toBe('');
   });
 });
 
@@ -91,13 +132,20 @@ describe('the free limit', () => {
   it.each([
     [2, false, []],
     [3, false, ['3/3 beats – upgrade for unlimited']],
-    [6, false, ['6/3 beats – upgrade for unlimited']],
+    [6, false, []],
     [3, true, []],
   ])('with %i beats and isPro %s shows %j', async (count, isPro, expected) => {
     await renderLibrary(PRO_SAMPLE_BEATS.slice(0, count), { isPro });
     const lines = screen.queryAllByText(/upgrade for unlimited/);
 
     expect(lines.map(line => line.props.children)).toEqual(expected);
+  });
+
+  it('tells a lapsed user that the 6 beats stay', async () => {
+    await renderLibrary(PRO_SAMPLE_BEATS.slice(0, 6));
+
+    expect(screen.getByText('Pro is no longer active')).toBeTruthy();
+    expect(screen.getByText(/^Your 6 beats stay/)).toBeTruthy();
   });
 
   it('opens the Paywall for a copy and makes the copy after a purchase', async () => {
@@ -132,6 +180,36 @@ describe('the draft', () => {
     expect(app.listNames()).toHaveLength(3);
   });
 
+  it('comes back on Undo after Discard', async () => {
+    const app = await renderLibrary(FREE_SAMPLE_BEATS);
+    await app.createDraft();
+    await app.pressButton(/^Stairwell,/);
+    await app.pressButton('Discard');
+    await app.pressButton('Undo');
+
+    expect(app.editor.getBeat()).toMatchObject({ name: 'Beat 1', bpm: 97 });
+  });
+
+  it('is discarded from its card, with Undo', async () => {
+    const app = await renderLibrary([]);
+    await app.createDraft();
+    await app.pressButton('Discard changes to Beat 1');
+    await app.pressButton('Discard');
+    expect(app.library.getDraft()).toBeUndefined();
+
+    await app.pressButton('Undo');
+    expect(app.library.getDraft()?.bpm).toBe(97);
+  });
+
+  it('is named as left out of the actions on its saved beat', async () => {
+    const app = await renderLibrary(FREE_SAMPLE_BEATS);
+    await act(() => app.library.openBeat('stairwell'));
+    await app.createDraft();
+    await app.pressButton('Actions for Stairwell');
+
+    expect(screen.getAllByText('Without your unsaved changes')).toHaveLength(2);
+  });
+
   it('stays open when saving it fails', async () => {
     const app = await renderLibrary([]);
     await app.createDraft();
@@ -152,4 +230,15 @@ describe('the draft', () => {
     expect(screen.getByText(/^Not enough space\./)).toBeTruthy();
     expect(screen.getByTestId('draft-card')).toHaveTextContent(/will be lost/);
   });
+});
+
+it('restores a deleted beat on Undo', async () => {
+  const app = await renderLibrary(FREE_SAMPLE_BEATS);
+  await app.pressButton('Actions for Kitchen Disco');
+  await app.pressButton('Delete');
+  await app.pressButton('Delete');
+  expect(app.listNames()).toEqual(['Night Bus', 'Stairwell']);
+
+  await app.pressButton('Undo');
+  expect(app.listNames()).toEqual(['Night Bus', 'Kitchen Disco', 'Stairwell']);
 });

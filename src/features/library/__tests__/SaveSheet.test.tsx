@@ -25,6 +25,17 @@ it('saves one beat under the default name on a double tap', async () => {
   expect(screen.getByText('Beat saved')).toBeTruthy();
 });
 
+it('says that Save replaces the saved beat, and saves a copy instead', async () => {
+  const app = await renderLibrary(FREE_SAMPLE_BEATS, { isPro: true });
+  await app.pressButton(/^Night Bus,/);
+  await app.pressButton('Save');
+  typeName('Day Bus');
+  expect(screen.getByText(/^Save replaces “Night Bus”/)).toBeTruthy();
+
+  await app.pressButton('Save as a copy');
+  expect(app.listNames().slice(0, 2)).toEqual(['Day Bus', 'Night Bus']);
+});
+
 it('makes one copy on a double tap of Duplicate', async () => {
   const app = await renderLibrary(FREE_SAMPLE_BEATS, { isPro: true });
   await app.pressButton('Actions for Stairwell');

@@ -1,7 +1,8 @@
 import { createEditedDateFormatter } from '../libraryText';
 
 describe('formatEditedDate', () => {
-  const formatEditedDate = createEditedDateFormatter('en-GB');
+  const formatEditedDate = (timeMs: number, nowMs: number) =>
+    createEditedDateFormatter(nowMs, 'en-GB')(timeMs);
 
   it.each([
     [new Date(2027, 0, 10, 14, 12), 'Today, 14:12'],

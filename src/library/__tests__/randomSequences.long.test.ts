@@ -59,7 +59,7 @@ function planCommand(
   { library, editor }: TestLibrary,
   { action, name, beatIndex }: Command,
   beats: Beat[],
-): [() => Promise<void>, Beat[]] {
+): [() => Promise<unknown>, Beat[]] {
   const omitBeat = ({ id }: Beat) => beats.filter(beat => beat.id !== id);
   const target = beats[beatIndex % beats.length];
   const openBeat = editor.getBeat();
@@ -85,7 +85,16 @@ function planCommand(
     case 'duplicate':
       return [
         () => library.duplicateBeat(target.id),
-        [...beats, { ...target, name: getCopyName(target.name) }],
+        [
+          ...beats,
+          {
+            ...target,
+            name: getCopyName(
+              target.name,
+              new Set(beats.map(beat => beat.name)),
+            ),
+          },
+        ],
       ];
     case 'delete':
       return [() => library.deleteBeat(target.id), omitBeat(target)];

@@ -1,0 +1,5 @@
+import { DiscardDraftSheet } from '../features/library/DiscardDraftSheet';
+
+export function DiscardDraftScreen() {
+  return <DiscardDraftSheet />;
+}
