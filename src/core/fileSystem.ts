@@ -1,6 +1,9 @@
 /** Converting this many bytes from or to base64 takes Hermes a few milliseconds. */
 export const FILE_CHUNK_BYTES = 64 * 1024;
 
+/** A disk with less than this free counts as full. */
+const RESERVED_BYTE_COUNT = 1e6;
+
 /**
  * Paths are absolute and separated by `/`. Android parses the path of a read,
  * an append or a copy as a URI, so only `moveFile` may name a file with
@@ -59,4 +62,18 @@ export async function forEachFileChunk(
       offset + FILE_CHUNK_BYTES >= byteCount,
     );
   }
+}
+
+/**
+ * True when the free space is unknown, so that the write itself decides. iOS
+ * reports a full disk as a generic error, so ask this after a failure too.
+ */
+export async function hasFreeSpace(
+  fileSystem: FileSystem,
+  byteCount: number,
+): Promise<boolean> {
+  const freeByteCount = await fileSystem
+    .getFreeByteCount()
+    .catch(() => Infinity);
+  return freeByteCount >= byteCount + RESERVED_BYTE_COUNT;
 }

@@ -1,0 +1,62 @@
+import type { Clock } from '../core/clock';
+import { createTask, type Task } from '../core/task';
+import type { SamplerState, WorkingState } from './samplerState';
+
+/** One recording or import. Once it is cancelled, it publishes nothing and its waits reject. */
+export interface SamplerJob {
+  signal: AbortSignal;
+  publish(state: SamplerState): void;
+  /** Calls `start` with a function that ends the wait. */
+  waitFor<Result = void>(
+    start: (resolve: (result: Result) => void) => void,
+  ): Promise<Result>;
+  /** Publishes the stage, and then the progress of the returned task in whole percent. */
+  startStage(stage: WorkingState['stage'], label: string): Task;
+}
+
+export function createSamplerJob(
+  clock: Clock,
+  signal: AbortSignal,
+  setState: (state: SamplerState) => void,
+): SamplerJob {
+  function publish(state: SamplerState): void {
+    if (!signal.aborted) {
+      setState(state);
+    }
+  }
+
+  return {
+    signal,
+    publish,
+    waitFor: start =>
+      new Promise((resolve, reject) => {
+        const cancel = () => reject(new Error('The job was cancelled'));
+        if (signal.aborted) {
+          cancel();
+          return;
+        }
+        signal.addEventListener('abort', cancel);
+        start(resolve);
+      }),
+    startStage(stage, label) {
+      let lastPercent: number | undefined;
+      publish({ status: 'working', stage, label });
+      return createTask({
+        clock,
+        signal,
+        onProgress(progress) {
+          const percent = Math.floor(progress * 100);
+          if (percent !== lastPercent) {
+            lastPercent = percent;
+            publish({
+              status: 'working',
+              stage,
+              label,
+              progress: percent / 100,
+            });
+          }
+        },
+      });
+    },
+  };
+}
