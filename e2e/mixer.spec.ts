@@ -20,6 +20,11 @@ async function openNightBus(page: Page): Promise<void> {
   await switchTab(page, 'Mixer');
 }
 
+async function openDrumMix(page: Page): Promise<void> {
+  await tapButton(page, 'Drums effects');
+  await tapButton(page, 'Mix each drum');
+}
+
 function getSlider(page: Page, name: string): Locator {
   return page.getByRole('slider', { name, exact: true });
 }
@@ -85,10 +90,9 @@ test('two faders move at once, from their own levels, and undo as one', async ({
 
 test('a drum’s tuning is saved and solo is not', async ({ page }) => {
   const soloButton = page.getByRole('switch', { name: 'Solo Bass' });
-  const sheetButton = page.getByRole('button', { name: 'Mix each drum' });
   const tune = getSlider(page, 'Kick tune in semitones');
   await soloButton.tap();
-  await sheetButton.tap();
+  await openDrumMix(page);
   await tune.tap({ trial: true });
   await tapTargets(page, await getPoint(tune, 0.99));
   await expect(tune).toHaveAttribute('aria-valuenow', '12');
@@ -102,6 +106,6 @@ test('a drum’s tuning is saved and solo is not', async ({ page }) => {
   await openNightBus(page);
 
   await expect(soloButton).not.toBeChecked();
-  await sheetButton.tap();
+  await openDrumMix(page);
   await expect(tune).toHaveAttribute('aria-valuenow', '12');
 });

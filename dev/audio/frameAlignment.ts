@@ -12,8 +12,11 @@ export function truncateStartTimes<Context extends BaseAudioContext>(
   context.createBufferSource = (): AudioBufferSourceNode => {
     const source = createBufferSource();
     const start = source.start.bind(source);
-    source.start = time =>
-      start(time && Math.floor(time * SAMPLE_RATE) / SAMPLE_RATE);
+    source.start = (time, offsetSeconds) =>
+      start(
+        time && Math.floor(time * SAMPLE_RATE) / SAMPLE_RATE,
+        offsetSeconds,
+      );
     return source;
   };
   return context;

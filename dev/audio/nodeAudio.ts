@@ -1,7 +1,7 @@
-import { GainNode, OfflineAudioContext } from 'node-web-audio-api';
+import { DelayNode, GainNode, OfflineAudioContext } from 'node-web-audio-api';
 
 import {
-  addExplicitGainFactory,
+  addExplicitNodeFactories,
   type AudioParam,
   SAMPLE_RATE,
 } from '../../src/audio/webAudio';
@@ -33,9 +33,9 @@ function anchorTargetEvents(parameter: AudioParam): void {
 }
 
 function createOfflineContext(frameCount: number) {
-  const context = addExplicitGainFactory(
+  const context = addExplicitNodeFactories(
     new OfflineAudioContext(2, frameCount, SAMPLE_RATE),
-    GainNode,
+    { DelayNode, GainNode },
   );
   observeNodes(context, node =>
     listParameters(node).forEach(anchorTargetEvents),

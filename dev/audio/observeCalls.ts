@@ -8,8 +8,7 @@ const NODE_FACTORY_NAMES = [
   'createAnalyser',
   'createBiquadFilter',
   'createBufferSource',
-  'createConstantSource',
-  'createDelay',
+  'createExplicitDelay',
   'createExplicitGain',
   'createGain',
   'createStereoPanner',
@@ -63,7 +62,7 @@ export function observeNodes(
   for (const name of NODE_FACTORY_NAMES) {
     const createNode = context[name].bind(context);
     Object.assign(context, {
-      [name]: (...parameters: [number]) => {
+      [name]: (...parameters: [number, number]) => {
         const node = createNode(...parameters);
         listener(node, name);
         return node;

@@ -93,6 +93,7 @@ function limitContext(
   observeNodes(context, (node, factoryName) => {
     checkGraphOperation();
     observeCalls(node, 'connect', checkGraphOperation);
+    observeCalls(node, 'disconnect', checkGraphOperation);
     for (const parameter of listParameters(node)) {
       limitPendingEvents(context, parameter, assertRunning);
     }

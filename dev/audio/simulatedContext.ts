@@ -27,7 +27,10 @@ interface NodeRecord {
   createRealNode(context: BaseAudioContext): AudioNode;
 }
 
-/** Rebuilds the recorded graph on `context`. Every connection exists from time 0. */
+/**
+ * Rebuilds the recorded graph on `context`. Every connection exists for the whole
+ * time, which sounds the same because the app disconnects only what it has silenced.
+ */
 function replayGraph(records: NodeRecord[], context: BaseAudioContext): void {
   const realObjects = new Map<object, AudioNode>();
   for (const { node, parameters, createRealNode } of records) {
@@ -74,7 +77,7 @@ export function createSimulatedOutput(
     ) as Record<Name, SimulatedParameter>;
     const destinations: object[] = [];
     const connect = (destination: object) => destinations.push(destination);
-    const node = { ...fields, ...parameters, connect };
+    const node = { ...fields, ...parameters, connect, disconnect() {} };
     records.push({
       node,
       parameters,
@@ -86,13 +89,15 @@ export function createSimulatedOutput(
 
   function createBufferSource(): AudioBufferSourceNode {
     let startTimeSeconds = Infinity;
+    let startOffsetSeconds = 0;
     let stopTimeSeconds = Infinity;
     const fields = {
       buffer: null as AudioBuffer | null,
       loop: false,
       loopStart: 0,
       loopEnd: 0,
-      start(time?: number) {
+      start(time?: number, offsetSeconds = 0) {
+        startOffsetSeconds = offsetSeconds;
         startTimeSeconds = clampToPresent(time);
       },
       stop(time?: number) {
@@ -106,7 +111,7 @@ export function createSimulatedOutput(
       const real = context.createBufferSource();
       Object.assign(real, { buffer, loop, loopStart, loopEnd });
       if (startTimeSeconds < stopTimeSeconds) {
-        real.start(startTimeSeconds);
+        real.start(startTimeSeconds, startOffsetSeconds);
         if (stopTimeSeconds !== Infinity) {
           real.stop(stopTimeSeconds);
         }
@@ -145,18 +150,10 @@ export function createSimulatedOutput(
         { type: 'lowpass' },
         (real, { type }) => Object.assign(real.createBiquadFilter(), { type }),
       ),
-    createConstantSource: () =>
-      addNode(
-        {},
-        {
-          start() {},
-          stop() {},
-          offset: createSimulatedParameter(stream.getTimeSeconds, 1),
-        },
-        real => real.createGain(),
+    createExplicitDelay: (channelCount, maxDelaySeconds) =>
+      addNode({ delayTime: 0 }, {}, real =>
+        real.createExplicitDelay(channelCount, maxDelaySeconds),
       ),
-    createDelay: maxDelaySeconds =>
-      addNode({ delayTime: 0 }, {}, real => real.createDelay(maxDelaySeconds)),
     createExplicitGain: channelCount =>
       addNode({ gain: 1 }, {}, real => real.createExplicitGain(channelCount)),
     createGain: () => addNode({ gain: 1 }, {}, real => real.createGain()),

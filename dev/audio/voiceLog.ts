@@ -34,6 +34,7 @@ interface SourceRecord {
 /** Returns a function that lists the voices that have sounded on `context`, in time order. */
 export function logVoices(context: BaseAudioContext): () => LoggedVoice[] {
   const records: SourceRecord[] = [];
+  const mixerNodes = new WeakSet<object>();
   const writtenValues = new WeakMap<AudioParam, number[]>();
 
   function logParameter(parameter: AudioParam): void {
@@ -48,12 +49,14 @@ export function logVoices(context: BaseAudioContext): () => LoggedVoice[] {
       timeSeconds: Infinity,
       stopTimeSeconds: Infinity,
     };
-    records.push(record);
     observeCalls(source, 'connect', destination => {
       record.gain = Reflect.get(destination, 'gain');
+      // The mixer's own sources, such as silence and vinyl, are not voices.
+      if (!mixerNodes.has(destination)) {
+        records.push(record);
+      }
     });
-    // A source without a start time keeps a node running, and is not a voice.
-    observeCalls(source, 'start', (time = Infinity) => {
+    observeCalls(source, 'start', (time = 0) => {
       const frameTime = Math.floor(time * SAMPLE_RATE) / SAMPLE_RATE;
       record.timeSeconds = Math.max(frameTime, context.currentTime);
     });
@@ -78,6 +81,8 @@ export function logVoices(context: BaseAudioContext): () => LoggedVoice[] {
     listParameters(node).forEach(logParameter);
     if (factoryName === 'createBufferSource') {
       logSource(node as AudioBufferSourceNode);
+    } else if (factoryName === 'createExplicitGain') {
+      mixerNodes.add(node);
     }
   });
 

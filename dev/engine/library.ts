@@ -21,7 +21,11 @@ interface Addon {
 
 type Library = Pick<
   typeof AudioApi,
-  'AudioContext' | 'decodeAudioData' | 'GainNode' | 'OfflineAudioContext'
+  | 'AudioContext'
+  | 'decodeAudioData'
+  | 'DelayNode'
+  | 'GainNode'
+  | 'OfflineAudioContext'
 > &
   Pick<Addon, 'getLatestStream'>;
 

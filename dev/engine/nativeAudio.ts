@@ -2,7 +2,7 @@ import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 
 import {
-  addExplicitGainFactory,
+  addExplicitNodeFactories,
   type AudioBuffer,
   SAMPLE_RATE,
 } from '../../src/audio/webAudio';
@@ -39,16 +39,16 @@ async function keepProcessAlive<Result>(call: Promise<Result>) {
 }
 
 function createOfflineContext(frameCount: number) {
-  const { GainNode, OfflineAudioContext } = loadLibrary();
+  const { DelayNode, GainNode, OfflineAudioContext } = loadLibrary();
   collectOldContexts();
   const context = new OfflineAudioContext(2, frameCount, SAMPLE_RATE);
   const startRendering = context.startRendering.bind(context);
   context.startRendering = () => keepProcessAlive(startRendering());
-  return addExplicitGainFactory(context, GainNode);
+  return addExplicitNodeFactories(context, { DelayNode, GainNode });
 }
 
 function createLiveOutput(stream: FakeStream): LiveOutput {
-  const { AudioContext, GainNode, getLatestStream } = loadLibrary();
+  const { AudioContext, DelayNode, GainNode, getLatestStream } = loadLibrary();
   collectOldContexts();
 
   class DrivenAudioContext extends AudioContext {
@@ -76,7 +76,7 @@ function createLiveOutput(stream: FakeStream): LiveOutput {
   const context = new DrivenAudioContext({ sampleRate: SAMPLE_RATE });
   const readOutput = createStreamRecorder(stream, getLatestStream());
   return {
-    context: addExplicitGainFactory(context, GainNode),
+    context: addExplicitNodeFactories(context, { DelayNode, GainNode }),
     render: async () => readOutput(),
   };
 }

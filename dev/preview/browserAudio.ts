@@ -1,5 +1,8 @@
 import type { AudioBackend } from '../../src/audio/audioPlatform';
-import { addExplicitGainFactory, SAMPLE_RATE } from '../../src/audio/webAudio';
+import {
+  addExplicitNodeFactories,
+  SAMPLE_RATE,
+} from '../../src/audio/webAudio';
 import { truncateStartTimes } from '../audio/frameAlignment';
 
 /** 743 ms at 44,100 Hz, the longest window that an analyser keeps. */
@@ -36,8 +39,8 @@ export function createBrowserAudio(): {
   function createLoggedSource(context: AudioContext): AudioBufferSourceNode {
     const source = new AudioBufferSourceNode(context);
     const { start, stop } = AudioBufferSourceNode.prototype;
-    source.start = startTime => {
-      start.call(source, startTime);
+    source.start = (startTime, offsetSeconds) => {
+      start.call(source, startTime, offsetSeconds);
       // A source without a start time keeps a node running, and is not a voice.
       if (startTime === undefined) {
         return;
@@ -66,13 +69,15 @@ export function createBrowserAudio(): {
       outputAnalyser.connect(context.destination);
       Object.defineProperty(context, 'destination', { value: outputAnalyser });
       context.createBufferSource = () => createLoggedSource(context);
-      return truncateStartTimes(addExplicitGainFactory(context, GainNode));
+      return truncateStartTimes(
+        addExplicitNodeFactories(context, { DelayNode, GainNode }),
+      );
     },
     createOfflineContext: frameCount =>
       truncateStartTimes(
-        addExplicitGainFactory(
+        addExplicitNodeFactories(
           new OfflineAudioContext(2, frameCount, SAMPLE_RATE),
-          GainNode,
+          { DelayNode, GainNode },
         ),
       ),
     async decodeSample(sampleFile) {

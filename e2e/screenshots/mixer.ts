@@ -57,6 +57,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
     scenario: 'save-limit',
     async setUp(page) {
       await playInMixer(page, 'Night Bus');
+      await tapButton(page, 'Drums effects');
       await tapButton(page, 'Mix each drum');
       await page.getByRole('checkbox', { name: 'Mute Kick' }).tap();
       await page.getByTestId('voice-hatClosed').tap();

@@ -9,6 +9,7 @@ import { usePaywallRequests } from '../features/paywall/usePaywallRequests';
 import type { RootRoutes } from '../navigation/routes';
 import { AddRowScreen } from '../screens/AddRowScreen';
 import { BeatActionsScreen } from '../screens/BeatActionsScreen';
+import { ChannelScreen } from '../screens/ChannelScreen';
 import { DeleteBeatScreen } from '../screens/DeleteBeatScreen';
 import { DiscardDraftScreen } from '../screens/DiscardDraftScreen';
 import { DropBarScreen } from '../screens/DropBarScreen';
@@ -19,6 +20,7 @@ import { GroovesScreen } from '../screens/GroovesScreen';
 import { LatencyCalibrationScreen } from '../screens/LatencyCalibrationScreen';
 import { LegalScreen } from '../screens/LegalScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
+import { MasterChannelScreen } from '../screens/MasterChannelScreen';
 import { NoteEditorScreen } from '../screens/NoteEditorScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { RenameBeatScreen } from '../screens/RenameBeatScreen';
@@ -89,6 +91,8 @@ export function RootNavigator() {
         <Stack.Screen name="Grooves" component={GroovesScreen} />
         <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
         <Stack.Screen name="StepEditor" component={StepEditorScreen} />
+        <Stack.Screen name="Channel" component={ChannelScreen} />
+        <Stack.Screen name="MasterChannel" component={MasterChannelScreen} />
         <Stack.Screen name="DrumMixer" component={DrumMixerScreen} />
       </Stack.Group>
     </Stack.Navigator>

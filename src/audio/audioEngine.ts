@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Beat, SectionId } from '../core/beat';
+import { type Beat, findTrack, type SectionId } from '../core/beat';
 import type { CancelTimer, Clock } from '../core/clock';
 import { getOutputLatencyMs } from '../core/outputRoute';
 import type { ReadonlyStore } from '../core/readonlyStore';
@@ -17,7 +17,7 @@ import {
   isEngineInUse,
 } from './engineState';
 import { createLiveNotes, type LiveNotes } from './liveNotes';
-import type { MeterChannel } from './mixerGraph';
+import type { MeterChannel } from './mixer/liveMixer';
 import type { OrderOptions } from './orderTracker';
 import type { PlaybackOptions } from './playback';
 import { createSampleCache } from './sampleCache';
@@ -26,6 +26,8 @@ import { createTransport, type Transport } from './transport';
 
 /** Limits the parameter events that a fader drag queues on the audio thread. */
 const MIX_WRITE_INTERVAL_MS = 20;
+/** By this time after a mix change, every parameter and filter has settled. */
+const MIX_SETTLE_DELAY_MS = 200;
 /** Outside the editor, the context is suspended this long after the last sound. */
 const IDLE_SUSPEND_DELAY_MS = 2000;
 
@@ -103,7 +105,12 @@ export function createAudioEngine(
       const { isMetronomeOn, isSongLooping, previewBeat } = store.getState();
       const { beat, sectionId } = beatStore.getState();
       return previewBeat
-        ? { beat: previewBeat, sectionId: previewBeat.sections[0].id, isMetronomeOn: false, isSongLooping: false }
+        ? {
+            beat: previewBeat,
+            sectionId: previewBeat.sections[0].id,
+            isMetronomeOn: false,
+            isSongLooping: false,
+          }
         : { beat, sectionId, isMetronomeOn, isSongLooping };
     },
   });
@@ -114,6 +121,7 @@ export function createAudioEngine(
     clock,
   );
   let cancelIdleSuspend: CancelTimer | undefined;
+  let cancelNodeRemoval: CancelTimer | undefined;
 
   function getBeat(): Beat {
     return store.getState().previewBeat ?? beatStore.getState().beat;
@@ -134,8 +142,14 @@ export function createAudioEngine(
         beat: getBeat(),
         soloedTracks: previewBeat ? [] : soloedTracks,
         metronomeVolume: settingsStore.getState().metronomeVolume,
+        startTimeSeconds: transport.getPlayback()?.startTimeSeconds,
       },
       transition,
+    );
+    cancelNodeRemoval?.();
+    cancelNodeRemoval = clock.setTimer(
+      () => output.getRunningGraph()?.mixer.removeUnusedNodes(),
+      MIX_SETTLE_DELAY_MS,
     );
   }
 
@@ -146,6 +160,14 @@ export function createAudioEngine(
         output.suspend();
       }
     }, IDLE_SUSPEND_DELAY_MS);
+  }
+
+  function endSoloOfRemovedTracks({ beat }: { beat: Beat }): void {
+    const { soloedTracks } = store.getState();
+    const remaining = soloedTracks.filter(kind => findTrack(beat, kind));
+    if (remaining.length < soloedTracks.length) {
+      store.setState({ soloedTracks: remaining });
+    }
   }
 
   function applyChanges(): void {
@@ -171,12 +193,17 @@ export function createAudioEngine(
   }
 
   store.subscribe(applyChanges);
+  beatStore.subscribe(endSoloOfRemovedTracks);
   beatStore.subscribe(applyChanges);
   settingsStore.subscribe(requestMixUpdate);
   transport.store.subscribe(({ status }, previous) => {
     const isStopped = status === 'stopped';
     if (isStopped !== (previous.status === 'stopped')) {
       dependencies.keepAwake.setEnabled(!isStopped);
+    }
+    if (isStopped) {
+      // Fades out the vinyl. The reverb and the echo ring on.
+      applyMix('smooth');
     }
     if (isStopped && store.getState().previewBeat !== undefined) {
       store.setState({ previewBeat: undefined });
@@ -208,6 +235,7 @@ export function createAudioEngine(
     },
     closeEditor() {
       transport.stop();
+      output.getRunningGraph()?.mixer.cutTails();
       store.setState(CLOSED_EDITOR_STATE);
       scheduleIdleSuspend();
     },
@@ -223,7 +251,8 @@ export function createAudioEngine(
     stop: transport.stop,
     interrupt,
     startPreview: (beat, loopCount) => startPreview(beat, { loopCount }),
-    startSongPreview: beat => startPreview(beat, { partIndex: hasSong(beat) ? 0 : undefined }),
+    startSongPreview: beat =>
+      startPreview(beat, { partIndex: hasSong(beat) ? 0 : undefined }),
     stopPreview() {
       if (store.getState().previewBeat !== undefined) {
         transport.stop();

@@ -4,7 +4,7 @@ import type { OutputRoute } from '../core/outputRoute';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import type { AudioBackend, AudioSession } from './audioPlatform';
 import { createMetronome, type Metronome } from './metronome';
-import { createMixerGraph, type MixerGraph } from './mixerGraph';
+import { createLiveMixer, type LiveMixer } from './mixer/liveMixer';
 import { createVoicePool, type VoicePool } from './voicePool';
 import type { AudioContext } from './webAudio';
 
@@ -15,7 +15,7 @@ export interface OutputState {
 
 export interface LiveGraph {
   context: AudioContext;
-  mixer: MixerGraph;
+  mixer: LiveMixer;
   pool: VoicePool;
   metronome: Metronome;
 }
@@ -36,7 +36,7 @@ export interface AudioOutput {
 }
 
 function createLiveGraph(context: AudioContext): LiveGraph {
-  const mixer = createMixerGraph(context);
+  const mixer = createLiveMixer(context);
   return {
     context,
     mixer,
@@ -115,6 +115,7 @@ export function createAudioOutput(
     suspend() {
       waitingActions = [];
       graph?.pool.cancelAll();
+      getRunningGraph()?.mixer.cutTails();
       store.setState({ status: 'suspended' });
       lastTransition = lastTransition
         .then(() => context?.suspend())

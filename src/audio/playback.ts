@@ -1,6 +1,11 @@
 import isEqual from 'fast-deep-equal';
 
-import { type Beat, findSection, getTickCount, type SectionId } from '../core/beat';
+import {
+  type Beat,
+  findSection,
+  getTickCount,
+  type SectionId,
+} from '../core/beat';
 import type { Clock } from '../core/clock';
 import { HUMANIZE_TIME_SECONDS } from '../core/hitTiming';
 import { wrap } from '../core/math';
@@ -18,12 +23,17 @@ import {
   createTimeline,
   getSwungPosition,
   getTickPosition,
+  getTickTime,
   quantizePosition,
   updateTimeline,
 } from '../core/timeline';
 import type { LiveGraph } from './audioOutput';
 import type { PlaybackSource } from './hits';
-import { createOrderTracker, type OrderInputs, type OrderOptions } from './orderTracker';
+import {
+  createOrderTracker,
+  type OrderInputs,
+  type OrderOptions,
+} from './orderTracker';
 import type { PlayheadAnchor } from './playhead';
 import { createScheduler } from './scheduler';
 import type { SoundBank } from './soundBank';
@@ -68,6 +78,8 @@ export interface PlaybackPosition {
 
 /** One run of a loop or of the song, from Play to Stop. */
 export interface Playback {
+  /** The audio time of tick 0, at the tempo with which playback began. */
+  startTimeSeconds: number;
   /** Applies changed inputs at the next tick, and a changed tempo from now on. */
   update(inputs: PlaybackInputs): void;
   /** From the next bar line, plays the song from `partIndex` or, without it, loops the section. */
@@ -86,10 +98,25 @@ interface PlaybackDependencies {
   getLatencyMs(): number;
 }
 
-/** Volumes act on the mixer's gains, so they change no hit. */
-function omitVolumes(beat: Beat) {
-  const tracks = beat.tracks.map(track => ({ ...track, volume: undefined }));
-  return { ...beat, masterVolume: undefined, tracks };
+/** Volumes and effects act on the mixer's nodes, so they change no hit. */
+function omitMix(beat: Beat) {
+  const tracks = beat.tracks.map(track => ({
+    ...track,
+    volume: 0,
+    pan: 0,
+    tone: 0,
+    reverb: 0,
+    echo: 0,
+    duck: 0,
+  }));
+  return {
+    ...beat,
+    masterVolume: 0,
+    reverbSize: 0,
+    echoTicks: 0,
+    vinyl: 0,
+    tracks,
+  };
 }
 
 function hasSameHits(a: PlaybackInputs, b: PlaybackInputs): boolean {
@@ -99,7 +126,7 @@ function hasSameHits(a: PlaybackInputs, b: PlaybackInputs): boolean {
     a.sectionId === b.sectionId &&
     a.isSongLooping === b.isSongLooping &&
     a.beat.arrangement === b.beat.arrangement &&
-    isEqual(omitVolumes(a.beat), omitVolumes(b.beat))
+    isEqual(omitMix(a.beat), omitMix(b.beat))
   );
 }
 
@@ -142,7 +169,8 @@ export function createPlayback(
     const currentBar = getAbsoluteBar(
       getTickPosition(timeline, context.currentTime + BAR_COMMIT_SECONDS),
     );
-    const getNextBar = (order: PlayOrder) => getPlayedBar(order, currentBar + 1);
+    const getNextBar = (order: PlayOrder) =>
+      getPlayedBar(order, currentBar + 1);
     const previousNextBar = getNextBar(orders.getOrder());
     change(currentBar);
     source = undefined;
@@ -158,13 +186,17 @@ export function createPlayback(
     const bar = getPlayedBar(orders.getOrder(), absoluteBar);
     const section = bar && findSection(inputs.beat, bar.sectionId);
     const sectionTickCount = getTickCount(section ?? { bars: 1 });
-    const getStartTick = (barIndex: number) => (absoluteBar - barIndex) * TICKS_PER_BAR;
+    const getStartTick = (barIndex: number) =>
+      (absoluteBar - barIndex) * TICKS_PER_BAR;
     const anchor = {
       wallTimeMs,
       position,
       tickMs: (timeline.quarterNoteSeconds * 1000) / TICKS_PER_QUARTER_NOTE,
       sectionTickCount,
-      sectionStartTick: wrap(getStartTick(bar?.barIndex ?? 0), sectionTickCount),
+      sectionStartTick: wrap(
+        getStartTick(bar?.barIndex ?? 0),
+        sectionTickCount,
+      ),
       songStartTick: bar?.song && getStartTick(bar.song.songBarIndex),
       startTick,
     };
@@ -172,6 +204,7 @@ export function createPlayback(
   }
 
   return {
+    startTimeSeconds: getTickTime(timeline, 0),
     update(next) {
       if (!hasSameHits(inputs, next)) {
         inputs = next;
@@ -179,7 +212,8 @@ export function createPlayback(
         changeOrder(currentBar => orders.update(next, currentBar));
       }
     },
-    switchTo: partIndex => changeOrder(currentBar => orders.switchTo(partIndex, currentBar)),
+    switchTo: partIndex =>
+      changeOrder(currentBar => orders.switchTo(partIndex, currentBar)),
     tick() {
       schedule();
       const nowSeconds = context.currentTime;
@@ -209,7 +243,9 @@ export function createPlayback(
         absoluteTick,
         offsetTicks: position - getSwungPosition(timeline, absoluteTick),
         sectionId: bar?.sectionId,
-        tick: (bar?.barIndex ?? 0) * TICKS_PER_BAR + wrap(absoluteTick, TICKS_PER_BAR),
+        tick:
+          (bar?.barIndex ?? 0) * TICKS_PER_BAR +
+          wrap(absoluteTick, TICKS_PER_BAR),
       };
     },
     skipOccurrence(sound, absoluteTick) {

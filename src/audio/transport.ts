@@ -154,13 +154,13 @@ export function createTransport({
     ) {
       stop();
     } else if (graph && bank && status !== 'loading') {
-      applyMix();
       playback = createPlayback(
         { graph, clock, seed: createSeed(), getLatencyMs },
         { ...getInputs(), bank },
         requestedOptions,
       );
       requestedOptions = undefined;
+      applyMix();
       tick(playback);
     }
   }

@@ -56,7 +56,7 @@ export function getSilenceTime(spec: VoiceSpec): number {
 }
 
 /** The phone truncates a start time to a frame, so aim at the middle of the nearest one. */
-function alignToFrame(timeSeconds: number): number {
+export function alignToFrame(timeSeconds: number): number {
   return (Math.round(timeSeconds * SAMPLE_RATE) + 0.5) / SAMPLE_RATE;
 }
 
@@ -65,6 +65,7 @@ export function startVoice(
   context: BaseAudioContext,
   destination: AudioNode,
   spec: VoiceSpec,
+  onCancel?: () => void,
 ): Voice {
   const source = context.createBufferSource();
   const amplifier = context.createGain();
@@ -128,6 +129,7 @@ export function startVoice(
     },
     cancel() {
       source.stop(0);
+      onCancel?.();
       stopTime = 0;
       voice.sustainEndTimeSeconds = 0;
     },

@@ -1,7 +1,7 @@
 import { type BeatSounds, isChokedBy } from '../core/chokes';
 import type { NoteEvent } from '../core/noteEvents';
 import type { Sound } from '../core/sound';
-import type { MixerGraph } from './mixerGraph';
+import type { LiveMixer } from './mixer/liveMixer';
 import { startVoice, type Voice, type VoiceSpec } from './voice';
 import type { BaseAudioContext } from './webAudio';
 
@@ -52,7 +52,7 @@ function isCutBefore(a: PoolEntry, b: PoolEntry): boolean {
 
 export function createVoicePool(
   context: BaseAudioContext,
-  mixer: MixerGraph,
+  mixer: LiveMixer,
 ): VoicePool {
   let entries: PoolEntry[] = [];
   let callbackTimeSeconds = -1;
@@ -120,11 +120,13 @@ export function createVoicePool(
     },
     start(spec, sound, origin) {
       const input = sound ? mixer.getInput(sound) : mixer.metronomeInput;
-      const voice = startVoice(context, input, spec);
+      const cancelDip = sound && mixer.duck(sound, spec.timeSeconds);
+      const voice = startVoice(context, input, spec, cancelDip);
       limitPolyphony(spec.timeSeconds);
       const isDrum = sound?.trackKind === 'drums';
       entries.push({ voice, sound, isDrum, origin });
-      startCount += 1;
+      // A dip can be a source too.
+      startCount += cancelDip ? 2 : 1;
       return voice;
     },
     chokeByLiveHit(liveVoice, later, beat) {

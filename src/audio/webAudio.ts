@@ -1,8 +1,7 @@
 /**
  * The subset of Web Audio that the app uses. react-native-audio-api, browsers
- * and node-web-audio-api all satisfy it. `onEnded`, `cancelAndHoldAtTime`,
- * `disconnect` and offline `suspend` are left out because they crash, jump or
- * leak on the phone.
+ * and node-web-audio-api all satisfy it. `onEnded`, `cancelAndHoldAtTime` and
+ * offline `suspend` are left out because they crash or jump on the phone.
  */
 
 /** Samples, playback and export share one rate; the phone's resampler is poor. */
@@ -27,27 +26,22 @@ export interface AudioBuffer {
 }
 
 export interface AudioNode {
-  /** On the phone nodes process in place: only explicit gains can split a signal. */
+  /** On the phone nodes process in place: only explicit nodes can split a signal. */
   connect(destination: AudioNode): unknown;
   connect(destination: AudioParam): unknown;
+  /** On the phone, a stopped source that is disconnected is never freed. */
+  disconnect(destination?: AudioNode | AudioParam): void;
 }
 
-export interface ScheduledSourceNode extends AudioNode {
-  start(time?: number): void;
+export interface AudioBufferSourceNode extends AudioNode {
+  start(time?: number, offsetSeconds?: number): void;
   stop(time?: number): void;
-}
-
-export interface AudioBufferSourceNode extends ScheduledSourceNode {
   /** On the phone, assigning it resets `loopEnd`. */
   buffer: AudioBuffer | null;
   loop: boolean;
   loopStart: number;
   loopEnd: number;
   readonly detune: AudioParam;
-}
-
-export interface ConstantSourceNode extends ScheduledSourceNode {
-  readonly offset: AudioParam;
 }
 
 export interface GainNode extends AudioNode {
@@ -85,9 +79,8 @@ export interface BaseAudioContext {
   createBiquadFilter(): BiquadFilterNode;
   createBuffer(channels: number, length: number, rate: number): AudioBuffer;
   createBufferSource(): AudioBufferSourceNode;
-  createConstantSource(): ConstantSourceNode;
-  createDelay(maxDelaySeconds: number): DelayNode;
-  /** A gain that sums its inputs into its own buffer. See `addExplicitGainFactory`. */
+  /** An explicit node sums its inputs into its own buffer. See `addExplicitNodeFactories`. */
+  createExplicitDelay(channelCount: number, maxDelaySeconds: number): DelayNode;
   createExplicitGain(channelCount: number): GainNode;
   createGain(): GainNode;
   createStereoPanner(): StereoPannerNode;
@@ -105,18 +98,32 @@ export interface OfflineAudioContext extends BaseAudioContext {
   startRendering(): Promise<AudioBuffer>;
 }
 
-type GainNodeClass<Context, Node> = new (
+type NodeClass<Context, Node> = new (
   context: Context,
-  options: { channelCount: number; channelCountMode: 'explicit' },
+  options: {
+    channelCount: number;
+    channelCountMode: 'explicit';
+    maxDelayTime?: number;
+  },
 ) => Node;
 
 /** On the phone, only a node's constructor can set its `channelCountMode`. */
-export function addExplicitGainFactory<Context extends object, Node>(
+export function addExplicitNodeFactories<Context extends object, Delay, Gain>(
   context: Context,
-  GainClass: GainNodeClass<NoInfer<Context>, Node>,
+  classes: {
+    DelayNode: NodeClass<NoInfer<Context>, Delay>;
+    GainNode: NodeClass<NoInfer<Context>, Gain>;
+  },
 ) {
+  const channelCountMode = 'explicit';
   return Object.assign(context, {
+    createExplicitDelay: (channelCount: number, maxDelayTime: number) =>
+      new classes.DelayNode(context, {
+        channelCount,
+        channelCountMode,
+        maxDelayTime,
+      }),
     createExplicitGain: (channelCount: number) =>
-      new GainClass(context, { channelCount, channelCountMode: 'explicit' }),
+      new classes.GainNode(context, { channelCount, channelCountMode }),
   });
 }

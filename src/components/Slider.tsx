@@ -14,6 +14,8 @@ const TICK_INDEXES = Array.from({ length: 11 }, (_, index) => index);
 const MAJOR_TICK_INTERVAL = 5;
 
 interface SliderProps extends Adjustable {
+  /** The distance between the values that a drag can reach; default 1. */
+  increment?: number;
   /** The height of the touch target. */
   size?: number;
   /** The minimum width of the value text. */

@@ -20,11 +20,21 @@ export interface Adjustable {
   /** Called once, with the last value, when the drag or the press ends. */
   onChangeEnd?(value: number): void;
   formatValue?(value: number): string;
+  /** Replaces `formatValue` for screen readers. */
+  describeValue?(value: number): string;
 }
 
 /** Props that let a screen reader change the value by `increment` a swipe. */
 export function getAdjustableProps(
-  { label, value, range, onChange, onChangeEnd, formatValue }: Adjustable,
+  {
+    label,
+    value,
+    range,
+    onChange,
+    onChangeEnd,
+    formatValue,
+    describeValue = formatValue,
+  }: Adjustable,
   increment: number,
   onActivate?: () => void,
 ): ViewProps {
@@ -36,7 +46,7 @@ export function getAdjustableProps(
     'aria-valuemin': range.min,
     'aria-valuemax': range.max,
     'aria-valuenow': value,
-    'aria-valuetext': formatValue?.(value) ?? String(value),
+    'aria-valuetext': describeValue?.(value) ?? String(value),
     accessibilityActions: onActivate
       ? [...ADJUST_ACTIONS, ACTIVATE_ACTION]
       : ADJUST_ACTIONS,

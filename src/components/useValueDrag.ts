@@ -19,6 +19,8 @@ const FRACTION_RANGE = { min: 0, max: 1 };
 const SCREEN_READER_INCREMENT_COUNT = 20;
 
 interface ValueDragOptions extends Adjustable {
+  /** The distance between the values that a drag can reach; default 1. */
+  increment?: number;
   /**
    * A horizontal control jumps to the touch. A vertical one moves relative to
    * its value, so that touching a fader never changes its level.
@@ -35,7 +37,13 @@ interface ValueDragOptions extends Adjustable {
  * spread `accessibilityProps` on its view and draw from `fraction` (0 to 1).
  */
 export function useValueDrag(options: ValueDragOptions) {
-  const { value, orientation, trackLength, trackInset = 0 } = options;
+  const {
+    value,
+    orientation,
+    trackLength,
+    trackInset = 0,
+    increment = 1,
+  } = options;
   const { min, max } = options.range;
   const isHorizontal = orientation === 'horizontal';
   const valueFraction = (value - min) / (max - min);
@@ -69,7 +77,8 @@ export function useValueDrag(options: ValueDragOptions) {
   function moveThumb(nextFraction: number) {
     'worklet';
     const clampedFraction = clamp(nextFraction, FRACTION_RANGE);
-    const nextValue = Math.round(min + clampedFraction * (max - min));
+    const nextValue =
+      min + increment * Math.round((clampedFraction * (max - min)) / increment);
     fraction.set(clampedFraction);
     if (nextValue !== draggedValue.get()) {
       draggedValue.set(nextValue);
@@ -109,10 +118,15 @@ export function useValueDrag(options: ValueDragOptions) {
     },
   });
 
-  const increment = Math.round((max - min) / SCREEN_READER_INCREMENT_COUNT);
+  const incrementsPerSwipe = Math.round(
+    (max - min) / increment / SCREEN_READER_INCREMENT_COUNT,
+  );
   return {
     gesture: useCompetingGestures(pan, tap),
     fraction,
-    accessibilityProps: getAdjustableProps(options, Math.max(1, increment)),
+    accessibilityProps: getAdjustableProps(
+      options,
+      increment * Math.max(1, incrementsPerSwipe),
+    ),
   };
 }

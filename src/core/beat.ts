@@ -20,6 +20,8 @@ export const BPM_RANGE = { min: 40, max: 240 };
 export const SWING_RANGE = { min: 0, max: 75 };
 export const QUANTIZE_RANGE = { min: 0, max: 100 };
 export const VOLUME_RANGE = { min: 0, max: 100 };
+/** A drum starts at 100, so it can be made 7 dB louder. */
+export const DRUM_VOLUME_RANGE = { min: 0, max: 150 };
 export const PAN_RANGE = { min: -100, max: 100 };
 export const TUNE_RANGE = { min: -12, max: 12 };
 export const TONE_RANGE = { min: -100, max: 100 };

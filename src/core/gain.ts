@@ -11,6 +11,10 @@ export function convertVolumeToGain(volume: number): number {
   return (volume / VOLUME_RANGE.max) ** 2;
 }
 
+export function convertDecibelsToGain(decibels: number): number {
+  return 10 ** (decibels / 20);
+}
+
 /** The gain of a track or of a drum voice. */
 export function getChannelGain(channel: {
   volume: number;

@@ -32,7 +32,10 @@ export function addTrack(beat: Beat, kind: TrackKind): Beat {
 
 /** Adds a track for each kind that has notes and no track. */
 export function addMissingTracks(beat: Beat): Beat {
-  return TRACK_KINDS.filter(kind => hasNotes(beat, kind)).reduce(addTrack, beat);
+  return TRACK_KINDS.filter(kind => hasNotes(beat, kind)).reduce(
+    addTrack,
+    beat,
+  );
 }
 
 /** Removes the track with its notes in every section. */
@@ -40,7 +43,10 @@ export function removeTrack(beat: Beat, kind: InstrumentId): Beat {
   const omitNotes = (section: Section): Section =>
     section.notes[kind] === undefined
       ? section
-      : { ...section, notes: omitDefaults({ ...section.notes, [kind]: undefined }) };
+      : {
+          ...section,
+          notes: omitDefaults({ ...section.notes, [kind]: undefined }),
+        };
   return {
     ...beat,
     tracks: beat.tracks.filter(track => track.kind !== kind),
@@ -92,28 +98,40 @@ export function setTrackMuted(
   return updateTrack(beat, kind, track => ({ ...track, muted }));
 }
 
+/** A pad's default pan depends on its sound. */
+export const DEFAULT_VOICE_MIX = {
+  volume: 100,
+  muted: false,
+  tuneSemitones: 0,
+};
+
+function setVoiceMix(
+  beat: Beat,
+  voice: DrumVoiceId,
+  mix: Partial<VoiceMix>,
+): Beat {
+  const omitIfEmpty = <Value extends object>(value: Value) =>
+    Object.keys(value).length > 0 ? value : undefined;
+  return updateTrack(beat, 'drums', track => ({
+    ...track,
+    voiceMixes: omitIfEmpty(
+      omitDefaults({ ...track.voiceMixes, [voice]: omitIfEmpty(mix) }),
+    ),
+  }));
+}
+
+/** A value that equals its entry in `defaults` is not stored. */
 export function updateVoiceMix(
   beat: Beat,
   voice: DrumVoiceId,
   changes: Partial<VoiceMix>,
+  defaults: Partial<VoiceMix> = DEFAULT_VOICE_MIX,
 ): Beat {
-  return updateTrack(beat, 'drums', track => ({
-    ...track,
-    voiceMixes: {
-      ...track.voiceMixes,
-      [voice]: { ...track.voiceMixes?.[voice], ...changes },
-    },
-  }));
+  const mix = { ...findTrack(beat, 'drums')?.voiceMixes?.[voice], ...changes };
+  return setVoiceMix(beat, voice, omitDefaults(mix, defaults));
 }
 
-/** Returns `voice` to the kit's default mix. */
+/** Returns `voice` to its default mix. */
 export function resetVoiceMix(beat: Beat, voice: DrumVoiceId): Beat {
-  return updateTrack(beat, 'drums', track => {
-    if (track.voiceMixes?.[voice] === undefined) {
-      return track;
-    }
-    const voiceMixes = { ...track.voiceMixes };
-    delete voiceMixes[voice];
-    return { ...track, voiceMixes };
-  });
+  return setVoiceMix(beat, voice, {});
 }

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { DrumVoiceId, InstrumentId } from '../core/soundIds';
+import type { DrumVoiceId, InstrumentId, TrackKind } from '../core/soundIds';
 
 export type LegalDocumentId = 'privacy' | 'terms' | 'credits';
 
@@ -33,6 +33,8 @@ export type RootRoutes = {
   Grooves: undefined;
   NoteEditor: { instrumentId: InstrumentId; index: number };
   StepEditor: { voice: DrumVoiceId; index: number };
+  Channel: { kind: TrackKind };
+  MasterChannel: undefined;
   DrumMixer: undefined;
 
   Settings: undefined;

@@ -1,24 +1,25 @@
 import {
   AudioContext,
   decodeAudioData,
+  DelayNode,
   GainNode,
   OfflineAudioContext,
 } from 'react-native-audio-api';
 
 import type { AudioBackend } from '../audio/audioPlatform';
-import { addExplicitGainFactory, SAMPLE_RATE } from '../audio/webAudio';
+import { addExplicitNodeFactories, SAMPLE_RATE } from '../audio/webAudio';
 import { SAMPLE_ASSETS } from '../sounds/sampleAssets';
 
 export const audio: AudioBackend = {
   createContext: () =>
-    addExplicitGainFactory(
-      new AudioContext({ sampleRate: SAMPLE_RATE }),
+    addExplicitNodeFactories(new AudioContext({ sampleRate: SAMPLE_RATE }), {
+      DelayNode,
       GainNode,
-    ),
+    }),
   createOfflineContext: frameCount =>
-    addExplicitGainFactory(
+    addExplicitNodeFactories(
       new OfflineAudioContext(2, frameCount, SAMPLE_RATE),
-      GainNode,
+      { DelayNode, GainNode },
     ),
   async decodeSample(sampleFile) {
     const asset = SAMPLE_ASSETS[sampleFile];

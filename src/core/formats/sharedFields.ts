@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   BPM_RANGE,
+  DRUM_VOLUME_RANGE,
   MAX_NAME_LENGTH,
   PAN_RANGE,
   SWING_RANGE,
@@ -75,7 +76,7 @@ export function checkTrackKinds(
 }
 
 const voiceMixSchema = z.object({
-  volume: createNumberSchema(VOLUME_RANGE),
+  volume: createNumberSchema(DRUM_VOLUME_RANGE),
   muted: z.boolean(),
   pan: createNumberSchema(PAN_RANGE),
   tuneSemitones: createNumberSchema(TUNE_RANGE),

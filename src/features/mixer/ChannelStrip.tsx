@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { MeterChannel } from '../../audio/mixerGraph';
+import type { MeterChannel } from '../../audio/mixer/liveMixer';
 import { Text } from '../../components/Text';
 import { useApplication } from '../../context/ApplicationContext';
 import { VOLUME_RANGE } from '../../core/beat';
@@ -12,7 +12,7 @@ import type { DragGroups } from './dragGroups';
 import { Fader } from './Fader';
 
 const BUTTON_GAP = 6;
-const MAX_BUTTON_WIDTH = 96;
+const MAX_BUTTON_WIDTH = 100;
 const COMPACT_COLUMN_WIDTH = 72;
 
 interface ChannelStripProps {
@@ -21,20 +21,19 @@ interface ChannelStripProps {
   volume: number;
   dragGroups: DragGroups;
   isDimmed?: boolean;
-  /** Replaces the name above the fader. */
-  heading?: ReactNode;
+  head: ReactNode;
   /** The mute and solo buttons. */
   children?: ReactNode;
 }
 
-/** A name, a volume and a fader, with buttons below it, or beside it on a phone in landscape. */
+/** A head, a volume and a fader, with buttons below it, or beside it on a phone in landscape. */
 export function ChannelStrip({
   channel,
   name,
   volume,
   dragGroups,
   isDimmed = false,
-  heading,
+  head,
   children,
 }: ChannelStripProps) {
   const { editor } = useApplication();
@@ -53,19 +52,8 @@ export function ChannelStrip({
 
   const title = (
     <View style={styles.title}>
-      <View style={styles.heading}>
-        {heading ?? (
-          <Text
-            variant="smallLabel"
-            color={color}
-            numberOfLines={1}
-            style={styles.name}
-          >
-            {name}
-          </Text>
-        )}
-      </View>
-      <Text variant="title" color={color} aria-hidden style={styles.volume}>
+      {head}
+      <Text variant="title" color={color} aria-hidden>
         {volume}
       </Text>
     </View>
@@ -110,11 +98,7 @@ const styles = StyleSheet.create({
   },
   faderColumn: { flex: 1, maxWidth: COMPACT_COLUMN_WIDTH },
   sideColumn: { width: COMPACT_COLUMN_WIDTH, justifyContent: 'space-between' },
-  title: { alignItems: 'center' },
-  // Above the volume, which overlaps its touch target.
-  heading: { height: EDITOR_TOUCH_TARGET, justifyContent: 'center', zIndex: 1 },
-  name: { letterSpacing: 0.5 },
-  volume: { marginTop: -SPACING.sm },
+  title: { alignItems: 'center', gap: SPACING.xs, paddingHorizontal: 2 },
   // The fixed height keeps the master's fader, which has no buttons, level with the others.
   buttons: {
     width: '100%',
@@ -122,6 +106,6 @@ const styles = StyleSheet.create({
     height: 2 * EDITOR_TOUCH_TARGET + BUTTON_GAP,
     alignSelf: 'center',
     gap: BUTTON_GAP,
-    paddingHorizontal: BUTTON_GAP,
+    paddingHorizontal: 2,
   },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import type { MeterChannel } from '../../audio/mixerGraph';
+import type { MeterChannel } from '../../audio/mixer/liveMixer';
 import type { Adjustable } from '../../components/adjustable';
 import { useElementSize } from '../../components/useElementSize';
 import { useValueDrag } from '../../components/useValueDrag';

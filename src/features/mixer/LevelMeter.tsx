@@ -2,7 +2,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
 
-import type { MeterChannel } from '../../audio/mixerGraph';
+import type { MeterChannel } from '../../audio/mixer/liveMixer';
 import { useColors } from '../../theme';
 import { useMeterLevel } from './useMeterLevel';
 

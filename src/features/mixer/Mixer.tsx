@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { useBeat } from '../../context/useBeat';
 import { HAIRLINE, SPACING, useColors, useWindowLayout } from '../../theme';
-import { ChannelStrip } from './ChannelStrip';
 import { createDragGroups } from './dragGroups';
+import { MasterChannel } from './MasterChannel';
 import { TrackChannel } from './TrackChannel';
 
 /** One channel for each track, and the master. */
@@ -13,7 +13,6 @@ export function Mixer() {
   const colors = useColors();
   const { isCompact } = useWindowLayout();
   const tracks = useBeat(beat => beat.tracks);
-  const masterVolume = useBeat(beat => beat.masterVolume);
   const [dragGroups] = useState(createDragGroups);
   const hasOneTrack = tracks.length === 1;
   const rule = (
@@ -45,12 +44,7 @@ export function Mixer() {
         </View>
       )}
       {rule}
-      <ChannelStrip
-        channel="master"
-        name="Master"
-        volume={masterVolume}
-        dragGroups={dragGroups}
-      />
+      <MasterChannel dragGroups={dragGroups} />
     </View>
   );
 }
@@ -59,5 +53,5 @@ const styles = StyleSheet.create({
   channels: { flex: 1, flexDirection: 'row' },
   message: { flex: 2, justifyContent: 'center', gap: SPACING.sm },
   messageText: { textAlign: 'center', paddingHorizontal: SPACING.md },
-  rule: { width: HAIRLINE, marginTop: SPACING.sm, marginHorizontal: 2 },
+  rule: { width: HAIRLINE, marginHorizontal: 2 },
 });

@@ -1,16 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useStore } from 'zustand';
 
-import { isSilencedBySolo } from '../../audio/mixLevels';
+import { isTrackLocked } from '../../billing/gating';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import type { Track } from '../../core/beat';
 import { setTrackMuted } from '../../core/trackEdits';
 import { getTrackName } from '../../sounds/catalog';
+import { useIsPro } from '../paywall/useIsPro';
+import { ChannelHead, SendBar } from './ChannelHead';
 import { ChannelStrip } from './ChannelStrip';
 import { ChannelToggle } from './ChannelToggle';
 import type { DragGroups } from './dragGroups';
-import { DrumMixerButton } from './DrumMixerButton';
+import { formatAmount } from './effectText';
+import { useIsSoloed, useSilenceCause } from './useSilenceCause';
 
 interface TrackChannelProps {
   track: Track;
@@ -19,16 +22,18 @@ interface TrackChannelProps {
 
 /** Memoized, so that dragging one fader renders only its own channel. */
 export const TrackChannel = memo(function TrackChannelView({
-  track: { kind, volume, muted },
+  track: { kind, volume, muted, reverb = 0, echo = 0 },
   dragGroups,
 }: TrackChannelProps) {
-  const { editor, engine } = useApplication();
-  const soloedTracks = useStore(engine.store, state => state.soloedTracks);
-  const isSilenced = useBeat(beat =>
-    isSilencedBySolo(beat, kind, soloedTracks),
-  );
-  const isSoloed = soloedTracks.includes(kind);
+  const navigation = useNavigation();
+  const { editor, engine, proAccess } = useApplication();
+  const isPro = useIsPro();
+  const isLocked = useBeat(beat => isTrackLocked(beat, kind, isPro));
+  const silenceCause = useSilenceCause(kind);
+  const isDimmed = silenceCause === 'muted' || silenceCause === 'solo';
+  const isSoloed = useIsSoloed(kind);
   const name = getTrackName(kind);
+  const openSheet = () => navigation.navigate('Channel', { kind });
 
   return (
     <ChannelStrip
@@ -36,8 +41,21 @@ export const TrackChannel = memo(function TrackChannelView({
       name={name}
       volume={volume}
       dragGroups={dragGroups}
-      isDimmed={muted || isSilenced}
-      heading={kind === 'drums' ? <DrumMixerButton /> : undefined}
+      isDimmed={isDimmed}
+      head={
+        <ChannelHead
+          name={name}
+          description={`Reverb ${formatAmount(reverb)}, echo ${formatAmount(echo)}`}
+          isLocked={isLocked}
+          isDimmed={isDimmed}
+          onPress={() =>
+            isLocked ? proAccess.requirePro(openSheet) : openSheet()
+          }
+        >
+          <SendBar label="Rev" amount={reverb} />
+          <SendBar label="Echo" amount={echo} />
+        </ChannelHead>
+      }
     >
       <ChannelToggle
         label={muted ? 'Muted' : 'Mute'}

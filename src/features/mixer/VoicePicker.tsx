@@ -3,37 +3,27 @@ import { StyleSheet, View } from 'react-native';
 import { getVoiceMix } from '../../audio/mixLevels';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import type { Beat } from '../../core/beat';
+import { useBeat } from '../../context/useBeat';
+import { DRUM_VOLUME_RANGE } from '../../core/beat';
 import type { DrumVoiceId } from '../../core/soundIds';
-import { KITS } from '../../sounds/catalog';
-import {
-  PAGE_MARGIN,
-  SPACING,
-  TOUCH_TARGET,
-  useColors,
-  useWindowLayout,
-} from '../../theme';
+import { getPadLabel } from '../../sounds/padLabel';
+import { PAGE_MARGIN, SPACING, TOUCH_TARGET, useColors } from '../../theme';
 import { PAD_VOICES } from '../pads/padLayout';
 
 const CELL_GAP = 4;
 
 interface VoicePickerProps {
-  beat: Beat;
   selectedVoiceId: DrumVoiceId;
   onSelect(voiceId: DrumVoiceId): void;
 }
 
-/** The kit's voices in the order of the pads, each with its volume as a bar. */
-export function VoicePicker({
-  beat,
-  selectedVoiceId,
-  onSelect,
-}: VoicePickerProps) {
+/** The drums in the order of the pads, each with its volume as a bar. */
+export function VoicePicker({ selectedVoiceId, onSelect }: VoicePickerProps) {
   const colors = useColors();
-  const { isCompact } = useWindowLayout();
+  const beat = useBeat(currentBeat => currentBeat);
 
   function renderVoice(voiceId: DrumVoiceId) {
-    const { label } = KITS[beat.kitId].voices[voiceId];
+    const label = getPadLabel(beat, voiceId);
     const { volume, muted } = getVoiceMix(beat, voiceId);
     const isSelected = voiceId === selectedVoiceId;
     const tint = isSelected ? 'background' : 'textSecondary';
@@ -46,12 +36,13 @@ export function VoicePicker({
         aria-label={muted ? `${label}, muted` : label}
         testID={`voice-${voiceId}`}
         onPress={() => onSelect(voiceId)}
-        style={[styles.target, isCompact && styles.compactTarget]}
+        style={styles.target}
       >
         <View style={[styles.cell, { backgroundColor: fill }]}>
           <Text
             variant="smallLabel"
             color={tint}
+            numberOfLines={1}
             style={[styles.label, muted && styles.mutedLabel]}
           >
             {label}
@@ -60,7 +51,7 @@ export function VoicePicker({
             style={[
               styles.volumeBar,
               {
-                width: `${muted ? 0 : volume}%`,
+                width: `${muted ? 0 : (100 * volume) / DRUM_VOLUME_RANGE.max}%`,
                 backgroundColor: colors[tint],
               },
             ]}
@@ -85,9 +76,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   target: { width: '25%', minHeight: TOUCH_TARGET, padding: CELL_GAP / 2 },
-  compactTarget: { width: '12.5%' },
   cell: { flexGrow: 1, justifyContent: 'space-between', gap: 2, padding: 6 },
-  label: { letterSpacing: 0.5 },
+  label: { letterSpacing: 0 },
   mutedLabel: { textDecorationLine: 'line-through' },
   volumeBar: { height: 2 },
 });

@@ -1,4 +1,4 @@
-import type { MeterChannel } from '../../audio/mixerGraph';
+import type { MeterChannel } from '../../audio/mixer/liveMixer';
 import { createUndoGroup, type UndoGroup } from '../../editor/beatEditor';
 
 /**

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import type { MeterChannel } from '../../audio/mixerGraph';
+import type { MeterChannel } from '../../audio/mixer/liveMixer';
 import { useApplication } from '../../context/ApplicationContext';
 import type { CancelTimer } from '../../core/clock';
 import { getNextMeterLevel } from './meterLevel';

@@ -28,7 +28,7 @@ export function useSilenceCause(
     if (levels.some(level => level?.muted)) {
       return 'muted';
     }
-    if (isSilencedBySolo(beat, kind, soloedTracks)) {
+    if (isSilencedBySolo(kind, soloedTracks)) {
       return 'solo';
     }
     return levels.some(level => level?.volume === 0) ? 'volume' : undefined;

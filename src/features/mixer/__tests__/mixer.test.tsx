@@ -129,7 +129,7 @@ describe('the mixer', () => {
 describe('the meters', () => {
   it.each([
     ['the tab changes', () => pressControl('tab', 'Keys')],
-    ['a sheet opens', () => pressButton('Mix each drum')],
+    ['a sheet opens', () => pressButton('Drums effects')],
   ])('stop polling when %s', async (_, hideMixer) => {
     const app = await openMixer();
     const readPeak = jest.spyOn(app.engine, 'readPeak');

@@ -1,0 +1,175 @@
+import type { AudioImplementation } from '../../../../dev/audio/audioImplementation';
+import { createTestAudio } from '../../../../dev/audio/testAudio';
+import { testImplementation } from '../../../../dev/audio/testImplementation';
+import { createFakeClock } from '../../../../dev/clock.fake';
+import { createTestBeat } from '../../../../dev/testing/testBeats';
+import type { Beat, Track } from '../../../core/beat';
+import type { Sound } from '../../../core/sound';
+import { TRACK_KINDS, type TrackKind } from '../../../core/soundIds';
+import { updateTrack } from '../../../core/trackEdits';
+import { isDuckTrigger } from '../../mixLevels';
+import { alignToFrame } from '../../voice';
+import {
+  type AudioNode,
+  type BaseAudioContext,
+  SAMPLE_RATE,
+} from '../../webAudio';
+import { createLiveMixer, type MixSettings } from '../liveMixer';
+import { createOfflineMixer } from '../offlineMixer';
+
+export const KICK: Sound = { trackKind: 'drums', voice: 'kick' };
+export const SNARE: Sound = { trackKind: 'drums', voice: 'snare' };
+export const SYNTH: Sound = { trackKind: 'synth', midiNote: 60 };
+
+export const CLICK = Float32Array.of(0.5, 0, 0, 0);
+export const SILENCE = new Float32Array(4);
+
+/** A test signal in place of a voice. */
+export interface TestHit {
+  sound: Sound;
+  samples: Float32Array;
+  timeSeconds?: number;
+}
+
+export function createSine(frequencyHz: number, seconds: number): Float32Array {
+  return Float32Array.from(
+    { length: seconds * SAMPLE_RATE },
+    (_, frame) =>
+      0.25 * Math.sin((2 * Math.PI * frequencyHz * frame) / SAMPLE_RATE),
+  );
+}
+
+export function createConstant(seconds: number): Float32Array {
+  return new Float32Array(seconds * SAMPLE_RATE).fill(0.25);
+}
+
+/** A beat at 120 BPM with every track at full volume. */
+export function createMix(
+  tracks: Partial<Record<TrackKind, Partial<Track>>> = {},
+  fields: Partial<Beat> = {},
+): Beat {
+  return TRACK_KINDS.reduce(
+    (beat, kind) =>
+      updateTrack(beat, kind, track => ({
+        ...track,
+        volume: 100,
+        ...tracks[kind],
+      })),
+    createTestBeat([], fields),
+  );
+}
+
+function startHit(
+  context: BaseAudioContext,
+  input: AudioNode,
+  samples: Float32Array,
+  timeSeconds: number,
+): void {
+  const buffer = context.createBuffer(1, samples.length, SAMPLE_RATE);
+  buffer.getChannelData(0).set(samples);
+  const source = context.createBufferSource();
+  source.buffer = buffer;
+  source.connect(input);
+  source.start(alignToFrame(timeSeconds));
+}
+
+interface OfflineOptions {
+  /** By default, the times of the kicks among the hits. */
+  kickTimesSeconds?: number[];
+  vinyl?: [startFrame: number, frameCount: number, isEnding: boolean];
+  implementation?: AudioImplementation;
+}
+
+export async function renderOffline(
+  beat: Beat,
+  hits: TestHit[],
+  seconds: number,
+  {
+    kickTimesSeconds = hits
+      .filter(({ sound }) => isDuckTrigger(beat, sound))
+      .map(({ timeSeconds = 0 }) => timeSeconds),
+    vinyl,
+    implementation = testImplementation,
+  }: OfflineOptions = {},
+) {
+  const context = implementation.createOfflineContext(
+    Math.round(seconds * SAMPLE_RATE),
+  );
+  const mixer = createOfflineMixer(
+    context,
+    context.destination,
+    beat,
+    kickTimesSeconds,
+  );
+  for (const { sound, samples, timeSeconds = 0 } of hits) {
+    startHit(context, mixer.getInput(sound), samples, timeSeconds);
+  }
+  if (vinyl !== undefined) {
+    mixer.playVinyl(...vinyl);
+  }
+  const buffer = await context.startRendering();
+  return {
+    left: buffer.getChannelData(0).slice(),
+    right: buffer.getChannelData(1).slice(),
+  };
+}
+
+/** The live mixer on a running context. Times are on the audio clock, which starts at 0. */
+export async function openLiveMixer(
+  beat: Beat,
+  implementation = testImplementation,
+) {
+  const clock = createFakeClock();
+  const output = createTestAudio(clock, implementation);
+  const context = output.backend.createContext();
+  await context.resume();
+  while (context.state !== 'running') {
+    clock.advance(1);
+  }
+  const mixer = createLiveMixer(context);
+  let settings: MixSettings = { beat, soloedTracks: [], metronomeVolume: 0 };
+  mixer.applyMix(settings, 'immediate');
+
+  return {
+    mixer,
+    render: output.render,
+    play({ sound, samples, timeSeconds = context.currentTime }: TestHit) {
+      startHit(context, mixer.getInput(sound), samples, timeSeconds);
+      return { cancelDip: mixer.duck(sound, timeSeconds) };
+    },
+    changeMix(changes: Partial<MixSettings>) {
+      settings = { ...settings, ...changes };
+      mixer.applyMix(settings, 'smooth');
+    },
+    advanceTo(timeSeconds: number) {
+      clock.advance(Math.round((timeSeconds - context.currentTime) * 1000));
+    },
+  };
+}
+
+export async function renderLive(
+  beat: Beat,
+  hits: TestHit[],
+  seconds: number,
+  implementation = testImplementation,
+) {
+  const live = await openLiveMixer(beat, implementation);
+  hits.forEach(live.play);
+  live.advanceTo(seconds);
+  return live.render();
+}
+
+/** The energy of `actual` − `expected`, in decibels relative to `expected`. */
+export function measureErrorDb(
+  actual: Float32Array,
+  expected: Float32Array,
+): number {
+  let errorEnergy = 0;
+  let energy = 0;
+  const frameCount = Math.min(actual.length, expected.length);
+  for (let frame = 0; frame < frameCount; frame += 1) {
+    errorEnergy += (actual[frame]! - expected[frame]!) ** 2;
+    energy += expected[frame]! ** 2;
+  }
+  return 10 * Math.log10(errorEnergy / energy);
+}

@@ -1,0 +1,169 @@
+import {
+  type AudioBufferSourceNode,
+  type AudioNode,
+  type AudioParam,
+  type BaseAudioContext,
+  type BiquadFilterNode,
+  type DelayNode,
+  type GainNode,
+  SAMPLE_RATE,
+} from '../webAudio';
+
+export const MONO = 1;
+export const STEREO = 2;
+type ChannelCount = typeof MONO | typeof STEREO;
+
+export const SMOOTHING_TIME_CONSTANT_SECONDS = 0.004;
+export const BLOCK_FRAME_COUNT = 128;
+/** A flat passband. Web Audio takes the Q of a low-pass or high-pass in decibels. */
+const BUTTERWORTH_Q_DB = -3.01;
+
+/** Use `immediate` only while nothing sounds through the parameter's node. */
+export type Transition = 'smooth' | 'immediate';
+
+/** Returns the nodes, creating them if `isUsed`. Unused ones stay until `removeUnusedNodes`. */
+export type OptionalNodes<Nodes> = (isUsed: boolean) => Nodes | undefined;
+
+/**
+ * Creates the mixer's nodes on a live or an offline context.
+ *
+ * On the phone a node processes its first input in place unless its channel
+ * count is explicit, so a signal may split only from and into the gains and
+ * delays created here. A node whose inputs have all ended is skipped: it costs
+ * nothing, but it also drops its tail and consumes no parameter events.
+ */
+export interface GraphBuilder {
+  context: BaseAudioContext;
+  /** False if the mix never changes, so that neutral nodes can be left out. */
+  isLive: boolean;
+  createGain(
+    channelCount: ChannelCount,
+    gain: number,
+    ...destinations: AudioNode[]
+  ): GainNode;
+  createDelay(
+    channelCount: ChannelCount,
+    frameCount: number,
+    maxFrameCount?: number,
+  ): DelayNode;
+  createFilter(
+    type: BiquadFilterNode['type'],
+    frequencyHz: number,
+    destination: AudioNode,
+  ): BiquadFilterNode;
+  /** Feeds silence to `gain`, which keeps it and every node after it running, until the result is called. */
+  keepRunning(gain: GainNode): () => void;
+  /** A source of a copy of `channels`, not yet started. */
+  createSource(
+    channels: readonly Float32Array[],
+    destination: AudioNode,
+  ): AudioBufferSourceNode;
+  /** Does nothing if `value` was the last one written. */
+  setParameter(
+    parameter: AudioParam,
+    value: number,
+    transition: Transition,
+  ): void;
+  createOptionalNodes<Nodes extends { remove(): void }>(
+    createNodes: () => Nodes,
+  ): OptionalNodes<Nodes>;
+  /** Call once the last smooth transition has ended. */
+  removeUnusedNodes(): void;
+}
+
+/** The phone truncates a delay to a frame, so the value must round up as a 32-bit float. */
+export function convertDelayToSeconds(frameCount: number): number {
+  return (frameCount / SAMPLE_RATE) * (1 + 2 ** -22);
+}
+
+export function createGraphBuilder(
+  context: BaseAudioContext,
+  isLive: boolean,
+): GraphBuilder {
+  const writtenValues = new WeakMap<AudioParam, number>();
+  const removers: (() => void)[] = [];
+  const silence = context.createBufferSource();
+  silence.buffer = context.createBuffer(MONO, BLOCK_FRAME_COUNT, SAMPLE_RATE);
+  silence.loop = true;
+  silence.start();
+
+  return {
+    context,
+    isLive,
+    createGain(channelCount, gain, ...destinations) {
+      const node = context.createExplicitGain(channelCount);
+      node.gain.value = gain;
+      writtenValues.set(node.gain, gain);
+      destinations.forEach(destination => node.connect(destination));
+      return node;
+    },
+    createDelay(channelCount, frameCount, maxFrameCount = frameCount) {
+      // The phone writes a whole block before it reads, which needs room of its own.
+      const node = context.createExplicitDelay(
+        channelCount,
+        (maxFrameCount + 2 * BLOCK_FRAME_COUNT) / SAMPLE_RATE,
+      );
+      node.delayTime.value = convertDelayToSeconds(frameCount);
+      return node;
+    },
+    createFilter(type, frequencyHz, destination) {
+      const node = context.createBiquadFilter();
+      node.type = type;
+      node.frequency.value = frequencyHz;
+      node.Q.value = BUTTERWORTH_Q_DB;
+      node.connect(destination);
+      return node;
+    },
+    keepRunning(gain) {
+      silence.connect(gain);
+      return () => silence.disconnect(gain);
+    },
+    createSource(channels, destination) {
+      const buffer = context.createBuffer(
+        channels.length,
+        channels[0]!.length,
+        SAMPLE_RATE,
+      );
+      channels.forEach((samples, index) =>
+        buffer.getChannelData(index).set(samples),
+      );
+      const source = context.createBufferSource();
+      source.buffer = buffer;
+      source.connect(destination);
+      return source;
+    },
+    setParameter(parameter, value, transition) {
+      if (writtenValues.get(parameter) === value) {
+        return;
+      }
+      writtenValues.set(parameter, value);
+      if (transition === 'immediate') {
+        parameter.value = value;
+      } else {
+        parameter.setTargetAtTime(
+          value,
+          context.currentTime,
+          SMOOTHING_TIME_CONSTANT_SECONDS,
+        );
+      }
+    },
+    createOptionalNodes(createNodes) {
+      let nodes: ReturnType<typeof createNodes> | undefined;
+      let isInUse = false;
+      removers.push(() => {
+        if (!isInUse) {
+          nodes?.remove();
+          nodes = undefined;
+        }
+      });
+      return isUsed => {
+        isInUse = isUsed;
+        nodes ??= isUsed ? createNodes() : undefined;
+        return nodes;
+      };
+    },
+    removeUnusedNodes() {
+      removers.forEach(remove => remove());
+    },
+  };
+}

@@ -1,0 +1,125 @@
+import type { Beat } from '../../core/beat';
+import { getMasterEffects, getTrackEffect } from '../../core/effects';
+import type { Sound } from '../../core/sound';
+import { TRACK_KINDS, type TrackKind } from '../../core/soundIds';
+import { getVinylGain } from '../mixLevels';
+import {
+  type AudioNode,
+  type BaseAudioContext,
+  SAMPLE_RATE,
+} from '../webAudio';
+import { getDip } from './duck';
+import { ECHO_REPEAT_COUNT, getEchoFrameCount } from './echo';
+import { createGraphBuilder, STEREO } from './graphBuilder';
+import { createMixer } from './mixer';
+import { getReverbTailSeconds } from './reverb';
+import { TONE_TAIL_SECONDS } from './tone';
+import {
+  copyLoop,
+  fadeOutVinyl,
+  getVinylLoop,
+  VINYL_FADE_SECONDS,
+} from './vinyl';
+
+/** Covers the ringing of the reverb's and the echo's filters. */
+const SEND_FILTER_TAIL_SECONDS = 0.02;
+
+/**
+ * The beat's mix on an offline context, with only the nodes that the requested
+ * inputs need. It is linear, so separately rendered voices sum to the whole.
+ */
+export interface OfflineMixer {
+  getInput(sound: Sound): AudioNode;
+  /** Plays the vinyl bed's frames from `startFrame` at time 0. If `isEnding`, a fade follows them. */
+  playVinyl(startFrame: number, frameCount: number, isEnding: boolean): void;
+}
+
+/** How long the effects of `kind`, or of any track, sound after the last voice has ended. */
+export function getTailSeconds(beat: Beat, kind?: TrackKind): number {
+  if (kind === undefined) {
+    return Math.max(...TRACK_KINDS.map(each => getTailSeconds(beat, each)));
+  }
+  const sendSeconds = Math.max(
+    getTrackEffect(beat, kind, 'reverb') > 0
+      ? getReverbTailSeconds(getMasterEffects(beat).reverbSize)
+      : 0,
+    getTrackEffect(beat, kind, 'echo') > 0
+      ? (ECHO_REPEAT_COUNT * getEchoFrameCount(beat)) / SAMPLE_RATE
+      : 0,
+  );
+  return (
+    (getTrackEffect(beat, kind, 'tone') === 0 ? 0 : TONE_TAIL_SECONDS) +
+    (sendSeconds === 0 ? 0 : sendSeconds + SEND_FILTER_TAIL_SECONDS)
+  );
+}
+
+/** The sum of one dip for each kick, from frame 0 to the end of the last. */
+function createDuckEnvelope(
+  bpm: number,
+  kickTimesSeconds: readonly number[],
+): Float32Array {
+  const dip = getDip(bpm);
+  const dipFrameCount = dip.length;
+  const startFrames = kickTimesSeconds.map(time =>
+    Math.round(time * SAMPLE_RATE),
+  );
+  const envelope = new Float32Array(
+    startFrames.reduce((end, start) => Math.max(end, start + dipFrameCount), 1),
+  );
+  for (const startFrame of startFrames) {
+    for (
+      let frame = Math.max(0, -startFrame);
+      frame < dipFrameCount;
+      frame += 1
+    ) {
+      envelope[startFrame + frame]! += dip[frame]!;
+    }
+  }
+  return envelope;
+}
+
+/**
+ * `kickTimesSeconds` lists the duck triggers on the context's clock, whether or
+ * not it plays them. A negative time is a dip that is already under way.
+ */
+export function createOfflineMixer(
+  context: BaseAudioContext,
+  destination: AudioNode,
+  beat: Beat,
+  kickTimesSeconds: readonly number[] = [],
+): OfflineMixer {
+  const builder = createGraphBuilder(context, false);
+  const mixer = createMixer(builder, { beat, soloedTracks: [] }, destination);
+  let isEnvelopePlaying = false;
+
+  return {
+    getInput(sound) {
+      const input = mixer.getInput(sound);
+      const duckInput = mixer.ducker.getInput();
+      if (duckInput !== undefined && !isEnvelopePlaying) {
+        isEnvelopePlaying = true;
+        const envelope = createDuckEnvelope(beat.bpm, kickTimesSeconds);
+        builder.createSource([envelope], duckInput).start(0);
+      }
+      return input;
+    },
+    playVinyl(startFrame, frameCount, isEnding) {
+      const fadeFrameCount = isEnding ? VINYL_FADE_SECONDS * SAMPLE_RATE : 0;
+      // A copy of the exact length: the engines round offsets and stop times differently.
+      const channels = getVinylLoop().map(loop =>
+        copyLoop(
+          loop,
+          startFrame,
+          new Float32Array(frameCount + fadeFrameCount),
+        ),
+      );
+      const gain = getVinylGain(beat);
+      const amplifier = builder.createGain(STEREO, gain, mixer.master);
+      const source = builder.createSource(channels, amplifier);
+      source.start(0);
+      if (isEnding) {
+        fadeOutVinyl(source, amplifier, frameCount / SAMPLE_RATE);
+      }
+    },
+  };
+}

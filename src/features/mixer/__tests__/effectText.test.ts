@@ -1,0 +1,13 @@
+import { describeTone, formatPan } from '../effectText';
+
+it('names the side and the amount of a pan', () => {
+  expect([-100, 0, 35].map(formatPan)).toEqual(['L100', 'C', 'R35']);
+});
+
+it('describes the direction and the amount of a tone', () => {
+  expect([-40, 0, 100].map(describeTone)).toEqual([
+    'Dark 40',
+    'Off',
+    'Thin 100',
+  ]);
+});

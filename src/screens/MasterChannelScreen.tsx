@@ -1,0 +1,5 @@
+import { MasterSheet } from '../features/mixer/MasterSheet';
+
+export function MasterChannelScreen() {
+  return <MasterSheet />;
+}
