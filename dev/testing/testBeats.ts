@@ -23,7 +23,9 @@ import {
 import { TICKS_PER_STEP } from '../../src/core/ticks';
 
 /** A note written on the step grid. Any field of a note overrides the short form. */
-export interface TestStep extends Partial<Omit<DrumNote & PitchedNote, 'voice'>> {
+export interface TestStep extends Partial<
+  Omit<DrumNote & PitchedNote, 'voice'>
+> {
   index?: number;
   /** A drum voice id, or a MIDI note number. */
   voice: string | number;
@@ -35,9 +37,19 @@ export interface TestStep extends Partial<Omit<DrumNote & PitchedNote, 'voice'>>
  * Adds `steps` to a section. They default to velocity 100, and to the drums
  * track for a drum voice or the Bass track for a MIDI note.
  */
-export function putTestSteps(beat: Beat, steps: TestStep[], sectionId: SectionId = 'A'): Beat {
+export function putTestSteps(
+  beat: Beat,
+  steps: TestStep[],
+  sectionId: SectionId = 'A',
+): Beat {
   return steps.reduce((result, step) => {
-    const { index = 0, lengthInSteps = 1, trackKind = 'bass', voice, ...fields } = step;
+    const {
+      index = 0,
+      lengthInSteps = 1,
+      trackKind = 'bass',
+      voice,
+      ...fields
+    } = step;
     const sound: Sound =
       typeof voice === 'string' && isDrumVoiceId(voice)
         ? { trackKind: 'drums', voice }
@@ -61,7 +73,10 @@ export function createTestBeat(
     name: 'Test beat',
     createdAt: '2027-01-01T00:00:00.000Z',
   });
-  return putTestSteps({ ...setSectionBars(emptyBeat, 'A', bars), ...fields }, steps);
+  return putTestSteps(
+    { ...setSectionBars(emptyBeat, 'A', bars), ...fields },
+    steps,
+  );
 }
 
 export function addTestSection(
@@ -83,7 +98,11 @@ export function addTestSong(beat: Beat, sectionIds: string): Beat {
 }
 
 /** A track's notes in the short form, in the order in which they were added. */
-export function listTestSteps(beat: Beat, kind: TrackKind, sectionId: SectionId = 'A') {
+export function listTestSteps(
+  beat: Beat,
+  kind: TrackKind,
+  sectionId: SectionId = 'A',
+) {
   const section = findSection(beat, sectionId);
   return (section ? getNotes(section, kind) : []).map(note => ({
     ...note,

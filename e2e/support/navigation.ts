@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 const LOAD_TIMEOUT_MS = 90_000;
 
-type EditorTab = 'Pads' | 'Keys' | 'Sequencer' | 'Mixer';
+type EditorTab = 'Pads' | 'Keys' | 'Sequencer' | 'Mixer' | 'Song';
 
 async function waitForApp(page: Page): Promise<void> {
   const message = page.locator('.preview-message');

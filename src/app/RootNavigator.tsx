@@ -11,6 +11,7 @@ import { AddRowScreen } from '../screens/AddRowScreen';
 import { BeatActionsScreen } from '../screens/BeatActionsScreen';
 import { ChannelScreen } from '../screens/ChannelScreen';
 import { DeleteBeatScreen } from '../screens/DeleteBeatScreen';
+import { DeleteSectionScreen } from '../screens/DeleteSectionScreen';
 import { DiscardDraftScreen } from '../screens/DiscardDraftScreen';
 import { DropBarScreen } from '../screens/DropBarScreen';
 import { DrumMixerScreen } from '../screens/DrumMixerScreen';
@@ -22,10 +23,12 @@ import { LegalScreen } from '../screens/LegalScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
 import { MasterChannelScreen } from '../screens/MasterChannelScreen';
 import { NoteEditorScreen } from '../screens/NoteEditorScreen';
+import { PartScreen } from '../screens/PartScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { RenameBeatScreen } from '../screens/RenameBeatScreen';
 import { SaveScreen } from '../screens/SaveScreen';
 import { ScaleLockScreen } from '../screens/ScaleLockScreen';
+import { SectionScreen } from '../screens/SectionScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { StepEditorScreen } from '../screens/StepEditorScreen';
 import { TempoScreen } from '../screens/TempoScreen';
@@ -85,6 +88,9 @@ export function RootNavigator() {
         <Stack.Screen name="Save" component={SaveScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Tempo" component={TempoScreen} />
+        <Stack.Screen name="Section" component={SectionScreen} />
+        <Stack.Screen name="DeleteSection" component={DeleteSectionScreen} />
+        <Stack.Screen name="Part" component={PartScreen} />
         <Stack.Screen name="ScaleLock" component={ScaleLockScreen} />
         <Stack.Screen name="AddRow" component={AddRowScreen} />
         <Stack.Screen name="DropBar" component={DropBarScreen} />

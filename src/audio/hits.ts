@@ -59,7 +59,12 @@ export function createHits(
   const hits = createClickHits(source, absoluteStep);
   const { sequence, bank } = source;
   const tick = absoluteStep * TICKS_PER_STEP;
-  for (const note of createNoteEvents(sequence, tick, tick + TICKS_PER_STEP, options)) {
+  for (const note of createNoteEvents(
+    sequence,
+    tick,
+    tick + TICKS_PER_STEP,
+    options,
+  )) {
     const spec = createVoiceSpec(bank, sequence.beat, note);
     if (spec !== undefined) {
       hits.push({ key: note.key, absoluteStep, spec, note });

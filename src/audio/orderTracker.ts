@@ -1,7 +1,12 @@
 import { type Beat, findSection, type SectionId } from '../core/beat';
 import { createLoopOrder, type PlayOrder } from '../core/playOrder';
 import { hasSong } from '../core/song';
-import { continueLoop, continueSong, followPart, jumpToPart } from '../core/updatePlayOrder';
+import {
+  continueLoop,
+  continueSong,
+  followPart,
+  jumpToPart,
+} from '../core/updatePlayOrder';
 
 export interface OrderInputs {
   beat: Beat;
@@ -55,7 +60,10 @@ export function createOrderTracker(
 
   function switchTo(partIndex: number | undefined, currentBar: number): void {
     isSong = partIndex !== undefined;
-    jump = partIndex === undefined ? undefined : { partIndex, afterBar: Math.max(-1, currentBar) };
+    jump =
+      partIndex === undefined
+        ? undefined
+        : { partIndex, afterBar: Math.max(-1, currentBar) };
     update(inputs, currentBar);
   }
 

@@ -46,7 +46,10 @@ function isSameTime(aSeconds: number, bSeconds: number): boolean {
   );
 }
 
-function isSameHit({ spec: a, note }: Hit, { spec: b, note: otherNote }: Hit): boolean {
+function isSameHit(
+  { spec: a, note }: Hit,
+  { spec: b, note: otherNote }: Hit,
+): boolean {
   return (
     isEqual(note?.glides, otherNote?.glides) &&
     a.buffer === b.buffer &&
@@ -64,7 +67,9 @@ function mapCurrentHits(
   includesMuted: boolean,
 ): Map<string, Hit> {
   const steps = new Set(started.map(({ hit }) => hit.absoluteStep));
-  const hits = [...steps].flatMap(step => createHits(source, step, { includesMuted }));
+  const hits = [...steps].flatMap(step =>
+    createHits(source, step, { includesMuted }),
+  );
   return new Map(hits.map(hit => [hit.key, hit]));
 }
 
@@ -162,7 +167,8 @@ export function createScheduler(pool: VoicePool): Scheduler {
     const getStep = (timeSeconds: number) =>
       Math.floor(getTickPosition(timeline, timeSeconds) / TICKS_PER_STEP);
     const firstStep = getStep(nowSeconds) - MAX_LATE_STEP_COUNT;
-    const lastStep = getStep(nowSeconds + LOOKAHEAD_SECONDS) + MAX_EARLY_STEP_COUNT;
+    const lastStep =
+      getStep(nowSeconds + LOOKAHEAD_SECONDS) + MAX_EARLY_STEP_COUNT;
 
     if (source !== currentSource) {
       currentSource = source;

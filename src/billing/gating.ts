@@ -43,7 +43,9 @@ export function isPresetLocked(
   presetId: PresetId,
   isPro: boolean,
 ): boolean {
-  return isInstrumentLocked(id, isPro) || (!isPro && presetId !== PRESET_IDS[id][0]);
+  return (
+    isInstrumentLocked(id, isPro) || (!isPro && presetId !== PRESET_IDS[id][0])
+  );
 }
 
 function isProPad(pad: PadSound): boolean {
@@ -105,7 +107,10 @@ function isProSoundSelected(change: GatedChange, kind: TrackKind): boolean {
 }
 
 /** An empty row holds no work, so it can always be removed, and that can be undone. */
-function isEmptyRowRemoval({ before, after, origin }: GatedChange, kind: TrackKind) {
+function isEmptyRowRemoval(
+  { before, after, origin }: GatedChange,
+  kind: TrackKind,
+) {
   return (
     !hasNotes(before, kind) &&
     !hasNotes(after, kind) &&

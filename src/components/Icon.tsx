@@ -29,6 +29,7 @@ const ICONS = {
   search: {
     stroke: 'M4 10.5a6.5 6.5 0 1 0 13 0 6.5 6.5 0 1 0-13 0M15.2 15.2 21 21',
   },
+  reorder: { stroke: 'M4 7h16M4 12h16M4 17h16' },
   close: { stroke: 'm6 6 12 12M18 6 6 18' },
   plus: { stroke: 'M6.5 12h11M12 6.5v11' },
   minus: { stroke: 'M6.5 12h11' },

@@ -25,18 +25,24 @@ export function findChoker(
   }
   const tick = getAbsoluteTick(occurrence);
   const lastBar = getAbsoluteBar(lastTick);
-  for (let absoluteBar = getAbsoluteBar(tick); absoluteBar <= lastBar; absoluteBar += 1) {
+  for (
+    let absoluteBar = getAbsoluteBar(tick);
+    absoluteBar <= lastBar;
+    absoluteBar += 1
+  ) {
     const bar = findTrackBar(sequence, sound.trackKind, absoluteBar);
     if (bar === undefined || bar.isMuted) {
       continue;
     }
     let first: HitOccurrence | undefined;
     for (const laneKey of laneKeys) {
-      const hit = bar.hits.byBarAndLane[bar.barIndex]?.get(laneKey)?.find(
-        candidate =>
-          bar.sectionStartTick + candidate.position > tick &&
-          isPlayed(sequence, { hit: candidate, bar }),
-      );
+      const hit = bar.hits.byBarAndLane[bar.barIndex]
+        ?.get(laneKey)
+        ?.find(
+          candidate =>
+            bar.sectionStartTick + candidate.position > tick &&
+            isPlayed(sequence, { hit: candidate, bar }),
+        );
       if (hit && hit.position < (first?.hit.position ?? Infinity)) {
         first = { hit, bar };
       }
@@ -61,7 +67,11 @@ function findPreviousHit(
   const { sound } = occurrence.hit;
   const tick = getAbsoluteTick(occurrence);
   const firstBar = getAbsoluteBar(tick - DURATION_TICKS_RANGE.max);
-  for (let absoluteBar = getAbsoluteBar(tick); absoluteBar >= firstBar; absoluteBar -= 1) {
+  for (
+    let absoluteBar = getAbsoluteBar(tick);
+    absoluteBar >= firstBar;
+    absoluteBar -= 1
+  ) {
     const bar = findTrackBar(sequence, sound.trackKind, absoluteBar);
     const hit = bar?.hits.byBarAndLane[bar.barIndex]
       ?.get(getLaneKey(sound))

@@ -38,12 +38,16 @@ function getRandomFraction(
 }
 
 /** Whether chance lets the note play on this pass. A roll plays as a whole. */
-export function isPlayed(sequence: Sequence, occurrence: HitOccurrence): boolean {
+export function isPlayed(
+  sequence: Sequence,
+  occurrence: HitOccurrence,
+): boolean {
   const { probability, soundHash } = occurrence.hit;
   const stream = RANDOM_STREAMS.probability;
   return (
     probability === 100 ||
-    getRandomFraction(sequence, occurrence, soundHash, stream) * 100 < probability
+    getRandomFraction(sequence, occurrence, soundHash, stream) * 100 <
+      probability
   );
 }
 
@@ -80,7 +84,10 @@ function getHumanizeSeconds(sequence: Sequence, occurrence: HitOccurrence) {
 }
 
 /** A roll divides its swung span evenly and moves as one. */
-export function getHitTime(sequence: Sequence, occurrence: HitOccurrence): number {
+export function getHitTime(
+  sequence: Sequence,
+  occurrence: HitOccurrence,
+): number {
   const { timeline } = sequence;
   const { hit } = occurrence;
   const noteTick = getNoteTick(occurrence);
@@ -97,15 +104,22 @@ export function getHitTime(sequence: Sequence, occurrence: HitOccurrence): numbe
 }
 
 /** When a pitched note's written length ends. */
-export function getReleaseTime(sequence: Sequence, occurrence: HitOccurrence): number {
+export function getReleaseTime(
+  sequence: Sequence,
+  occurrence: HitOccurrence,
+): number {
   return getPositionTime(
     sequence.timeline,
-    getStartPosition(sequence, occurrence) + getSpanTicks(sequence, occurrence.hit),
+    getStartPosition(sequence, occurrence) +
+      getSpanTicks(sequence, occurrence.hit),
   );
 }
 
 /** After humanize and ghost; fractional, and below 1 for a soft ghost note. */
-export function getHitVelocity(sequence: Sequence, occurrence: HitOccurrence): number {
+export function getHitVelocity(
+  sequence: Sequence,
+  occurrence: HitOccurrence,
+): number {
   const { note, soundHash, ratchetIndex } = occurrence.hit;
   let { velocity } = note;
   if (sequence.beat.humanize) {

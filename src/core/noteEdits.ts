@@ -30,7 +30,8 @@ export function replaceNotes<Kind extends TrackKind>(
   kind: Kind,
   notes: readonly TrackNote<Kind>[],
 ): Section {
-  const storedNotes = notes.length > 0 ? notes.map(omitNoteDefaults) : undefined;
+  const storedNotes =
+    notes.length > 0 ? notes.map(omitNoteDefaults) : undefined;
   return {
     ...section,
     notes: omitDefaults({ ...section.notes, [kind]: storedNotes }),

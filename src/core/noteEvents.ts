@@ -62,7 +62,8 @@ function getDrumEnding(
 ): VoiceEnding {
   const ringSeconds = MAX_RING_SECONDS[getPadSound(sequence.beat, voice).kind];
   const ringTicks =
-    (ringSeconds / sequence.timeline.quarterNoteSeconds) * TICKS_PER_QUARTER_NOTE;
+    (ringSeconds / sequence.timeline.quarterNoteSeconds) *
+    TICKS_PER_QUARTER_NOTE;
   const lastTick = getAbsoluteTick(occurrence) + ringTicks;
   const choker = findChoker(sequence, occurrence, lastTick);
   return { endTimeSeconds: choker ? getHitTime(sequence, choker) : Infinity };
@@ -118,15 +119,24 @@ function listAttacks(
 ): HitOccurrence[] {
   const attacks: HitOccurrence[] = [];
   const firstBar = Math.max(0, getAbsoluteBar(fromTick));
-  for (let absoluteBar = firstBar; absoluteBar * TICKS_PER_BAR < toTick; absoluteBar += 1) {
+  for (
+    let absoluteBar = firstBar;
+    absoluteBar * TICKS_PER_BAR < toTick;
+    absoluteBar += 1
+  ) {
     const bar = findTrackBar(sequence, kind, absoluteBar);
     if (bar === undefined) {
       continue;
     }
     const barTick = absoluteBar * TICKS_PER_BAR;
     const start = Math.max(fromTick, barTick) - bar.sectionStartTick;
-    const end = Math.min(toTick, barTick + TICKS_PER_BAR) - bar.sectionStartTick;
-    for (let step = Math.floor(start / TICKS_PER_STEP); step * TICKS_PER_STEP < end; step += 1) {
+    const end =
+      Math.min(toTick, barTick + TICKS_PER_BAR) - bar.sectionStartTick;
+    for (
+      let step = Math.floor(start / TICKS_PER_STEP);
+      step * TICKS_PER_STEP < end;
+      step += 1
+    ) {
       for (const hit of bar.hits.byStep[step] ?? []) {
         const occurrence = { hit, bar };
         if (
@@ -145,7 +155,8 @@ function listAttacks(
 
 function isMuted({ beat }: Sequence, { hit: { sound }, bar }: HitOccurrence) {
   return (
-    bar.isMuted || (sound.trackKind === 'drums' && isDrumMuted(beat, sound.voice))
+    bar.isMuted ||
+    (sound.trackKind === 'drums' && isDrumMuted(beat, sound.voice))
   );
 }
 
@@ -160,7 +171,9 @@ export function createNoteEvents(
   toTick: number,
   { includesMuted = false } = {},
 ): NoteEvent[] {
-  return TRACK_KINDS.flatMap(kind => listAttacks(sequence, kind, fromTick, toTick))
+  return TRACK_KINDS.flatMap(kind =>
+    listAttacks(sequence, kind, fromTick, toTick),
+  )
     .filter(occurrence => includesMuted || !isMuted(sequence, occurrence))
     .map(occurrence => createNoteEvent(sequence, occurrence))
     .sort((a, b) => a.timeSeconds - b.timeSeconds);

@@ -1,11 +1,7 @@
 import { omitDefaults } from './defaults';
 import type { Sound } from './sound';
 import type { DrumVoiceId, InstrumentId, TrackKind } from './soundIds';
-import {
-  TICK_RESOLUTION,
-  TICKS_PER_BAR,
-  TICKS_PER_STEP,
-} from './ticks';
+import { TICK_RESOLUTION, TICKS_PER_BAR, TICKS_PER_STEP } from './ticks';
 
 export const DEFAULT_VELOCITY = 100;
 
@@ -51,7 +47,8 @@ export type TrackNote<Kind extends TrackKind> = Kind extends 'drums'
   : PitchedNote;
 
 /** Every field of a note but its sound. */
-export type NoteFields = Omit<DrumNote, 'voice'> | Omit<PitchedNote, 'midiNote'>;
+export type NoteFields =
+  Omit<DrumNote, 'voice'> | Omit<PitchedNote, 'midiNote'>;
 
 export const NOTE_DEFAULTS = {
   ghost: false,

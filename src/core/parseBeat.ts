@@ -22,7 +22,9 @@ export type ParsedBeat =
 function createInvalidResult({ issues }: z.ZodError): ParsedBeat {
   const lines = issues
     .slice(0, MAX_REPORTED_ISSUE_COUNT)
-    .map(({ path, message }) => `${z.core.toDotPath(path) || 'beat'}: ${message}`);
+    .map(
+      ({ path, message }) => `${z.core.toDotPath(path) || 'beat'}: ${message}`,
+    );
   if (issues.length > lines.length) {
     lines.push(`and ${issues.length - lines.length} more`);
   }
@@ -42,5 +44,7 @@ export function parseBeat(value: unknown): ParsedBeat {
   }
   const schema = schemaVersion === 1 ? format1Schema : format2Schema;
   const result = schema.safeParse(value);
-  return result.success ? { beat: result.data } : createInvalidResult(result.error);
+  return result.success
+    ? { beat: result.data }
+    : createInvalidResult(result.error);
 }

@@ -69,7 +69,12 @@ export function listSongBars(beat: Beat): PlayedBar[] {
     const barCount = findSection(beat, sectionId)?.bars ?? 0;
     for (let repeatIndex = 0; repeatIndex < repeatCount; repeatIndex += 1) {
       for (let barIndex = 0; barIndex < barCount; barIndex += 1) {
-        const song = { part, partIndex, repeatIndex, songBarIndex: bars.length };
+        const song = {
+          part,
+          partIndex,
+          repeatIndex,
+          songBarIndex: bars.length,
+        };
         bars.push({ sectionId, barIndex, song });
       }
     }

@@ -59,7 +59,9 @@ export function setSectionBars(
   sectionId: SectionId,
   bars: BarCount,
 ): Beat {
-  return updateSection(beat, sectionId, section => resizeSection(section, bars));
+  return updateSection(beat, sectionId, section =>
+    resizeSection(section, bars),
+  );
 }
 
 /** How many notes shortening `section` to `bars` removes, and how many held ones it cuts. */

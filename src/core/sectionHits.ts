@@ -47,7 +47,10 @@ function identifySound(sound: Sound) {
 
 function listHits(section: Section, kind: TrackKind): SectionHit[] {
   const tickCount = getTickCount(section);
-  const identities = new Map<string | number, ReturnType<typeof identifySound>>();
+  const identities = new Map<
+    string | number,
+    ReturnType<typeof identifySound>
+  >();
   const hits: SectionHit[] = [];
   for (const note of getNotes(section, kind)) {
     const isDrum = isDrumNote(note);

@@ -32,3 +32,7 @@ export function getSongSeconds(
   const tickCount = countSongBars(beat, endPartIndex) * TICKS_PER_BAR;
   return convertTicksToSeconds(tickCount, beat.bpm);
 }
+
+export function getPartTitle(part: ArrangementEntry): string {
+  return part.name ?? `Section ${part.sectionId}`;
+}

@@ -1,4 +1,9 @@
-import { type ArrangementEntry, type Beat, findSection, type Section } from './beat';
+import {
+  type ArrangementEntry,
+  type Beat,
+  findSection,
+  type Section,
+} from './beat';
 import {
   getPlayedBar,
   listSectionBars,
@@ -35,7 +40,10 @@ function continueWith(
 }
 
 /** The current bar, which plays to its end before a change of section. */
-function listUnfinishedBars({ order, currentBar }: OrderInProgress, beat: Beat) {
+function listUnfinishedBars(
+  { order, currentBar }: OrderInProgress,
+  beat: Beat,
+) {
   const bar = getPlayedBar(order, currentBar);
   const barCount = (bar && findSection(beat, bar.sectionId)?.bars) ?? 1;
   return bar ? [{ ...bar, barIndex: bar.barIndex % barCount }] : [];

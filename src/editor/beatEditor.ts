@@ -94,7 +94,10 @@ function findNearestSectionId(beat: Beat, sectionId: SectionId): SectionId {
 }
 
 /** The section that differs between the versions, when exactly one does. */
-function findChangedSectionId(before: Beat, after: Beat): SectionId | undefined {
+function findChangedSectionId(
+  before: Beat,
+  after: Beat,
+): SectionId | undefined {
   const changed = after.sections.filter(
     section => !isEqual(section, findSection(before, section.id)),
   );
@@ -173,7 +176,12 @@ export function createBeatEditor(
     return () => {
       currentGroup = undefined;
       history.setState(({ past }) => ({
-        past: mergeSectionEntries(past, createEntry(), sectionId, firstEditNumber),
+        past: mergeSectionEntries(
+          past,
+          createEntry(),
+          sectionId,
+          firstEditNumber,
+        ),
       }));
     };
   }

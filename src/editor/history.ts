@@ -25,7 +25,10 @@ export interface HistoryState {
 
 export const EMPTY_HISTORY: HistoryState = { past: [], future: [] };
 
-export function addEntry({ past }: HistoryState, entry: HistoryEntry): HistoryState {
+export function addEntry(
+  { past }: HistoryState,
+  entry: HistoryEntry,
+): HistoryState {
   return { past: [...past, entry].slice(-MAX_ENTRY_COUNT), future: [] };
 }
 
@@ -38,7 +41,9 @@ function revertSection(beat: Beat, original: Beat, sectionId: SectionId): Beat {
   );
   const tracks = reverted.tracks.filter(
     ({ kind }) =>
-      findTrack(original, kind) || hasNotes(reverted, kind) || !hasNotes(beat, kind),
+      findTrack(original, kind) ||
+      hasNotes(reverted, kind) ||
+      !hasNotes(beat, kind),
   );
   return { ...reverted, tracks };
 }

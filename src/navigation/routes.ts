@@ -10,7 +10,10 @@ export type EditorTabRoutes = {
   Keys: undefined;
   Sequencer: undefined;
   Mixer: undefined;
+  Song: undefined;
 };
+
+export type EditorTab = keyof EditorTabRoutes;
 
 export type RootRoutes = {
   Library: undefined;
@@ -27,6 +30,10 @@ export type RootRoutes = {
   /** Without `beatId`, exports the beat in the editor. */
   Export: { beatId: string } | undefined;
   Tempo: undefined;
+  /** These two act on the selected section. */
+  Section: undefined;
+  DeleteSection: undefined;
+  Part: { partIndex: number };
   ScaleLock: undefined;
   AddRow: undefined;
   DropBar: undefined;

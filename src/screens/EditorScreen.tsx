@@ -1,53 +1,20 @@
-import { StackActions } from '@react-navigation/native';
-import {
-  createNativeStackNavigator,
-  type NativeStackNavigatorProps,
-} from '@react-navigation/native-stack';
-
-import { EditorFrame } from '../features/editor/EditorFrame';
-import type { EditorTabRoutes } from '../navigation/routes';
+import { createEditorNavigator } from '../features/editor/EditorNavigator';
 import { KeysScreen } from './KeysScreen';
 import { MixerScreen } from './MixerScreen';
 import { SequencerScreen } from './SequencerScreen';
+import { SongScreen } from './SongScreen';
 import { StudioScreen } from './StudioScreen';
 
-const Stack = createNativeStackNavigator<EditorTabRoutes>();
-
-// A tab replaces the route, so Back leaves the editor from any tab.
-const renderFrame: NativeStackNavigatorProps['layout'] = ({
-  state,
-  navigation,
-  children,
-}) => {
-  const activeTab = state.routes[state.index]?.name;
-  return (
-    <EditorFrame
-      activeTab={activeTab}
-      onSelectTab={tab => {
-        if (tab !== activeTab) {
-          navigation.dispatch(StackActions.replace(tab));
-        }
-      }}
-    >
-      {children}
-    </EditorFrame>
-  );
-};
+const Tabs = createEditorNavigator();
 
 export function EditorScreen() {
   return (
-    <Stack.Navigator
-      layout={renderFrame}
-      screenOptions={{
-        headerShown: false,
-        animation: 'none',
-        gestureEnabled: false,
-      }}
-    >
-      <Stack.Screen name="Studio" component={StudioScreen} />
-      <Stack.Screen name="Keys" component={KeysScreen} />
-      <Stack.Screen name="Sequencer" component={SequencerScreen} />
-      <Stack.Screen name="Mixer" component={MixerScreen} />
-    </Stack.Navigator>
+    <Tabs.Navigator>
+      <Tabs.Screen name="Studio" component={StudioScreen} />
+      <Tabs.Screen name="Keys" component={KeysScreen} />
+      <Tabs.Screen name="Sequencer" component={SequencerScreen} />
+      <Tabs.Screen name="Mixer" component={MixerScreen} />
+      <Tabs.Screen name="Song" component={SongScreen} />
+    </Tabs.Navigator>
   );
 }

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { LoopIndicator } from '../features/editor/LoopIndicator';
 import { Mixer } from '../features/mixer/Mixer';
+import { SectionStrip } from '../features/sections/SectionStrip';
 import { EDITOR_MARGIN, SPACING } from '../theme';
 
 export function MixerScreen() {
   return (
     <View style={styles.screen}>
-      <LoopIndicator />
+      <SectionStrip />
       <Mixer />
     </View>
   );

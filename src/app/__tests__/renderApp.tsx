@@ -55,7 +55,7 @@ export async function openNewBeat(options?: Parameters<typeof renderApp>[0]) {
 
 /** Renders the app and opens `beat` at an editor tab. */
 export async function openEditorTab(
-  tabName: 'Keys' | 'Sequencer' | 'Mixer',
+  tabName: 'Pads' | 'Keys' | 'Sequencer' | 'Mixer' | 'Song',
   { beat = createTestBeat(), isPro = true } = {},
 ) {
   const app = await openNewBeat({ isPro });

@@ -1,5 +1,9 @@
 import { findOnsetsMs, measurePeak } from '../../../dev/testing/signal';
-import { createTestBeat, fillRow, putTestSteps } from '../../../dev/testing/testBeats';
+import {
+  createTestBeat,
+  fillRow,
+  putTestSteps,
+} from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
 import { setBpm, setSwing } from '../../core/beatEdits';
 import { clearTrack } from '../../core/noteEdits';
@@ -190,9 +194,7 @@ describe('edits during playback', () => {
       { index: 0, voice: '36', lengthInSteps: 16 },
     ]);
     studio.advanceTo(500);
-    studio.editor.apply(beat =>
-      clearTrack(beat, 'A', 'bass'),
-    );
+    studio.editor.apply(beat => clearTrack(beat, 'A', 'bass'));
     studio.advanceTo(1000);
     expect(measurePeak((await studio.render()).left, 0.65, 1)).toBe(0);
   });

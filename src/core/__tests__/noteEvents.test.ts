@@ -199,7 +199,9 @@ describe('probability', () => {
       { index: 0, voice: 'snare', probability: 50, ratchetCount: 3 },
     ];
     const events = createEvents(steps, {}, { passCount: 20 });
-    const playedSteps = new Set(events.map(event => Math.floor(event.absoluteTick / 240)));
+    const playedSteps = new Set(
+      events.map(event => Math.floor(event.absoluteTick / 240)),
+    );
     expect(events).toHaveLength(playedSteps.size * 3);
   });
 });

@@ -44,7 +44,10 @@ const fieldsSchema = z.object({
   ...SHARED_BEAT_FIELDS,
   bars: z.literal([1, 2]),
   tracks: createListSchema(
-    z.object({ ...SHARED_TRACK_FIELDS, steps: createNoteListSchema(stepSchema) }),
+    z.object({
+      ...SHARED_TRACK_FIELDS,
+      steps: createNoteListSchema(stepSchema),
+    }),
     TRACK_KINDS.length,
   ),
   schemaVersion: z.literal(1),

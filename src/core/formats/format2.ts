@@ -36,12 +36,7 @@ import {
 } from '../notes';
 import { getParts, hasSong } from '../song';
 import { getLaneKey } from '../sound';
-import {
-  DRUM_VOICE_IDS,
-  KIT_IDS,
-  PRESET_IDS,
-  TRACK_KINDS,
-} from '../soundIds';
+import { DRUM_VOICE_IDS, KIT_IDS, PRESET_IDS, TRACK_KINDS } from '../soundIds';
 import { TICK_RESOLUTION } from '../ticks';
 import { addMissingTracks } from '../trackEdits';
 import {
@@ -136,7 +131,11 @@ const partSchema = z.object({
   mutedTracks: z.array(z.enum(TRACK_KINDS)).optional(),
 });
 
-function checkPreset({ kind, presetId }: Track, index: number, addIssue: AddIssue) {
+function checkPreset(
+  { kind, presetId }: Track,
+  index: number,
+  addIssue: AddIssue,
+) {
   const presetIds: readonly string[] = kind === 'drums' ? [] : PRESET_IDS[kind];
   if (presetId !== undefined && !presetIds.includes(presetId)) {
     addIssue(
@@ -146,7 +145,11 @@ function checkPreset({ kind, presetId }: Track, index: number, addIssue: AddIssu
   }
 }
 
-function checkNotes(section: Section, sectionIndex: number, addIssue: AddIssue) {
+function checkNotes(
+  section: Section,
+  sectionIndex: number,
+  addIssue: AddIssue,
+) {
   const tickCount = getTickCount(section);
   for (const kind of TRACK_KINDS) {
     const path = ['sections', sectionIndex, 'notes', kind];
@@ -169,19 +172,28 @@ function checkBeat(beat: Beat, context: z.RefinementCtx): void {
   const addIssue = createAddIssue(context);
   const limit = findExceededLimit(beat);
   if (limit !== undefined) {
-    addIssue([limit === 'notes' ? 'sections' : 'arrangement'], LIMIT_MESSAGES[limit]);
+    addIssue(
+      [limit === 'notes' ? 'sections' : 'arrangement'],
+      LIMIT_MESSAGES[limit],
+    );
     return;
   }
   checkTrackKinds(beat.tracks, addIssue);
   beat.tracks.forEach((track, index) => checkPreset(track, index, addIssue));
   reportDuplicates(
     beat.sections.map(section => section.id),
-    (id, index) => addIssue(['sections', index, 'id'], `Duplicate section "${id}"`),
+    (id, index) =>
+      addIssue(['sections', index, 'id'], `Duplicate section "${id}"`),
   );
-  beat.sections.forEach((section, index) => checkNotes(section, index, addIssue));
+  beat.sections.forEach((section, index) =>
+    checkNotes(section, index, addIssue),
+  );
   getParts(beat).forEach(({ sectionId }, index) => {
     if (findSection(beat, sectionId) === undefined) {
-      addIssue(['arrangement', index, 'sectionId'], `No section has the id "${sectionId}"`);
+      addIssue(
+        ['arrangement', index, 'sectionId'],
+        `No section has the id "${sectionId}"`,
+      );
     }
   });
 }
@@ -202,7 +214,9 @@ function normalizeBeat(beat: Beat): Beat {
   );
   return addMissingTracks(
     updateBeat(beat, {
-      tracks: beat.tracks.map(track => omitDefaults(track, getTrackDefaults(track.kind))),
+      tracks: beat.tracks.map(track =>
+        omitDefaults(track, getTrackDefaults(track.kind)),
+      ),
       sections: sections as Beat['sections'],
       arrangement: hasSong(beat) ? parts : undefined,
     }),
@@ -217,8 +231,17 @@ export const format2Schema: z.ZodType<Beat> = z
       .array(z.any())
       .min(1, { abort: true })
       .max(SECTION_IDS.length, { abort: true })
-      .pipe(z.tuple([sectionSchema], sectionSchema) as z.ZodType<Beat['sections'], unknown[]>),
-    arrangement: createListSchema(partSchema, MAX_PART_COUNT, LIMIT_MESSAGES.parts).optional(),
+      .pipe(
+        z.tuple([sectionSchema], sectionSchema) as z.ZodType<
+          Beat['sections'],
+          unknown[]
+        >,
+      ),
+    arrangement: createListSchema(
+      partSchema,
+      MAX_PART_COUNT,
+      LIMIT_MESSAGES.parts,
+    ).optional(),
     quantizeStrength: createNumberSchema(QUANTIZE_RANGE).optional(),
     reverbSize: z.enum(REVERB_SIZES).optional(),
     echoTicks: z.literal(ECHO_TICKS).optional(),

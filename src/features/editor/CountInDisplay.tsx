@@ -4,7 +4,10 @@ import { useStore } from 'zustand';
 
 import { Text } from '../../components/Text';
 import { useApplication } from '../../context/ApplicationContext';
-import { QUARTER_NOTES_PER_BAR, TICKS_PER_QUARTER_NOTE } from '../../core/ticks';
+import {
+  QUARTER_NOTES_PER_BAR,
+  TICKS_PER_QUARTER_NOTE,
+} from '../../core/ticks';
 import { HAIRLINE, useColors } from '../../theme';
 
 /** One numbered cell for each click of the count-in, filled as it sounds. */
@@ -20,7 +23,9 @@ export function CountInDisplay() {
   useEffect(
     () =>
       transport.subscribeToTicks(({ position }) =>
-        setClickIndex(Math.floor((position - startTick) / TICKS_PER_QUARTER_NOTE)),
+        setClickIndex(
+          Math.floor((position - startTick) / TICKS_PER_QUARTER_NOTE),
+        ),
       ),
     [transport, startTick],
   );
@@ -31,26 +36,29 @@ export function CountInDisplay() {
   };
   return (
     <View accessible aria-label="Counting in" style={styles.row}>
-      {Array.from({ length: -startTick / TICKS_PER_QUARTER_NOTE }, (_, index) => {
-        const isHeard = index <= clickIndex;
-        return (
-          <View
-            key={index}
-            style={[
-              styles.cell,
-              isHeard ? heardStyle : { borderColor: colors.border },
-            ]}
-          >
-            <Text
-              variant="action"
-              color={isHeard ? 'background' : 'textSecondary'}
-              maxFontSizeMultiplier={1}
+      {Array.from(
+        { length: -startTick / TICKS_PER_QUARTER_NOTE },
+        (_, index) => {
+          const isHeard = index <= clickIndex;
+          return (
+            <View
+              key={index}
+              style={[
+                styles.cell,
+                isHeard ? heardStyle : { borderColor: colors.border },
+              ]}
             >
-              {(index % QUARTER_NOTES_PER_BAR) + 1}
-            </Text>
-          </View>
-        );
-      })}
+              <Text
+                variant="action"
+                color={isHeard ? 'background' : 'textSecondary'}
+                maxFontSizeMultiplier={1}
+              >
+                {(index % QUARTER_NOTES_PER_BAR) + 1}
+              </Text>
+            </View>
+          );
+        },
+      )}
     </View>
   );
 }

@@ -13,14 +13,8 @@ import { EDITOR_MARGIN, EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
 export function EditorActions() {
   const navigation = useNavigation();
   const { editor, proAccess } = useApplication();
-  const canUndo = useStore(
-    editor.history,
-    state => state.past.length > 0,
-  );
-  const canRedo = useStore(
-    editor.history,
-    state => state.future.length > 0,
-  );
+  const canUndo = useStore(editor.history, state => state.past.length > 0);
+  const canRedo = useStore(editor.history, state => state.future.length > 0);
 
   function openExport() {
     const openSheet = () => navigation.navigate('Export');

@@ -9,6 +9,7 @@ import { AudioFailureBanner } from './AudioFailureBanner';
 import { EditorHeader } from './EditorHeader';
 import type { EditorTabsProps } from './EditorTabs';
 import { TransportBar } from './TransportBar';
+import { useLimitMessages } from './useLimitMessages';
 
 function HeaderRule() {
   const colors = useColors();
@@ -33,6 +34,7 @@ export function EditorFrame({
   const { engine } = useApplication();
   const { width, isCompact } = useWindowLayout();
 
+  useLimitMessages();
   useEffect(() => {
     engine.openEditor();
     return () => engine.closeEditor();
@@ -42,7 +44,7 @@ export function EditorFrame({
     <Page maxWidth={width}>
       <EditorHeader {...tabs} />
       <HeaderRule />
-      {!isCompact && <TransportBar />}
+      {!isCompact && <TransportBar playsSong={tabs.activeTab === 'Song'} />}
       <AudioFailureBanner />
       <View style={styles.content}>{children}</View>
     </Page>

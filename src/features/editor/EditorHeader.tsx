@@ -43,6 +43,7 @@ export function EditorHeader(tabs: EditorTabsProps) {
         {isCompact && (
           <>
             <TransportButtons
+              playsSong={tabs.activeTab === 'Song'}
               width={EDITOR_TOUCH_TARGET}
               height={EDITOR_TOUCH_TARGET}
             />

@@ -1,20 +1,27 @@
 import { StyleSheet } from 'react-native';
 
 import { OptionSelector } from '../../components/OptionSelector';
-import type { EditorTabRoutes } from '../../navigation/routes';
-import { EDITOR_MARGIN, EDITOR_TOUCH_TARGET } from '../../theme';
+import type { EditorTab } from '../../navigation/routes';
+import {
+  EDITOR_TOUCH_TARGET,
+  SPACING,
+  useFontScale,
+  useWindowLayout,
+} from '../../theme';
 
-type EditorTab = keyof EditorTabRoutes;
+/** The five labels need this width with their usual letter spacing. */
+const MIN_SPACED_WIDTH = 340;
 
 const TABS: { value: EditorTab; label: string }[] = [
   { value: 'Studio', label: 'Pads' },
   { value: 'Keys', label: 'Keys' },
   { value: 'Sequencer', label: 'Sequencer' },
   { value: 'Mixer', label: 'Mixer' },
+  { value: 'Song', label: 'Song' },
 ];
 
 export interface EditorTabsProps {
-  activeTab: string | undefined;
+  activeTab: EditorTab;
   onSelectTab(tab: EditorTab): void;
 }
 
@@ -24,15 +31,16 @@ export function EditorTabs({
   onSelectTab,
   isInline,
 }: EditorTabsProps & { isInline: boolean }) {
+  const isNarrow = useWindowLayout().width < MIN_SPACED_WIDTH * useFontScale();
   return (
     <OptionSelector
       role="tab"
       label="Editor"
       options={TABS}
-      value={TABS.find(tab => tab.value === activeTab)?.value}
+      value={activeTab}
       onChange={onSelectTab}
       size={EDITOR_TOUCH_TARGET}
-      textVariant={isInline ? 'smallLabel' : 'label'}
+      textVariant={isInline || isNarrow ? 'smallLabel' : 'label'}
       isStretched={!isInline}
       style={isInline ? styles.inlineRow : styles.row}
     />
@@ -40,6 +48,6 @@ export function EditorTabs({
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: EDITOR_MARGIN },
+  row: { marginHorizontal: SPACING.sm },
   inlineRow: { flexWrap: 'nowrap', marginHorizontal: 0 },
 });

@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import { useApplication } from '../../context/ApplicationContext';
 import { EDITOR_TOUCH_TARGET, SPACING, useWindowLayout } from '../../theme';
+import { SectionStrip } from '../sections/SectionStrip';
 import { CaptureOffer } from './CaptureOffer';
-import { LoopIndicator } from './LoopIndicator';
 import { RecordingOptions } from './RecordingOptions';
 
 interface RecordingBarProps {
@@ -24,7 +24,7 @@ export function RecordingBar({ isStacked = false }: RecordingBarProps) {
     <View style={isOneRow && styles.oneRow}>
       <RecordingOptions />
       <View style={[styles.loopRow, isOneRow && styles.fill]}>
-        <LoopIndicator style={styles.fill} />
+        <SectionStrip style={styles.fill} />
         {isCaptureOffered && <CaptureOffer />}
       </View>
     </View>

@@ -18,7 +18,7 @@ const SMALL_BUTTON_SIZE = { width: 46, height: EDITOR_TOUCH_TARGET };
 /** Fits three digits, so that − and + stay under the finger while the tempo changes. */
 const TEMPO_WIDTH = 92;
 
-export function TransportBar() {
+export function TransportBar({ playsSong }: { playsSong: boolean }) {
   const tempo = useTempo();
   const { width, isShort } = useWindowLayout();
   const isSmall = isShort || width < MIN_REGULAR_WIDTH;
@@ -30,7 +30,7 @@ export function TransportBar() {
   } as const;
   return (
     <View style={[styles.bar, isSmall && styles.smallBar]}>
-      <TransportButtons {...buttonSize} />
+      <TransportButtons {...buttonSize} playsSong={playsSong} />
       <View style={styles.tempoRow}>
         <StepButton {...stepProps} direction={-1} />
         <View style={styles.tempo}>

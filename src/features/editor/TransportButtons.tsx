@@ -10,10 +10,15 @@ import { HAIRLINE, useColors } from '../../theme';
 interface TransportButtonsProps {
   width: number;
   height: number;
+  /** Play starts the song, if there is one, instead of looping the section. */
+  playsSong: boolean;
 }
 
 /** Play or Stop, and Record. */
-export function TransportButtons(size: TransportButtonsProps) {
+export function TransportButtons({
+  playsSong,
+  ...size
+}: TransportButtonsProps) {
   const { engine, recorder } = useApplication();
   const colors = useColors();
   const status = useStore(engine.transport.store, state => state.status);
@@ -26,11 +31,12 @@ export function TransportButtons(size: TransportButtonsProps) {
   const recordColors = isRecording
     ? { backgroundColor: colors.recording, borderColor: colors.recording }
     : { borderColor: colors.border };
+  const play = () => (playsSong ? engine.playSong() : engine.play());
   return (
     <View style={styles.row}>
       <GestureButton
         aria-label={isStopped ? 'Play' : 'Stop'}
-        onPress={() => (isStopped ? engine.play() : engine.stop())}
+        onPress={() => (isStopped ? play() : engine.stop())}
         style={[size, styles.button, playColors]}
       >
         <Icon name={isStopped ? 'play' : 'stop'} color="background" />

@@ -6,7 +6,6 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { PAGE_MARGIN, SPACING } from '../../theme';
 import { ProBadge } from '../paywall/ProBadge';
-import { formatCount } from './libraryText';
 
 interface LibraryHeaderProps extends PropsWithChildren {
   beatCount: number;

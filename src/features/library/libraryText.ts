@@ -1,3 +1,4 @@
+import { formatCount } from '../../core/formatCount';
 import { formatDuration } from '../../core/formatDuration';
 import type { LibraryFailure } from '../../library/libraryError';
 import { KITS } from '../../sounds/catalog';
@@ -24,10 +25,6 @@ export const FAILURE_TEXT: Record<
 };
 
 /** "1 beat", "2 beats". */
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 export function formatDetails({
   bpm,
   bars,

@@ -49,7 +49,8 @@ export const PadGrid = memo(function PadGridView() {
       engine.transport.subscribeToTicks(({ notes }) => {
         for (const note of notes) {
           const highlight =
-            note.trackKind === 'drums' && highlights[PAD_VOICES.indexOf(note.voice)];
+            note.trackKind === 'drums' &&
+            highlights[PAD_VOICES.indexOf(note.voice)];
           if (highlight) {
             scheduleOnUI(flashPad, highlight, note.velocity);
           }

@@ -1,0 +1,139 @@
+import {
+  type Beat,
+  getNotes,
+  getPadSound,
+  getTickCount,
+  type Section,
+} from './beat';
+import { mergeNotes, replaceNotes } from './noteEdits';
+import type { DrumNote } from './notes';
+import { type DrumVoiceId, INSTRUMENT_IDS } from './soundIds';
+import { TICKS_PER_BAR, TICKS_PER_QUARTER_NOTE, TICKS_PER_STEP } from './ticks';
+
+const FILL_TICKS = 2 * TICKS_PER_QUARTER_NOTE;
+
+/** One hit for each step of the fill. */
+const FILL_HITS: readonly [DrumVoiceId, velocity: number][] = [
+  ['snare', 104],
+  ['snare', 72],
+  ['snare', 92],
+  ['tomHigh', 100],
+  ['tomHigh', 88],
+  ['tomMid', 108],
+  ['tomLow', 104],
+  ['tomLow', 120],
+];
+
+const CRASH_VELOCITY = 112;
+const RIDE_VELOCITY = 76;
+const SOFTENED_VELOCITY_RATIO = 0.55;
+
+/** The drums that carry a groove's weight. The others keep time. */
+const MAIN_VOICES: readonly DrumVoiceId[] = [
+  'kick',
+  'kickAlt',
+  'snare',
+  'snareAlt',
+  'clap',
+  'crash',
+];
+
+/** The first of `voices` whose pad still plays that drum, since a pad may hold a vocal instead. */
+function findDrum(
+  beat: Beat,
+  ...voices: DrumVoiceId[]
+): DrumVoiceId | undefined {
+  return voices.find(voice => {
+    const pad = getPadSound(beat, voice);
+    return pad.kind === 'kit' && pad.voice === voice;
+  });
+}
+
+function addDrumNotes(section: Section, notes: readonly DrumNote[]): Section {
+  return replaceNotes(
+    section,
+    'drums',
+    mergeNotes('drums', getNotes(section, 'drums'), notes),
+  );
+}
+
+/** Replaces the last two quarter notes of the drums with a snare and tom figure. */
+export function addFill(section: Section, beat: Beat): Section {
+  const startTick = getTickCount(section) - FILL_TICKS;
+  const keptNotes = getNotes(section, 'drums').filter(
+    note => note.tick < startTick,
+  );
+  const fillNotes = FILL_HITS.map(([voice, velocity], index) => ({
+    tick: startTick + index * TICKS_PER_STEP,
+    velocity,
+    voice: findDrum(beat, voice) ?? 'snare',
+  }));
+  return replaceNotes(section, 'drums', [...keptNotes, ...fillNotes]);
+}
+
+export function addCrash(section: Section, beat: Beat): Section {
+  const voice = findDrum(beat, 'crash', 'ride', 'hatOpen') ?? 'crash';
+  return addDrumNotes(section, [{ tick: 0, velocity: CRASH_VELOCITY, voice }]);
+}
+
+/** Doubles the backbeat and adds a cymbal on the quarter notes. */
+export function intensifyDrums(section: Section, beat: Beat): Section {
+  const notes = getNotes(section, 'drums');
+  const isUsed = (voice: DrumVoiceId) =>
+    notes.some(note => note.voice === voice);
+  const findUnusedDrum = (...voices: DrumVoiceId[]) =>
+    findDrum(beat, ...voices.filter(voice => !isUsed(voice)));
+
+  const layer = findUnusedDrum('clap', 'snare', 'snareAlt');
+  const backbeats = notes.filter(
+    ({ voice, ghost }) => !ghost && (voice === 'snare' || voice === 'clap'),
+  );
+  const cymbal = findUnusedDrum('ride', 'shaker', 'cowbell');
+  const quarterNoteTicks = Array.from(
+    { length: getTickCount(section) / TICKS_PER_QUARTER_NOTE },
+    (_, index) => index * TICKS_PER_QUARTER_NOTE,
+  );
+  return addDrumNotes(section, [
+    ...(layer ? backbeats.map(note => ({ ...note, voice: layer })) : []),
+    ...(cymbal
+      ? quarterNoteTicks.map(tick => ({
+          tick,
+          velocity: RIDE_VELOCITY,
+          voice: cymbal,
+        }))
+      : []),
+  ]);
+}
+
+function softenNotes<AnyNote extends { velocity: number }>(
+  notes: readonly AnyNote[],
+) {
+  return notes.map(note => ({
+    ...note,
+    velocity: Math.ceil(note.velocity * SOFTENED_VELOCITY_RATIO),
+  }));
+}
+
+/** Keeps the drums that keep time, and of the main ones only each bar's first hit, softly. */
+export function thinDrums(section: Section): Section {
+  const notes = getNotes(section, 'drums');
+  const isMain = (note: DrumNote) => MAIN_VOICES.includes(note.voice);
+  const timekeeping = notes.filter(note => !isMain(note));
+  const main = notes.filter(isMain);
+  if (main.length === 0 || timekeeping.length === 0) {
+    return replaceNotes(section, 'drums', softenNotes(notes));
+  }
+  const downbeats = main.filter(note => note.tick % TICKS_PER_BAR === 0);
+  return replaceNotes(section, 'drums', [
+    ...timekeeping,
+    ...softenNotes(downbeats),
+  ]);
+}
+
+export function softenInstruments(section: Section): Section {
+  return INSTRUMENT_IDS.reduce(
+    (result, kind) =>
+      replaceNotes(result, kind, softenNotes(getNotes(section, kind))),
+    section,
+  );
+}

@@ -1,0 +1,20 @@
+import { useApplication } from '../../context/ApplicationContext';
+import type { Beat, Section } from '../../core/beat';
+import { findFreeSectionId, putSection } from '../../core/sectionEdits';
+
+type SectionVariation = (section: Section, beat: Beat) => Section;
+
+/** Returns a function that adds a copy of the selected section, changed by `vary`, and selects it. */
+export function useAddSection(): (vary?: SectionVariation) => void {
+  const { editor } = useApplication();
+  return (vary = section => section) => {
+    const id = findFreeSectionId(editor.getBeat());
+    const source = editor.getSection();
+    if (
+      id &&
+      editor.apply(beat => putSection(beat, { ...vary(source, beat), id }))
+    ) {
+      editor.selectSection(id);
+    }
+  };
+}

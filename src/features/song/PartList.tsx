@@ -1,0 +1,100 @@
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Text } from '../../components/Text';
+import { useBeat } from '../../context/useBeat';
+import { hasNotes } from '../../core/beat';
+import { getParts } from '../../core/song';
+import { TRACK_KINDS, type TrackKind } from '../../core/soundIds';
+import {
+  EDITOR_MARGIN,
+  EDITOR_TOUCH_TARGET,
+  HAIRLINE,
+  SPACING,
+  useColors,
+} from '../../theme';
+import { HANDLE_WIDTH, PartRow } from './PartRow';
+import type { PartDrag } from './usePartDrag';
+
+const TRACK_HEADINGS: Record<TrackKind, string> = {
+  drums: 'Drum',
+  bass: 'Bass',
+  synth: 'Syn',
+  epiano: 'EP',
+};
+
+/** The song's parts, with a column of switches for each track that has notes. */
+export function PartList() {
+  const colors = useColors();
+  const parts = useBeat(getParts);
+  const trackKinds = useBeat(
+    useShallow(beat => TRACK_KINDS.filter(kind => hasNotes(beat, kind))),
+  );
+  const drag = useSharedValue<PartDrag | undefined>(undefined);
+  const scrollRef = useRef<ScrollView>(null);
+  const shownPartsRef = useRef(parts);
+
+  function showAppendedPart() {
+    const previousParts = shownPartsRef.current;
+    shownPartsRef.current = parts;
+    if (
+      parts.length > previousParts.length &&
+      parts.at(-2) === previousParts.at(-1)
+    ) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }
+
+  return (
+    <View style={styles.list}>
+      <View
+        aria-hidden
+        style={[styles.headings, { borderColor: colors.divider }]}
+      >
+        {trackKinds.map(kind => (
+          <Text
+            key={kind}
+            variant="smallLabel"
+            color="textSecondary"
+            style={styles.heading}
+          >
+            {TRACK_HEADINGS[kind]}
+          </Text>
+        ))}
+      </View>
+      <ScrollView
+        ref={scrollRef}
+        alwaysBounceVertical={false}
+        onContentSizeChange={showAppendedPart}
+      >
+        {parts.map((part, index) => (
+          <PartRow
+            key={index}
+            part={part}
+            index={index}
+            rowCount={parts.length}
+            trackKinds={trackKinds}
+            drag={drag}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  headings: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    marginHorizontal: EDITOR_MARGIN,
+    paddingRight: HANDLE_WIDTH - EDITOR_MARGIN,
+    paddingTop: 12,
+    paddingBottom: SPACING.xs,
+    borderBottomWidth: HAIRLINE,
+  },
+  heading: { width: EDITOR_TOUCH_TARGET, textAlign: 'center' },
+});

@@ -1,0 +1,5 @@
+import { DeleteSectionSheet } from '../features/sections/DeleteSectionSheet';
+
+export function DeleteSectionScreen() {
+  return <DeleteSectionSheet />;
+}

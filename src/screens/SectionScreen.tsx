@@ -1,0 +1,5 @@
+import { SectionSheet } from '../features/sections/SectionSheet';
+
+export function SectionScreen() {
+  return <SectionSheet />;
+}

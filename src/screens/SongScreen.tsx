@@ -1,0 +1,5 @@
+import { Song } from '../features/song/Song';
+
+export function SongScreen() {
+  return <Song />;
+}
