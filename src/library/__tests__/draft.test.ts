@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { FREE_SAMPLE_BEATS } from '../../../dev/sampleBeats';
+import { listTestSteps } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
 import { getFailure, launchLibrary, launchWithBeats } from './testLibrary';
 
@@ -27,7 +28,7 @@ describe('writing the draft', () => {
     await setImmediate();
 
     const restarted = await launchLibrary(session.services.storage.getValues());
-    const { steps } = restarted.editor.getBeat().tracks[0];
+    const steps = listTestSteps(restarted.editor.getBeat(), 'drums');
 
     expect(restarted.getState().saveStatus).toBe('edited');
     expect(steps.map(({ index }) => index)).toEqual([0, 1, 2, 3]);

@@ -1,7 +1,13 @@
 import { FREE_SAMPLE_BEATS } from '../../../dev/sampleBeats';
 import type { StorageFault } from '../../../dev/storage.fake';
+import { convertToFormat1 } from '../../../dev/testing/format1Beats';
 import { summarizeBeat } from '../../core/beatSummary';
-import { getFailure, launchWithBeats, type TestLibrary } from './testLibrary';
+import {
+  createStoredValues,
+  getFailure,
+  launchLibrary,
+  type TestLibrary,
+} from './testLibrary';
 
 const FAULTS: StorageFault[] = ['fail', 'full', 'killBefore', 'killAfter'];
 
@@ -66,6 +72,22 @@ const OPERATIONS: Operation[] = [
     expected: { beats: OLD_BEATS.slice(1), draft: undefined },
   },
   {
+    name: 'adding beats',
+    run: app =>
+      app.library.addBeats(addBatch =>
+        addBatch([
+          {
+            ...FREE_SAMPLE_BEATS[0],
+            id: 'added',
+            name: 'Added',
+            updatedAt: '2027-02-01T00:00:00.000Z',
+          },
+        ]),
+      ),
+    callCount: 2,
+    expected: { ...OLD_CONTENTS, beats: ['Added 92', ...OLD_BEATS] },
+  },
+  {
     name: 'writing the draft',
     prepare: app => app.setBpm(140),
     async run(app) {
@@ -79,13 +101,23 @@ const OPERATIONS: Operation[] = [
   },
 ];
 
-async function launchWithOldContents(): Promise<TestLibrary> {
-  const app = await launchWithBeats(FREE_SAMPLE_BEATS);
-  await app.library.openBeat('night-bus');
-  app.setBpm(97);
-  await app.library.flushDraft();
-  return app;
-}
+const [NIGHT_BUS, , STAIRWELL] = FREE_SAMPLE_BEATS;
+const DRAFT = { ...NIGHT_BUS, bpm: 97 };
+
+/** The values that each store has in addition to, or in place of, the sample beats. */
+const STORES = {
+  'format 2': { draft: JSON.stringify(DRAFT) },
+  mixed: {
+    index: '{"formatVersion":1,"rows":[]}',
+    'beat/night-bus': JSON.stringify(convertToFormat1(NIGHT_BUS)),
+    'beat/stairwell': JSON.stringify(convertToFormat1(STAIRWELL)),
+    draft: JSON.stringify(convertToFormat1(DRAFT)),
+  },
+};
+
+const CASES = Object.entries(STORES).flatMap(([storeName, values]) =>
+  OPERATIONS.map(operation => ({ ...operation, storeName, values })),
+);
 
 /** Also checks that every beat is valid and agrees with its index entry. */
 async function readContentsAfterRestart(app: TestLibrary): Promise<Contents> {
@@ -107,7 +139,14 @@ async function readContentsAfterRestart(app: TestLibrary): Promise<Contents> {
   return { beats, draft: hasDraft ? `${name} ${bpm}` : undefined };
 }
 
-describe.each(OPERATIONS)('$name', ({ prepare, run, callCount, expected }) => {
+describe.each(CASES)('$name in a $storeName store', testCase => {
+  const { prepare, run, callCount, expected, values } = testCase;
+
+  async function launchWithOldContents(): Promise<TestLibrary> {
+    const beatValues = await createStoredValues(FREE_SAMPLE_BEATS);
+    return launchLibrary({ ...beatValues, ...values });
+  }
+
   it(`makes ${callCount} storage calls and stores the new version`, async () => {
     const app = await launchWithOldContents();
     prepare?.(app);

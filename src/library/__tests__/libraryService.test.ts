@@ -153,13 +153,13 @@ describe('rename, duplicate and delete', () => {
     ]);
   });
 
-  it('adds a copy with the same tracks at the top', async () => {
+  it('adds a copy with the same notes at the top', async () => {
     const app = await launchWithBeats(FREE_SAMPLE_BEATS);
     await app.library.duplicateBeat('stairwell');
     const copy = await app.library.readBeat(app.getState().entries[0].id);
 
     expect(copy.name).toBe('Stairwell copy');
-    expect(copy.tracks).toEqual(FREE_SAMPLE_BEATS[2].tracks);
+    expect(copy.sections).toEqual(FREE_SAMPLE_BEATS[2].sections);
     expect(app.listNames()).toHaveLength(4);
   });
 

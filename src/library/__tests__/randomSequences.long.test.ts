@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { FREE_SAMPLE_BEATS } from '../../../dev/sampleBeats';
 import type { StorageFault } from '../../../dev/storage.fake';
 import type { Beat } from '../../core/beat';
-import { beatSchema } from '../../core/beatSchema';
+import { parseBeat } from '../../core/parseBeat';
 import { getCopyName } from '../beatNames';
 import { getFailure, launchWithBeats, type TestLibrary } from './testLibrary';
 
@@ -39,7 +39,7 @@ type Command =
 /** A comparable form of an unordered set of beats, without ids and dates. */
 function serializeContents(beats: Beat[]): string {
   const serializeBeat = (beat: Beat) =>
-    JSON.stringify({ ...beatSchema.parse(beat), ...BLANK_METADATA });
+    JSON.stringify({ ...parseBeat(beat).beat, ...BLANK_METADATA });
   return beats.map(serializeBeat).sort().join('\n');
 }
 

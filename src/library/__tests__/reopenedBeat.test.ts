@@ -1,9 +1,8 @@
 import { createFakeStorage } from '../../../dev/storage.fake';
 import { measurePeak } from '../../../dev/testing/signal';
-import { createTestBeat } from '../../../dev/testing/testBeats';
+import { createTestBeat, putTestSteps } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
 import { createTestServices } from '../../../dev/testing/testServices';
-import { cycleCell } from '../../core/stepEdits';
 
 it('acceptance check 5: a ghost step plays at 35 % after save, restart and reopen', async () => {
   const first = await openTestEditor({
@@ -12,8 +11,9 @@ it('acceptance check 5: a ghost step plays at 35 % after save, restart and reope
       { index: 10, voice: 'kick' },
     ]),
   });
-  const row = { trackKind: 'drums', voice: 'kick' } as const;
-  first.editor.apply(beat => cycleCell(beat, { row, index: 2 }));
+  first.editor.apply(beat =>
+    putTestSteps(beat, [{ index: 2, voice: 'kick', ghost: true }]),
+  );
   await first.library.saveBeat('Ghost');
 
   const storage = createFakeStorage(first.services.storage.getValues());

@@ -3,10 +3,10 @@ import { createTestBeat } from '../../../dev/testing/testBeats';
 import { createIndexEntry } from '../indexEntry';
 import { parseIndexPage, serializeIndex } from '../indexFormat';
 
-const VALID_ROW = ['a', 'A', 0, 120, 1, 'core', 1, 2, 4, 8];
+const VALID_ROW = ['a', 'A', 0, 120, 1, 0, 'core', 1, 2, 4, 8, []];
 
 function parseRows(rows: unknown[]) {
-  return parseIndexPage(JSON.stringify({ formatVersion: 1, rows })).entries;
+  return parseIndexPage(JSON.stringify({ formatVersion: 2, rows })).entries;
 }
 
 it('reads back the entries that it wrote', () => {
