@@ -46,6 +46,7 @@ export function createApplication(services: Services): Application {
     ...services,
     editor,
     engine,
+    proAccess,
     settingsStore: settings.store,
   });
   const exporter = createExportService(services);

@@ -18,6 +18,7 @@ import {
 } from './engineState';
 import { createLiveNotes, type LiveNotes } from './liveNotes';
 import type { MeterChannel } from './mixer/liveMixer';
+import { createNoteRepeat, type NoteRepeat } from './noteRepeat';
 import type { OrderOptions } from './orderTracker';
 import type { PlaybackOptions } from './playback';
 import { createSampleCache } from './sampleCache';
@@ -44,6 +45,8 @@ export interface AudioEngine extends LiveNotes {
   retry(): void;
   /** Loops the selected section. If the song is playing, leaves it at the next bar line. */
   play(countInBars?: number): void;
+  /** Like `play`, but does not wait for instruments to decode, so that no pad hit goes unrecorded. */
+  playForRecording(countInBars: number): void;
   /** If something is playing, changes to the part at the next bar line. */
   playSong(partIndex?: number): void;
   setSongLooping(isSongLooping: boolean): void;
@@ -57,6 +60,8 @@ export interface AudioEngine extends LiveNotes {
   /** Leaves the editor's own playback running. */
   stopPreview(): void;
   setMetronomeOn(isMetronomeOn: boolean): void;
+  setGuideClickOn(isGuideClickOn: boolean): void;
+  setRepeatingPads: NoteRepeat['setPads'];
   setKeyboardInstrument(instrumentId: InstrumentId): void;
   toggleSolo(kind: TrackKind): void;
   /** The channel's recent peak after its fader; 1 is full scale. */
@@ -102,7 +107,8 @@ export function createAudioEngine(
     applyMix: () => applyMix('smooth'),
     getLatencyMs,
     getInputs() {
-      const { isMetronomeOn, isSongLooping, previewBeat } = store.getState();
+      const { isMetronomeOn, isGuideClickOn, isSongLooping, previewBeat } =
+        store.getState();
       const { beat, sectionId } = beatStore.getState();
       return previewBeat
         ? {
@@ -111,10 +117,22 @@ export function createAudioEngine(
             isMetronomeOn: false,
             isSongLooping: false,
           }
-        : { beat, sectionId, isMetronomeOn, isSongLooping };
+        : {
+            beat: noteRepeat.addRepeatNotes(beat),
+            sectionId,
+            isMetronomeOn: isMetronomeOn || isGuideClickOn,
+            isSongLooping,
+          };
     },
   });
   const liveNotes = createLiveNotes(output, sounds, getBeat);
+  const noteRepeat: NoteRepeat = createNoteRepeat({
+    output,
+    sounds,
+    transport,
+    clock,
+    getBeat,
+  });
   const requestMixUpdate = throttle(
     () => applyMix('smooth'),
     MIX_WRITE_INTERVAL_MS,
@@ -246,6 +264,7 @@ export function createAudioEngine(
       output.run();
     },
     play: (countInBars = 0) => start({ countInBars }),
+    playForRecording: countInBars => start({ countInBars, skipsLoading: true }),
     playSong: (partIndex = 0) => start({ countInBars: 0, partIndex }),
     setSongLooping: isSongLooping => store.setState({ isSongLooping }),
     stop: transport.stop,
@@ -259,6 +278,8 @@ export function createAudioEngine(
       }
     },
     setMetronomeOn: isMetronomeOn => store.setState({ isMetronomeOn }),
+    setGuideClickOn: isGuideClickOn => store.setState({ isGuideClickOn }),
+    setRepeatingPads: noteRepeat.setPads,
     setKeyboardInstrument: keyboardInstrumentId =>
       store.setState({ keyboardInstrumentId }),
     toggleSolo(kind) {

@@ -10,6 +10,8 @@ import type { SoundSelection } from './soundBank';
 export interface EngineState {
   isEditorOpen: boolean;
   isMetronomeOn: boolean;
+  /** Clicks although the metronome is off, for a take that has nothing to play along to. */
+  isGuideClickOn: boolean;
   isSongLooping: boolean;
   soloedTracks: readonly TrackKind[];
   /** The keyboard's instrument, which stays decoded even without a track. */
@@ -21,6 +23,7 @@ export interface EngineState {
 /** The metronome keeps its state from one beat to the next. */
 export const CLOSED_EDITOR_STATE = {
   isEditorOpen: false,
+  isGuideClickOn: false,
   isSongLooping: false,
   soloedTracks: [],
   keyboardInstrumentId: 'bass',

@@ -53,6 +53,9 @@ export interface PlaybackInputs extends OrderInputs {
 
 export interface PlaybackOptions extends OrderOptions {
   countInBars: number;
+  startDelaySeconds?: number;
+  /** Starts as soon as the pads can sound. Instruments join when they are decoded. */
+  skipsLoading?: boolean;
 }
 
 /** Where a touch falls in what the player hears. */
@@ -63,9 +66,11 @@ export interface TouchPosition {
   absoluteTick: number;
   /** How late the touch was for that grid line. */
   offsetTicks: number;
-  /** The section that plays there; undefined during the count-in and after the song. */
-  sectionId: SectionId | undefined;
-  /** The grid line within that section. */
+}
+
+/** A tick within a section. */
+export interface SectionTick {
+  sectionId: SectionId;
   tick: number;
 }
 
@@ -84,10 +89,16 @@ export interface Playback {
   update(inputs: PlaybackInputs): void;
   /** From the next bar line, plays the song from `partIndex` or, without it, loops the section. */
   switchTo(partIndex: number | undefined): void;
+  /** Applies changed inputs without waiting for the next tick. */
+  schedule(): void;
   /** Schedules ahead, and returns the notes that have just become audible. */
   tick(): NoteEvent[];
   getPosition(): PlaybackPosition;
+  /** The fractional absolute tick that was heard at `touchTimeMs`. */
+  getTouchPosition(touchTimeMs: number): number;
   locateTouch(touchTimeMs: number, gridTicks: number): TouchPosition;
+  /** Undefined during the count-in and after the song. */
+  locateTick(absoluteTick: number): SectionTick | undefined;
   skipOccurrence(sound: Sound, absoluteTick: number): void;
 }
 
@@ -142,7 +153,7 @@ export function createPlayback(
   let inputs = initialInputs;
   let timeline = createTimeline(
     inputs.beat,
-    context.currentTime + START_DELAY_SECONDS,
+    context.currentTime + (options.startDelaySeconds ?? START_DELAY_SECONDS),
     startTick,
   );
   let source: PlaybackSource | undefined;
@@ -151,6 +162,10 @@ export function createPlayback(
   function getHeardTime(wallTimeMs: number): number {
     const delayMs = clock.getTimeMs() - wallTimeMs + getLatencyMs();
     return context.currentTime - delayMs / 1000;
+  }
+
+  function getTouchPosition(touchTimeMs: number): number {
+    return getTickPosition(timeline, getHeardTime(touchTimeMs));
   }
 
   function schedule(): void {
@@ -181,7 +196,7 @@ export function createPlayback(
 
   function getPosition(): PlaybackPosition {
     const wallTimeMs = clock.getTimeMs();
-    const position = getTickPosition(timeline, getHeardTime(wallTimeMs));
+    const position = getTouchPosition(wallTimeMs);
     const absoluteBar = Math.max(0, getAbsoluteBar(position));
     const bar = getPlayedBar(orders.getOrder(), absoluteBar);
     const section = bar && findSection(inputs.beat, bar.sectionId);
@@ -231,22 +246,26 @@ export function createPlayback(
       return scheduler.listNotesBetween(fromSeconds, reportedUntilSeconds);
     },
     getPosition,
+    schedule,
+    getTouchPosition,
     locateTouch(touchTimeMs, gridTicks) {
-      const position = getTickPosition(timeline, getHeardTime(touchTimeMs));
+      const position = getTouchPosition(touchTimeMs);
       const nearestTick = quantizePosition(timeline, position, gridTicks);
       // The last half cell of the count-in belongs to tick 0, whatever the swing.
       const absoluteTick =
         position >= -gridTicks / 2 ? Math.max(0, nearestTick) : nearestTick;
+      const offsetTicks = position - getSwungPosition(timeline, absoluteTick);
+      return { position, absoluteTick, offsetTicks };
+    },
+    locateTick(absoluteTick) {
       const bar = getPlayedBar(orders.getOrder(), getAbsoluteBar(absoluteTick));
-      return {
-        position,
-        absoluteTick,
-        offsetTicks: position - getSwungPosition(timeline, absoluteTick),
-        sectionId: bar?.sectionId,
-        tick:
-          (bar?.barIndex ?? 0) * TICKS_PER_BAR +
-          wrap(absoluteTick, TICKS_PER_BAR),
-      };
+      return (
+        bar && {
+          sectionId: bar.sectionId,
+          tick:
+            bar.barIndex * TICKS_PER_BAR + wrap(absoluteTick, TICKS_PER_BAR),
+        }
+      );
     },
     skipOccurrence(sound, absoluteTick) {
       scheduler.skipOccurrence(sound, absoluteTick, context.currentTime);

@@ -153,7 +153,11 @@ export function createTransport({
       (status === 'failed' && bank === undefined)
     ) {
       stop();
-    } else if (graph && bank && status !== 'loading') {
+    } else if (
+      graph &&
+      bank &&
+      (status !== 'loading' || requestedOptions.skipsLoading)
+    ) {
       playback = createPlayback(
         { graph, clock, seed: createSeed(), getLatencyMs },
         { ...getInputs(), bank },

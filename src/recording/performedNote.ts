@@ -1,32 +1,47 @@
-import { type Beat, getStepCount } from '../core/beat';
-import type { Sound } from '../core/chokes';
-import { clamp } from '../core/math';
-import { putStep } from '../core/stepEdits';
-import { getStepSeconds } from '../core/timeline';
+import {
+  type Beat,
+  findSection,
+  getTickCount,
+  type SectionId,
+} from '../core/beat';
+import { putNote } from '../core/noteEdits';
+import type { Sound } from '../core/sound';
 
-/** A pad hit or a key press during playback, quantized to a step. */
-export interface PerformedNote extends Sound {
-  absoluteStep: number;
-  index: number;
+/** A pad hit or a key press during playback, on the grid. */
+export interface PerformedNote {
+  sound: Sound;
   velocity: number;
-  /** Set when a key is released. */
-  lengthInSteps?: number;
+  absoluteTick: number;
+  /** The section that was playing, and the tick within it. */
+  sectionId: SectionId;
+  tick: number;
+  offsetTicks?: number;
+  /** Set while a key is held, and finally when it is released. */
+  durationTicks?: number;
+  glide?: boolean;
 }
 
-/** Adds `note` as a step. A recorded hit is never a ghost. */
+/** Fits `note` into its section, which may have been shortened since it was played. */
 export function addPerformedNote(beat: Beat, note: PerformedNote): Beat {
-  const { voice, velocity, lengthInSteps } = note;
-  return putStep(beat, note.trackKind, {
-    // The beat may have been shortened since the note was played.
-    index: note.index % getStepCount(beat),
-    voice,
+  const {
+    sound,
+    sectionId,
+    tick,
     velocity,
-    ghost: false,
-    ...(lengthInSteps !== undefined && { lengthInSteps }),
+    offsetTicks,
+    durationTicks,
+    glide,
+  } = note;
+  const section = findSection(beat, sectionId);
+  if (section === undefined) {
+    return beat;
+  }
+  const tickCount = getTickCount(section);
+  return putNote(beat, sectionId, sound, {
+    tick: tick % tickCount,
+    velocity,
+    offsetTicks,
+    durationTicks: durationTicks && Math.min(durationTicks, tickCount),
+    glide,
   });
-}
-
-export function convertHeldTimeToSteps(beat: Beat, heldMs: number): number {
-  const stepCount = Math.round(heldMs / 1000 / getStepSeconds(beat.bpm));
-  return clamp(stepCount, { min: 1, max: getStepCount(beat) });
 }

@@ -2,55 +2,60 @@ import { createStore } from 'zustand/vanilla';
 
 import type { AudioEngine } from '../audio/audioEngine';
 import type { Haptics } from '../audio/audioPlatform';
-import type { LiveNote } from '../audio/liveNotes';
-import { getStepCount } from '../core/beat';
-import type { Sound } from '../core/chokes';
+import type { ProAccess } from '../billing/proAccess';
 import type { Clock } from '../core/clock';
 import { snapToScale } from '../core/pitch';
 import type { ReadonlyStore } from '../core/readonlyStore';
+import type { DrumSound } from '../core/sound';
 import type { DrumVoiceId } from '../core/soundIds';
-import { DEFAULT_STEP_VELOCITY } from '../core/stepEdits';
-import type { BeatEditor } from '../editor/beatEditor';
-import type { CountInBars, Settings } from '../settings/settings';
-import { createCaptureBuffer } from './captureBuffer';
-import { convertHeldTimeToSteps, type PerformedNote } from './performedNote';
-import { createTake, type Take } from './take';
+import { type BeatEditor, getRowGridTicks } from '../editor/beatEditor';
+import type { Settings } from '../settings/settings';
+import { createHeldKeys } from './heldKeys';
+import { createHeldPads } from './heldPads';
+import { createNoteWriter } from './noteWriter';
+import {
+  getDefaultOptions,
+  type RecorderOptions,
+  type RecorderState,
+} from './recorderState';
 
-/** Capture is offered once the player has paused for this many steps. */
-const CAPTURE_PAUSE_STEP_COUNT = 8;
-
-export interface RecorderState {
-  /** True during the count-in too. */
-  isRecording: boolean;
-  isOverdubOn: boolean;
-  /** Starts from the default in Settings each time the editor opens. */
-  countInBars: CountInBars;
-  isCaptureOffered: boolean;
-}
-
-/** Plays pads and keys, and writes them into the beat while recording. */
+/**
+ * Plays pads and keys, and writes them into the beat while recording. Touch
+ * times are `Date.now()` values taken when the finger landed or lifted.
+ */
 export interface Recorder {
   store: ReadonlyStore<RecorderState>;
-  /** Touch times are `Date.now()` values taken when the finger landed or lifted. */
+  /** Plays one hit, also with Repeat on. */
   hitPad(voice: DrumVoiceId, velocity: number, touchTimeMs: number): void;
-  /** Plays the keyboard's instrument in the beat's scale. Releases the pointer's previous key. */
+  /** Plays a hit and, with Repeat on, repeats it until the pointer is released. */
+  pressPad(
+    pointerId: number,
+    voice: DrumVoiceId,
+    velocity: number,
+    touchTimeMs: number,
+  ): void;
+  setPadVelocity(pointerId: number, velocity: number): void;
+  releasePad(pointerId: number, touchTimeMs: number): void;
+  /** Plays the keyboard's instrument in the beat's scale, in place of the pointer's previous key. */
   pressKey(pointerId: number, midiNote: number, touchTimeMs: number): void;
+  /** Like `pressKey`, but keeps notes outside the scale, as a borrowed chord has. */
+  pressChord(
+    pointerId: number,
+    midiNotes: readonly number[],
+    touchTimeMs: number,
+  ): void;
   releaseKey(pointerId: number, touchTimeMs: number): void;
-  releaseAllKeys(): void;
-  /** From stop, plays the count-in first. Ending a take leaves the loop playing. */
+  /** Releases every key and pad. */
+  releaseAll(): void;
+  /**
+   * From stop, plays the count-in first. Ending a take leaves the loop playing,
+   * unless it has not started yet.
+   */
   toggleRecording(): void;
-  setOverdubOn(isOverdubOn: boolean): void;
-  setCountInBars(countInBars: CountInBars): void;
-  /** Adds the last pass that was played without recording, as one undo entry. */
+  setOptions(changes: Partial<RecorderOptions>): void;
+  /** Adds what was played without recording, as one undo entry. The offer stays if that is refused. */
   keepCapture(): void;
   dismissCapture(): void;
-}
-
-interface HeldKey {
-  liveNote: LiveNote;
-  pressTimeMs: number;
-  /** Undefined while the loop is stopped, and once the note's take has ended. */
-  note: PerformedNote | undefined;
 }
 
 interface RecorderDependencies {
@@ -58,173 +63,134 @@ interface RecorderDependencies {
   engine: AudioEngine;
   haptics: Haptics;
   clock: Clock;
+  proAccess: ProAccess;
   settingsStore: ReadonlyStore<Settings>;
 }
 
-export function createRecorder({
-  editor,
-  engine,
-  haptics,
-  clock,
-  settingsStore,
-}: RecorderDependencies): Recorder {
+export function createRecorder(dependencies: RecorderDependencies): Recorder {
+  const { editor, engine, haptics, clock, settingsStore } = dependencies;
   const store = createStore<RecorderState>(() => ({
+    ...getDefaultOptions(settingsStore.getState()),
     isRecording: false,
-    isOverdubOn: true,
-    countInBars: settingsStore.getState().countInBars,
+    capturedTracks: [],
     isCaptureOffered: false,
   }));
-  const capture = createCaptureBuffer();
-  const heldKeys = new Map<number, HeldKey>();
-  let take: Take | undefined;
-  /** Without overdub, the take ends one loop length after this absolute step. */
-  let takeStartPosition = 0;
+  const writer = createNoteWriter({
+    ...dependencies,
+    store,
+    beforeTakeEnd: () => keys.writeDurations(clock.getTimeMs()),
+  });
+  const keys = createHeldKeys({ editor, engine, writer });
+  const pads = createHeldPads({
+    editor,
+    engine,
+    writer,
+    getIntervalTicks: () => store.getState().repeatIntervalTicks,
+  });
 
-  function setCaptureOffered(isCaptureOffered: boolean): void {
-    if (store.getState().isCaptureOffered !== isCaptureOffered) {
-      store.setState({ isCaptureOffered });
+  function playPad(voice: DrumVoiceId, velocity: number): DrumSound {
+    const sound: DrumSound = { trackKind: 'drums', voice };
+    engine.playNote(sound, velocity);
+    if (settingsStore.getState().haptics) {
+      haptics.triggerLightImpact();
     }
+    return sound;
   }
 
-  function dismissCapture(): void {
-    capture.clear();
-    setCaptureOffered(false);
-  }
-
-  function finishNote(heldKey: HeldKey, releaseTimeMs: number): void {
-    const { note, pressTimeMs } = heldKey;
-    if (note !== undefined) {
-      const heldMs = releaseTimeMs - pressTimeMs;
-      note.lengthInSteps = convertHeldTimeToSteps(editor.getBeat(), heldMs);
-      take?.updateNoteLength(note);
-      heldKey.note = undefined;
-    }
-  }
-
-  function endTake(): void {
-    heldKeys.forEach(heldKey => finishNote(heldKey, clock.getTimeMs()));
-    if (take !== undefined) {
-      take = undefined;
-      store.setState({ isRecording: false });
-    }
-  }
-
-  function markTakeStart(): void {
-    const touch = engine.transport
-      .getPlayback()
-      ?.locateTouch(clock.getTimeMs());
-    takeStartPosition = Math.max(0, touch?.position ?? 0);
-  }
-
-  /** Records or buffers a live note that has already started. */
-  function registerNote(
-    sound: Sound,
+  function hitPad(
+    voice: DrumVoiceId,
     velocity: number,
     touchTimeMs: number,
-  ): PerformedNote | undefined {
-    const playback = engine.transport.getPlayback();
-    if (playback === undefined) {
-      return undefined;
+  ): void {
+    const sound = playPad(voice, velocity);
+    const gridTicks = getRowGridTicks(editor.store.getState(), sound);
+    const touch = engine.transport
+      .getPlayback()
+      ?.locateTouch(touchTimeMs, gridTicks);
+    if (touch !== undefined) {
+      const { absoluteTick, offsetTicks } = touch;
+      writer.writeNote({ sound, velocity, absoluteTick, offsetTicks });
     }
-    const { absoluteStep, index } = playback.locateTouch(touchTimeMs);
-    if (absoluteStep < 0) {
-      return undefined;
-    }
-    const note = { ...sound, absoluteStep, index, velocity };
-    if (take === undefined) {
-      capture.add(note, getStepCount(editor.getBeat()));
-      setCaptureOffered(false);
-    } else if (take.addNote(note, store.getState().isOverdubOn)) {
-      playback.skipOccurrence(sound, absoluteStep);
+  }
+
+  function releaseAll(): void {
+    keys.releaseAll(clock.getTimeMs());
+    pads.releaseAll();
+  }
+
+  function toggleRecording(): void {
+    const { isRecording, countInBars } = store.getState();
+    if (!isRecording) {
+      writer.startTake();
+      engine.playForRecording(countInBars);
+    } else if (engine.transport.store.getState().status === 'playing') {
+      writer.endTake();
     } else {
-      endTake();
-    }
-    return note;
-  }
-
-  function releaseKey(pointerId: number, touchTimeMs: number): void {
-    const heldKey = heldKeys.get(pointerId);
-    if (heldKey !== undefined) {
-      heldKeys.delete(pointerId);
-      heldKey.liveNote.release();
-      finishNote(heldKey, touchTimeMs);
+      engine.stop();
     }
   }
 
-  function releaseAllKeys(): void {
-    heldKeys.forEach((_, pointerId) =>
-      releaseKey(pointerId, clock.getTimeMs()),
-    );
-  }
-
-  engine.transport.subscribeToTicks(({ position }) => {
-    const takeEndPosition = takeStartPosition + getStepCount(editor.getBeat());
-    if (take && !store.getState().isOverdubOn && position >= takeEndPosition) {
-      endTake();
+  store.subscribe((state, previous) => {
+    if (state.isOverdubOn !== previous.isOverdubOn) {
+      writer.restartTakeLoop();
     }
-    const pauseStepCount = position - (capture.getLastStep() ?? Infinity);
-    if (pauseStepCount >= CAPTURE_PAUSE_STEP_COUNT && heldKeys.size === 0) {
-      setCaptureOffered(true);
+    if (state.isRepeatOn !== previous.isRepeatOn) {
+      pads.releaseAll();
+    } else if (state.repeatIntervalTicks !== previous.repeatIntervalTicks) {
+      pads.refreshInterval();
     }
   });
-  engine.transport.store.subscribe(({ status }) => {
-    if (status === 'starting') {
-      dismissCapture();
-    } else if (status === 'stopped') {
-      releaseAllKeys();
-      endTake();
-      setCaptureOffered(capture.getLastStep() !== undefined);
+  engine.transport.subscribeToTicks(({ position }) => {
+    keys.advance(position);
+    pads.advance(position);
+    writer.advance(position, keys.isAnyHeld());
+  });
+  engine.transport.store.subscribe(({ status, partIndex }, previous) => {
+    if (status === 'stopped') {
+      releaseAll();
+      writer.endPlayback();
+    } else if (partIndex !== undefined && previous.partIndex === undefined) {
+      // The song has replaced the loop that was being recorded.
+      writer.endTake();
+    }
+  });
+  engine.outputStore.subscribe(({ status }, previous) => {
+    if (status === 'suspended' && previous.status !== 'suspended') {
+      releaseAll();
     }
   });
   engine.store.subscribe(({ isEditorOpen }, previous) => {
     if (isEditorOpen !== previous.isEditorOpen) {
-      dismissCapture();
-      store.setState({ countInBars: settingsStore.getState().countInBars });
+      releaseAll();
+      writer.dismissCapture();
+      store.setState(getDefaultOptions(settingsStore.getState()));
     }
   });
 
   return {
     store,
-    hitPad(voice, velocity, touchTimeMs) {
-      const sound: Sound = { trackKind: 'drums', voice };
-      engine.playNote(sound, velocity);
-      if (settingsStore.getState().haptics) {
-        haptics.triggerLightImpact();
+    hitPad,
+    pressPad(pointerId, voice, velocity, touchTimeMs) {
+      if (store.getState().isRepeatOn) {
+        playPad(voice, velocity);
+        pads.press(pointerId, voice, velocity, touchTimeMs);
+      } else {
+        hitPad(voice, velocity, touchTimeMs);
       }
-      registerNote(sound, velocity, touchTimeMs);
     },
+    setPadVelocity: pads.setVelocity,
+    releasePad: pads.release,
     pressKey(pointerId, midiNote, touchTimeMs) {
-      const sound: Sound = {
-        trackKind: engine.store.getState().keyboardInstrumentId,
-        voice: String(snapToScale(midiNote, editor.getBeat().scaleLock)),
-      };
-      const liveNote = engine.playNote(sound, DEFAULT_STEP_VELOCITY);
-      releaseKey(pointerId, touchTimeMs);
-      const note = registerNote(sound, DEFAULT_STEP_VELOCITY, touchTimeMs);
-      heldKeys.set(pointerId, { liveNote, pressTimeMs: touchTimeMs, note });
+      const pitch = snapToScale(midiNote, editor.getBeat().scaleLock);
+      keys.setPitches(pointerId, [pitch], touchTimeMs);
     },
-    releaseKey,
-    releaseAllKeys,
-    toggleRecording() {
-      const wasRecording = take !== undefined;
-      endTake();
-      if (!wasRecording) {
-        dismissCapture();
-        take = createTake(editor);
-        markTakeStart();
-        store.setState({ isRecording: true });
-        engine.play(store.getState().countInBars);
-      }
-    },
-    setOverdubOn(isOverdubOn) {
-      markTakeStart();
-      store.setState({ isOverdubOn });
-    },
-    setCountInBars: countInBars => store.setState({ countInBars }),
-    keepCapture() {
-      editor.apply(capture.createEdit());
-      dismissCapture();
-    },
-    dismissCapture,
+    pressChord: keys.setPitches,
+    releaseKey: (pointerId, touchTimeMs) =>
+      keys.setPitches(pointerId, [], touchTimeMs),
+    releaseAll,
+    toggleRecording,
+    setOptions: changes => store.setState(changes),
+    keepCapture: writer.keepCapture,
+    dismissCapture: writer.dismissCapture,
   };
 }

@@ -49,7 +49,7 @@ function isPaywallRequested(app: TestEditor): boolean {
 }
 
 function startRecording({ recorder, advanceTo }: TestEditor) {
-  recorder.setCountInBars(0);
+  recorder.setOptions({ countInBars: 0 });
   recorder.toggleRecording();
   advanceTo(220);
 }
@@ -105,7 +105,7 @@ it.each<[string, (app: TestEditor) => void]>([
   [
     'recording a pad without overdub',
     app => {
-      app.recorder.setOverdubOn(false);
+      app.recorder.setOptions({ isOverdubOn: false });
       startRecording(app);
       app.recorder.hitPad('clap', 100, app.clock.getTimeMs());
     },

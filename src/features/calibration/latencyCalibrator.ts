@@ -9,29 +9,32 @@ import {
   type LatencyEstimate,
   PULSE_BPM,
 } from '../../core/latencyEstimate';
+import type { DrumNote } from '../../core/notes';
 import type { ReadonlyStore } from '../../core/readonlyStore';
-import { getStepSeconds } from '../../core/timeline';
+import {
+  convertTicksToSeconds,
+  QUARTER_NOTES_PER_BAR,
+  TICKS_PER_QUARTER_NOTE,
+} from '../../core/ticks';
 import type { SettingsService } from '../../settings/settingsService';
 
 /** 34 seconds. */
 const PULSE_BAR_COUNT = 7;
-const PULSE_STEP_MS = getStepSeconds(PULSE_BPM) * 1000;
+
+const PULSE_NOTES = Array.from(
+  { length: QUARTER_NOTES_PER_BAR },
+  (_, index): DrumNote => ({
+    tick: index * TICKS_PER_QUARTER_NOTE,
+    voice: 'rim',
+    velocity: 127,
+  }),
+);
 
 const PULSE_BEAT: Beat = {
   ...createBeat({ id: 'pulse', name: 'Pulse', createdAt: '' }),
   bpm: PULSE_BPM,
-  tracks: [
-    {
-      ...createTrack('drums'),
-      volume: 100,
-      steps: [0, 4, 8, 12].map(index => ({
-        index,
-        voice: 'rim',
-        velocity: 127,
-        ghost: false,
-      })),
-    },
-  ],
+  tracks: [{ ...createTrack('drums'), volume: 100 }],
+  sections: [{ id: 'A', bars: 1, notes: { drums: PULSE_NOTES } }],
 };
 
 export type CalibrationStatus =
@@ -113,12 +116,16 @@ export function createLatencyCalibrator({
       engine.startPreview(PULSE_BEAT, PULSE_BAR_COUNT);
     },
     addTap(touchTimeMs) {
-      const touch = engine.transport.getPlayback()?.locateTouch(touchTimeMs);
-      if (store.getState().status !== 'measuring' || touch === undefined) {
+      const position = engine.transport
+        .getPlayback()
+        ?.getTouchPosition(touchTimeMs);
+      if (store.getState().status !== 'measuring' || position === undefined) {
         return;
       }
       // `position` already allows for the latency in force, which is added back.
-      const elapsedMs = touch.position * PULSE_STEP_MS + engine.getLatencyMs();
+      const elapsedMs =
+        convertTicksToSeconds(position, PULSE_BPM) * 1000 +
+        engine.getLatencyMs();
       const offsetsMs = [
         ...store.getState().offsetsMs,
         getTapOffsetMs(elapsedMs),

@@ -28,7 +28,7 @@ export function RecordingOptions() {
       <Checkbox
         label="Overdub"
         isChecked={isOverdubOn}
-        onChange={recorder.setOverdubOn}
+        onChange={isChecked => recorder.setOptions({ isOverdubOn: isChecked })}
         style={styles.overdub}
         size={EDITOR_TOUCH_TARGET}
       />
@@ -41,7 +41,9 @@ export function RecordingOptions() {
       />
       <Touchable
         aria-label={`Count-in, ${COUNT_IN_NAMES[countInBars]}`}
-        onPress={() => recorder.setCountInBars(NEXT_COUNT_IN_BARS[countInBars])}
+        onPress={() =>
+          recorder.setOptions({ countInBars: NEXT_COUNT_IN_BARS[countInBars] })
+        }
         style={styles.countInButton}
       >
         <View style={[styles.countInText, { borderColor: colors.border }]}>

@@ -19,7 +19,7 @@ export type TouchedKeys = Record<number, PlayableKey | null>;
 export function useKeyTouches(keys: readonly PlayableKey[]) {
   const { engine, recorder } = useApplication();
   const navigation = useNavigation();
-  const { releaseKey, releaseAllKeys } = recorder;
+  const { releaseKey } = recorder;
   const touchedKeys = useSharedValue<TouchedKeys>({});
 
   // A press queued on the UI thread can arrive after the keyboard has been
@@ -35,8 +35,8 @@ export function useKeyTouches(keys: readonly PlayableKey[]) {
   // A finger that stays down afterwards is ignored until it lifts.
   const releaseAll = useCallback(() => {
     touchedKeys.set({});
-    releaseAllKeys();
-  }, [touchedKeys, releaseAllKeys]);
+    recorder.releaseAll();
+  }, [touchedKeys, recorder]);
 
   // `keys` changes with the octave, the scale and the keyboard's size.
   useEffect(() => releaseAll, [keys, releaseAll]);

@@ -7,28 +7,28 @@ import {
   startRecording,
 } from './recordingSupport';
 
-const isOffered = studio => studio.recorder.store.getState().isCaptureOffered;
+const isOffered = app => app.recorder.store.getState().isCaptureOffered;
 
 async function playAlong(hitTimesMs) {
-  const studio = await openTestEditor();
-  studio.engine.play();
-  hitTimesMs.forEach(timeMs => hitPadAt(studio, timeMs, 'kick'));
-  return studio;
+  const app = await openTestEditor();
+  app.engine.play();
+  hitTimesMs.forEach(timeMs => hitPadAt(app, timeMs, 'kick'));
+  return app;
 }
 
 describe('the offer', () => {
   it('appears after a pause of half a bar', async () => {
-    const studio = await playAlong([0, 500]);
-    studio.advanceTo(1450);
-    expect(isOffered(studio)).toBe(false);
-    studio.advanceTo(1550);
-    expect(isOffered(studio)).toBe(true);
+    const app = await playAlong([0, 500]);
+    app.advanceTo(1450);
+    expect(isOffered(app)).toBe(false);
+    app.advanceTo(1550);
+    expect(isOffered(app)).toBe(true);
   });
 
   it('appears at Stop', async () => {
-    const studio = await playAlong([0, 500]);
-    studio.engine.stop();
-    expect(isOffered(studio)).toBe(true);
+    const app = await playAlong([0, 500]);
+    app.engine.stop();
+    expect(isOffered(app)).toBe(true);
   });
 
   it('disappears when playing continues', async () => {
@@ -36,54 +36,54 @@ describe('the offer', () => {
   });
 
   it('does not appear for a single tap', async () => {
-    const studio = await playAlong([500]);
-    studio.advanceTo(4000);
-    expect(isOffered(studio)).toBe(false);
+    const app = await playAlong([500]);
+    app.advanceTo(4000);
+    expect(isOffered(app)).toBe(false);
   });
 
   it('does not appear for recorded hits', async () => {
-    const studio = await startRecording();
-    [0, 500].forEach(timeMs => hitPadAt(studio, timeMs, 'kick'));
-    studio.engine.stop();
-    expect(isOffered(studio)).toBe(false);
+    const app = await startRecording();
+    [0, 500].forEach(timeMs => hitPadAt(app, timeMs, 'kick'));
+    app.engine.stop();
+    expect(isOffered(app)).toBe(false);
   });
 
   it('does not carry over to the next beat', async () => {
-    const studio = await playAlong([0, 500]);
-    studio.engine.closeEditor();
-    expect(isOffered(studio)).toBe(false);
+    const app = await playAlong([0, 500]);
+    app.engine.closeEditor();
+    expect(isOffered(app)).toBe(false);
   });
 });
 
 describe('keeping it', () => {
   it('adds only the last loop length that was played', async () => {
-    const studio = await playAlong([250, 750, 2000, 2500, 3000]);
-    studio.recorder.keepCapture();
-    expect(listSteps(studio).map(step => step.index)).toEqual([0, 4, 8]);
+    const app = await playAlong([250, 750, 2000, 2500, 3000]);
+    app.recorder.keepCapture();
+    expect(listSteps(app).map(step => step.index)).toEqual([0, 4, 8]);
   });
 
   it('adds keys with their held length', async () => {
-    const studio = await playAlong([0]);
-    pressKeyAt(studio, 500, 43);
-    releaseKeyAt(studio, 1000, 43);
-    studio.recorder.keepCapture();
-    expect(listSteps(studio, 'bass')).toMatchObject([
+    const app = await playAlong([0]);
+    pressKeyAt(app, 500, 43);
+    releaseKeyAt(app, 1000, 43);
+    app.recorder.keepCapture();
+    expect(listSteps(app, 'bass')).toMatchObject([
       { index: 4, lengthInSteps: 4 },
     ]);
   });
 
   it('plays the kept hits from the next pass', async () => {
-    const studio = await playAlong([0, 500]);
-    studio.advanceTo(1600);
-    studio.recorder.keepCapture();
-    studio.advanceTo(2600);
-    expect(studio.listStartTimesMs()).toEqual([0, 500, 2000, 2500]);
+    const app = await playAlong([0, 500]);
+    app.advanceTo(1600);
+    app.recorder.keepCapture();
+    app.advanceTo(2600);
+    expect(app.listStartTimesMs()).toEqual([0, 500, 2000, 2500]);
   });
 
   it('is one undo entry', async () => {
-    const studio = await playAlong([0, 500, 1000]);
-    studio.recorder.keepCapture();
-    studio.editor.undo();
-    expect(listSteps(studio)).toEqual([]);
+    const app = await playAlong([0, 500, 1000]);
+    app.recorder.keepCapture();
+    app.editor.undo();
+    expect(listSteps(app)).toEqual([]);
   });
 });

@@ -1,33 +1,32 @@
+import { listTestSteps } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
-import { findTrack } from '../../core/beat';
 
 export async function startRecording({
   countInBars = 0,
   isOverdubOn = true,
   ...options
 } = {}) {
-  const studio = await openTestEditor(options);
-  studio.recorder.setCountInBars(countInBars);
-  studio.recorder.setOverdubOn(isOverdubOn);
-  studio.recorder.toggleRecording();
-  return studio;
+  const app = await openTestEditor(options);
+  app.recorder.setOptions({ countInBars, isOverdubOn });
+  app.recorder.toggleRecording();
+  return app;
 }
 
-export function hitPadAt(studio, timeMs, voice, velocity = 100) {
-  studio.advanceTo(timeMs);
-  studio.recorder.hitPad(voice, velocity, studio.clock.getTimeMs());
+export function hitPadAt(app, timeMs, voice, velocity = 100) {
+  app.advanceTo(timeMs);
+  app.recorder.hitPad(voice, velocity, app.clock.getTimeMs());
 }
 
-export function pressKeyAt(studio, timeMs, midiNote, pointerId = midiNote) {
-  studio.advanceTo(timeMs);
-  studio.recorder.pressKey(pointerId, midiNote, studio.clock.getTimeMs());
+export function pressKeyAt(app, timeMs, midiNote, pointerId = midiNote) {
+  app.advanceTo(timeMs);
+  app.recorder.pressKey(pointerId, midiNote, app.clock.getTimeMs());
 }
 
-export function releaseKeyAt(studio, timeMs, pointerId) {
-  studio.advanceTo(timeMs);
-  studio.recorder.releaseKey(pointerId, studio.clock.getTimeMs());
+export function releaseKeyAt(app, timeMs, pointerId) {
+  app.advanceTo(timeMs);
+  app.recorder.releaseKey(pointerId, app.clock.getTimeMs());
 }
 
-export function listSteps(studio, trackKind = 'drums') {
-  return findTrack(studio.editor.getBeat(), trackKind)?.steps;
+export function listSteps(app, trackKind = 'drums') {
+  return listTestSteps(app.editor.getBeat(), trackKind);
 }

@@ -64,7 +64,7 @@ describe('the latency calibrator', () => {
     app.calibrator.setLatency(0);
     async function recordOnHeardStep4(voice: 'kick' | 'snare') {
       app.engine.openEditor();
-      app.recorder.setCountInBars(0);
+      app.recorder.setOptions({ countInBars: 0 });
       app.recorder.toggleRecording();
       await app.waitUntilIdle();
       app.advanceTo(500 + 200);

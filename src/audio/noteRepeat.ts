@@ -1,0 +1,177 @@
+import { type Beat, getNotes, getTickCount, type Section } from '../core/beat';
+import type { CancelTimer, Clock } from '../core/clock';
+import type { DrumNote } from '../core/notes';
+import type { DrumVoiceId } from '../core/soundIds';
+import type { AudioOutput } from './audioOutput';
+import {
+  createPlayback,
+  type Playback,
+  type PlaybackInputs,
+  TICK_INTERVAL_MS,
+} from './playback';
+import type { SoundBank } from './soundBank';
+import type { SoundLoader } from './soundLoader';
+import type { Transport } from './transport';
+
+export interface RepeatingPad {
+  voice: DrumVoiceId;
+  velocity: number;
+}
+
+/** A touch that has already played one hit of a repeating pad. */
+export interface PadPress {
+  voice: DrumVoiceId;
+  touchTimeMs: number;
+}
+
+/**
+ * Repeats are notes that playback sees on top of the beat, so they are
+ * scheduled ahead, choked and cancelled like any other. While the transport is
+ * stopped, they play in a loop of their own that starts at the first press.
+ */
+export interface NoteRepeat {
+  /** The repeat nearest to `press` is left out. */
+  setPads(
+    pads: readonly RepeatingPad[],
+    intervalTicks: number,
+    press?: PadPress,
+  ): void;
+  /** `beat` with the repeats in every section. */
+  addRepeatNotes(beat: Beat): Beat;
+}
+
+interface NoteRepeatDependencies {
+  output: AudioOutput;
+  sounds: SoundLoader;
+  transport: Transport;
+  clock: Clock;
+  getBeat(): Beat;
+}
+
+/** A repeat replaces the section's own note of that drum on its tick. */
+function fillSection(
+  section: Section,
+  pads: readonly RepeatingPad[],
+  intervalTicks: number,
+): Section {
+  const velocities = new Map(pads.map(pad => [pad.voice, pad.velocity]));
+  const drums: DrumNote[] = getNotes(section, 'drums').filter(
+    note => note.tick % intervalTicks !== 0 || !velocities.has(note.voice),
+  );
+  velocities.forEach((velocity, voice) => {
+    for (let tick = 0; tick < getTickCount(section); tick += intervalTicks) {
+      drums.push({ tick, voice, velocity });
+    }
+  });
+  return { ...section, notes: { ...section.notes, drums } };
+}
+
+export function createNoteRepeat({
+  output,
+  sounds,
+  transport,
+  clock,
+  getBeat,
+}: NoteRepeatDependencies): NoteRepeat {
+  let repeat = { pads: [] as readonly RepeatingPad[], intervalTicks: Infinity };
+  let ownLoop: Playback | undefined;
+  let cancelTick: CancelTimer | undefined;
+
+  function addRepeatNotes(beat: Beat, { pads, intervalTicks } = repeat): Beat {
+    if (pads.length === 0) {
+      return beat;
+    }
+    const sections = beat.sections.map(section =>
+      fillSection(section, pads, intervalTicks),
+    );
+    return { ...beat, sections: sections as Beat['sections'] };
+  }
+
+  function createOwnInputs(
+    bank: SoundBank,
+    pads: readonly RepeatingPad[],
+  ): PlaybackInputs {
+    const emptyBeat: Beat = {
+      ...getBeat(),
+      sections: [{ id: 'A', bars: 1, notes: {} }],
+      arrangement: undefined,
+    };
+    const beat = addRepeatNotes(emptyBeat, { ...repeat, pads });
+    return {
+      beat,
+      bank,
+      sectionId: 'A',
+      isMetronomeOn: false,
+      isSongLooping: false,
+    };
+  }
+
+  /** Starts, continues or ends the own loop. Its last tick cancels the pending repeats. */
+  function updateOwnLoop(press?: PadPress): void {
+    cancelTick?.();
+    const graph = output.getRunningGraph();
+    const { bank } = sounds.store.getState();
+    const pads =
+      transport.store.getState().status === 'stopped' ? repeat.pads : [];
+    if (graph && bank && (ownLoop || pads.length > 0)) {
+      const inputs = createOwnInputs(bank, pads);
+      ownLoop ??= createPlayback(
+        { graph, clock, seed: 0, getLatencyMs: () => 0 },
+        inputs,
+        {
+          countInBars: 0,
+          startDelaySeconds: 0,
+        },
+      );
+      ownLoop.update(inputs);
+      skipPressedRepeat(ownLoop, press);
+      ownLoop.tick();
+    }
+    if (graph && bank && pads.length > 0) {
+      cancelTick = clock.setTimer(updateOwnLoop, TICK_INTERVAL_MS);
+    } else {
+      ownLoop = undefined;
+    }
+  }
+
+  function skipPressedRepeat(
+    playback: Playback,
+    press: PadPress | undefined,
+  ): void {
+    if (press !== undefined) {
+      const { absoluteTick } = playback.locateTouch(
+        press.touchTimeMs,
+        repeat.intervalTicks,
+      );
+      // A touch that was delivered late lies before the start of the own loop.
+      playback.skipOccurrence(
+        { trackKind: 'drums', voice: press.voice },
+        playback === ownLoop ? Math.max(0, absoluteTick) : absoluteTick,
+      );
+    }
+  }
+
+  transport.store.subscribe(({ status }) => {
+    if (status === 'starting') {
+      updateOwnLoop();
+    }
+  });
+
+  return {
+    addRepeatNotes,
+    setPads(pads, intervalTicks, press) {
+      repeat = { pads, intervalTicks };
+      const playback = transport.getPlayback();
+      if (playback !== undefined) {
+        transport.refreshInputs();
+        skipPressedRepeat(playback, press);
+        playback.schedule();
+      } else if (press !== undefined) {
+        // After an interruption, the press first has to resume the context.
+        output.run(() => updateOwnLoop(press));
+      } else {
+        updateOwnLoop();
+      }
+    },
+  };
+}
