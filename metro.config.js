@@ -1,3 +1,7 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(config, {
+  resolver: { assetExts: [...config.resolver.assetExts, 'flac'] },
+});

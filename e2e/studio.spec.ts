@@ -91,7 +91,7 @@ test('a jam is kept, overdubbed with bass, saved, and plays again after a restar
   await page.getByTestId('beat-row').filter({ hasText: 'First jam' }).tap();
   await expect(page.getByTestId('editor-status')).toHaveText('Saved');
   await getButton(page, 'Play').tap();
-  for (const filePattern of [/kick/, /clap/, /bass/]) {
+  for (const filePattern of [/kick/, /clap/, /finger/]) {
     await expect.poll(() => readLoopIntervals(page, filePattern)).toContain(1);
   }
 });

@@ -34,6 +34,6 @@ export function findMissingSamples(
 ): string[] {
   const bundledHashes = new Set(listFiles(assetsDirectory).map(hashFile));
   return listFiles(soundsDirectory).filter(
-    file => file.endsWith('.wav') && !bundledHashes.has(hashFile(file)),
+    file => /\.(wav|flac)$/.test(file) && !bundledHashes.has(hashFile(file)),
   );
 }

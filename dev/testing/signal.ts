@@ -53,3 +53,31 @@ export function findOnsetsMs(samples: Float32Array): number[] {
   });
   return onsetsMs;
 }
+
+export function measureRmsDb(
+  samples: Float32Array,
+  fromSeconds: number,
+  toSeconds: number,
+): number {
+  const slice = sliceSeconds(samples, fromSeconds, toSeconds);
+  const energy = slice.reduce((sum, sample) => sum + sample ** 2, 0);
+  return 10 * Math.log10(energy / slice.length);
+}
+
+/** The MIDI note from `minNote` to `maxNote` at whose period the samples best repeat. */
+export function findMidiNote(
+  samples: Float32Array,
+  fromSeconds: number,
+  toSeconds: number,
+  minNote: number,
+  maxNote: number,
+): number {
+  const slice = sliceSeconds(samples, fromSeconds, toSeconds);
+  const errors = Array.from({ length: maxNote - minNote + 1 }, (_, index) => {
+    const pitchHz = 440 * 2 ** ((minNote + index - 69) / 12);
+    const shifted = slice.subarray(Math.round(SAMPLE_RATE / pitchHz));
+    const error = shifted.reduce((sum, sample, frame) => sum + (sample - slice[frame]!) ** 2, 0);
+    return error / shifted.length;
+  });
+  return minNote + errors.indexOf(Math.min(...errors));
+}

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -20,6 +21,13 @@ const PEAK_COUNT = 24;
 /** A sample of this length fills its pad's waveform exactly. */
 const WAVEFORM_REFERENCE_MS = 300;
 
+/** `-bitexact` leaves the encoder's version out of the file. */
+function writeFlac(file: string, wave: Uint8Array): void {
+  const options = '-y -v error -i - -bitexact -compression_level 8'.split(' ');
+  execFileSync('ffmpeg', [...options, file], { input: wave });
+}
+
+/** The extension of `sampleFile` selects WAV or FLAC. */
 export async function writeSample(
   sampleFile: string,
   signal: Signal,
@@ -31,7 +39,11 @@ export async function writeSample(
   wave.fromScratch(1, SAMPLE_RATE, '16', frames);
   const file = path.join(SAMPLE_DIRECTORY, sampleFile);
   await mkdir(path.dirname(file), { recursive: true });
-  await writeFile(file, wave.toBuffer());
+  if (path.extname(file) === '.flac') {
+    writeFlac(file, wave.toBuffer());
+  } else {
+    await writeFile(file, wave.toBuffer());
+  }
 }
 
 /**

@@ -1,11 +1,11 @@
 import { parseArgs } from 'node:util';
 
-import type { KitId } from '../../src/core/soundIds';
+import type { KitId, PresetId } from '../../src/core/soundIds';
 import {
-  type Instrument,
-  INSTRUMENTS,
   type Kit,
   KITS,
+  type Preset,
+  PRESETS,
 } from '../../src/sounds/catalog';
 import {
   computeWaveformPeaks,
@@ -13,13 +13,15 @@ import {
   writeSampleAssets,
   writeWaveformPeaks,
 } from './generatedFiles';
-import { masterSample } from './mastering';
+import { masterNote, masterSample } from './mastering';
+import { BASS_RECIPES } from './recipes/bass';
 import { CORE_RECIPES } from './recipes/core';
 import { ELECTRO_808_RECIPES } from './recipes/electro808';
-import { INSTRUMENT_RECIPES } from './recipes/instruments';
-import { INSTRUMENT_LOUDNESS_DB, VOICE_LOUDNESS_DB } from './recipes/levels';
+import { EPIANO_RECIPES } from './recipes/epiano';
+import { PRESET_LOUDNESS_DB, VOICE_LOUDNESS_DB } from './recipes/levels';
 import { LOFI_RECIPES } from './recipes/lofi';
-import type { KitRecipes } from './recipes/recipe';
+import type { KitRecipes, PresetRecipe } from './recipes/recipe';
+import { SYNTH_RECIPES } from './recipes/synth';
 import { TRAP_RECIPES } from './recipes/trap';
 import {
   openRecordings,
@@ -36,6 +38,12 @@ const KIT_RECIPES: Record<KitId, KitRecipes> = {
   electro808: ELECTRO_808_RECIPES,
   lofi: LOFI_RECIPES,
   trap: TRAP_RECIPES,
+};
+
+const PRESET_RECIPES: Record<PresetId, PresetRecipe> = {
+  ...BASS_RECIPES,
+  ...SYNTH_RECIPES,
+  ...EPIANO_RECIPES,
 };
 
 function parseRecordingPaths(): RecordingPaths {
@@ -72,13 +80,14 @@ async function buildKit(recordings: Recordings, kit: Kit) {
   return peaks;
 }
 
-async function buildInstrument(
+async function buildPreset(
   recordings: Recordings,
-  { id, sampleMap }: Instrument,
+  { id, loop, sampleMap }: Preset,
 ) {
+  const { createNote, maxLoopLengthMs } = PRESET_RECIPES[id];
   for (const { rootNote, sampleFile } of sampleMap) {
-    const signal = await INSTRUMENT_RECIPES[id](recordings, rootNote);
-    const sample = masterSample(signal, INSTRUMENT_LOUDNESS_DB[id]);
+    const signal = await createNote(recordings, rootNote);
+    const sample = masterNote(signal, PRESET_LOUDNESS_DB[id], loop, maxLoopLengthMs);
     await writeSample(sampleFile, sample);
   }
 }
@@ -90,9 +99,9 @@ async function buildSounds(): Promise<void> {
     console.log(`Building ${kit.name}`);
     peaks[kit.id] = await buildKit(recordings, kit);
   }
-  for (const instrument of Object.values(INSTRUMENTS)) {
-    console.log(`Building ${instrument.name}`);
-    await buildInstrument(recordings, instrument);
+  for (const preset of Object.values(PRESETS)) {
+    console.log(`Building ${preset.name}`);
+    await buildPreset(recordings, preset);
   }
   await writeWaveformPeaks(peaks);
   await writeSampleAssets(listSampleFiles());

@@ -1,9 +1,12 @@
 import { clipSoftly } from '../../src/core/gain';
+import type { SustainLoop } from '../../src/sounds/catalog';
 import { createHighPass } from './dsp/filters';
+import { createLoop } from './dsp/loop';
 import { measureHitLoudness } from './dsp/loudness';
 import {
   chainEffects,
   convertDbToGain,
+  convertFramesToMs,
   convertMsToFrames,
   getHannGain,
   getMean,
@@ -24,26 +27,33 @@ const CLIPPER_CEILING = convertDbToGain(-1);
 /** Clipping lowers the loudness, so the gain is found by iteration. */
 const GAIN_ITERATION_COUNT = 6;
 
-function trimSilence(signal: Signal): Signal {
-  const peak = getPeak(signal);
-  const onsetThreshold = peak * convertDbToGain(ONSET_THRESHOLD_DB);
-  const tailThreshold = peak * convertDbToGain(TAIL_THRESHOLD_DB);
-  const onset = signal.findIndex(value => Math.abs(value) > onsetThreshold);
-  const end = signal.findLastIndex(value => Math.abs(value) > tailThreshold);
-  return signal.slice(Math.max(0, onset - convertMsToFrames(FADE_IN_MS)), end);
+function trimStart(signal: Signal): Signal {
+  const threshold = getPeak(signal) * convertDbToGain(ONSET_THRESHOLD_DB);
+  const onset = signal.findIndex(value => Math.abs(value) > threshold);
+  return signal.slice(Math.max(0, onset - convertMsToFrames(FADE_IN_MS)));
 }
 
-function fadeEnds(signal: Signal): Signal {
-  const fadeInFrameCount = convertMsToFrames(FADE_IN_MS);
-  const fadeOutFrameCount = signal.length * FADE_OUT_RATIO;
-  return signal.map((value, index) => {
-    const progress = Math.min(
-      1,
-      index / fadeInFrameCount,
-      (signal.length - 1 - index) / fadeOutFrameCount,
-    );
-    return value * Math.sin((progress * Math.PI) / 2) ** 2;
-  });
+function trimEnd(signal: Signal): Signal {
+  const threshold = getPeak(signal) * convertDbToGain(TAIL_THRESHOLD_DB);
+  const end = signal.findLastIndex(value => Math.abs(value) > threshold);
+  return signal.slice(0, end);
+}
+
+function getFadeGain(progress: number): number {
+  return Math.sin((Math.min(1, progress) * Math.PI) / 2) ** 2;
+}
+
+function fadeIn(signal: Signal): Signal {
+  const frameCount = convertMsToFrames(FADE_IN_MS);
+  return signal.map((value, index) => value * getFadeGain(index / frameCount));
+}
+
+function fadeOut(signal: Signal): Signal {
+  const frameCount = signal.length * FADE_OUT_RATIO;
+  return signal.map(
+    (value, index) =>
+      value * getFadeGain((signal.length - 1 - index) / frameCount),
+  );
 }
 
 function normalizeLoudness(signal: Signal, loudnessDb: number): Signal {
@@ -70,9 +80,37 @@ function removeDcOffset(signal: Signal): Signal {
 export function masterSample(signal: Signal, loudnessDb: number): Signal {
   return chainEffects(
     createHighPass(SUBSONIC_CUTOFF_HZ),
-    trimSilence,
-    fadeEnds,
+    trimStart,
+    trimEnd,
+    fadeIn,
+    fadeOut,
     faded => normalizeLoudness(faded, loudnessDb),
     removeDcOffset,
+  )(signal);
+}
+
+/** Divides out the decay that playback multiplies in. */
+function removeDecay(signal: Signal, decaySeconds: number): Signal {
+  const slopeDbPerMs = 60 / (decaySeconds * 1000);
+  return signal.map(
+    (value, index) =>
+      value * convertDbToGain(slopeDbPerMs * convertFramesToMs(index)),
+  );
+}
+
+/** Trims and levels a preset's note, and ends it with `loop`. */
+export function masterNote(
+  signal: Signal,
+  loudnessDb: number,
+  loop: SustainLoop,
+  maxLoopLengthMs: number,
+): Signal {
+  return chainEffects(
+    createHighPass(SUBSONIC_CUTOFF_HZ),
+    trimStart,
+    fadeIn,
+    faded => normalizeLoudness(faded, loudnessDb),
+    leveled => removeDecay(leveled, loop.decaySeconds),
+    steady => createLoop(steady, loop.startSeconds * 1000, maxLoopLengthMs),
   )(signal);
 }

@@ -25,6 +25,7 @@ import { MasterChannelScreen } from '../screens/MasterChannelScreen';
 import { NoteEditorScreen } from '../screens/NoteEditorScreen';
 import { PartScreen } from '../screens/PartScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
+import { PresetScreen } from '../screens/PresetScreen';
 import { RenameBeatScreen } from '../screens/RenameBeatScreen';
 import { SaveScreen } from '../screens/SaveScreen';
 import { ScaleLockScreen } from '../screens/ScaleLockScreen';
@@ -98,6 +99,7 @@ export function RootNavigator() {
         <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
         <Stack.Screen name="StepEditor" component={StepEditorScreen} />
         <Stack.Screen name="Channel" component={ChannelScreen} />
+        <Stack.Screen name="Preset" component={PresetScreen} />
         <Stack.Screen name="MasterChannel" component={MasterChannelScreen} />
         <Stack.Screen name="DrumMixer" component={DrumMixerScreen} />
       </Stack.Group>

@@ -1,10 +1,6 @@
-import { type Beat, findTrack } from '../core/beat';
-import {
-  INSTRUMENT_IDS,
-  type InstrumentId,
-  type TrackKind,
-} from '../core/soundIds';
-import type { SoundSelection } from './soundBank';
+import type { Beat } from '../core/beat';
+import type { InstrumentId, TrackKind } from '../core/soundIds';
+import { selectSounds, type SoundSelection } from './soundSelection';
 
 /** What decides the sound besides the beat and the settings. None of it is saved. */
 export interface EngineState {
@@ -41,10 +37,5 @@ export function getSoundSelection(
   if (!isEngineInUse(state)) {
     return undefined;
   }
-  const instrumentIds = INSTRUMENT_IDS.filter(
-    id =>
-      findTrack(beat, id) !== undefined ||
-      (state.isEditorOpen && id === state.keyboardInstrumentId),
-  );
-  return { kitId: beat.kitId, instrumentIds };
+  return selectSounds(beat, state.isEditorOpen ? state.keyboardInstrumentId : undefined);
 }

@@ -1,20 +1,22 @@
 import type { Beat } from '../core/beat';
 import type { Sound } from '../core/sound';
-import type { AudioOutput } from './audioOutput';
-import { createVoiceSpec } from './soundBank';
+import type { AudioOutput, LiveGraph } from './audioOutput';
+import { createVoiceSpec, getGlideCents } from './soundBank';
 import type { SoundLoader } from './soundLoader';
 import type { Voice } from './voice';
 
 export interface LiveNote {
   release(): void;
+  /** Bends a held melodic note without a new attack. One that has ended starts again. */
+  glideTo(midiNote: number): void;
 }
 
 /** Sounds that a touch starts, as opposed to the scheduler. */
 export interface LiveNotes {
   /**
    * Starts `sound` synchronously while the context runs. A melodic note is held
-   * until it is released or `durationSeconds` has passed. `delaySeconds` spaces
-   * the hits of a roll on the audio clock.
+   * until it is released or `durationSeconds` has passed, and waits for a preset
+   * that is still decoding. `delaySeconds` spaces the hits of a roll on the audio clock.
    */
   playNote(
     sound: Sound,
@@ -31,31 +33,75 @@ export function createLiveNotes(
   sounds: SoundLoader,
   getBeat: () => Beat,
 ): LiveNotes {
-  return {
-    playNote(sound, velocity, durationSeconds = Infinity, delaySeconds = 0) {
-      let voice: Voice | undefined;
-      let isReleased = false;
-      output.run(({ context, pool }) => {
-        const { bank } = sounds.store.getState();
-        const timeSeconds = context.currentTime + delaySeconds;
-        const endTimeSeconds = timeSeconds + durationSeconds;
-        const note = { ...sound, velocity, timeSeconds, endTimeSeconds };
-        const spec = bank && createVoiceSpec(bank, getBeat(), note);
-        if (spec && !isReleased && pool.getStartBudget() > 0) {
-          voice = pool.start(spec, sound, 'live');
-          pool.chokeByLiveHit(voice, sound, getBeat());
+  /** The start functions of notes that wait for their preset. */
+  const waitingStarts = new Set<(graph: LiveGraph) => void>();
+
+  sounds.store.subscribe(() => {
+    const starts = [...waitingStarts];
+    const graph = output.getRunningGraph();
+    waitingStarts.clear();
+    if (graph !== undefined) {
+      starts.forEach(start => start(graph));
+    }
+  });
+
+  function playNote(
+    initialSound: Sound,
+    velocity: number,
+    durationSeconds = Infinity,
+    delaySeconds = 0,
+  ): LiveNote {
+    /** What `voice` started with, or will start with. */
+    let sound = initialSound;
+    let voice: Voice | undefined;
+    let isReleased = false;
+
+    function start({ context, pool }: LiveGraph): void {
+      if (isReleased) {
+        return;
+      }
+      const { bank, status } = sounds.store.getState();
+      const timeSeconds = context.currentTime + delaySeconds;
+      const endTimeSeconds = timeSeconds + durationSeconds;
+      const note = { ...sound, velocity, timeSeconds, endTimeSeconds };
+      const spec = bank && createVoiceSpec(bank, getBeat(), note);
+      if (spec && pool.getStartBudget() > 0) {
+        voice = pool.start(spec, sound, 'live');
+        pool.chokeByLiveHit(voice, sound, getBeat());
+      } else if (!spec && status === 'loading' && sound.trackKind !== 'drums') {
+        waitingStarts.add(start);
+      }
+    }
+
+    output.run(start);
+    return {
+      release() {
+        isReleased = true;
+        if (voice !== undefined) {
+          output.getRunningGraph()?.pool.release(voice, sound);
         }
-      });
-      return {
-        release() {
-          isReleased = true;
-          const graph = output.getRunningGraph();
-          if (graph !== undefined) {
-            voice?.setEndTime(graph.context.currentTime);
-          }
-        },
-      };
-    },
+      },
+      glideTo(midiNote) {
+        if (sound.trackKind === 'drums') {
+          return;
+        }
+        const timeSeconds = output.getRunningGraph()?.context.currentTime ?? Infinity;
+        if (voice === undefined) {
+          sound = { ...sound, midiNote };
+        } else if (voice.sustainEndTimeSeconds > timeSeconds) {
+          const detuneCents = getGlideCents(voice.spec.detuneCents, sound.midiNote, midiNote);
+          voice.setGlides([{ timeSeconds, detuneCents }]);
+        } else {
+          sound = { ...sound, midiNote };
+          voice = undefined;
+          output.run(start);
+        }
+      },
+    };
+  }
+
+  return {
+    playNote,
     playClick() {
       output.run(({ context, pool, metronome }) => {
         if (pool.getStartBudget() > 0) {

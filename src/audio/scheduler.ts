@@ -113,6 +113,7 @@ export function createScheduler(pool: VoicePool): Scheduler {
       const expected = soundingHits.get(hit.key);
       if (expected !== undefined) {
         voice.setEndTime(expected.spec.endTimeSeconds);
+        voice.setGlides(expected.spec.glides ?? []);
       } else if (hit.note !== undefined && hit.note.trackKind !== 'drums') {
         voice.setEndTime(nowSeconds);
       }

@@ -1,94 +1,137 @@
 import type { Beat } from '../core/beat';
 import { convertVelocityToGain } from '../core/gain';
 import type { NoteEvent } from '../core/noteEvents';
-import type { Sound } from '../core/sound';
-import type { InstrumentId, KitId } from '../core/soundIds';
-import { INSTRUMENTS, KITS } from '../sounds/catalog';
+import type { DrumSound, Sound } from '../core/sound';
+import type { PresetId } from '../core/soundIds';
+import { KITS, type PresetSample, PRESETS } from '../sounds/catalog';
 import { getVoiceMix } from './mixLevels';
-import type { Samples } from './sampleCache';
+import {
+  getSampleKey,
+  type SampleCache,
+  type Samples,
+  type SampleSource,
+} from './sampleCache';
+import {
+  getSelectedPad,
+  selectSounds,
+  type SoundSelection,
+} from './soundSelection';
 import { CUT_SECONDS, type VoiceSpec } from './voice';
 
 const CENTS_PER_SEMITONE = 100;
 
-export interface SoundSelection {
-  kitId: KitId;
-  instrumentIds: readonly InstrumentId[];
-}
-
-/** Decoded sounds. While another kit decodes, `kitId` lags behind the beat's. */
-export interface SoundBank {
-  kitId: KitId;
+/** Decoded sounds. While others decode, its selection lags behind the beat's. */
+export interface SoundBank extends SoundSelection {
   samples: Samples;
 }
 
-export type PlayableNote = Sound &
-  Pick<NoteEvent, 'velocity' | 'timeSeconds' | 'endTimeSeconds'>;
+type SoundAtVelocity = Sound & Pick<NoteEvent, 'velocity'>;
 
-export function listSampleFiles(selection: SoundSelection): string[] {
-  return [
-    ...Object.values(KITS[selection.kitId].voices).flatMap(
-      voice => voice.layers,
-    ),
-    ...selection.instrumentIds.flatMap(id => INSTRUMENTS[id].sampleMap),
-  ].map(sample => sample.sampleFile);
+export type PlayableNote = SoundAtVelocity &
+  Pick<NoteEvent, 'timeSeconds' | 'endTimeSeconds' | 'glides'>;
+
+/** A sample, and how it is pitched, held and released. */
+interface SampleChoice
+  extends Pick<VoiceSpec, 'detuneCents' | 'releaseSeconds' | 'loop'> {
+  source: SampleSource;
 }
 
-function findNearestRoot(instrumentId: InstrumentId, midiNote: number) {
-  return INSTRUMENTS[instrumentId].sampleMap.reduce((nearest, sample) =>
-    Math.abs(sample.rootNote - midiNote) < Math.abs(nearest.rootNote - midiNote)
-      ? sample
-      : nearest,
-  );
-}
-
-/** The sample that plays `note`, and how it is pitched and released. */
-export function selectSample(
-  kitId: KitId,
+function selectDrumSample(
+  selection: SoundSelection,
   beat: Beat,
-  note: Sound & Pick<NoteEvent, 'velocity'>,
-): { sampleFile: string } & Pick<VoiceSpec, 'detuneCents' | 'releaseSeconds'> {
-  if (note.trackKind === 'drums') {
-    const voiceId = note.voice;
-    const { sampleFile } = KITS[kitId].voices[voiceId].layers.reduce(
-      (selected, layer) =>
-        note.velocity >= layer.minVelocity ? layer : selected,
-    );
-    const { tuneSemitones } = getVoiceMix(beat, voiceId);
-    return {
-      sampleFile,
-      detuneCents: tuneSemitones * CENTS_PER_SEMITONE,
-      releaseSeconds: CUT_SECONDS,
-    };
-  }
-  const { midiNote } = note;
-  const { sampleFile, rootNote } = findNearestRoot(note.trackKind, midiNote);
+  { voice, velocity }: DrumSound & SoundAtVelocity,
+): SampleChoice {
+  const pad = getSelectedPad(selection, voice);
+  const source =
+    pad.kind === 'sample'
+      ? pad
+      : KITS[pad.kitId].voices[pad.voice].layers.reduce((selected, layer) =>
+          velocity >= layer.minVelocity ? layer : selected,
+        ).sampleFile;
   return {
-    sampleFile,
-    detuneCents: (midiNote - rootNote) * CENTS_PER_SEMITONE,
-    releaseSeconds: INSTRUMENTS[note.trackKind].releaseSeconds,
+    source,
+    detuneCents: getVoiceMix(beat, voice).tuneSemitones * CENTS_PER_SEMITONE,
+    releaseSeconds: CUT_SECONDS,
   };
 }
 
-/** Returns undefined while the note's sample is not in `bank`. */
+function selectPresetSample(presetId: PresetId, midiNote: number): SampleChoice {
+  const { sampleMap, releaseSeconds, loop } = PRESETS[presetId];
+  const getDistance = ({ rootNote }: PresetSample) =>
+    Math.abs(rootNote - midiNote);
+  const { sampleFile, rootNote } = sampleMap.reduce((nearest, sample) =>
+    getDistance(sample) < getDistance(nearest) ? sample : nearest,
+  );
+  return {
+    source: sampleFile,
+    detuneCents: (midiNote - rootNote) * CENTS_PER_SEMITONE,
+    releaseSeconds,
+    loop,
+  };
+}
+
+/** Undefined for an instrument that `selection` lacks. */
+export function selectSample(
+  selection: SoundSelection,
+  beat: Beat,
+  note: SoundAtVelocity,
+): SampleChoice | undefined {
+  if (note.trackKind === 'drums') {
+    return selectDrumSample(selection, beat, note);
+  }
+  const presetId = selection.presetIds[note.trackKind];
+  return presetId && selectPresetSample(presetId, note.midiNote);
+}
+
+/** Decodes only the samples that `notes` play. */
+export async function loadBankForNotes(
+  cache: SampleCache,
+  beat: Beat,
+  notes: readonly SoundAtVelocity[],
+): Promise<SoundBank> {
+  const selection = selectSounds(beat);
+  const sources = notes.flatMap(
+    note => selectSample(selection, beat, note)?.source ?? [],
+  );
+  return { ...selection, samples: await cache.load(sources) };
+}
+
+/** The detuning at which a voice that plays `fromMidiNote` at `detuneCents` reaches `toMidiNote`. */
+export function getGlideCents(
+  detuneCents: number,
+  fromMidiNote: number,
+  toMidiNote: number,
+): number {
+  return detuneCents + (toMidiNote - fromMidiNote) * CENTS_PER_SEMITONE;
+}
+
+/** Undefined while the note's sample is decoding, and for a user's sample that is missing. */
 export function createVoiceSpec(
   bank: SoundBank,
   beat: Beat,
   note: PlayableNote,
 ): VoiceSpec | undefined {
-  const { sampleFile, detuneCents, releaseSeconds } = selectSample(
-    bank.kitId,
-    beat,
-    note,
-  );
-  const buffer = bank.samples.get(sampleFile);
-  return (
-    buffer && {
-      buffer,
-      gain: convertVelocityToGain(note.velocity),
-      detuneCents,
-      timeSeconds: note.timeSeconds,
-      endTimeSeconds: note.endTimeSeconds,
-      releaseSeconds,
-    }
-  );
+  const choice = selectSample(bank, beat, note);
+  const buffer = choice && bank.samples.get(getSampleKey(choice.source));
+  if (choice === undefined || buffer === undefined) {
+    return undefined;
+  }
+  const { detuneCents, releaseSeconds, loop } = choice;
+  const glides =
+    note.trackKind === 'drums'
+      ? undefined
+      : note.glides?.map(({ timeSeconds, midiNote }) => ({
+          timeSeconds,
+          detuneCents: getGlideCents(detuneCents, note.midiNote, midiNote),
+        }));
+  return {
+    buffer,
+    gain: convertVelocityToGain(note.velocity),
+    detuneCents,
+    timeSeconds: note.timeSeconds,
+    endTimeSeconds: note.endTimeSeconds,
+    releaseSeconds,
+    loop,
+    glides,
+  };
 }

@@ -3,11 +3,8 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ReadonlyStore } from '../core/readonlyStore';
 import type { SampleCache } from './sampleCache';
-import {
-  listSampleFiles,
-  type SoundBank,
-  type SoundSelection,
-} from './soundBank';
+import type { SoundBank } from './soundBank';
+import { listSampleSources, type SoundSelection } from './soundSelection';
 
 export interface SoundState {
   status: 'idle' | 'loading' | 'ready' | 'failed';
@@ -30,8 +27,8 @@ export function createSoundLoader(cache: SampleCache): SoundLoader {
   let currentSelection: SoundSelection | undefined;
 
   async function loadBank(selection: SoundSelection): Promise<SoundBank> {
-    const samples = await cache.load(listSampleFiles(selection));
-    return { kitId: selection.kitId, samples };
+    const samples = await cache.load(listSampleSources(selection));
+    return { ...selection, samples };
   }
 
   async function load(selection: SoundSelection | undefined): Promise<void> {
@@ -50,7 +47,7 @@ export function createSoundLoader(cache: SampleCache): SoundLoader {
     publish({ status: 'loading' });
     // An instrument takes several times longer than a kit, so the pads do not wait for it.
     if (store.getState().bank === undefined) {
-      loadBank({ ...selection, instrumentIds: [] }).then(
+      loadBank({ ...selection, presetIds: {} }).then(
         bank => publish({ bank }),
         // The complete load below reports the failure.
         () => {},

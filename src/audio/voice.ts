@@ -1,6 +1,11 @@
+import isEqual from 'fast-deep-equal';
+
+import type { SustainLoop } from '../sounds/catalog';
 import {
   type AudioBuffer,
+  type AudioBufferSourceNode,
   type AudioNode,
+  type AudioParam,
   type BaseAudioContext,
   SAMPLE_RATE,
 } from './webAudio';
@@ -20,14 +25,25 @@ const TIME_CONSTANTS_PER_FADE = 7;
 /** Keeps a fade later than the event that sets the voice's gain. */
 const MIN_SUSTAIN_SECONDS = 0.001;
 
+/** Four time constants, 98 % of the interval, take 80 ms. */
+const GLIDE_TIME_CONSTANT_SECONDS = 0.02;
+
+export interface VoiceGlide {
+  timeSeconds: number;
+  detuneCents: number;
+}
+
 export interface VoiceSpec {
   buffer: AudioBuffer;
   gain: number;
   detuneCents: number;
   timeSeconds: number;
-  /** When the release starts. Infinity lets the sample ring out. */
+  /** When the release starts. Infinity lets the sample ring out, or loop until it is ended. */
   endTimeSeconds: number;
   releaseSeconds: number;
+  loop?: SustainLoop;
+  /** In time order. Only for a looped sample, whose length a glide leaves unchanged. */
+  glides?: readonly VoiceGlide[];
 }
 
 export interface Voice {
@@ -36,6 +52,8 @@ export interface Voice {
   readonly sustainEndTimeSeconds: number;
   /** Moves the release, unless it has begun or a cut comes first. */
   setEndTime(endTimeSeconds: number): void;
+  /** Replaces the glides. A sounding voice bends to the last one that is due. */
+  setGlides(glides: readonly VoiceGlide[]): void;
   /** Fades out quickly at `timeSeconds`; cancels a voice that starts later. */
   cut(timeSeconds: number): void;
   /** Stops without a fade: for a voice that has not started, or a suspended context. */
@@ -43,6 +61,9 @@ export interface Voice {
 }
 
 function getSampleEndTime(spec: VoiceSpec): number {
+  if (spec.loop !== undefined) {
+    return Infinity;
+  }
   const playbackRate = 2 ** (spec.detuneCents / 1200);
   return spec.timeSeconds + spec.buffer.duration / playbackRate;
 }
@@ -60,6 +81,33 @@ export function alignToFrame(timeSeconds: number): number {
   return (Math.round(timeSeconds * SAMPLE_RATE) + 0.5) / SAMPLE_RATE;
 }
 
+function createSource(
+  context: BaseAudioContext,
+  { buffer, detuneCents, loop }: VoiceSpec,
+): AudioBufferSourceNode {
+  const source = context.createBufferSource();
+  source.buffer = buffer;
+  if (detuneCents !== 0) {
+    source.detune.value = detuneCents;
+  }
+  if (loop !== undefined) {
+    source.loop = true;
+    source.loopStart = loop.startSeconds;
+    // Clamped to the last frame; the exact duration can round down by one.
+    source.loopEnd = buffer.duration + 1 / SAMPLE_RATE;
+  }
+  return source;
+}
+
+function scheduleGlides(
+  detune: AudioParam,
+  glides: readonly VoiceGlide[],
+): void {
+  for (const { detuneCents, timeSeconds } of glides) {
+    detune.setTargetAtTime(detuneCents, timeSeconds, GLIDE_TIME_CONSTANT_SECONDS);
+  }
+}
+
 /** Starts one sample on a live or offline context. */
 export function startVoice(
   context: BaseAudioContext,
@@ -67,14 +115,18 @@ export function startVoice(
   spec: VoiceSpec,
   onCancel?: () => void,
 ): Voice {
-  const source = context.createBufferSource();
+  const source = createSource(context, spec);
   const amplifier = context.createGain();
   const { gain } = amplifier;
-  source.buffer = spec.buffer;
-  if (spec.detuneCents !== 0) {
-    source.detune.value = spec.detuneCents;
-  }
   gain.value = spec.gain;
+  const decaySeconds = spec.loop?.decaySeconds ?? Infinity;
+  if (decaySeconds !== Infinity) {
+    gain.setTargetAtTime(0, spec.timeSeconds, decaySeconds / TIME_CONSTANTS_PER_FADE);
+  }
+  let glides = spec.glides ?? [];
+  if (glides.length > 0) {
+    scheduleGlides(source.detune, glides);
+  }
   source.connect(amplifier);
   amplifier.connect(destination);
   source.start(alignToFrame(spec.timeSeconds));
@@ -111,6 +163,23 @@ export function startVoice(
       if (!isUnchanged && !hasEnded && !followsCut) {
         scheduleFade(endTimeSeconds, spec.releaseSeconds);
       }
+    },
+    setGlides(nextGlides: readonly VoiceGlide[]) {
+      if (isEqual(nextGlides, glides)) {
+        return;
+      }
+      glides = nextGlides;
+      const timeSeconds = Math.max(
+        context.currentTime,
+        spec.timeSeconds + MIN_SUSTAIN_SECONDS,
+      );
+      const { detuneCents } =
+        glides.filter(glide => glide.timeSeconds <= timeSeconds).at(-1) ?? spec;
+      source.detune.cancelScheduledValues(timeSeconds);
+      scheduleGlides(source.detune, [
+        { timeSeconds, detuneCents },
+        ...glides.filter(glide => glide.timeSeconds > timeSeconds),
+      ]);
     },
     cut(timeSeconds: number) {
       const canCancel =

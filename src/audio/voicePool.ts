@@ -1,9 +1,9 @@
 import { type BeatSounds, isChokedBy } from '../core/chokes';
 import type { NoteEvent } from '../core/noteEvents';
-import type { Sound } from '../core/sound';
+import { type Sound, TRACK_PROPERTIES } from '../core/sound';
 import type { LiveMixer } from './mixer/liveMixer';
 import { startVoice, type Voice, type VoiceSpec } from './voice';
-import type { BaseAudioContext } from './webAudio';
+import type { AudioNode, BaseAudioContext } from './webAudio';
 
 /** Low-end phones underrun with more voices sounding at once. */
 const MAX_POLYPHONY = 64;
@@ -28,6 +28,8 @@ export interface VoicePool {
   /** The nodes waiting for their start time. Cancelled ones cost CPU until then too. */
   countPendingVoices(): number;
   start(spec: VoiceSpec, sound: Sound | undefined, origin: VoiceOrigin): Voice;
+  /** Ends a live voice that plays `sound` now. */
+  release(liveVoice: Voice, sound: Sound): void;
   /** Ends the other sounding voices that `liveVoice`, playing `sound`, chokes. */
   chokeByLiveHit(liveVoice: Voice, sound: Sound, beat: BeatSounds): void;
   /** Ends the live drum hits that sequenced `notes` choke. Held keys keep sounding. */
@@ -108,6 +110,29 @@ export function createVoicePool(
     }
   }
 
+  /** On a monophonic track, a held key silences the sequenced notes. */
+  function updateGate(sound: Sound): void {
+    if (!TRACK_PROPERTIES[sound.trackKind].isMonophonic) {
+      return;
+    }
+    const endTimes = entries
+      .filter(entry => entry.origin === 'live' && entry.sound?.trackKind === sound.trackKind)
+      .map(({ voice }) => voice.sustainEndTimeSeconds);
+    mixer.getGate(sound).closeUntil(Math.max(0, ...endTimes));
+  }
+
+  function getInput(sound: Sound | undefined, origin: VoiceOrigin): AudioNode {
+    if (sound === undefined) {
+      return mixer.metronomeInput;
+    }
+    if (origin === 'live' || !TRACK_PROPERTIES[sound.trackKind].isMonophonic) {
+      return mixer.getInput(sound);
+    }
+    // Stop or an interruption may have ended the key.
+    updateGate(sound);
+    return mixer.getGate(sound).input;
+  }
+
   return {
     getStartBudget() {
       refresh();
@@ -119,7 +144,7 @@ export function createVoicePool(
         .length;
     },
     start(spec, sound, origin) {
-      const input = sound ? mixer.getInput(sound) : mixer.metronomeInput;
+      const input = getInput(sound, origin);
       const cancelDip = sound && mixer.duck(sound, spec.timeSeconds);
       const voice = startVoice(context, input, spec, cancelDip);
       limitPolyphony(spec.timeSeconds);
@@ -129,12 +154,17 @@ export function createVoicePool(
       startCount += cancelDip ? 2 : 1;
       return voice;
     },
+    release(liveVoice, sound) {
+      liveVoice.setEndTime(context.currentTime);
+      updateGate(sound);
+    },
     chokeByLiveHit(liveVoice, later, beat) {
       const { timeSeconds } = liveVoice.spec;
       const others = entries.filter(
         ({ voice }) => voice !== liveVoice && isSounding(voice, timeSeconds),
       );
       choke(others, later, timeSeconds, beat);
+      updateGate(later);
     },
     chokeBySequencedHits(notes, beat) {
       if (notes.length === 0) {

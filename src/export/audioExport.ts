@@ -1,5 +1,5 @@
 import { createSampleCache } from '../audio/sampleCache';
-import { selectSample } from '../audio/soundBank';
+import { loadBankForNotes } from '../audio/soundBank';
 import { type Beat, getNotes } from '../core/beat';
 import type { ExportEnvironment } from './exportEnvironment';
 import { createExportNotes } from './exportNotes';
@@ -30,15 +30,11 @@ async function preparePeriod(
   const { beat, loops } = request;
   const loopCount = isRandom(beat) ? loops : 1;
   const notes = await createExportNotes(request, loopCount, task);
-  const sampleFiles = new Set<string>();
-  for (const { event } of notes) {
-    sampleFiles.add(selectSample(beat.kitId, beat, event).sampleFile);
-    await task.advance();
-  }
-  const samples = await createSampleCache(audio).load([...sampleFiles]);
+  const events = notes.map(note => note.event);
+  const bank = await loadBankForNotes(createSampleCache(audio), beat, events);
   return {
     notes,
-    source: { beat, bank: { kitId: beat.kitId, samples } },
+    source: { beat, bank },
     frameCount: loopCount * getLoopFrameCount(beat),
     repeatCount: loops / loopCount,
   };

@@ -54,6 +54,10 @@ function createBatchVoice(
     timeSeconds: (getOnsetFrame(beat, note) - startFrame) / SAMPLE_RATE,
     // The middle of a frame rounds the same way wherever the batch starts.
     endTimeSeconds: (endFrame - startFrame + 0.5) / SAMPLE_RATE,
+    glides: event.glides?.map(glide => ({
+      ...glide,
+      timeSeconds: (getFileFrame(beat, loopIndex, glide.timeSeconds) - startFrame) / SAMPLE_RATE,
+    })),
   });
   if (spec === undefined) {
     throw new Error(`The sample of note "${event.key}" is not in the bank`);

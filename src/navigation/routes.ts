@@ -41,6 +41,7 @@ export type RootRoutes = {
   NoteEditor: { instrumentId: InstrumentId; index: number };
   StepEditor: { voice: DrumVoiceId; index: number };
   Channel: { kind: TrackKind };
+  Preset: { instrumentId: InstrumentId };
   MasterChannel: undefined;
   DrumMixer: undefined;
 

@@ -4,7 +4,14 @@ import path from 'node:path';
 import FFT from 'fft.js';
 import { WaveFile } from 'wavefile';
 
+import { nodeAudio } from '../../../dev/audio/nodeAudio';
+import { createTestBeat } from '../../../dev/testing/testBeats';
+import { createSampleCache } from '../../../src/audio/sampleCache';
+import { createVoiceSpec, loadBankForNotes } from '../../../src/audio/soundBank';
+import { startVoice } from '../../../src/audio/voice';
 import { SAMPLE_RATE } from '../../../src/audio/webAudio';
+import type { InstrumentId, PresetId } from '../../../src/core/soundIds';
+import { setPreset } from '../../../src/core/trackEdits';
 import { createHighPass } from '../dsp/filters';
 import { getPowerEnvelope, measureHitLoudness } from '../dsp/loudness';
 import {
@@ -33,6 +40,20 @@ export function readWave(sampleFile: string): WaveFile {
 export function readSample(sampleFile: string): Signal {
   const frames = readWave(sampleFile).getSamples();
   return Float32Array.from(frames, value => value / 32768);
+}
+
+/** The first 2.1 s of a held note at full velocity, as the app plays it. */
+export async function renderNote(
+  trackKind: InstrumentId,
+  presetId: PresetId,
+  midiNote: number,
+): Promise<Signal> {
+  const beat = setPreset(createTestBeat(), trackKind, presetId);
+  const note = { trackKind, midiNote, velocity: 127, timeSeconds: 0, endTimeSeconds: Infinity };
+  const bank = await loadBankForNotes(createSampleCache(nodeAudio), beat, [note]);
+  const context = nodeAudio.createOfflineContext(convertMsToFrames(2100));
+  startVoice(context, context.destination, createVoiceSpec(bank, beat, note)!);
+  return (await context.startRendering()).getChannelData(0).slice();
 }
 
 export function sliceMs(signal: Signal, fromMs: number, toMs: number): Signal {

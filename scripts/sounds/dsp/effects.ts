@@ -52,6 +52,26 @@ export function createDelay(delayMs: number): Effect {
   };
 }
 
+/** Adds a copy at `levelDb` whose delay swings between 0 and `maxDelayMs`. */
+export function createChorus(
+  rateHz: number,
+  maxDelayMs: number,
+  levelDb: number,
+): Effect {
+  const maxDelayFrameCount = convertMsToFrames(maxDelayMs);
+  const gain = convertDbToGain(levelDb);
+  return signal =>
+    signal.map((value, index) => {
+      const cycles = (rateHz * convertFramesToMs(index)) / 1000;
+      const position =
+        index - maxDelayFrameCount * Math.sin(Math.PI * cycles) ** 2;
+      const frame = Math.floor(position);
+      const before = signal[frame] ?? 0;
+      const after = signal[frame + 1] ?? 0;
+      return value + gain * (before + (after - before) * (position - frame));
+    });
+}
+
 /**
  * A tanh waveshaper whose input peaks at `driveDb`. A non-zero `bias` makes it
  * asymmetric, which adds even harmonics.

@@ -5,6 +5,7 @@ import {
   hashText,
 } from '../../../src/core/random';
 import {
+  convertDbToGain,
   convertFramesToMs,
   convertMsToFrames,
   scaleSignal,
@@ -40,6 +41,13 @@ export function generateSine(
     phase += (2 * Math.PI * currentHz) / SAMPLE_RATE;
     return value;
   });
+}
+
+/** A sine at `ratio` times the fundamental, or silence if it could alias. */
+export function generatePartial(fundamentalHz: number, ratio: number, levelDb: number): Signal {
+  const frequencyHz = fundamentalHz * ratio;
+  const gain = frequencyHz > MAX_HARMONIC_HZ ? 0 : convertDbToGain(levelDb);
+  return scaleSignal(generateSine(frequencyHz), gain);
 }
 
 /** White noise. Equal values of `seed` give equal signals. */

@@ -1,4 +1,4 @@
-import type { DrumVoiceId, InstrumentId } from '../../../src/core/soundIds';
+import type { DrumVoiceId, PresetId } from '../../../src/core/soundIds';
 
 // Levels are `measureHitLoudness` values in dBFS. Every kit shares them, so
 // changing kit keeps the balance of a beat.
@@ -23,8 +23,17 @@ export const VOICE_LOUDNESS_DB: Record<DrumVoiceId, number> = {
 
 // An instrument plays 3 dB louder than a drum of the same level, because it
 // passes no panner. Synth and E-Piano leave headroom for a four-note chord.
-export const INSTRUMENT_LOUDNESS_DB: Record<InstrumentId, number> = {
-  bass: -17,
-  synth: -21,
-  epiano: -20,
+// Presets that hold their level sit below their instrument's default, and those
+// that die quickly above it.
+export const PRESET_LOUDNESS_DB: Record<PresetId, number> = {
+  finger: -17,
+  808: -17,
+  upright: -16.5,
+  saw: -21,
+  pad: -21.3,
+  pluck: -20,
+  bell: -21,
+  tine: -20,
+  piano: -19,
+  organ: -21,
 };

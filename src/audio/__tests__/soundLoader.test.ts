@@ -11,14 +11,14 @@ async function loadWithPendingBass() {
   const loader = createSoundLoader(
     createSampleCache({
       async decodeSample(sampleFile) {
-        if (sampleFile.startsWith('bass/')) {
+        if (sampleFile.startsWith('finger/')) {
           await bassDecoding;
         }
         return BUFFER;
       },
     }),
   );
-  loader.select({ kitId: 'core', instrumentIds: ['bass'] });
+  loader.select({ kitId: 'core', padSounds: undefined, presetIds: { bass: 'finger' } });
   await setImmediate();
 
   function describeState() {
@@ -38,5 +38,5 @@ it('adds the instrument once it has decoded', async () => {
   const { resolveBass, describeState } = await loadWithPendingBass();
   resolveBass();
   await setImmediate();
-  expect(describeState()).toEqual(['ready', 'core', 'bass']);
+  expect(describeState()).toEqual(['ready', 'core', 'finger']);
 });

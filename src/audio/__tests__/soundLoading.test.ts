@@ -1,6 +1,7 @@
 import { createTestBeat, fillRow } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
 import { setKit } from '../../core/beatEdits';
+import { setPreset, updateTrack } from '../../core/trackEdits';
 
 const BEAT = createTestBeat(fillRow('hatClosed'));
 
@@ -28,7 +29,7 @@ it('keeps only the sounds in use', async () => {
   studio.editor.apply(beat => setKit(beat, 'lofi'));
   studio.engine.setKeyboardInstrument('synth');
   await studio.waitUntilIdle();
-  expect(listLoadedDirectories(studio)).toEqual(['lofi', 'synth']);
+  expect(listLoadedDirectories(studio)).toEqual(['lofi', 'saw']);
 });
 
 it('frees every sample when the editor closes', async () => {
@@ -70,7 +71,7 @@ describe('when a sample fails to decode', () => {
     const studio = await failKitChange();
     studio.engine.retry();
     await studio.waitUntilIdle();
-    expect(listLoadedDirectories(studio)).toEqual(['trap', 'bass']);
+    expect(listLoadedDirectories(studio)).toEqual(['trap', 'finger']);
   });
 });
 
@@ -95,6 +96,50 @@ describe('a preview', () => {
   it("restores the editor's sounds afterwards", async () => {
     const studio = await playPreview();
     await studio.waitUntilIdle();
-    expect(listLoadedDirectories(studio)).toEqual(['core', 'bass']);
+    expect(listLoadedDirectories(studio)).toEqual(['core', 'finger']);
   });
+});
+
+describe('a key pressed while its instrument decodes', () => {
+  async function pressKey() {
+    const studio = await openTestEditor();
+    studio.engine.setKeyboardInstrument('synth');
+    const note = studio.engine.playNote({ trackKind: 'synth', midiNote: 60 }, 100);
+    return { studio, note };
+  }
+
+  it('sounds once the instrument is ready', async () => {
+    const { studio } = await pressKey();
+    await studio.waitUntilIdle();
+    expect(listPlayedKits(studio)).toEqual(['saw']);
+  });
+
+  it('does not sound after it was released', async () => {
+    const { studio, note } = await pressKey();
+    note.release();
+    await studio.waitUntilIdle();
+    expect(studio.listVoices()).toEqual([]);
+  });
+});
+
+it('keeps the old preset sounding until the new one is decoded, and then frees it', async () => {
+  const studio = await openTestEditor({ beat: createTestBeat(fillRow('36')) });
+  studio.engine.play();
+  studio.editor.apply(beat => setPreset(beat, 'bass', 'upright'));
+  studio.advanceTo(180);
+  await studio.waitUntilIdle();
+  studio.advanceTo(300);
+  expect(listPlayedKits(studio)).toEqual(['finger', 'finger', 'upright']);
+  expect(listLoadedDirectories(studio)).toEqual(['core', 'upright']);
+});
+
+it('plays a pad that is borrowed from another kit', async () => {
+  const beat = updateTrack(createTestBeat([{ voice: 'snare' }]), 'drums', track => ({
+    ...track,
+    padSounds: { snare: { kind: 'kit', kitId: 'trap', voice: 'clap' } },
+  }));
+  const studio = await openTestEditor({ beat });
+  studio.engine.play();
+  studio.advanceTo(100);
+  expect(studio.listVoices()).toMatchObject([{ sampleFile: 'trap/clap.wav' }]);
 });

@@ -6,6 +6,7 @@ import { TRACK_KINDS, type TrackKind } from '../../core/soundIds';
 import { getVinylGain, isDuckTrigger, type Mix } from '../mixLevels';
 import { createSoftClipper } from '../softClipper';
 import type { AnalyserNode, AudioNode, BaseAudioContext } from '../webAudio';
+import { createGate, type Gate } from './gate';
 import {
   createGraphBuilder,
   MONO,
@@ -31,6 +32,8 @@ export interface MixSettings extends Mix {
 export interface LiveMixer {
   metronomeInput: AudioNode;
   getInput(sound: Sound): AudioNode;
+  /** A second input to the track of `sound`, for notes that a held key silences. */
+  getGate(sound: Sound): Gate;
   /** If `sound` is an audible kick, dips the ducked tracks. The result cancels that. */
   duck(sound: Sound, timeSeconds: number): (() => void) | undefined;
   /** Writes the parameters that changed, and builds the effects that left zero. */
@@ -54,6 +57,7 @@ export function createLiveMixer(context: BaseAudioContext): LiveMixer {
     MeterChannel,
     { input: AudioNode; analyser: AnalyserNode }
   >();
+  const gates: Partial<Record<TrackKind, Gate>> = {};
   const meterSamples = new Float32Array(METER_FRAME_COUNT);
 
   function getMeterInput(channel: MeterChannel, output: AudioNode): AudioNode {
@@ -81,6 +85,8 @@ export function createLiveMixer(context: BaseAudioContext): LiveMixer {
   return {
     metronomeInput: metronome,
     getInput: mixer.getInput,
+    getGate: sound =>
+      (gates[sound.trackKind] ??= createGate(builder, mixer.getInput(sound))),
     duck: (sound, timeSeconds) =>
       isDuckTrigger(settings.beat, sound)
         ? dips.addKick(timeSeconds)

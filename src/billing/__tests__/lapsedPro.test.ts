@@ -62,7 +62,7 @@ it('opens the beat and plays its locked tracks', async () => {
 
   expect(app.editor.getBeat()).toEqual(LAPSED_PRO_BEAT);
   expect(app.listStartTimesMs(/trap.*kick/).slice(0, 2)).toEqual([0, 750]);
-  expect(app.listStartTimesMs(/epiano/)).toEqual([0, 0, 0]);
+  expect(app.listStartTimesMs(/tine/)).toEqual([0, 0, 0]);
   expect(isPaywallRequested(app)).toBe(false);
 });
 

@@ -1,7 +1,9 @@
+import { note as parseNote } from '@tonaljs/pitch-note';
+
 import type { DrumNote, PitchedNote } from '../notes';
 import { getMidiNote, PITCH_CLASS_NAMES } from '../pitch';
 import type { DrumVoiceId } from '../soundIds';
-import { TICKS_PER_STEP } from '../ticks';
+import { STEPS_PER_BAR, TICKS_PER_STEP } from '../ticks';
 
 const REST = '.';
 const TIE = '-';
@@ -38,6 +40,49 @@ export function parseDrumRow(voice: DrumVoiceId, row: string): DrumNote[] {
     }
     return [{ tick: index * TICKS_PER_STEP, voice, ...dynamics }];
   });
+}
+
+const LINE_TOKEN_PATTERN = /^(~?)(\(?)([^:()]+)\)?(?::(\d+))?$/;
+
+function parseNoteNames(names: string): number[] {
+  return names.split('+').map(name => {
+    const { midi } = parseNote(name);
+    if (midi === null || midi === undefined) {
+      throw new Error(`Invalid note name "${name}"`);
+    }
+    return midi;
+  });
+}
+
+function parseBar(bar: string, barIndex: number): PitchedNote[] {
+  let stepCount = 0;
+  const notes = bar.split(/ +/).flatMap(token => {
+    const [, glideMark, ghostMark, names = token, length = '1'] =
+      LINE_TOKEN_PATTERN.exec(token) ?? [];
+    const fields = {
+      ...(ghostMark ? GHOST : NORMAL),
+      tick: (barIndex * STEPS_PER_BAR + stepCount) * TICKS_PER_STEP,
+      durationTicks: Number(length) * TICKS_PER_STEP,
+      glide: Boolean(glideMark),
+    };
+    stepCount += Number(length);
+    return names === REST
+      ? []
+      : parseNoteNames(names).map(midiNote => ({ ...fields, midiNote }));
+  });
+  if (stepCount !== STEPS_PER_BAR) {
+    throw new Error(`Bar "${bar}" has ${stepCount} steps instead of ${STEPS_PER_BAR}`);
+  }
+  return notes;
+}
+
+/**
+ * Each bar is tokens that add up to 16 steps: a note such as `Bb1`, a chord
+ * such as `C4+E4+G4`, or the rest `.`. `:3` after a token makes it three steps
+ * long, `~` before it glides, and parentheses make a ghost note.
+ */
+export function parseLine(bars: readonly string[]): PitchedNote[] {
+  return bars.flatMap(parseBar);
 }
 
 function parseBassNote(token: string, index: number): PitchedNote {

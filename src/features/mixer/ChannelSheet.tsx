@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { ActionRow } from '../../components/ActionRow';
 import { BottomSheet } from '../../components/BottomSheet';
-import { ClosingRule } from '../../components/LabeledRow';
+import { ClosingRule, LabeledRow } from '../../components/LabeledRow';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { useSection } from '../../context/useSection';
@@ -14,10 +14,10 @@ import {
   TRACK_EFFECT_RANGES,
   type TrackEffect,
 } from '../../core/effects';
-import type { Sound } from '../../core/sound';
 import type { TrackKind } from '../../core/soundIds';
 import type { UndoGroup } from '../../editor/beatEditor';
 import { getTrackName } from '../../sounds/catalog';
+import { PresetSelector } from '../presets/PresetSelector';
 import {
   describeTone,
   formatAmount,
@@ -27,7 +27,7 @@ import {
 import { MixSheetHeader } from './MixSheetHeader';
 import { SheetCaption } from './SheetCaption';
 import { MixSlider } from './MixSlider';
-import { useAudition } from './useAudition';
+import { AUDITION_SOUNDS, useAudition } from './useAudition';
 
 const EFFECT_ROWS = {
   pan: { label: 'Pan', formatValue: formatPan },
@@ -35,14 +35,6 @@ const EFFECT_ROWS = {
   reverb: { label: 'Reverb', formatValue: formatAmount },
   echo: { label: 'Echo', formatValue: formatAmount },
   duck: { label: 'Duck', formatValue: formatAmount },
-};
-
-/** What a change plays when the beat does not. A kick would not reach the sends. */
-const AUDITION_SOUNDS: Record<TrackKind, Sound> = {
-  drums: { trackKind: 'drums', voice: 'snare' },
-  bass: { trackKind: 'bass', midiNote: 36 },
-  synth: { trackKind: 'synth', midiNote: 60 },
-  epiano: { trackKind: 'epiano', midiNote: 60 },
 };
 
 interface EffectRowProps {
@@ -93,7 +85,8 @@ export function ChannelSheet({ kind }: { kind: TrackKind }) {
           icon="chevronRight"
           onPress={() => navigation.dispatch(StackActions.replace('DrumMixer'))}
         />
-      ) : null}
+      ) : (
+<LabeledRow label="Sound"><PresetSelector instrumentId={kind} /></LabeledRow>)}
       {listTrackEffects(kind).map(effect => (
         <EffectRow
           key={effect}

@@ -1,4 +1,4 @@
-import { getTrackName, INSTRUMENTS, KITS } from '../catalog';
+import { getTrackName, INSTRUMENTS, KITS, PRESETS } from '../catalog';
 import { getWaveformPeaks } from '../waveformPeaks';
 
 it('offers Core Drums and Bass without Pro', () => {
@@ -38,7 +38,7 @@ describe.each(Object.values(KITS))('$name', kit => {
   });
 });
 
-it.each(Object.values(INSTRUMENTS))(
+it.each(Object.values(PRESETS))(
   'shifts no $name note from 24 to 96 by more than 3 semitones',
   ({ sampleMap }) => {
     for (let midiNote = 24; midiNote <= 96; midiNote += 1) {
