@@ -76,7 +76,10 @@ export function findMidiNote(
   const errors = Array.from({ length: maxNote - minNote + 1 }, (_, index) => {
     const pitchHz = 440 * 2 ** ((minNote + index - 69) / 12);
     const shifted = slice.subarray(Math.round(SAMPLE_RATE / pitchHz));
-    const error = shifted.reduce((sum, sample, frame) => sum + (sample - slice[frame]!) ** 2, 0);
+    const error = shifted.reduce(
+      (sum, sample, frame) => sum + (sample - slice[frame]!) ** 2,
+      0,
+    );
     return error / shifted.length;
   });
   return minNote + errors.indexOf(Math.min(...errors));

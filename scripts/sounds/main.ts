@@ -1,12 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import type { KitId, PresetId } from '../../src/core/soundIds';
-import {
-  type Kit,
-  KITS,
-  type Preset,
-  PRESETS,
-} from '../../src/sounds/catalog';
+import { type Kit, KITS, type Preset, PRESETS } from '../../src/sounds/catalog';
 import {
   computeWaveformPeaks,
   writeSample,
@@ -87,7 +82,12 @@ async function buildPreset(
   const { createNote, maxLoopLengthMs } = PRESET_RECIPES[id];
   for (const { rootNote, sampleFile } of sampleMap) {
     const signal = await createNote(recordings, rootNote);
-    const sample = masterNote(signal, PRESET_LOUDNESS_DB[id], loop, maxLoopLengthMs);
+    const sample = masterNote(
+      signal,
+      PRESET_LOUDNESS_DB[id],
+      loop,
+      maxLoopLengthMs,
+    );
     await writeSample(sampleFile, sample);
   }
 }

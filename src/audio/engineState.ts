@@ -37,5 +37,8 @@ export function getSoundSelection(
   if (!isEngineInUse(state)) {
     return undefined;
   }
-  return selectSounds(beat, state.isEditorOpen ? state.keyboardInstrumentId : undefined);
+  return selectSounds(
+    beat,
+    state.isEditorOpen ? state.keyboardInstrumentId : undefined,
+  );
 }

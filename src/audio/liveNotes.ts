@@ -85,11 +85,16 @@ export function createLiveNotes(
         if (sound.trackKind === 'drums') {
           return;
         }
-        const timeSeconds = output.getRunningGraph()?.context.currentTime ?? Infinity;
+        const timeSeconds =
+          output.getRunningGraph()?.context.currentTime ?? Infinity;
         if (voice === undefined) {
           sound = { ...sound, midiNote };
         } else if (voice.sustainEndTimeSeconds > timeSeconds) {
-          const detuneCents = getGlideCents(voice.spec.detuneCents, sound.midiNote, midiNote);
+          const detuneCents = getGlideCents(
+            voice.spec.detuneCents,
+            sound.midiNote,
+            midiNote,
+          );
           voice.setGlides([{ timeSeconds, detuneCents }]);
         } else {
           sound = { ...sound, midiNote };

@@ -31,8 +31,10 @@ export type PlayableNote = SoundAtVelocity &
   Pick<NoteEvent, 'timeSeconds' | 'endTimeSeconds' | 'glides'>;
 
 /** A sample, and how it is pitched, held and released. */
-interface SampleChoice
-  extends Pick<VoiceSpec, 'detuneCents' | 'releaseSeconds' | 'loop'> {
+interface SampleChoice extends Pick<
+  VoiceSpec,
+  'detuneCents' | 'releaseSeconds' | 'loop'
+> {
   source: SampleSource;
 }
 
@@ -55,7 +57,10 @@ function selectDrumSample(
   };
 }
 
-function selectPresetSample(presetId: PresetId, midiNote: number): SampleChoice {
+function selectPresetSample(
+  presetId: PresetId,
+  midiNote: number,
+): SampleChoice {
   const { sampleMap, releaseSeconds, loop } = PRESETS[presetId];
   const getDistance = ({ rootNote }: PresetSample) =>
     Math.abs(rootNote - midiNote);

@@ -104,7 +104,11 @@ function scheduleGlides(
   glides: readonly VoiceGlide[],
 ): void {
   for (const { detuneCents, timeSeconds } of glides) {
-    detune.setTargetAtTime(detuneCents, timeSeconds, GLIDE_TIME_CONSTANT_SECONDS);
+    detune.setTargetAtTime(
+      detuneCents,
+      timeSeconds,
+      GLIDE_TIME_CONSTANT_SECONDS,
+    );
   }
 }
 
@@ -121,7 +125,11 @@ export function startVoice(
   gain.value = spec.gain;
   const decaySeconds = spec.loop?.decaySeconds ?? Infinity;
   if (decaySeconds !== Infinity) {
-    gain.setTargetAtTime(0, spec.timeSeconds, decaySeconds / TIME_CONSTANTS_PER_FADE);
+    gain.setTargetAtTime(
+      0,
+      spec.timeSeconds,
+      decaySeconds / TIME_CONSTANTS_PER_FADE,
+    );
   }
   let glides = spec.glides ?? [];
   if (glides.length > 0) {

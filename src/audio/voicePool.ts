@@ -116,7 +116,10 @@ export function createVoicePool(
       return;
     }
     const endTimes = entries
-      .filter(entry => entry.origin === 'live' && entry.sound?.trackKind === sound.trackKind)
+      .filter(
+        entry =>
+          entry.origin === 'live' && entry.sound?.trackKind === sound.trackKind,
+      )
       .map(({ voice }) => voice.sustainEndTimeSeconds);
     mixer.getGate(sound).closeUntil(Math.max(0, ...endTimes));
   }

@@ -56,7 +56,9 @@ function createBatchVoice(
     endTimeSeconds: (endFrame - startFrame + 0.5) / SAMPLE_RATE,
     glides: event.glides?.map(glide => ({
       ...glide,
-      timeSeconds: (getFileFrame(beat, loopIndex, glide.timeSeconds) - startFrame) / SAMPLE_RATE,
+      timeSeconds:
+        (getFileFrame(beat, loopIndex, glide.timeSeconds) - startFrame) /
+        SAMPLE_RATE,
     })),
   });
   if (spec === undefined) {

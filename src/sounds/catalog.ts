@@ -1,10 +1,7 @@
 import type { TrackKind } from '../core/soundIds';
 import { INSTRUMENTS } from './instruments';
 
-export {
-  type Instrument,
-  INSTRUMENTS,
-} from './instruments';
+export { type Instrument, INSTRUMENTS } from './instruments';
 export { type Kit, KITS, type KitVoice, type SampleLayer } from './kits';
 export {
   type Preset,

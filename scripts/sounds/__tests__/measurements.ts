@@ -7,7 +7,10 @@ import { WaveFile } from 'wavefile';
 import { nodeAudio } from '../../../dev/audio/nodeAudio';
 import { createTestBeat } from '../../../dev/testing/testBeats';
 import { createSampleCache } from '../../../src/audio/sampleCache';
-import { createVoiceSpec, loadBankForNotes } from '../../../src/audio/soundBank';
+import {
+  createVoiceSpec,
+  loadBankForNotes,
+} from '../../../src/audio/soundBank';
 import { startVoice } from '../../../src/audio/voice';
 import { SAMPLE_RATE } from '../../../src/audio/webAudio';
 import type { InstrumentId, PresetId } from '../../../src/core/soundIds';
@@ -49,8 +52,16 @@ export async function renderNote(
   midiNote: number,
 ): Promise<Signal> {
   const beat = setPreset(createTestBeat(), trackKind, presetId);
-  const note = { trackKind, midiNote, velocity: 127, timeSeconds: 0, endTimeSeconds: Infinity };
-  const bank = await loadBankForNotes(createSampleCache(nodeAudio), beat, [note]);
+  const note = {
+    trackKind,
+    midiNote,
+    velocity: 127,
+    timeSeconds: 0,
+    endTimeSeconds: Infinity,
+  };
+  const bank = await loadBankForNotes(createSampleCache(nodeAudio), beat, [
+    note,
+  ]);
   const context = nodeAudio.createOfflineContext(convertMsToFrames(2100));
   startVoice(context, context.destination, createVoiceSpec(bank, beat, note)!);
   return (await context.startRendering()).getChannelData(0).slice();

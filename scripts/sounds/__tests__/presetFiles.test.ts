@@ -23,12 +23,16 @@ describe.each(Object.values(PRESETS))('every file of $name', preset => {
     samples = await Promise.all(
       preset.sampleMap.map(async ({ rootNote, sampleFile }) => ({
         rootNote,
-        signal: (await nodeAudio.decodeSample(sampleFile)).getChannelData(0).slice(),
+        signal: (await nodeAudio.decodeSample(sampleFile))
+          .getChannelData(0)
+          .slice(),
       })),
     );
   });
 
-  function listViolations(isValid: (signal: Signal, rootNote: number) => boolean) {
+  function listViolations(
+    isValid: (signal: Signal, rootNote: number) => boolean,
+  ) {
     return samples
       .filter(({ signal, rootNote }) => !isValid(signal, rootNote))
       .map(({ rootNote }) => rootNote);
@@ -59,8 +63,13 @@ describe.each(Object.values(PRESETS))('every file of $name', preset => {
 
   it('is no rougher at its loop point than within its loop', () => {
     const violations = listViolations(signal => {
-      const loop = signal.subarray(convertMsToFrames(preset.loop.startSeconds * 1000));
-      const seam = Float32Array.of(...loop.subarray(-2), ...loop.subarray(0, 2));
+      const loop = signal.subarray(
+        convertMsToFrames(preset.loop.startSeconds * 1000),
+      );
+      const seam = Float32Array.of(
+        ...loop.subarray(-2),
+        ...loop.subarray(0, 2),
+      );
       return measureLargestKink(seam) <= 1.05 * measureLargestKink(loop);
     });
     expect(violations).toEqual([]);
@@ -71,10 +80,13 @@ it.each([
   ['finger', 10],
   ['808', 14],
   ['upright', 13],
-] as const)('loses of %s less than %d dB on a phone speaker', async (presetId, limitDb) => {
-  for (const { sampleFile } of PRESETS[presetId].sampleMap) {
-    const buffer = await nodeAudio.decodeSample(sampleFile);
-    const attack = sliceMs(buffer.getChannelData(0), 0, 300);
-    expect(measurePhoneSpeakerLossDb(attack)).toBeLessThan(limitDb);
-  }
-});
+] as const)(
+  'loses of %s less than %d dB on a phone speaker',
+  async (presetId, limitDb) => {
+    for (const { sampleFile } of PRESETS[presetId].sampleMap) {
+      const buffer = await nodeAudio.decodeSample(sampleFile);
+      const attack = sliceMs(buffer.getChannelData(0), 0, 300);
+      expect(measurePhoneSpeakerLossDb(attack)).toBeLessThan(limitDb);
+    }
+  },
+);

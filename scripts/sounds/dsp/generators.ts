@@ -44,7 +44,11 @@ export function generateSine(
 }
 
 /** A sine at `ratio` times the fundamental, or silence if it could alias. */
-export function generatePartial(fundamentalHz: number, ratio: number, levelDb: number): Signal {
+export function generatePartial(
+  fundamentalHz: number,
+  ratio: number,
+  levelDb: number,
+): Signal {
   const frequencyHz = fundamentalHz * ratio;
   const gain = frequencyHz > MAX_HARMONIC_HZ ? 0 : convertDbToGain(levelDb);
   return scaleSignal(generateSine(frequencyHz), gain);

@@ -10,7 +10,11 @@ import {
   createHighShelf,
   createLowPass,
 } from '../dsp/filters';
-import { generateNoise, generatePartial, generateSine } from '../dsp/generators';
+import {
+  generateNoise,
+  generatePartial,
+  generateSine,
+} from '../dsp/generators';
 import { convertNoteToHz } from '../dsp/signal';
 import {
   applyEffects,

@@ -21,7 +21,10 @@ export const NOTE_DURATION_MS = 3600;
 
 export interface PresetRecipe {
   /** A held note as it is heard, including the decay that playback applies. */
-  createNote(recordings: Recordings, rootNote: number): Signal | Promise<Signal>;
+  createNote(
+    recordings: Recordings,
+    rootNote: number,
+  ): Signal | Promise<Signal>;
   /** A steady tone needs a short loop; one that beats needs a long one. */
   maxLoopLengthMs: number;
 }

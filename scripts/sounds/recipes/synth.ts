@@ -5,11 +5,7 @@ import {
   generatePulses,
   generateSawtooth,
 } from '../dsp/generators';
-import {
-  convertNoteToHz,
-  type Effect,
-  type Signal,
-} from '../dsp/signal';
+import { convertNoteToHz, type Effect, type Signal } from '../dsp/signal';
 import {
   applyEffects,
   createPart,
@@ -79,7 +75,13 @@ const SAW: PresetRecipe = {
         createOscillator(-7, rootNote - 0.09, 0.3),
       ],
       createFilterSweep(900 + convertNoteToHz(rootNote) * 3, 4, 180, 1.3),
-      createEnvelope({ 0: -10, 3: 0, 400: -3, 2500: -9, [NOTE_DURATION_MS]: -9 }),
+      createEnvelope({
+        0: -10,
+        3: 0,
+        400: -3,
+        2500: -9,
+        [NOTE_DURATION_MS]: -9,
+      }),
     ),
 };
 
@@ -106,7 +108,13 @@ const PAD: PresetRecipe = {
       [createOscillator(-3, rootNote, 0), ensemble],
       filter,
       filter,
-      createEnvelope({ 0: -18, 50: -7, 160: -1.5, 300: 0, [NOTE_DURATION_MS]: 0 }),
+      createEnvelope({
+        0: -18,
+        50: -7,
+        160: -1.5,
+        300: 0,
+        [NOTE_DURATION_MS]: 0,
+      }),
     );
   },
 };

@@ -12,7 +12,9 @@ const open808 = (...steps) =>
 /** The pitch of the 40 ms after each time. */
 async function listPitches(studio, ...timesSeconds: number[]) {
   const { left } = await studio.render();
-  return timesSeconds.map(time => findMidiNote(left, time, time + 0.04, 46, 57));
+  return timesSeconds.map(time =>
+    findMidiNote(left, time, time + 0.04, 46, 57),
+  );
 }
 
 describe('a sequenced glide', () => {
@@ -45,7 +47,9 @@ describe('a sequenced glide', () => {
     const studio = await open808(FIRST_NOTE, GLIDING_NOTE);
     studio.engine.play();
     studio.advanceTo(1300);
-    studio.editor.apply(beat => putTestSteps(beat, [{ ...GLIDING_NOTE, voice: 51 }]));
+    studio.editor.apply(beat =>
+      putTestSteps(beat, [{ ...GLIDING_NOTE, voice: 51 }]),
+    );
     studio.advanceTo(1700);
     expect(await listPitches(studio, 1.2, 1.6)).toEqual([55, 51]);
   });

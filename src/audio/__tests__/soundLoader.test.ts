@@ -18,7 +18,11 @@ async function loadWithPendingBass() {
       },
     }),
   );
-  loader.select({ kitId: 'core', padSounds: undefined, presetIds: { bass: 'finger' } });
+  loader.select({
+    kitId: 'core',
+    padSounds: undefined,
+    presetIds: { bass: 'finger' },
+  });
   await setImmediate();
 
   function describeState() {

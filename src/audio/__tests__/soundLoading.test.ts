@@ -104,7 +104,10 @@ describe('a key pressed while its instrument decodes', () => {
   async function pressKey() {
     const studio = await openTestEditor();
     studio.engine.setKeyboardInstrument('synth');
-    const note = studio.engine.playNote({ trackKind: 'synth', midiNote: 60 }, 100);
+    const note = studio.engine.playNote(
+      { trackKind: 'synth', midiNote: 60 },
+      100,
+    );
     return { studio, note };
   }
 
@@ -134,10 +137,14 @@ it('keeps the old preset sounding until the new one is decoded, and then frees i
 });
 
 it('plays a pad that is borrowed from another kit', async () => {
-  const beat = updateTrack(createTestBeat([{ voice: 'snare' }]), 'drums', track => ({
-    ...track,
-    padSounds: { snare: { kind: 'kit', kitId: 'trap', voice: 'clap' } },
-  }));
+  const beat = updateTrack(
+    createTestBeat([{ voice: 'snare' }]),
+    'drums',
+    track => ({
+      ...track,
+      padSounds: { snare: { kind: 'kit', kitId: 'trap', voice: 'clap' } },
+    }),
+  );
   const studio = await openTestEditor({ beat });
   studio.engine.play();
   studio.advanceTo(100);

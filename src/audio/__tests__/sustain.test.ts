@@ -9,10 +9,24 @@ import { createVoiceSpec, loadBankForNotes } from '../soundBank';
 import { startVoice } from '../voice';
 
 /** Note 50 is two semitones from its root, so playback interpolates across the loop point. */
-async function renderNote(trackKind: InstrumentId, presetId: PresetId, endTimeSeconds: number) {
+async function renderNote(
+  trackKind: InstrumentId,
+  presetId: PresetId,
+  endTimeSeconds: number,
+) {
   const beat = setPreset(createTestBeat(), trackKind, presetId);
-  const note = { trackKind, midiNote: 50, velocity: 100, timeSeconds: 0, endTimeSeconds };
-  const bank = await loadBankForNotes(createSampleCache(testOfflineAudio), beat, [note]);
+  const note = {
+    trackKind,
+    midiNote: 50,
+    velocity: 100,
+    timeSeconds: 0,
+    endTimeSeconds,
+  };
+  const bank = await loadBankForNotes(
+    createSampleCache(testOfflineAudio),
+    beat,
+    [note],
+  );
   const context = testOfflineAudio.createOfflineContext(endTimeSeconds * 44100);
   startVoice(context, context.destination, createVoiceSpec(bank, beat, note)!);
   return (await context.startRendering()).getChannelData(0).slice();
@@ -20,13 +34,20 @@ async function renderNote(trackKind: InstrumentId, presetId: PresetId, endTimeSe
 
 it('holds Synth note 48 for two bars at 80 BPM within 12 dB of its level at 1 s', async () => {
   const studio = await openTestEditor({
-    beat: createTestBeat([{ trackKind: 'synth', voice: 48, lengthInSteps: 32 }], { bars: 2, bpm: 80 }),
+    beat: createTestBeat(
+      [{ trackKind: 'synth', voice: 48, lengthInSteps: 32 }],
+      { bars: 2, bpm: 80 },
+    ),
   });
   studio.engine.play();
   studio.advanceTo(6000);
   const { left } = await studio.render();
-  const levelsDb = [2, 3, 4, 5, 5.9].map(time => measureRmsDb(left, time, time + 0.1));
-  expect(Math.min(...levelsDb)).toBeGreaterThan(measureRmsDb(left, 1, 1.1) - 12);
+  const levelsDb = [2, 3, 4, 5, 5.9].map(time =>
+    measureRmsDb(left, time, time + 0.1),
+  );
+  expect(Math.min(...levelsDb)).toBeGreaterThan(
+    measureRmsDb(left, 1, 1.1) - 12,
+  );
 });
 
 describe.each([
@@ -34,24 +55,32 @@ describe.each([
   ['synth', 'saw'],
   ['synth', 'pad'],
   ['epiano', 'organ'],
-] as const)('a %s note on %s, eight bars long at 40 BPM', (trackKind, presetId) => {
-  let samples: Float32Array;
+] as const)(
+  'a %s note on %s, eight bars long at 40 BPM',
+  (trackKind, presetId) => {
+    let samples: Float32Array;
 
-  beforeAll(async () => {
-    samples = await renderNote(trackKind, presetId, 48);
-  });
+    beforeAll(async () => {
+      samples = await renderNote(trackKind, presetId, 48);
+    });
 
-  it('ends within 6 dB of its level at 1 s', () => {
-    const dropDb = measureRmsDb(samples, 1, 2) - measureRmsDb(samples, 47, 48);
-    expect(Math.abs(dropDb)).toBeLessThan(6);
-  });
+    it('ends within 6 dB of its level at 1 s', () => {
+      const dropDb =
+        measureRmsDb(samples, 1, 2) - measureRmsDb(samples, 47, 48);
+      expect(Math.abs(dropDb)).toBeLessThan(6);
+    });
 
-  it('never clicks at a loop point', () => {
-    // The jumps of the slope show a single dropped frame.
-    const slopes = samples.subarray(1).map((sample, index) => sample - samples[index]);
-    expect(measureLargestJump(slopes, 1, 48)).toBeLessThan(1.5 * measureLargestJump(slopes, 0.3, 1));
-  });
-});
+    it('never clicks at a loop point', () => {
+      // The jumps of the slope show a single dropped frame.
+      const slopes = samples
+        .subarray(1)
+        .map((sample, index) => sample - samples[index]);
+      expect(measureLargestJump(slopes, 1, 48)).toBeLessThan(
+        1.5 * measureLargestJump(slopes, 0.3, 1),
+      );
+    });
+  },
+);
 
 it.each([
   ['bass', 'finger', 15],
@@ -67,7 +96,9 @@ it.each([
     const levelsDb = Array.from({ length: durationSeconds * 4 }, (_, index) =>
       measureRmsDb(samples, index / 4, (index + 1) / 4),
     );
-    const dropsDb = levelsDb.slice(1).map((levelDb, index) => levelsDb[index] - levelDb);
+    const dropsDb = levelsDb
+      .slice(1)
+      .map((levelDb, index) => levelsDb[index] - levelDb);
     expect(levelsDb[0] - levelsDb.at(-1)!).toBeGreaterThan(40);
     expect(Math.max(...dropsDb)).toBeLessThan(9);
   },

@@ -30,7 +30,11 @@ export function createGate(builder: GraphBuilder, output: AudioNode): Gate {
       }
       openTimeSeconds = nextOpenTime;
       const fadeTo = (gain: number, fadeTimeSeconds: number) =>
-        input.gain.setTargetAtTime(gain, fadeTimeSeconds, SMOOTHING_TIME_CONSTANT_SECONDS);
+        input.gain.setTargetAtTime(
+          gain,
+          fadeTimeSeconds,
+          SMOOTHING_TIME_CONSTANT_SECONDS,
+        );
       if (nextOpenTime > nowSeconds) {
         fadeTo(0, nowSeconds);
       }

@@ -71,7 +71,9 @@ function parseBar(bar: string, barIndex: number): PitchedNote[] {
       : parseNoteNames(names).map(midiNote => ({ ...fields, midiNote }));
   });
   if (stepCount !== STEPS_PER_BAR) {
-    throw new Error(`Bar "${bar}" has ${stepCount} steps instead of ${STEPS_PER_BAR}`);
+    throw new Error(
+      `Bar "${bar}" has ${stepCount} steps instead of ${STEPS_PER_BAR}`,
+    );
   }
   return notes;
 }

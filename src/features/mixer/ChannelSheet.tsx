@@ -86,7 +86,10 @@ export function ChannelSheet({ kind }: { kind: TrackKind }) {
           onPress={() => navigation.dispatch(StackActions.replace('DrumMixer'))}
         />
       ) : (
-<LabeledRow label="Sound"><PresetSelector instrumentId={kind} /></LabeledRow>)}
+        <LabeledRow label="Sound">
+          <PresetSelector instrumentId={kind} />
+        </LabeledRow>
+      )}
       {listTrackEffects(kind).map(effect => (
         <EffectRow
           key={effect}

@@ -19,7 +19,10 @@ interface PresetButtonProps {
 }
 
 /** Shows an instrument's preset and opens the sheet that changes it. */
-export function PresetButton({ instrumentId, variant = 'action' }: PresetButtonProps) {
+export function PresetButton({
+  instrumentId,
+  variant = 'action',
+}: PresetButtonProps) {
   const navigation = useNavigation();
   const { name } = PRESETS[useBeat(beat => getPresetId(beat, instrumentId))];
   const isLoading = useIsPresetLoading(instrumentId);
@@ -30,7 +33,10 @@ export function PresetButton({ instrumentId, variant = 'action' }: PresetButtonP
       onPress={() => navigation.navigate('Preset', { instrumentId })}
       style={styles.button}
     >
-      <Text variant={variant} color={variant === 'label' ? 'textSecondary' : 'foreground'}>
+      <Text
+        variant={variant}
+        color={variant === 'label' ? 'textSecondary' : 'foreground'}
+      >
         {name}
       </Text>
       <Icon name="chevronRight" size={16} color="textSecondary" />

@@ -25,9 +25,15 @@ interface PresetRowProps {
   onSelect(): void;
 }
 
-function DemoButton({ instrumentId, preset }: Pick<PresetRowProps, 'instrumentId' | 'preset'>) {
+function DemoButton({
+  instrumentId,
+  preset,
+}: Pick<PresetRowProps, 'instrumentId' | 'preset'>) {
   const { engine } = useApplication();
-  const isPlaying = useStore(engine.store, state => state.previewBeat?.id === preset.id);
+  const isPlaying = useStore(
+    engine.store,
+    state => state.previewBeat?.id === preset.id,
+  );
   const label = isPlaying ? 'Stop' : 'Hear';
   return (
     <TextButton
@@ -44,7 +50,13 @@ function DemoButton({ instrumentId, preset }: Pick<PresetRowProps, 'instrumentId
   );
 }
 
-export function PresetRow({ instrumentId, preset, isSelected, isLoading, onSelect }: PresetRowProps) {
+export function PresetRow({
+  instrumentId,
+  preset,
+  isSelected,
+  isLoading,
+  onSelect,
+}: PresetRowProps) {
   const colors = useColors();
   const { name, description, isLocked } = preset;
   const left = useLabelColumnWidth() - MARK_SIZE - SPACING.lg;
@@ -86,5 +98,9 @@ const styles = StyleSheet.create({
   text: { paddingVertical: SPACING.xs },
   lockedText: { paddingRight: TOUCH_TARGET },
   mark: { position: 'absolute' },
-  demoButton: { position: 'absolute', right: 0, paddingHorizontal: PAGE_MARGIN },
+  demoButton: {
+    position: 'absolute',
+    right: 0,
+    paddingHorizontal: PAGE_MARGIN,
+  },
 });

@@ -14,13 +14,19 @@ import { usePresetChoice } from './usePresetChoice';
 export function PresetSheet({ instrumentId }: { instrumentId: InstrumentId }) {
   const { engine } = useApplication();
   const summary = useBeatSummary();
-  const { presets, selectedId, isLoading, selectPreset } = usePresetChoice(instrumentId);
+  const { presets, selectedId, isLoading, selectPreset } =
+    usePresetChoice(instrumentId);
 
   useEffect(() => engine.stopPreview, [engine]);
 
   return (
     <BottomSheet>
-      <SheetHeader label="Sound" title={INSTRUMENTS[instrumentId].name} summary={summary} closeLabel="Done" />
+      <SheetHeader
+        label="Sound"
+        title={INSTRUMENTS[instrumentId].name}
+        summary={summary}
+        closeLabel="Done"
+      />
       <View role="radiogroup" aria-label="Sound">
         {presets.map(preset => (
           <PresetRow

@@ -5,7 +5,11 @@ import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { getNotes, getPresetId } from '../../core/beat';
 import { DEFAULT_VELOCITY } from '../../core/notes';
-import { type InstrumentId, PRESET_IDS, type PresetId } from '../../core/soundIds';
+import {
+  type InstrumentId,
+  PRESET_IDS,
+  type PresetId,
+} from '../../core/soundIds';
 import { setPreset } from '../../core/trackEdits';
 import { PRESETS } from '../../sounds/catalog';
 import { AUDITION_SOUNDS } from '../mixer/useAudition';
@@ -25,7 +29,11 @@ export function usePresetChoice(instrumentId: InstrumentId) {
   useEffect(() => {
     if (isAuditionPending && !isLoading) {
       setAuditionPending(false);
-      engine.playNote(AUDITION_SOUNDS[instrumentId], DEFAULT_VELOCITY, AUDITION_SECONDS);
+      engine.playNote(
+        AUDITION_SOUNDS[instrumentId],
+        DEFAULT_VELOCITY,
+        AUDITION_SECONDS,
+      );
     }
   }, [engine, instrumentId, isAuditionPending, isLoading]);
 
