@@ -1,10 +1,18 @@
-import { createTestBeat } from '../../../dev/testing/testBeats';
+import {
+  addTestSection,
+  addTestSong,
+  createTestBeat,
+  putTestSteps,
+} from '../../../dev/testing/testBeats';
 import { setBpm } from '../../core/beatEdits';
+import { deleteSection, setSectionBars } from '../../core/sectionEdits';
 import { createBeatEditor, createUndoGroup } from '../beatEditor';
 
 const createEditor = (guard = () => true) =>
   createBeatEditor(createTestBeat(), guard);
 const createBpmEdit = bpm => beat => setBpm(beat, bpm);
+const createNoteEdit = index => beat =>
+  putTestSteps(beat, [{ index, voice: 36 }]);
 
 it('undoes an edit', () => {
   const editor = createEditor();
@@ -85,4 +93,91 @@ it('applies a refused edit when the guard retries it', () => {
   const [, retry] = guard.mock.calls[0];
   retry();
   expect(editor.getBeat().bpm).toBe(90);
+});
+
+describe('the selected section', () => {
+  function createTwoSectionEditor() {
+    const editor = createBeatEditor(
+      addTestSection(createTestBeat(), 'B', []),
+      () => true,
+    );
+    editor.selectSection('B');
+    return editor;
+  }
+
+  it('becomes the one before it when it is deleted', () => {
+    const editor = createTwoSectionEditor();
+    editor.apply(beat => deleteSection(beat, 'B'));
+    expect(editor.getSection().id).toBe('A');
+  });
+
+  it('becomes the one that an undo changes', () => {
+    const editor = createTwoSectionEditor();
+    editor.apply(createNoteEdit(0));
+    editor.undo();
+    expect(editor.getSection().id).toBe('A');
+  });
+
+  it('stays when an undo changes no section', () => {
+    const editor = createTwoSectionEditor();
+    editor.apply(createBpmEdit(90));
+    editor.undo();
+    expect(editor.getSection().id).toBe('B');
+  });
+});
+
+describe('a section entry with a tempo change between two notes', () => {
+  function createEditorAfterEntry() {
+    const editor = createEditor();
+    const endEntry = editor.beginSectionEntry();
+    editor.apply(createNoteEdit(0));
+    editor.apply(createBpmEdit(90));
+    editor.apply(createNoteEdit(4));
+    endEntry();
+    return editor;
+  }
+
+  it('undoes both notes and their track at once, and keeps the tempo', () => {
+    const editor = createEditorAfterEntry();
+    editor.undo();
+    expect(editor.getBeat()).toEqual(createTestBeat([], { bpm: 90 }));
+  });
+
+  it('undoes the tempo next', () => {
+    const editor = createEditorAfterEntry();
+    editor.undo();
+    editor.undo();
+    expect(editor.getBeat()).toEqual(createTestBeat());
+  });
+});
+
+describe('a limit', () => {
+  const createChord = size =>
+    Array.from({ length: size }, (_, index) => ({
+      voice: 48 + index,
+      trackKind: 'synth',
+    }));
+
+  it.each([
+    ['chord', beat => putTestSteps(beat, createChord(13))],
+    ['parts', beat => addTestSong(beat, 'A'.repeat(65))],
+    ['bars', beat => addTestSong(setSectionBars(beat, 'A', 8), 'A'.repeat(51))],
+  ])('on %s refuses the edit and is reported', (expectedLimit, edit) => {
+    const editor = createEditor();
+    const listener = jest.fn();
+    editor.subscribeToLimits(listener);
+    editor.apply(edit);
+    expect([editor.getBeat(), listener.mock.calls]).toEqual([
+      createTestBeat(),
+      [[expectedLimit]],
+    ]);
+  });
+
+  it('leaves a larger chord from format 1 editable', () => {
+    const editor = createBeatEditor(
+      createTestBeat(createChord(14)),
+      () => true,
+    );
+    expect(editor.apply(beat => setSectionBars(beat, 'A', 2))).toBe(true);
+  });
 });

@@ -3,8 +3,9 @@ import fc from 'fast-check';
 import { createTestBeat, fillRow } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
 import { getStepCount } from '../../core/beat';
-import { setBars, setBpm, setHumanize, setSwing } from '../../core/beatEdits';
-import { beatSchema } from '../../core/beatSchema';
+import { setBpm, setHumanize, setSwing } from '../../core/beatEdits';
+import { parseBeat } from '../../core/parseBeat';
+import { setSectionBars } from '../../core/sectionEdits';
 import { clearRow, cycleCell, updateCell } from '../../core/stepEdits';
 import { setTrackMuted, updateVoiceMix } from '../../core/trackEdits';
 
@@ -34,8 +35,8 @@ const createCell = (beat, row, index) => ({
 const editArbitrary = fc.oneof(
   fc.integer({ min: 40, max: 240 }).map(bpm => beat => setBpm(beat, bpm)),
   fc.nat(75).map(swing => beat => setSwing(beat, swing)),
-  fc.constantFrom(1, 2).map(bars => beat => setBars(beat, bars)),
-  fc.boolean().map(muted => beat => setTrackMuted(beat, 'drums', muted)),
+  fc.constantFrom(1, 2).map(bars => beat => setSectionBars(beat, 'A', bars)),
+  fc.boolean().map(muted => beat => setTrackMuted(beat, 'bass', muted)),
   fc
     .nat(12)
     .map(
@@ -83,7 +84,7 @@ async function runActions(actions) {
 it('keeps the beat valid', async () => {
   const property = fc.asyncProperty(actionsArbitrary, async actions => {
     const { editor } = await runActions(actions);
-    expect(beatSchema.safeParse(editor.getBeat()).error).toBeUndefined();
+    expect(parseBeat(editor.getBeat()).error).toBeUndefined();
   });
   await fc.assert(property, OPTIONS);
 });
@@ -118,6 +119,7 @@ it('plays one hit a step while humanize is switched on and off', async () => {
       const steps = (await runActions(actions))
         .listStartTimesMs()
         .map(timeMs => Math.round(timeMs / 125));
+      expect(steps.length).toBeGreaterThan(7);
       expect(steps).toEqual(steps.map((_, position) => position));
     },
   );
