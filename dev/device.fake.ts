@@ -31,9 +31,18 @@ export function createFakeAudioSession(): FakeAudioSession {
   return session;
 }
 
-export function createFakeHaptics(): Haptics & { impactCount: number } {
+export interface FakeHaptics extends Haptics {
+  isPrepared: boolean;
+  impactCount: number;
+}
+
+export function createFakeHaptics(): FakeHaptics {
   const haptics = {
+    isPrepared: false,
     impactCount: 0,
+    prepare() {
+      haptics.isPrepared = true;
+    },
     triggerLightImpact() {
       haptics.impactCount += 1;
     },

@@ -27,12 +27,15 @@ export interface AudioImplementation {
   /** A live context whose clock and state follow `stream`. */
   createLiveOutput(stream: FakeStream): LiveOutput;
   createOfflineContext(frameCount: number): OfflineAudioContext;
-  /** Decodes the contents of an audio file. Read the result's `sampleRate`. */
-  decodeBytes(bytes: Uint8Array): Promise<AudioBuffer>;
+  /** A silent mono buffer. */
+  createBuffer(frameCount: number): AudioBuffer;
+  /** Decodes an audio file's contents. Without `sampleRate`, read the result's. */
+  decodeBytes(bytes: Uint8Array, sampleRate?: number): Promise<AudioBuffer>;
 }
 
 /** Renders offline and decodes the bundled samples. `createTestAudio` adds live contexts. */
 export function createOfflineBackend({
+  createBuffer,
   createOfflineContext,
   decodeBytes,
 }: AudioImplementation): AudioBackend {
@@ -40,6 +43,7 @@ export function createOfflineBackend({
     createContext() {
       throw new Error('Node has no audio device; use createTestAudio');
     },
+    createBuffer,
     createOfflineContext,
     decodeSample: async sampleFile =>
       decodeBytes(await readFile(path.join(SOUND_DIRECTORY, sampleFile))),

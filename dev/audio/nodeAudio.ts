@@ -1,4 +1,9 @@
-import { DelayNode, GainNode, OfflineAudioContext } from 'node-web-audio-api';
+import {
+  AudioBuffer,
+  DelayNode,
+  GainNode,
+  OfflineAudioContext,
+} from 'node-web-audio-api';
 
 import {
   addExplicitNodeFactories,
@@ -48,8 +53,9 @@ export const webImplementation: AudioImplementation = {
   createLiveOutput: stream =>
     createSimulatedOutput(stream, createOfflineContext),
   createOfflineContext,
-  decodeBytes: bytes =>
-    new OfflineAudioContext(1, 1, SAMPLE_RATE).decodeAudioData(
+  createBuffer: length => new AudioBuffer({ length, sampleRate: SAMPLE_RATE }),
+  decodeBytes: (bytes, sampleRate = SAMPLE_RATE) =>
+    new OfflineAudioContext(1, 1, sampleRate).decodeAudioData(
       new Uint8Array(bytes).buffer,
     ),
 };

@@ -136,6 +136,14 @@ export function createSimulatedOutput(
       isClosed = true;
       stream.fail();
     },
+    waitUntilTime: timeSeconds =>
+      new Promise(resolve => {
+        stream.subscribe(() => {
+          if (stream.getTimeSeconds() >= timeSeconds) {
+            resolve();
+          }
+        });
+      }),
     destination: addNode({}, {}, real => real.destination),
     createBuffer: (channels, length, rate) =>
       createOfflineContext(1).createBuffer(channels, length, rate),

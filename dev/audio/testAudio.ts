@@ -14,7 +14,7 @@ import { createFakeStream, type FakeStream } from './stream.fake';
 import { type LoggedVoice, logVoices } from './voiceLog';
 
 /** On Android, `resume` resolves about this long before the stream runs. */
-const STREAM_START_DELAY_MS = 0;
+const STREAM_START_DELAY_MS = 20;
 
 export interface PlayedVoice extends Omit<LoggedVoice, 'buffer'> {
   /** `click` for a buffer that is not a bundled sample, such as the metronome's. */

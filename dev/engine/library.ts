@@ -21,10 +21,12 @@ interface Addon {
 
 type Library = Pick<
   typeof AudioApi,
+  | 'AudioBuffer'
   | 'AudioContext'
   | 'decodeAudioData'
   | 'DelayNode'
   | 'GainNode'
+  | 'getAudioDuration'
   | 'OfflineAudioContext'
 > &
   Pick<Addon, 'getLatestStream'>;

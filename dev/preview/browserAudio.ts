@@ -27,6 +27,18 @@ export interface AudioMonitor {
   getOutputPeak(): number;
 }
 
+class LiveAudioContext extends AudioContext {
+  waitUntilTime(timeSeconds: number): Promise<void> {
+    return new Promise(resolve => {
+      const source = new ConstantSourceNode(this, { offset: 0 });
+      source.onended = () => resolve();
+      source.connect(this.destination);
+      source.start();
+      source.stop(timeSeconds);
+    });
+  }
+}
+
 export function createBrowserAudio(): {
   backend: AudioBackend;
   monitor: AudioMonitor;
@@ -62,7 +74,7 @@ export function createBrowserAudio(): {
 
   const backend: AudioBackend = {
     createContext() {
-      const context = new AudioContext({ sampleRate: SAMPLE_RATE });
+      const context = new LiveAudioContext({ sampleRate: SAMPLE_RATE });
       outputAnalyser = new AnalyserNode(context, {
         fftSize: PEAK_WINDOW_FRAME_COUNT,
       });
@@ -80,6 +92,8 @@ export function createBrowserAudio(): {
           { DelayNode, GainNode },
         ),
       ),
+    createBuffer: length =>
+      decodingContext.createBuffer(1, length, SAMPLE_RATE),
     async decodeSample(sampleFile) {
       const response = await fetch(`/sounds/${sampleFile}`);
       if (!response.ok) {

@@ -1,4 +1,5 @@
 import { createAudioEngine } from '../audio/audioEngine';
+import { addDecodeTimeout } from '../audio/decodeTimeout';
 import { createEntitlementService } from '../billing/entitlementService';
 import { createProAccess } from '../billing/proAccess';
 import type { Application } from '../context/ApplicationContext';
@@ -22,7 +23,8 @@ export function preserveWork({
   void library.flushDraft();
 }
 
-export function createApplication(services: Services): Application {
+export function createApplication(baseServices: Services): Application {
+  const services = { ...baseServices, audio: addDecodeTimeout(baseServices) };
   const { clock } = services;
   const settings = createSettingsService(services);
   const entitlement = createEntitlementService(services);

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { type Beat, findTrack, type SectionId } from '../core/beat';
 import type { CancelTimer, Clock } from '../core/clock';
+import type { ReportError } from '../core/errorReporter';
 import { getOutputLatencyMs } from '../core/outputRoute';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import { hasSong } from '../core/song';
@@ -9,7 +10,12 @@ import type { InstrumentId, TrackKind } from '../core/soundIds';
 import { throttle } from '../core/throttle';
 import type { Settings } from '../settings/settings';
 import { createAudioOutput, type OutputState } from './audioOutput';
-import type { AudioBackend, AudioSession, KeepAwake } from './audioPlatform';
+import type {
+  AudioBackend,
+  AudioSession,
+  Haptics,
+  KeepAwake,
+} from './audioPlatform';
 import {
   CLOSED_EDITOR_STATE,
   type EngineState,
@@ -75,8 +81,10 @@ export interface AudioEngine extends LiveNotes {
 interface EngineDependencies {
   audio: AudioBackend;
   audioSession: AudioSession;
+  haptics: Haptics;
   keepAwake: KeepAwake;
   clock: Clock;
+  reportError: ReportError;
   createSeed(): number;
   beatStore: ReadonlyStore<{ beat: Beat; sectionId: SectionId }>;
   settingsStore: ReadonlyStore<Settings>;
@@ -91,7 +99,7 @@ export function createAudioEngine(
     isMetronomeOn: false,
     previewBeat: undefined,
   }));
-  const output = createAudioOutput(audio, audioSession);
+  const output = createAudioOutput(dependencies);
   const sounds = createSoundLoader(createSampleCache(audio));
   output.store.subscribe(({ status }, previous) => {
     if (status !== previous.status) {
@@ -250,6 +258,7 @@ export function createAudioEngine(
     openEditor() {
       store.setState({ isEditorOpen: true });
       output.run();
+      dependencies.haptics.prepare();
     },
     closeEditor() {
       transport.stop();

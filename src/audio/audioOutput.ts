@@ -1,8 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Clock } from '../core/clock';
+import type { ReportError } from '../core/errorReporter';
 import type { OutputRoute } from '../core/outputRoute';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import type { AudioBackend, AudioSession } from './audioPlatform';
+import {
+  resumeContext,
+  suspendContext,
+  waitForFade,
+} from './contextTransitions';
 import { createMetronome, type Metronome } from './metronome';
 import { createLiveMixer, type LiveMixer } from './mixer/liveMixer';
 import { createVoicePool, type VoicePool } from './voicePool';
@@ -30,9 +37,16 @@ export interface AudioOutput {
   getRunningGraph(): LiveGraph | undefined;
   /** Calls `action` synchronously if the context is running, or else after resuming it. */
   run(action?: (graph: LiveGraph) => void): void;
-  /** Cancels every voice and every action that is still waiting. */
+  /** Fades out every voice, drops the waiting actions, and then suspends the context. */
   suspend(): void;
   refreshRoute(): void;
+}
+
+interface OutputDependencies {
+  audio: Pick<AudioBackend, 'createContext'>;
+  audioSession: AudioSession;
+  clock: Clock;
+  reportError: ReportError;
 }
 
 function createLiveGraph(context: AudioContext): LiveGraph {
@@ -45,53 +59,109 @@ function createLiveGraph(context: AudioContext): LiveGraph {
   };
 }
 
-export function createAudioOutput(
-  audio: Pick<AudioBackend, 'createContext'>,
-  session: AudioSession,
-): AudioOutput {
+export function createAudioOutput({
+  audio,
+  audioSession,
+  clock,
+  reportError,
+}: OutputDependencies): AudioOutput {
   const store = createStore<OutputState>(() => ({
     status: 'suspended',
     route: 'speaker',
   }));
-  let context: AudioContext | undefined;
+  /** Undefined until a context has run, and again after it has failed. */
   let graph: LiveGraph | undefined;
   let waitingActions: ((graph: LiveGraph) => void)[] = [];
+  /** Identifies the latest call of `run` or `suspend`, which supersedes earlier ones. */
+  let latestRequestId = 0;
   /** The phone runs `resume` and `suspend` on a thread pool, so they are chained. */
   let lastTransition = Promise.resolve();
 
   function getRunningGraph(): LiveGraph | undefined {
     const isRunning =
-      store.getState().status === 'running' && context?.state === 'running';
+      store.getState().status === 'running' &&
+      graph?.context.state === 'running';
     return isRunning ? graph : undefined;
   }
 
   function refreshRoute(): void {
-    session.getOutputRoute().then(
+    audioSession.getOutputRoute().then(
       route => store.setState({ route }),
       // The route only refines the latency estimate, so the last one stays.
-      () => {},
+      cause => reportError('read the output route', cause),
     );
   }
 
-  async function resume(): Promise<void> {
+  function closeContext(context: AudioContext): void {
+    context.close().catch(cause => reportError('close audio output', cause));
+  }
+
+  async function openGraph(): Promise<LiveGraph> {
+    const context = audio.createContext();
     try {
-      session.activate();
-      context ??= audio.createContext();
-      await context.resume();
-      graph ??= createLiveGraph(context);
-    } catch {
-      waitingActions = [];
-      store.setState({ status: 'failed' });
+      await resumeContext(context, clock);
+      return createLiveGraph(context);
+    } catch (cause) {
+      closeContext(context);
+      throw cause;
+    }
+  }
+
+  /** Android never reopens a stream that has died: only a new context plays again. */
+  async function resumeOrDiscard({ context, pool }: LiveGraph): Promise<void> {
+    try {
+      await resumeContext(context, clock);
+    } catch (cause) {
+      reportError('resume audio output', cause);
+      pool.cancelAll();
+      closeContext(context);
+      graph = undefined;
+    }
+  }
+
+  async function startOutput(requestId: number): Promise<void> {
+    if (requestId !== latestRequestId) {
       return;
     }
-    if (store.getState().status !== 'resuming') {
+    let runningGraph: LiveGraph | undefined;
+    try {
+      audioSession.activate();
+      if (graph !== undefined) {
+        await resumeOrDiscard(graph);
+      }
+      graph ??= await openGraph();
+      runningGraph = graph;
+    } catch (cause) {
+      reportError('open audio output', cause);
+    }
+    if (requestId === latestRequestId) {
+      finishStart(runningGraph);
+    }
+  }
+
+  function finishStart(runningGraph: LiveGraph | undefined): void {
+    const actions = waitingActions.splice(0);
+    if (runningGraph === undefined) {
+      store.setState({ status: 'failed' });
       return;
     }
     store.setState({ status: 'running' });
     refreshRoute();
-    for (const action of waitingActions.splice(0)) {
-      action(graph);
+    actions.forEach(action => action(runningGraph));
+  }
+
+  async function stopOutput(requestId: number): Promise<void> {
+    if (requestId === latestRequestId && graph !== undefined) {
+      graph.pool.cancelAll();
+      await suspendContext(graph.context, clock);
     }
+  }
+
+  /** A transition that throws is reported, and does not block the later ones. */
+  function enqueueTransition(transition: () => Promise<void>): void {
+    lastTransition = lastTransition
+      .then(transition)
+      .catch(cause => reportError('start or stop audio output', cause));
   }
 
   return {
@@ -108,19 +178,28 @@ export function createAudioOutput(
         waitingActions.push(action);
       }
       if (store.getState().status !== 'resuming') {
+        const requestId = (latestRequestId += 1);
         store.setState({ status: 'resuming' });
-        lastTransition = lastTransition.then(resume);
+        enqueueTransition(() => startOutput(requestId));
       }
     },
     suspend() {
+      if (store.getState().status === 'suspended') {
+        return;
+      }
+      const requestId = (latestRequestId += 1);
+      const runningGraph = getRunningGraph();
       waitingActions = [];
-      graph?.pool.cancelAll();
-      getRunningGraph()?.mixer.cutTails();
       store.setState({ status: 'suspended' });
-      lastTransition = lastTransition
-        .then(() => context?.suspend())
-        // The next `resume` reports a context that is really broken.
-        .catch(() => {});
+      const requestStop = () => enqueueTransition(() => stopOutput(requestId));
+      if (runningGraph === undefined) {
+        graph?.pool.cancelAll();
+        requestStop();
+      } else {
+        runningGraph.pool.cutAll();
+        runningGraph.mixer.cutTails();
+        void waitForFade(runningGraph.context, clock).then(requestStop);
+      }
     },
   };
 }

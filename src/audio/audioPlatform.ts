@@ -10,6 +10,8 @@ export interface AudioBackend {
   createContext(): AudioContext;
   /** A stereo context. */
   createOfflineContext(frameCount: number): OfflineAudioContext;
+  /** A silent mono buffer, which plays on any context. */
+  createBuffer(frameCount: number): AudioBuffer;
   /** `sampleFile` is a path relative to assets/sounds/. */
   decodeSample(sampleFile: string): Promise<AudioBuffer>;
 }
@@ -27,6 +29,8 @@ export interface AudioSession {
 }
 
 export interface Haptics {
+  /** Starts the haptic engine, so that the first impact does not wait for it. */
+  prepare(): void;
   triggerLightImpact(): void;
 }
 

@@ -176,7 +176,13 @@ export function createTransport({
     }
   }
 
-  output.store.subscribe(startWhenReady);
+  output.store.subscribe(({ status }) => {
+    // A playback belongs to one context, which may be about to be replaced.
+    if (playback !== undefined && status !== 'running') {
+      finish();
+    }
+    startWhenReady();
+  });
   sounds.store.subscribe(() => {
     refreshInputs();
     startWhenReady();

@@ -92,6 +92,8 @@ export interface AudioContext extends BaseAudioContext {
   resume(): Promise<void>;
   suspend(): Promise<void>;
   close(): Promise<void>;
+  /** Resolves when `currentTime` reaches `timeSeconds`, also while timers are paused. */
+  waitUntilTime(timeSeconds: number): Promise<void>;
 }
 
 export interface OfflineAudioContext extends BaseAudioContext {

@@ -1,4 +1,5 @@
 import {
+  AudioBuffer,
   AudioContext,
   decodeAudioData,
   DelayNode,
@@ -8,25 +9,28 @@ import {
 
 import type { AudioBackend } from '../audio/audioPlatform';
 import { addExplicitNodeFactories, SAMPLE_RATE } from '../audio/webAudio';
-import { SAMPLE_ASSETS } from '../sounds/sampleAssets';
+import { waitUntilAudioTime } from './audioClock';
+import { decodeBundledSample } from './bundledSamples';
+
+class LiveAudioContext extends AudioContext {
+  waitUntilTime(timeSeconds: number): Promise<void> {
+    return waitUntilAudioTime(this, timeSeconds);
+  }
+}
 
 export const audio: AudioBackend = {
   createContext: () =>
-    addExplicitNodeFactories(new AudioContext({ sampleRate: SAMPLE_RATE }), {
-      DelayNode,
-      GainNode,
-    }),
+    addExplicitNodeFactories(
+      new LiveAudioContext({ sampleRate: SAMPLE_RATE }),
+      { DelayNode, GainNode },
+    ),
   createOfflineContext: frameCount =>
     addExplicitNodeFactories(
       new OfflineAudioContext(2, frameCount, SAMPLE_RATE),
       { DelayNode, GainNode },
     ),
-  async decodeSample(sampleFile) {
-    const asset = SAMPLE_ASSETS[sampleFile];
-    if (asset === undefined) {
-      throw new Error(`sampleFile "${sampleFile}" is not in SAMPLE_ASSETS`);
-    }
-    // Unlike the context's method, this function never resamples.
-    return decodeAudioData(asset);
-  },
+  createBuffer: length =>
+    new AudioBuffer({ length, numberOfChannels: 1, sampleRate: SAMPLE_RATE }),
+  // Unlike the context's method, `decodeAudioData` never resamples.
+  decodeSample: sampleFile => decodeBundledSample(sampleFile, decodeAudioData),
 };

@@ -7,18 +7,32 @@ import type { OutputRoute } from '../core/outputRoute';
 const WIRELESS_CATEGORY_PATTERN = /bluetooth ?(a2dp|le|hfp)|airplay|caraudio/i;
 const WIRED_CATEGORY_PATTERN = /headphones|headset|usb|lineout/i;
 
+/**
+ * Values of Android's `AudioDeviceInfo.TYPE_*` that the library reports as
+ * `Other (<type>)`: HEARING_AID, BLE_HEADSET, BLE_SPEAKER, BLE_BROADCAST and
+ * BLE_HEARING_AID; LINE_ANALOG, USB_DEVICE, USB_ACCESSORY, AUX_LINE and USB_HEADSET.
+ */
+const WIRELESS_ANDROID_TYPES = [23, 26, 27, 30, 33];
+const WIRED_ANDROID_TYPES = [5, 11, 12, 19, 22];
+
 async function getOutputRoute(): Promise<OutputRoute> {
   const { currentOutputs, availableOutputs } =
     await AudioManager.getDevicesInfo();
   // Android lists only the connected outputs, and sends media to an external
   // one when there is one.
   const outputs = currentOutputs.length > 0 ? currentOutputs : availableOutputs;
-  const hasOutput = (pattern: RegExp) =>
-    outputs.some(({ category }) => pattern.test(category));
-  if (hasOutput(WIRELESS_CATEGORY_PATTERN)) {
+  const hasOutput = (pattern: RegExp, androidTypes: number[]) =>
+    outputs.some(
+      ({ category }) =>
+        pattern.test(category) ||
+        androidTypes.some(type => category === `Other (${type})`),
+    );
+  if (hasOutput(WIRELESS_CATEGORY_PATTERN, WIRELESS_ANDROID_TYPES)) {
     return 'wireless';
   }
-  return hasOutput(WIRED_CATEGORY_PATTERN) ? 'wired' : 'speaker';
+  return hasOutput(WIRED_CATEGORY_PATTERN, WIRED_ANDROID_TYPES)
+    ? 'wired'
+    : 'speaker';
 }
 
 export const audioSession: AudioSession = {

@@ -46,6 +46,12 @@ it.each([
   [[], ['Built-in Earpiece', 'Built-in Speaker'], 'speaker'],
   [[], ['Built-in Speaker', 'Wired Headset'], 'wired'],
   [[], ['Built-in Speaker', 'Bluetooth A2DP'], 'wireless'],
+  [[], ['Built-in Speaker', 'Other (11)'], 'wired'],
+  [[], ['Built-in Speaker', 'Other (22)'], 'wired'],
+  [[], ['Built-in Speaker', 'Other (23)'], 'wireless'],
+  [[], ['Built-in Speaker', 'Other (26)'], 'wireless'],
+  [[], ['Built-in Speaker', 'Other (27)'], 'wireless'],
+  [[], ['Built-in Speaker', 'Other (18)', 'Other (24)'], 'speaker'],
 ])(
   'maps current outputs %j and available outputs %j to %s',
   async (current, available, expectedRoute) => {
