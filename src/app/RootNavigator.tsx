@@ -13,7 +13,6 @@ import { ChannelScreen } from '../screens/ChannelScreen';
 import { DeleteBeatScreen } from '../screens/DeleteBeatScreen';
 import { DeleteSectionScreen } from '../screens/DeleteSectionScreen';
 import { DiscardDraftScreen } from '../screens/DiscardDraftScreen';
-import { DropBarScreen } from '../screens/DropBarScreen';
 import { DrumMixerScreen } from '../screens/DrumMixerScreen';
 import { EditorScreen } from '../screens/EditorScreen';
 import { ExportScreen } from '../screens/ExportScreen';
@@ -27,10 +26,12 @@ import { PartScreen } from '../screens/PartScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { PresetScreen } from '../screens/PresetScreen';
 import { RenameBeatScreen } from '../screens/RenameBeatScreen';
+import { RowToolsScreen } from '../screens/RowToolsScreen';
 import { SaveScreen } from '../screens/SaveScreen';
 import { ScaleLockScreen } from '../screens/ScaleLockScreen';
 import { SectionScreen } from '../screens/SectionScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { ShortenSectionScreen } from '../screens/ShortenSectionScreen';
 import { StepEditorScreen } from '../screens/StepEditorScreen';
 import { TempoScreen } from '../screens/TempoScreen';
 import { UnsavedChangesScreen } from '../screens/UnsavedChangesScreen';
@@ -94,7 +95,8 @@ export function RootNavigator() {
         <Stack.Screen name="Part" component={PartScreen} />
         <Stack.Screen name="ScaleLock" component={ScaleLockScreen} />
         <Stack.Screen name="AddRow" component={AddRowScreen} />
-        <Stack.Screen name="DropBar" component={DropBarScreen} />
+        <Stack.Screen name="RowTools" component={RowToolsScreen} />
+        <Stack.Screen name="ShortenSection" component={ShortenSectionScreen} />
         <Stack.Screen name="Grooves" component={GroovesScreen} />
         <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
         <Stack.Screen name="StepEditor" component={StepEditorScreen} />

@@ -5,6 +5,7 @@ import { createProAccess } from '../billing/proAccess';
 import type { Application } from '../context/ApplicationContext';
 import { createBeat } from '../core/beat';
 import { createBeatEditor } from '../editor/beatEditor';
+import { createSequencerStore } from '../editor/sequencerStore';
 import { createExportService } from '../export/exportService';
 import { getDefaultName } from '../library/beatNames';
 import { createLibraryService } from '../library/libraryService';
@@ -69,6 +70,7 @@ export function createApplication(baseServices: Services): Application {
     proAccess,
     recorder,
     sampleStore,
+    sequencerStore: createSequencerStore(editor),
     settings,
   };
 }

@@ -18,7 +18,6 @@ const ICONS = {
   chevronDown: { stroke: 'M6.5 9.5 12 15l5.5-5.5' },
   shorten: { stroke: 'M21 12h-9M15.5 8.5 12 12l3.5 3.5', fill: 'M3 8h6v8H3Z' },
   lengthen: { stroke: 'M12 12h9M17.5 8.5 21 12l-3.5 3.5', fill: 'M3 8h6v8H3Z' },
-  muted: { stroke: 'm15 8.5 7 7m0-7-7 7', fill: 'M1 8h5l6-5v18l-6-5H1Z' },
   undo: { stroke: 'M8.5 5 4 9.5 8.5 14M4 9.5h11a5 5 0 0 1 0 10h-3.5' },
   redo: { stroke: 'M15.5 5 20 9.5 15.5 14M20 9.5H9a5 5 0 0 0 0 10h3.5' },
   export: { stroke: 'M12 15V3M7.5 7.5 12 3l4.5 4.5M4 12.5V21h16v-8.5' },

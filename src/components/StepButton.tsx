@@ -1,14 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
 
 import { clamp } from '../core/math';
-import { createUndoGroup } from '../editor/beatEditor';
 import type { ColorName } from '../theme';
 import type { Adjustable } from './adjustable';
-import { IconButton } from './IconButton';
-import { useStableCallback } from './useStableCallback';
-
-const REPEAT_DELAY_MS = 350;
-const REPEAT_INTERVAL_MS = 70;
+import { RepeatButton } from './RepeatButton';
 
 interface StepButtonProps extends Adjustable {
   direction: 1 | -1;
@@ -27,51 +22,20 @@ export function StepButton({
   onChange,
   onChangeEnd,
 }: StepButtonProps) {
-  const groupRef = useRef(createUndoGroup());
-  const [isRepeating, setIsRepeating] = useState(false);
+  const lastValueRef = useRef(value);
   const nextValue = clamp(value + direction, range);
-  const isAtLimit = nextValue === value;
-  const applyStep = useStableCallback(() =>
-    onChange(nextValue, groupRef.current),
-  );
-  const stopRepeating = useStableCallback(() => {
-    if (isRepeating) {
-      setIsRepeating(false);
-      onChangeEnd?.(value);
-    }
-  });
-
-  useEffect(() => {
-    if (isAtLimit) {
-      stopRepeating();
-    } else if (isRepeating) {
-      const timer = setInterval(applyStep, REPEAT_INTERVAL_MS);
-      return () => clearInterval(timer);
-    }
-  }, [isRepeating, isAtLimit, applyStep, stopRepeating]);
-
-  function startChange() {
-    groupRef.current = createUndoGroup();
-    applyStep();
-  }
-
   return (
-    <IconButton
+    <RepeatButton
       icon={direction > 0 ? 'plus' : 'minus'}
       label={`${direction > 0 ? 'Increase' : 'Decrease'} ${label.toLowerCase()}`}
       size={size}
       color={color}
-      disabled={isAtLimit}
-      delayLongPress={REPEAT_DELAY_MS}
-      onPress={() => {
-        startChange();
-        onChangeEnd?.(nextValue);
+      disabled={nextValue === value}
+      onStep={group => {
+        lastValueRef.current = nextValue;
+        onChange(nextValue, group);
       }}
-      onLongPress={() => {
-        startChange();
-        setIsRepeating(true);
-      }}
-      onPressOut={stopRepeating}
+      onStepEnd={() => onChangeEnd?.(lastValueRef.current)}
     />
   );
 }

@@ -5,6 +5,7 @@ import type { EntitlementService } from '../billing/entitlementService';
 import type { ProAccess } from '../billing/proAccess';
 import type { Clock } from '../core/clock';
 import type { BeatEditor } from '../editor/beatEditor';
+import type { SequencerStore } from '../editor/sequencerStore';
 import type { ExportService } from '../export/exportService';
 import type { LibraryService } from '../library/library';
 import type { Recorder } from '../recording/recorder';
@@ -22,6 +23,7 @@ export interface Application {
   proAccess: ProAccess;
   recorder: Recorder;
   sampleStore: SampleStore;
+  sequencerStore: SequencerStore;
   settings: SettingsService;
 }
 

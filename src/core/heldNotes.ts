@@ -1,52 +1,59 @@
-import { type Beat, type BeatNotes, getStepCount, type Step } from './beat';
-import { isChokedBy } from './chokes';
+import { getNotes, getTickCount, type Section } from './beat';
 import { wrap } from './math';
-import { type Cell, getRowSteps, type Row } from './stepEdits';
+import { getDurationTicks, type PitchedNote } from './notes';
+import type { TickSpan } from './rowEdits';
+import { getLaneKey } from './sound';
+import type { InstrumentId } from './soundIds';
 
-/**
- * For each index of the loop, the index at which the note held there starts,
- * or undefined for a rest. Where notes overlap, the most recent one counts.
- * A drum hit occupies only its own index.
- */
-export function getOnsetIndexes(
-  beat: BeatNotes,
-  row: Row,
-): (number | undefined)[] {
-  const stepCount = getStepCount(beat);
-  const steps = getRowSteps(beat, row);
-  const { trackKind } = row;
-  const onsetIndexes = new Array<number | undefined>(stepCount).fill(undefined);
-  const offsets = new Array<number>(stepCount).fill(Infinity);
-
-  function isChokedAt(step: Step, index: number): boolean {
-    return steps.some(
-      later =>
-        later.index === index &&
-        isChokedBy(
-          { trackKind, voice: step.voice },
-          { trackKind, voice: later.voice },
-          beat.kitId,
-        ),
-    );
-  }
-
-  for (const step of steps) {
-    const length = trackKind === 'drums' ? 1 : (step.lengthInSteps ?? 1);
-    for (let offset = 0; offset < length; offset += 1) {
-      const index = wrap(step.index + offset, stepCount);
-      if (offset > 0 && isChokedAt(step, index)) {
-        break;
-      }
-      if (offset < (offsets[index] ?? Infinity)) {
-        offsets[index] = offset;
-        onsetIndexes[index] = step.index;
-      }
-    }
-  }
-  return onsetIndexes;
+/** Where a note sounds in one pass of its section. */
+export interface NoteSegment {
+  note: PitchedNote;
+  /** Negative for the tail of a note that is held across the section's end. */
+  startTick: number;
+  endTick: number;
 }
 
-/** The cell at which the note held over `cell` starts; `cell` itself for a rest. */
-export function getOnsetCell(beat: Beat, { row, index }: Cell): Cell {
-  return { row, index: getOnsetIndexes(beat, row)[index] ?? index };
+/** The segments of `notes` that overlap `span`, which do not end at its edges. */
+export function listNoteSegments(
+  notes: readonly PitchedNote[],
+  span: TickSpan,
+  sectionTickCount: number,
+): NoteSegment[] {
+  const segments: NoteSegment[] = [];
+  function addSegment(note: PitchedNote, startTick: number) {
+    const endTick = startTick + getDurationTicks(note);
+    if (endTick > span.tick && startTick < span.tick + span.tickCount) {
+      segments.push({ note, startTick, endTick });
+    }
+  }
+  notes.forEach(note => {
+    addSegment(note, note.tick - sectionTickCount);
+    addSegment(note, note.tick);
+  });
+  return segments;
+}
+
+/** The note or chord that started most recently, up to `tick`, and still sounds there. */
+export function findHeldNotes(
+  section: Section,
+  trackKind: InstrumentId,
+  tick: number,
+): PitchedNote[] {
+  const tickCount = getTickCount(section);
+  const getElapsedTicks = (note: PitchedNote) =>
+    wrap(tick - note.tick, tickCount);
+  // A note ends the previous one of its lane, also if it is the shorter of the two.
+  const latestNotes = new Map<string, PitchedNote>();
+  getNotes(section, trackKind).forEach(note => {
+    const laneKey = getLaneKey({ trackKind, midiNote: note.midiNote });
+    const latestNote = latestNotes.get(laneKey) ?? note;
+    if (getElapsedTicks(note) <= getElapsedTicks(latestNote)) {
+      latestNotes.set(laneKey, note);
+    }
+  });
+  const heldNotes = [...latestNotes.values()].filter(
+    note => getElapsedTicks(note) < getDurationTicks(note),
+  );
+  const elapsedTicks = Math.min(...heldNotes.map(getElapsedTicks));
+  return heldNotes.filter(note => getElapsedTicks(note) === elapsedTicks);
 }

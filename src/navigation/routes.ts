@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { BarCount, SectionId } from '../core/beat';
+import type { RowId } from '../core/rows';
 import type { DrumVoiceId, InstrumentId, TrackKind } from '../core/soundIds';
 
 export type LegalDocumentId = 'privacy' | 'terms' | 'credits';
@@ -36,7 +38,9 @@ export type RootRoutes = {
   Part: { partIndex: number };
   ScaleLock: undefined;
   AddRow: undefined;
-  DropBar: undefined;
+  RowTools: { rowId: RowId };
+  /** Asks before it shortens the section to `bars`. */
+  ShortenSection: { sectionId: SectionId; bars: BarCount };
   Grooves: undefined;
   NoteEditor: { instrumentId: InstrumentId; index: number };
   StepEditor: { voice: DrumVoiceId; index: number };

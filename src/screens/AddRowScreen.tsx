@@ -1,4 +1,4 @@
-import { AddRowSheet } from '../features/sequencer/AddRowSheet';
+import { AddRowSheet } from '../features/sequencer/sheets/AddRowSheet';
 
 export function AddRowScreen() {
   return <AddRowSheet />;

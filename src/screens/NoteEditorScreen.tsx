@@ -1,4 +1,4 @@
-import { NoteEditorSheet } from '../features/sequencer/NoteEditorSheet';
+import { NoteEditorSheet } from '../features/sequencer/sheets/NoteEditorSheet';
 import type { RootScreenProps } from '../navigation/routes';
 
 export function NoteEditorScreen({ route }: RootScreenProps<'NoteEditor'>) {

@@ -1,4 +1,4 @@
-import { StepEditorSheet } from '../features/sequencer/StepEditorSheet';
+import { StepEditorSheet } from '../features/sequencer/sheets/StepEditorSheet';
 import type { RootScreenProps } from '../navigation/routes';
 
 export function StepEditorScreen({ route }: RootScreenProps<'StepEditor'>) {

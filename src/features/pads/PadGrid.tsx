@@ -8,7 +8,7 @@ import { useElementSize } from '../../components/useElementSize';
 import { useTouchSurface } from '../../components/useTouchSurface';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
-import { DEFAULT_STEP_VELOCITY } from '../../core/stepEdits';
+import { DEFAULT_VELOCITY } from '../../core/notes';
 import { KITS } from '../../sounds/catalog';
 import { PadCanvas } from './PadCanvas';
 import {
@@ -69,7 +69,7 @@ export const PadGrid = memo(function PadGridView() {
             <View
               key={voice}
               {...getActivationProps(() =>
-                hitPad(voice, DEFAULT_STEP_VELOCITY, clock.getTimeMs()),
+                hitPad(voice, DEFAULT_VELOCITY, clock.getTimeMs()),
               )}
               aria-label={KITS[kitId].voices[voice].label}
               testID={`pad-${voice}`}

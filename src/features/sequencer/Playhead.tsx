@@ -1,21 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, {
+  type DerivedValue,
   type SharedValue,
   useAnimatedStyle,
+  useDerivedValue,
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { STEPS_PER_BAR } from '../../core/beat';
+import type { TickSpan } from '../../core/rowEdits';
 import { useColors } from '../../theme';
+import { getBarSpan } from './cellValues';
+import { useSequencerState } from './useSequencerState';
 
 const MARKER_WIDTH = 10;
-const MARKER_HEIGHT = 6;
-
-/** `position` is the fractional step in the loop, and negative when stopped. */
-export function isPositionInBar(position: number, barIndex: number): boolean {
-  'worklet';
-  return Math.floor(position / STEPS_PER_BAR) === barIndex;
-}
+export const MARKER_HEIGHT = 6;
 
 export function PlayheadMarker() {
   return (
@@ -29,32 +27,48 @@ export function PlayheadMarker() {
 }
 
 interface PlayheadProps {
-  position: SharedValue<number>;
-  barIndex: number;
+  /** The tick of the selected section that is heard; negative when none is. */
+  tick: SharedValue<number>;
   /** The left edge and the width of the cells. */
   left: number;
   width: number;
 }
 
-/** Moves on the UI thread, and is visible while the shown bar plays. */
-export function Playhead({ position, barIndex, left, width }: PlayheadProps) {
+/** Moves on the UI thread, and is visible while `shownSpan` plays. */
+export function Playhead({
+  tick,
+  shownSpan,
+  left,
+  width,
+  hasMarker = false,
+}: PlayheadProps & { shownSpan: DerivedValue<TickSpan>; hasMarker?: boolean }) {
   const colors = useColors();
   const motionStyle = useAnimatedStyle(() => {
-    const isVisible = isPositionInBar(position.get(), barIndex);
-    const fraction = isVisible ? position.get() / STEPS_PER_BAR - barIndex : 0;
+    const span = shownSpan.get();
+    const fraction = (tick.get() - span.tick) / span.tickCount;
+    const isVisible = fraction >= 0 && fraction < 1;
     return {
       opacity: isVisible ? 1 : 0,
-      transform: [{ translateX: left + fraction * width }],
+      transform: [{ translateX: left + (isVisible ? fraction * width : 0) }],
     };
   });
   return (
     <Animated.View testID="playhead" style={[styles.playhead, motionStyle]}>
-      <PlayheadMarker />
+      {hasMarker && <PlayheadMarker />}
       <View style={[styles.casing, { backgroundColor: colors.background }]}>
         <View style={[styles.line, { backgroundColor: colors.foreground }]} />
       </View>
     </Animated.View>
   );
+}
+
+/** The playhead over the shown bar. */
+export function BarPlayhead(props: PlayheadProps) {
+  const { tick, tickCount } = getBarSpan(
+    useSequencerState(state => state.barIndex),
+  );
+  const shownSpan = useDerivedValue(() => ({ tick, tickCount }));
+  return <Playhead {...props} shownSpan={shownSpan} hasMarker />;
 }
 
 const styles = StyleSheet.create({
@@ -63,10 +77,11 @@ const styles = StyleSheet.create({
     top: 0,
     bottom: 0,
     left: -MARKER_WIDTH / 2,
+    width: MARKER_WIDTH,
     alignItems: 'center',
     pointerEvents: 'none',
   },
   // Keeps the line visible over active steps, which have its color.
-  casing: { flex: 1, marginTop: -2, paddingHorizontal: 1 },
+  casing: { flex: 1, paddingHorizontal: 1 },
   line: { flex: 1, width: 2 },
 });

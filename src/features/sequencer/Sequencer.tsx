@@ -1,127 +1,125 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { Hint } from '../../components/Hint';
 import { useApplication } from '../../context/ApplicationContext';
-import { useBeat } from '../../context/useBeat';
-import { hasSteps } from '../../core/beat';
+import { useTabVisibility } from '../../context/TabVisibility';
+import { useSection } from '../../context/useSection';
+import { countNotes } from '../../core/beat';
+import type { RowId } from '../../core/rows';
 import { isDrumVoiceId } from '../../core/soundIds';
-import {
-  EDITOR_MARGIN,
-  HAIRLINE,
-  SPACING,
-  useColors,
-  useWindowLayout,
-} from '../../theme';
+import { FOLDED_DRUMS } from '../../editor/sequencerStore';
+import { EDITOR_MARGIN, SPACING } from '../../theme';
 import { useHint } from '../editor/useHint';
 import { usePlayhead } from '../editor/usePlayhead';
 import { GroovesButton } from '../grooves/GroovesButton';
-import { BarTabs, LengthSelector } from './BarControls';
-import { AddRowButton, ClearRowButton } from './RowActions';
-import { RowPanel } from './RowPanel';
-import { getSelectionStore } from './selectionStore';
-import { StepGrid, useLabelWidth } from './StepGrid';
+import { SectionStrip } from '../sections/SectionStrip';
+import { BarControls } from './BarControls';
+import { StepButtons } from './grid/StepButtons';
+import { StepGrid, useLabelWidth } from './grid/StepGrid';
+import { PianoRollView } from './pianoRoll/PianoRollView';
+import { AddRowButton, ClearRowButton, RowHeader } from './RowHeader';
 import { TimingControls } from './TimingControls';
-import { useCellActions } from './useCellActions';
-import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
+import { Toolbar } from './Toolbar';
+import { type CellActions, useCellActions } from './useCellActions';
+import { useFollowEdits } from './useFollowEdits';
+import { useSequencerLayout } from './useSequencerLayout';
+import { useSequencerState } from './useSequencerState';
 
-export function Sequencer() {
-  const colors = useColors();
-  const { isLandscape, isShort } = useWindowLayout();
+interface GridViewProps {
+  rowId: RowId;
+  actions: CellActions;
+  playheadTick: SharedValue<number>;
+}
+
+function GridView({ rowId, actions, playheadTick }: GridViewProps) {
+  const { isCompact, isShort, isNarrow, isScreenReaderEnabled } =
+    useSequencerLayout();
   const indentWidth = useLabelWidth() - EDITOR_MARGIN;
-  const hasRowPanel = useIsScreenReaderEnabled() || !(isShort || isLandscape);
   const hint = useHint('stepLongPress');
-  const playheadPosition = usePlayhead();
-  const isEmpty = useBeat(beat => !hasSteps(beat));
-  const selectionStore = getSelectionStore(useApplication().editor);
-  const rowId = useStore(selectionStore, state => state.rowId);
-  const barIndex = useStore(selectionStore, state => state.barIndex);
-  const actions = useCellActions();
-
-  const barControls = (
-    <>
-      <BarTabs
-        barIndex={barIndex}
-        onChange={index => selectionStore.setState({ barIndex: index })}
-        playheadPosition={playheadPosition}
-      />
-      <LengthSelector />
-    </>
-  );
-  // The drum rows of an empty beat have nothing to clear, so the grooves take that space.
-  const hasClearButton = !hasRowPanel && !(isEmpty && isDrumVoiceId(rowId));
-  const contentButtons = (
-    <View style={styles.contentButtons}>
-      {hasClearButton && (
-        <ClearRowButton rowId={rowId} isAbbreviated={isLandscape} />
-      )}
-      {isEmpty && (
-        <GroovesButton isAbbreviated={isLandscape || hasClearButton} />
-      )}
-    </View>
-  );
+  const isEmpty = useSection(section => countNotes(section) === 0);
+  const hasStepButtons = isScreenReaderEnabled || !isShort;
+  const groovesButton = isEmpty ? (
+    <GroovesButton isAbbreviated={isShort} />
+  ) : undefined;
 
   return (
-    <View style={styles.screen}>
-      {!isLandscape && <View style={styles.line}>{barControls}</View>}
+    <>
       <StepGrid
-        barIndex={barIndex}
-        selectedRowId={rowId}
         actions={actions}
-        playheadPosition={playheadPosition}
+        playheadTick={playheadTick}
+        hasStepTargets={!hasStepButtons}
+        footer={
+          !isShort && (
+            <Toolbar>
+              <View style={[styles.addRow, { paddingLeft: indentWidth }]}>
+                <AddRowButton />
+              </View>
+              {groovesButton}
+            </Toolbar>
+          )
+        }
       />
-      {!isLandscape && (
-        <View style={styles.rowControls}>
-          <View style={[styles.indent, { width: indentWidth }]} />
-          <AddRowButton />
-          <View style={styles.spacer} />
-          {contentButtons}
-        </View>
-      )}
-      {hint.isVisible && (
+      {hint.isVisible && !isCompact && (
         <Hint
-          message="Hold a step for rolls, velocity and pitch."
+          message="Drag to paint. Hold a step for rolls and pitch."
           onDismiss={hint.dismiss}
           style={styles.hint}
         />
       )}
-      {hasRowPanel && (
-        <RowPanel rowId={rowId} barIndex={barIndex} actions={actions} />
-      )}
-      <View
-        style={[
-          styles.line,
-          !hasRowPanel && [styles.toolbar, { borderColor: colors.divider }],
-        ]}
+      <RowHeader
+        rowId={rowId}
+        drumControl={isShort ? groovesButton : undefined}
       >
-        {isLandscape && barControls}
-        <TimingControls />
-        {isLandscape && <AddRowButton isAbbreviated />}
-        {isLandscape && contentButtons}
-      </View>
+        {isCompact && <TimingControls />}
+        {isShort && <AddRowButton isAbbreviated />}
+        {!isShort && !isNarrow && <ClearRowButton rowId={rowId} />}
+      </RowHeader>
+      {hasStepButtons && <StepButtons rowId={rowId} actions={actions} />}
+      {!isCompact && (
+        <Toolbar>
+          <TimingControls />
+        </Toolbar>
+      )}
+    </>
+  );
+}
+
+export function Sequencer() {
+  const { sequencerStore } = useApplication();
+  const { isCompact } = useSequencerLayout();
+  const rowId = useSequencerState(state => state.rowId);
+  const isPianoRollOpen = useSequencerState(state => state.isPianoRollOpen);
+  const props = { actions: useCellActions(), playheadTick: usePlayhead() };
+  useFollowEdits();
+  // Leaving the tab folds the drums that are still unused.
+  const tabVisibility = useTabVisibility();
+  useEffect(
+    () => tabVisibility.subscribe(() => sequencerStore.setState(FOLDED_DRUMS)),
+    [tabVisibility, sequencerStore],
+  );
+
+  return (
+    <View style={styles.screen}>
+      {!isCompact && <SectionStrip style={styles.strip} />}
+      <Toolbar>
+        {isCompact && <SectionStrip style={styles.compactStrip} />}
+        <BarControls playheadTick={props.playheadTick} />
+      </Toolbar>
+      {isPianoRollOpen && !isDrumVoiceId(rowId) ? (
+        <PianoRollView instrumentId={rowId} {...props} />
+      ) : (
+        <GridView rowId={rowId} {...props} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-    paddingHorizontal: EDITOR_MARGIN,
-  },
-  rowControls: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: EDITOR_MARGIN,
-  },
-  // Aligns Add row with the first column, unless large text needs the room.
-  indent: { flexShrink: 1 },
-  spacer: { flex: 1, minWidth: SPACING.sm },
-  contentButtons: { flexDirection: 'row', gap: SPACING.md },
-  toolbar: { borderTopWidth: HAIRLINE },
+  strip: { marginTop: SPACING.xs, marginHorizontal: EDITOR_MARGIN },
+  compactStrip: { flex: 1, marginRight: SPACING.md },
+  addRow: { flexDirection: 'row' },
   hint: { marginHorizontal: EDITOR_MARGIN, marginBottom: SPACING.xs },
 });

@@ -1,49 +1,87 @@
-import { PROBABILITY_RANGE, type Step } from '../../core/beat';
-import { formatNoteName } from '../../core/pitch';
-import { isDrumVoiceId } from '../../core/soundIds';
+import type { Section } from '../../core/beat';
+import { type CellState, getCellState } from '../../core/cellEdits';
+import { formatChordName } from '../../core/chords';
+import { formatCount } from '../../core/formatCount';
+import { findHeldNotes } from '../../core/heldNotes';
 import {
-  type CellState,
-  DEFAULT_STEP_VELOCITY,
-  getCellState,
-} from '../../core/stepEdits';
+  DEFAULT_VELOCITY,
+  getDurationTicks,
+  isDrumNote,
+  type Note,
+  NOTE_DEFAULTS,
+  type PitchedNote,
+  PROBABILITY_RANGE,
+} from '../../core/notes';
+import { formatNoteName, formatPitchClassName } from '../../core/pitch';
+import { getRowNotes, startsInSpan, type TickSpan } from '../../core/rowEdits';
+import type { Row } from '../../core/rows';
+import type { ScaleLock } from '../../core/scales';
+import { TICKS_PER_BAR } from '../../core/ticks';
 import { spellAccidentals } from '../keys/keyNames';
 
-/** A cell as the sequencer shows it. An empty cell has the values of a new step. */
+/** A cell as the Sequencer shows it. An empty cell has the values of a new note. */
 export interface CellValues {
-  state: CellState;
+  /** `held` when no note starts in the cell, and an earlier one sounds there. */
+  state: CellState | 'held';
   /** Ascending; empty on a drum row. */
   midiNotes: number[];
   velocity: number;
   lengthInSteps: number;
-  ratchetCount: number;
+  /** The hits of a drum's rolls and repeats. */
+  hitCount: number;
   probability: number;
 }
 
+export function getBarSpan(barIndex: number): TickSpan {
+  return { tick: barIndex * TICKS_PER_BAR, tickCount: TICKS_PER_BAR };
+}
+
+export function getBarIndex(tick: number): number {
+  return Math.floor(tick / TICKS_PER_BAR);
+}
+
 /** The notes of a recorded chord can differ; the loudest and the longest count. */
-export function getCellValues(steps: readonly Step[]): CellValues {
-  const [firstStep] = steps;
+export function getCellValues(
+  notes: readonly Note[],
+  gridTicks: number,
+): CellValues {
+  const hits = notes.filter(isDrumNote);
+  const durationTicks = Math.max(gridTicks, ...notes.map(getDurationTicks));
   return {
-    state: getCellState(steps),
-    midiNotes: steps
-      .filter(({ voice }) => !isDrumVoiceId(voice))
-      .map(({ voice }) => Number(voice))
+    state: getCellState(notes),
+    midiNotes: notes
+      .flatMap(note => (isDrumNote(note) ? [] : [note.midiNote]))
       .sort((a, b) => a - b),
-    velocity: firstStep
-      ? Math.round(Math.max(...steps.map(step => step.velocity)))
-      : DEFAULT_STEP_VELOCITY,
-    lengthInSteps: Math.max(1, ...steps.map(step => step.lengthInSteps ?? 1)),
-    ratchetCount: firstStep?.ratchetCount ?? 1,
-    probability: firstStep?.probability ?? PROBABILITY_RANGE.max,
+    velocity:
+      notes.length > 0
+        ? Math.round(Math.max(...notes.map(note => note.velocity)))
+        : DEFAULT_VELOCITY,
+    lengthInSteps: Math.round(durationTicks / gridTicks),
+    hitCount: hits.reduce((count, hit) => count + (hit.ratchetCount ?? 1), 0),
+    probability: hits[0]?.probability ?? NOTE_DEFAULTS.probability,
   };
 }
 
-export function formatStepCount(stepCount: number): string {
-  return stepCount === 1 ? '1 step' : `${stepCount} steps`;
-}
-
-/** A no-break space keeps the number with its word when the label wraps. */
-export function formatCellLabel(rowName: string, index: number): string {
-  return `${rowName} · step\u00A0${index + 1}`;
+/** The cells of one bar of `row`. */
+export function listCellValues(
+  section: Section,
+  row: Row,
+  barIndex: number,
+  gridTicks: number,
+): CellValues[] {
+  const bar = getBarSpan(barIndex);
+  const barNotes = getRowNotes(section, row, bar);
+  return Array.from({ length: TICKS_PER_BAR / gridTicks }, (_, column) => {
+    const cell = { tick: bar.tick + column * gridTicks, tickCount: gridTicks };
+    const notes = barNotes.filter(note => startsInSpan(note, cell));
+    const heldNotes =
+      notes.length === 0 && row.trackKind !== 'drums'
+        ? findHeldNotes(section, row.trackKind, cell.tick)
+        : [];
+    return heldNotes.length > 0
+      ? { ...getCellValues(heldNotes, gridTicks), state: 'held' }
+      : getCellValues(notes, gridTicks);
+  });
 }
 
 export function formatPercent(value: number): string {
@@ -51,38 +89,57 @@ export function formatPercent(value: number): string {
 }
 
 /**
- * The most complete name of a note or a chord that has at most `maxLength`
- * characters, or the shortest if none has.
+ * The most telling name of a note or a chord that has at most `maxLength`
+ * characters, or the lowest pitch class if none has.
  */
 export function formatNoteNames(
   midiNotes: readonly number[],
+  scaleLock: ScaleLock | undefined,
   maxLength = Infinity,
 ): string {
-  const names = midiNotes.map(midiNote => formatNoteName(midiNote));
-  const pitchClasses = names.map(name => name.replace(/\d/, ''));
+  const pitchClasses = midiNotes.map(midiNote =>
+    formatPitchClassName(midiNote, scaleLock),
+  );
   const [lowestPitchClass = ''] = pitchClasses;
   const candidates = [
-    names.join(' '),
+    midiNotes.length > 2 ? formatChordName(midiNotes, scaleLock) : undefined,
+    midiNotes.map(midiNote => formatNoteName(midiNote, scaleLock)).join(' '),
     pitchClasses.join(' '),
-    `${lowestPitchClass}+${names.length - 1}`,
-    `${lowestPitchClass}+`,
+    `${lowestPitchClass}…`,
   ];
   return (
-    candidates.find(({ length }) => length <= maxLength) ?? lowestPitchClass
+    candidates.find(name => name !== undefined && name.length <= maxLength) ??
+    lowestPitchClass
   );
 }
 
-/** What a screen reader says about an active cell after its name. */
-export function describeCellValues(values: CellValues): string {
-  const { midiNotes, lengthInSteps, ratchetCount, probability } = values;
+/** What a screen reader says about a cell that sounds, after its name. */
+export function describeCellValues(
+  values: CellValues,
+  scaleLock: ScaleLock | undefined,
+): string {
+  const { midiNotes, lengthInSteps, hitCount, probability } = values;
   return [
-    ...midiNotes.map(note => spellAccidentals(formatNoteName(note))),
-    midiNotes.length > 0 && formatStepCount(lengthInSteps),
+    ...midiNotes.map(note => spellAccidentals(formatNoteName(note, scaleLock))),
+    midiNotes.length > 0 && formatCount(lengthInSteps, 'step'),
     `velocity ${values.velocity}`,
-    ratchetCount > 1 && `roll of ${ratchetCount}`,
+    hitCount > 1 && `roll of ${hitCount}`,
     probability < PROBABILITY_RANGE.max &&
       `${formatPercent(probability)} chance`,
   ]
     .filter(Boolean)
     .join(', ');
+}
+
+/** What a screen reader says about the piano roll's selected note. */
+export function describeNote(
+  note: PitchedNote,
+  gridTicks: number,
+  scaleLock: ScaleLock | undefined,
+): string {
+  const values = describeCellValues(
+    getCellValues([note], gridTicks),
+    scaleLock,
+  );
+  return `Step ${Math.floor(note.tick / gridTicks) + 1}, ${values}`;
 }

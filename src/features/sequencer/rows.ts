@@ -1,15 +1,10 @@
-import type { Beat } from '../../core/beat';
+import { type Beat, countNotes, getNotes, type Section } from '../../core/beat';
 import {
   type DrumVoiceId,
   type InstrumentId,
-  isDrumVoiceId,
   isInstrumentId,
-  type KitId,
 } from '../../core/soundIds';
-import type { Row } from '../../core/stepEdits';
-import { getTrackName, KITS } from '../../sounds/catalog';
-
-export type RowId = DrumVoiceId | InstrumentId;
+import type { SequencerState } from '../../editor/sequencerStore';
 
 /** The most used voices come first, so that they are visible without scrolling. */
 export const DRUM_ROW_IDS: readonly DrumVoiceId[] = [
@@ -31,18 +26,29 @@ export const DRUM_ROW_IDS: readonly DrumVoiceId[] = [
   'cowbell',
 ];
 
+/** Nearly every beat needs these, so they are never folded away. */
+const BASIC_VOICES: readonly DrumVoiceId[] = ['kick', 'snare', 'hatClosed'];
+
 export function getMelodicRowIds(beat: Beat): InstrumentId[] {
   return beat.tracks.map(track => track.kind).filter(isInstrumentId);
 }
 
-export function getRow(rowId: RowId): Row {
-  return isDrumVoiceId(rowId)
-    ? { trackKind: 'drums', voice: rowId }
-    : { trackKind: rowId };
-}
-
-export function getRowName(rowId: RowId, kitId: KitId): string {
-  return isDrumVoiceId(rowId)
-    ? KITS[kitId].voices[rowId].label
-    : getTrackName(rowId);
+/** The drum rows above "More drums". An empty section shows all of them. */
+export function listShownVoices(
+  section: Section,
+  {
+    rowId,
+    pinnedVoices,
+    areDrumsUnfolded,
+  }: Pick<SequencerState, 'rowId' | 'pinnedVoices' | 'areDrumsUnfolded'>,
+): readonly DrumVoiceId[] {
+  if (pinnedVoices !== undefined && areDrumsUnfolded) {
+    return pinnedVoices;
+  }
+  if (pinnedVoices === undefined && countNotes(section) === 0) {
+    return DRUM_ROW_IDS;
+  }
+  const rowIds = new Set([...(pinnedVoices ?? BASIC_VOICES), rowId]);
+  getNotes(section, 'drums').forEach(note => rowIds.add(note.voice));
+  return DRUM_ROW_IDS.filter(voice => rowIds.has(voice));
 }

@@ -4,56 +4,119 @@ import { useMemo } from 'react';
 import { isTrackLocked } from '../../billing/gating';
 import { useStableCallback } from '../../components/useStableCallback';
 import { useApplication } from '../../context/ApplicationContext';
-import { getOnsetCell } from '../../core/heldNotes';
+import {
+  type Cell,
+  clearCell,
+  cycleCell,
+  fillCell,
+  getCell,
+  getCellNotes,
+  getCellState,
+  getDefaultSound,
+} from '../../core/cellEdits';
+import { isDrumNote } from '../../core/notes';
+import { getRow, type RowId } from '../../core/rows';
 import { isDrumVoiceId } from '../../core/soundIds';
-import { cycleCell, getCellState, getCellSteps } from '../../core/stepEdits';
+import { TICKS_PER_BAR } from '../../core/ticks';
+import {
+  createUndoGroup,
+  getRowGridTicks,
+  type UndoGroup,
+} from '../../editor/beatEditor';
 import { useHint } from '../editor/useHint';
-import { getRow, type RowId } from './rows';
-import { getSelectionStore } from './selectionStore';
+import { listShownVoices } from './rows';
 import { useAudition } from './useAudition';
 
-export const LONG_PRESS_DELAY_MS = 350;
+/** A cell of the shown bar. */
+export interface StepPosition {
+  rowId: RowId;
+  column: number;
+}
 
-/** A step action on the tail of a held note acts on that note. Each action selects its row. */
+/** The cells of one drag are all turned on or all turned off, and undo as one. */
+export interface PaintStroke {
+  isErasing: boolean;
+  group: UndoGroup;
+}
+
+/** Each action selects its row. */
 export interface CellActions {
-  cycleStep(rowId: RowId, index: number): void;
-  openEditor(rowId: RowId, index: number): void;
+  cycleStep(position: StepPosition): void;
+  paintStep(position: StepPosition, stroke: PaintStroke): void;
+  /** A drag that starts at `position` erases if that cell is on. */
+  createStroke(position: StepPosition): PaintStroke;
+  openEditor(position: StepPosition): void;
+  /** Also opens the piano roll of an instrument, and closes it for a drum. */
   playRow(rowId: RowId): void;
 }
 
 /** The result never changes, so memoized rows and buttons can take it. */
 export function useCellActions(): CellActions {
-  const { editor, engine, proAccess } = useApplication();
+  const { editor, engine, proAccess, sequencerStore } = useApplication();
   const navigation = useNavigation();
   const audition = useAudition();
   const hint = useHint('stepLongPress');
 
-  function selectRow(rowId: RowId): void {
-    getSelectionStore(editor).setState({ rowId });
+  function findCell({ rowId, column }: StepPosition): Cell {
+    const state = editor.store.getState();
+    const row = getRow(rowId);
+    const gridTicks = getRowGridTicks(state, row);
+    const { barIndex } = sequencerStore.getState();
+    const index = (barIndex * TICKS_PER_BAR) / gridTicks + column;
+    return getCell(state.sectionId, row, index, gridTicks);
   }
 
-  const cycleStep = useStableCallback((rowId: RowId, index: number) => {
-    const cell = getOnsetCell(editor.getBeat(), { row: getRow(rowId), index });
-    const isApplied = editor.apply(beat => cycleCell(beat, cell));
-    const isOn = getCellState(getCellSteps(editor.getBeat(), cell)) === 'on';
+  function getState(cell: Cell) {
+    return getCellState(getCellNotes(editor.getBeat(), cell));
+  }
+
+  /** Called before an edit, which could otherwise fold or unfold rows. */
+  function selectRow(rowId: RowId): void {
+    sequencerStore.setState(state => ({
+      rowId,
+      notePosition: rowId === state.rowId ? state.notePosition : undefined,
+      pinnedVoices: listShownVoices(editor.getSection(), state),
+    }));
+  }
+
+  function changeCell(position: StepPosition, stroke?: PaintStroke): void {
+    const cell = findCell(position);
+    const wasOff = getState(cell) === 'off';
+    const paintCell = stroke?.isErasing ? clearCell : fillCell;
+    const changeNotes = stroke ? paintCell : cycleCell;
+    selectRow(position.rowId);
+    editor.apply(beat => changeNotes(beat, cell), stroke?.group);
+
+    const [note] = getCellNotes(editor.getBeat(), cell);
     const isStopped = engine.transport.store.getState().status === 'stopped';
-    if (isApplied && isOn && isStopped) {
+    if (wasOff && isStopped) {
       audition.playCell(cell);
     }
-    selectRow(rowId);
-  });
+    if (note !== undefined && !isDrumNote(note)) {
+      sequencerStore.setState({ notePosition: note });
+    }
+  }
 
-  const openEditor = useStableCallback((rowId: RowId, pressedIndex: number) => {
-    const beat = editor.getBeat();
-    const row = getRow(rowId);
-    const { index } = getOnsetCell(beat, { row, index: pressedIndex });
+  const cycleStep = useStableCallback((position: StepPosition) =>
+    changeCell(position),
+  );
+  const paintStep = useStableCallback(changeCell);
+  const createStroke = useStableCallback((position: StepPosition) => ({
+    isErasing: getState(findCell(position)) !== 'off',
+    group: createUndoGroup(),
+  }));
+
+  const openEditor = useStableCallback((position: StepPosition) => {
+    const { rowId } = position;
+    const { row, tick, tickCount } = findCell(position);
+    const index = tick / tickCount;
     const navigate = () =>
       isDrumVoiceId(rowId)
         ? navigation.navigate('StepEditor', { voice: rowId, index })
         : navigation.navigate('NoteEditor', { instrumentId: rowId, index });
     selectRow(rowId);
     hint.dismiss();
-    if (isTrackLocked(beat, row.trackKind, proAccess.isPro())) {
+    if (isTrackLocked(editor.getBeat(), row.trackKind, proAccess.isPro())) {
       proAccess.requirePro(navigate);
     } else {
       navigate();
@@ -61,12 +124,14 @@ export function useCellActions(): CellActions {
   });
 
   const playRow = useStableCallback((rowId: RowId) => {
-    audition.playRow(getRow(rowId));
+    const { beat, sectionId } = editor.store.getState();
+    audition.playSound(getDefaultSound(beat, sectionId, getRow(rowId)));
     selectRow(rowId);
+    sequencerStore.setState({ isPianoRollOpen: !isDrumVoiceId(rowId) });
   });
 
   return useMemo(
-    () => ({ cycleStep, openEditor, playRow }),
-    [cycleStep, openEditor, playRow],
+    () => ({ cycleStep, paintStep, createStroke, openEditor, playRow }),
+    [cycleStep, paintStep, createStroke, openEditor, playRow],
   );
 }

@@ -5,9 +5,8 @@ import {
   type TestStep,
 } from '../../../../dev/testing/testBeats';
 import type { TestEditor } from '../../../../dev/testing/testEditor';
-import type { Beat } from '../../../core/beat';
 import { openEditorTab, pressControl } from '../../../app/__tests__/renderApp';
-import type { RowId } from '../rows';
+import type { RowId } from '../../../core/rows';
 
 /** Gives the grid columns of 20, at the 200 % text size of Jest's window. */
 const GRID_LAYOUT = { x: 0, y: 0, width: 423, height: 400 };
@@ -15,7 +14,10 @@ const SHEET_CLOSE_MS = 500;
 
 export async function openSequencer(
   steps: TestStep[] = [],
-  { isPro = true, ...fields }: Partial<Beat> & { isPro?: boolean } = {},
+  {
+    isPro = true,
+    ...fields
+  }: Parameters<typeof createTestBeat>[1] & { isPro?: boolean } = {},
 ) {
   const beat = createTestBeat(steps, fields);
   const app = await openEditorTab('Sequencer', { beat, isPro });
@@ -45,11 +47,13 @@ export function getStepDetails(index: number): string | undefined {
 }
 
 export function tapStep(index: number): void {
-  fireEvent.press(getStepButton(index));
+  fireEvent(getStepButton(index), 'accessibilityTap');
 }
 
 export function longPressStep(index: number): void {
-  fireEvent(getStepButton(index), 'longPress');
+  fireEvent(getStepButton(index), 'accessibilityAction', {
+    nativeEvent: { actionName: 'longpress' },
+  });
 }
 
 /** Starts the loop through the engine, so that a sheet can stay open. */

@@ -1,0 +1,174 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Checkbox } from '../../components/Checkbox';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
+import { useToast } from '../../components/Toast';
+import { useApplication } from '../../context/ApplicationContext';
+import { useBeat } from '../../context/useBeat';
+import { useSection } from '../../context/useSection';
+import { getNotes } from '../../core/beat';
+import { clearRow, isInRow } from '../../core/rowEdits';
+import { getRow, GRID_TICKS, type RowId } from '../../core/rows';
+import { INSTRUMENT_IDS, isDrumVoiceId } from '../../core/soundIds';
+import {
+  EDITOR_MARGIN,
+  EDITOR_TOUCH_TARGET,
+  HAIRLINE,
+  SPACING,
+  useColors,
+} from '../../theme';
+import { RowStatus } from './grid/RowLabel';
+import { getMelodicRowIds } from './rows';
+import { useGridTicks, useRowName } from './useSequencerState';
+
+interface RowProps {
+  rowId: RowId;
+}
+
+/** `isAbbreviated` uses the shorter label of a one-line toolbar. */
+export function AddRowButton({ isAbbreviated }: { isAbbreviated?: boolean }) {
+  const navigation = useNavigation();
+  const rowCount = useBeat(beat => getMelodicRowIds(beat).length);
+  return (
+    rowCount < INSTRUMENT_IDS.length && (
+      <TextButton
+        label={isAbbreviated ? '+ Row' : '+ Add row'}
+        aria-label="Add row"
+        size={EDITOR_TOUCH_TARGET}
+        onPress={() => navigation.navigate('AddRow')}
+      />
+    )
+  );
+}
+
+/** Empties the row in the selected section, and says so. */
+export function useClearRow(rowId: RowId) {
+  const { editor } = useApplication();
+  const toast = useToast();
+  const row = getRow(rowId);
+  const name = useRowName(rowId);
+  const sectionId = useSection(section => section.id);
+  const isEmpty = useSection(
+    section =>
+      !getNotes(section, row.trackKind).some(note => isInRow(note, row)),
+  );
+
+  function clearNotes() {
+    if (editor.apply(beat => clearRow(beat, sectionId, row))) {
+      toast.show(`${name} row cleared`);
+    }
+  }
+
+  return { isEmpty, clearNotes };
+}
+
+export function ClearRowButton({ rowId }: RowProps) {
+  const { isEmpty, clearNotes } = useClearRow(rowId);
+  return (
+    <TextButton
+      label="Clear row"
+      accessibilityHint={useRowName(rowId)}
+      color="textSecondary"
+      size={EDITOR_TOUCH_TARGET}
+      disabled={isEmpty}
+      onPress={clearNotes}
+    />
+  );
+}
+
+function RowToolsButton({ rowId }: RowProps) {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="more"
+      label="Row tools"
+      accessibilityHint={useRowName(rowId)}
+      size={EDITOR_TOUCH_TARGET}
+      onPress={() => navigation.navigate('RowTools', { rowId })}
+      style={styles.toolsButton}
+    />
+  );
+}
+
+function TripletsCheckbox({ rowId }: RowProps) {
+  const { editor } = useApplication();
+  return (
+    <Checkbox
+      label="Triplets"
+      isChecked={useGridTicks(rowId) === GRID_TICKS.triplet}
+      onChange={isChecked =>
+        editor.setRowGrid(getRow(rowId), isChecked ? 'triplet' : 'straight')
+      }
+      size={EDITOR_TOUCH_TARGET}
+    />
+  );
+}
+
+interface RowHeaderProps extends RowProps, PropsWithChildren {
+  /** Precedes the name. */
+  backButton?: ReactNode;
+  /** Replaces a drum's Triplets checkbox. */
+  drumControl?: ReactNode;
+}
+
+/** The selected row's name, status and main setting, then `children` and its tools. */
+export function RowHeader({
+  rowId,
+  backButton,
+  drumControl = <TripletsCheckbox rowId={rowId} />,
+  children,
+}: RowHeaderProps) {
+  const borderColor = useColors().divider;
+  const name = useRowName(rowId);
+  return (
+    <View style={[styles.header, { borderColor }]}>
+      <View style={styles.title}>
+        {backButton}
+        <Text
+          variant="action"
+          role="heading"
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {name}
+        </Text>
+        <RowStatus rowId={rowId} />
+      </View>
+      {isDrumVoiceId(rowId) ? drumControl : null}
+      <View style={styles.buttons}>
+        {children}
+        <RowToolsButton rowId={rowId} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: EDITOR_MARGIN,
+    borderTopWidth: HAIRLINE,
+  },
+  title: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+  name: { flexShrink: 1 },
+  buttons: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+  },
+  // Aligns the dots, rather than their touch target, with the margin.
+  toolsButton: { marginRight: -SPACING.sm },
+});

@@ -1,0 +1,75 @@
+import { type PropsWithChildren, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  usePanGesture,
+  useSimultaneousGestures,
+} from 'react-native-gesture-handler';
+
+import { useStableCallback } from '../../../components/useStableCallback';
+import { useApplication } from '../../../context/ApplicationContext';
+import { useColors } from '../../../theme';
+import type { CellActions, StepPosition } from '../useCellActions';
+import { MAX_TAP_DISTANCE, useTouchTracker } from '../useTouchTracker';
+import { createCellTouchTracker } from './cellTouchTracker';
+import type { Point, Rect } from './gridGeometry';
+
+const PAINT_OFFSET: [number, number] = [-MAX_TAP_DISTANCE, MAX_TAP_DISTANCE];
+
+interface CellTouchSurfaceProps extends PropsWithChildren {
+  actions: CellActions;
+  findPosition(point: Point, rowStart?: Point): StepPosition | undefined;
+  getCellRect(position: StepPosition): Rect;
+  isInScrollView?: boolean;
+  testID: string;
+}
+
+/** One gesture for all the cells of `children`, so that each finger counts. */
+export function CellTouchSurface({
+  actions,
+  getCellRect,
+  isInScrollView,
+  testID,
+  children,
+  ...props
+}: CellTouchSurfaceProps) {
+  const { clock } = useApplication();
+  const backgroundColor = useColors().textSecondary;
+  const [pressedPositions, onPressChange] = useState<StepPosition[]>([]);
+  const findPosition = useStableCallback(props.findPosition);
+  const [tracker] = useState(() =>
+    createCellTouchTracker({ clock, actions, findPosition, onPressChange }),
+  );
+  const gesture = useSimultaneousGestures(
+    useTouchTracker(tracker, isInScrollView),
+    // Once active, it keeps the scroll view from taking a finger that paints.
+    usePanGesture({ activeOffsetX: PAINT_OFFSET }),
+  );
+
+  return (
+    <GestureDetector
+      gesture={gesture}
+      touchAction={isInScrollView ? 'pan-y' : 'none'}
+    >
+      <View testID={testID} collapsable={false}>
+        {children}
+        {pressedPositions.map((position, index) => {
+          const { x: left, y: top, width, height } = getCellRect(position);
+          return (
+            <View
+              key={index}
+              style={[
+                styles.press,
+                { left, top, width, height, backgroundColor },
+              ]}
+            />
+          );
+        })}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  press: { position: 'absolute', opacity: 0.5, pointerEvents: 'none' },
+});

@@ -1,0 +1,143 @@
+import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
+import isEqual from 'fast-deep-equal';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+
+import { GLYPH_ADVANCE, useLabelFont } from '../../../components/useLabelFont';
+import { useBeat } from '../../../context/useBeat';
+import type { PitchedNote } from '../../../core/notes';
+import { formatNoteName } from '../../../core/pitch';
+import type { TickSpan } from '../../../core/rowEdits';
+import { useIsDarkMode } from '../../../theme';
+import { Playhead } from '../Playhead';
+import { usePaints } from '../usePaints';
+import { useTouchTracker } from '../useTouchTracker';
+import { revealPitch, type RollLayout, type Viewport } from './rollGeometry';
+import { createRollPicture } from './rollPicture';
+import {
+  createRollTouchTracker,
+  type RollTouchHandlers,
+} from './rollTouchTracker';
+import type { PianoRollEditor } from './usePianoRoll';
+import { useRollViewport } from './useRollViewport';
+
+interface RollSurfaceProps {
+  layout: RollLayout;
+  rollEditor: PianoRollEditor;
+  playheadTick: SharedValue<number>;
+}
+
+/** The piano roll's canvas and gesture. A drag redraws through shared values, with no render. */
+export function RollSurface({
+  layout,
+  rollEditor,
+  playheadTick,
+}: RollSurfaceProps) {
+  const { selectedNote } = rollEditor;
+  const paints = usePaints();
+  const font = useLabelFont();
+  const isDarkMode = useIsDarkMode();
+  const scaleLock = useBeat(beat => beat.scaleLock);
+  const pitchNames = useMemo(
+    () => layout.pitches.map(pitch => formatNoteName(pitch, scaleLock)),
+    [layout.pitches, scaleLock],
+  );
+  const { getViewport, setViewport, settleViewport } = useRollViewport(
+    layout,
+    selectedNote,
+  );
+  const dragRef = useRef<{ note: PitchedNote; draggedNote: PitchedNote }>(
+    undefined,
+  );
+  const [emptyPicture] = useState(() => createPicture(() => {}));
+  const picture = useSharedValue(emptyPicture);
+  const shownSpan = useSharedValue<TickSpan>(getViewport());
+
+  function drawRoll(): void {
+    const drag = dragRef.current;
+    const notes = drag
+      ? layout.notes.map(note => (note === drag.note ? drag.draggedNote : note))
+      : layout.notes;
+    const scene = {
+      layout: { ...layout, notes },
+      viewport: getViewport(),
+      selectedNote: drag?.draggedNote ?? selectedNote,
+      scaleLock,
+      pitchNames,
+      characterWidth: (font?.getSize() ?? 0) * GLYPH_ADVANCE,
+      isDarkMode,
+    };
+    picture.set(createRollPicture(scene, paints, font));
+    shownSpan.set({ ...scene.viewport });
+  }
+  useLayoutEffect(drawRoll);
+
+  const handlers: RollTouchHandlers = {
+    layout,
+    getViewport,
+    selectedNote,
+    tapLabel: rollEditor.playPitch,
+    tapNote: rollEditor.tapNote,
+    tapCell: rollEditor.addNote,
+    dragNote(note, draggedNote) {
+      if (!isEqual(draggedNote, dragRef.current?.draggedNote)) {
+        dragRef.current = { note, draggedNote };
+        rollEditor.playNote(draggedNote);
+        setViewport(revealPitch(layout, getViewport(), draggedNote.midiNote));
+        drawRoll();
+      }
+    },
+    dropNote(note, draggedNote) {
+      dragRef.current = undefined;
+      // An edit renders, which draws the result. Otherwise the note returns here.
+      if (
+        isEqual(note, draggedNote) ||
+        !rollEditor.changeNote(note, draggedNote)
+      ) {
+        drawRoll();
+      }
+    },
+    moveViewport(viewport: Viewport) {
+      setViewport(viewport);
+      drawRoll();
+    },
+    settleViewport() {
+      settleViewport();
+      drawRoll();
+    },
+  };
+  const handlersRef = useRef(handlers);
+  useLayoutEffect(() => {
+    handlersRef.current = handlers;
+  });
+  const [tracker] = useState(() =>
+    createRollTouchTracker(() => handlersRef.current),
+  );
+
+  return (
+    <GestureDetector gesture={useTouchTracker(tracker)}>
+      <View
+        testID="piano-roll"
+        aria-hidden
+        collapsable={false}
+        style={styles.surface}
+      >
+        <Canvas style={styles.surface}>
+          <Picture picture={picture} />
+        </Canvas>
+        <Playhead
+          tick={playheadTick}
+          shownSpan={shownSpan}
+          left={layout.labelWidth}
+          width={layout.width}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { flex: 1 },
+});

@@ -1,0 +1,228 @@
+import type { SurfaceTouch } from '../../../components/useTouchSurface';
+import type { PitchedNote } from '../../../core/notes';
+import {
+  isSamePosition,
+  moveNote,
+  type NotePosition,
+  resizeNote,
+} from '../../../core/pianoRollEdits';
+import type { Point } from '../grid/gridGeometry';
+import { MAX_TAP_DISTANCE, type TouchTracker } from '../useTouchTracker';
+import {
+  findPosition,
+  listNoteRects,
+  type NoteRect,
+  type RollLayout,
+  transformViewport,
+  type Viewport,
+} from './rollGeometry';
+
+/** The part of a note that resizes it: its last third, up to this width. */
+const MAX_HANDLE_WIDTH = 24;
+/** How far the selected note's handle reaches past its end, so that a short note has one too. */
+const HANDLE_OVERHANG = 24;
+/** Two fingers closer than this on an axis do not zoom it. */
+const MIN_PINCH_SPAN = 48;
+
+export interface RollTouchHandlers {
+  layout: RollLayout;
+  selectedNote: PitchedNote | undefined;
+  getViewport(): Viewport;
+  tapLabel(midiNote: number): void;
+  tapNote(note: PitchedNote): void;
+  tapCell(position: NotePosition): void;
+  /** Shows `note` as `draggedNote`, without changing the beat. */
+  dragNote(note: PitchedNote, draggedNote: PitchedNote): void;
+  /** `draggedNote` is `note` itself after a canceled drag. */
+  dropNote(note: PitchedNote, draggedNote: PitchedNote): void;
+  moveViewport(viewport: Viewport): void;
+  settleViewport(): void;
+}
+
+/** Returns the handlers of the latest render, which can happen during a drag. */
+type GetHandlers = () => RollTouchHandlers;
+
+interface Finger {
+  start: Point;
+  point: Point;
+}
+
+interface Drag {
+  update(): void;
+  finish(isCanceled: boolean): void;
+}
+
+function containsPoint(rect: NoteRect, { x, y }: Point, overhang = 0): boolean {
+  return (
+    x >= rect.x &&
+    x < rect.x + rect.width + overhang &&
+    y >= rect.y &&
+    y < rect.y + rect.height
+  );
+}
+
+function getMidpoint(a: Point, b: Point): Point {
+  return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
+}
+
+function createNoteDrag(
+  getHandlers: GetHandlers,
+  finger: Finger,
+  { note, x, width }: NoteRect,
+): Drag {
+  const isResizing =
+    finger.start.x >= x + width - Math.min(MAX_HANDLE_WIDTH, width / 3);
+  let draggedNote = note;
+  return {
+    update() {
+      const layout = getHandlers().layout;
+      const { tickCount, rowHeight } = getHandlers().getViewport();
+      const stepWidth = (layout.width * layout.gridTicks) / tickCount;
+      const stepCount = Math.round(
+        (finger.point.x - finger.start.x) / stepWidth,
+      );
+      const rowCount = Math.round(
+        (finger.point.y - finger.start.y) / rowHeight,
+      );
+      // Over another note, the dragged one waits at its last free position.
+      draggedNote = isResizing
+        ? resizeNote(layout, note, stepCount)
+        : (moveNote(layout, note, { stepCount, rowCount }) ?? draggedNote);
+      getHandlers().dragNote(note, draggedNote);
+    },
+    finish: isCanceled =>
+      getHandlers().dropNote(note, isCanceled ? note : draggedNote),
+  };
+}
+
+/** Scrolls along the axis on which the finger set off. */
+function createScrollDrag(getHandlers: GetHandlers, finger: Finger): Drag {
+  const viewport = getHandlers().getViewport();
+  const from = finger.start;
+  const isSideways =
+    Math.abs(finger.point.x - from.x) > Math.abs(finger.point.y - from.y);
+  return {
+    update() {
+      const { x, y } = finger.point;
+      const to = isSideways ? { x, y: from.y } : { x: from.x, y };
+      const transform = { from, to, scale: { x: 1, y: 1 } };
+      getHandlers().moveViewport(
+        transformViewport(getHandlers().layout, viewport, transform),
+      );
+    },
+    finish: () => getHandlers().settleViewport(),
+  };
+}
+
+function createPinchDrag(getHandlers: GetHandlers, a: Finger, b: Finger): Drag {
+  const viewport = getHandlers().getViewport();
+  const getSpan = (time: keyof Finger, axis: keyof Point) =>
+    Math.max(MIN_PINCH_SPAN, Math.abs(a[time][axis] - b[time][axis]));
+  const getScale = (axis: keyof Point) =>
+    getSpan('point', axis) / getSpan('start', axis);
+  return {
+    update() {
+      const transform = {
+        from: getMidpoint(a.start, b.start),
+        to: getMidpoint(a.point, b.point),
+        scale: { x: getScale('x'), y: getScale('y') },
+      };
+      getHandlers().moveViewport(
+        transformViewport(getHandlers().layout, viewport, transform),
+      );
+    },
+    finish: () => getHandlers().settleViewport(),
+  };
+}
+
+/** Tells taps, drags of a note, scrolls and pinches apart. */
+export function createRollTouchTracker(getHandlers: GetHandlers): TouchTracker {
+  const fingers = new Map<number, Finger>();
+  let drag: Drag | undefined;
+
+  function findNoteRect(point: Point, overhang: number): NoteRect | undefined {
+    const layout = getHandlers().layout;
+    const selectedNote = getHandlers().selectedNote;
+    const rects =
+      point.x < layout.labelWidth
+        ? []
+        : listNoteRects(layout, getHandlers().getViewport());
+    return (
+      rects.filter(rect => containsPoint(rect, point)).at(-1) ??
+      rects.find(
+        rect =>
+          selectedNote !== undefined &&
+          isSamePosition(rect.note, selectedNote) &&
+          containsPoint(rect, point, overhang),
+      )
+    );
+  }
+
+  function createDrag(finger: Finger): Drag {
+    const [firstFinger = finger, secondFinger] = fingers.values();
+    if (secondFinger !== undefined) {
+      return createPinchDrag(getHandlers, firstFinger, secondFinger);
+    }
+    const rect = findNoteRect(finger.start, HANDLE_OVERHANG);
+    return rect
+      ? createNoteDrag(getHandlers, finger, rect)
+      : createScrollDrag(getHandlers, finger);
+  }
+
+  function finishDrag(isCanceled: boolean): void {
+    drag?.finish(isCanceled);
+    drag = undefined;
+  }
+
+  function tapPoint(point: Point): void {
+    const layout = getHandlers().layout;
+    const position = findPosition(layout, getHandlers().getViewport(), point);
+    const note = findNoteRect(point, 0)?.note;
+    if (note !== undefined) {
+      getHandlers().tapNote(note);
+    } else if (position !== undefined && point.x < layout.labelWidth) {
+      getHandlers().tapLabel(position.midiNote);
+    } else if (position !== undefined) {
+      getHandlers().tapCell(position);
+    }
+  }
+
+  function removeFinger({ id }: SurfaceTouch, isCanceled: boolean): void {
+    const finger = fingers.get(id);
+    fingers.delete(id);
+    if (finger !== undefined && drag !== undefined) {
+      // The other finger of a pinch must not tap when it lifts.
+      fingers.clear();
+      finishDrag(isCanceled);
+    } else if (finger !== undefined && !isCanceled) {
+      tapPoint(finger.start);
+    }
+  }
+
+  return {
+    startTouch(touch) {
+      const finger = { start: touch, point: touch };
+      fingers.set(touch.id, finger);
+      // A second finger turns a drag into a pinch.
+      if (drag !== undefined) {
+        finishDrag(true);
+        fingers.forEach(other => (other.start = other.point));
+        drag = createDrag(finger);
+      }
+    },
+    moveTouch(touch) {
+      const finger = fingers.get(touch.id);
+      if (finger === undefined) {
+        return;
+      }
+      finger.point = touch;
+      const { x, y } = finger.start;
+      if (Math.hypot(touch.x - x, touch.y - y) > MAX_TAP_DISTANCE) {
+        drag ??= createDrag(finger);
+      }
+      drag?.update();
+    },
+    endTouch: touch => removeFinger(touch, false),
+    cancelTouch: touch => removeFinger(touch, true),
+  };
+}

@@ -1,0 +1,115 @@
+import { useMemo, useState } from 'react';
+
+import { useApplication } from '../../../context/ApplicationContext';
+import { useBeat } from '../../../context/useBeat';
+import { useSection } from '../../../context/useSection';
+import { getNotes, getTickCount } from '../../../core/beat';
+import { removeNote } from '../../../core/noteEdits';
+import type { PitchedNote } from '../../../core/notes';
+import {
+  createRollNote,
+  isSamePosition,
+  listRowPitches,
+  type NotePosition,
+  type PianoRoll,
+  replaceNote,
+} from '../../../core/pianoRollEdits';
+import type { InstrumentId } from '../../../core/soundIds';
+import type { UndoGroup } from '../../../editor/beatEditor';
+import { getBarIndex } from '../cellValues';
+import { useAudition } from '../useAudition';
+import { useGridTicks, useSequencerState } from '../useSequencerState';
+
+/** A pitch outside the scale keeps its row once it has had a note, so that no row moves. */
+function useRowPitches(notes: readonly PitchedNote[]): number[] {
+  const scaleLock = useBeat(beat => beat.scaleLock);
+  const [usedPitches, setUsedPitches] = useState(() => new Set<number>());
+  const addedPitches = scaleLock
+    ? notes.map(note => note.midiNote).filter(pitch => !usedPitches.has(pitch))
+    : [];
+  if (addedPitches.length > 0) {
+    setUsedPitches(new Set([...usedPitches, ...addedPitches]));
+  }
+  return useMemo(
+    () => listRowPitches(scaleLock, usedPitches),
+    [scaleLock, usedPitches],
+  );
+}
+
+/** The instrument's notes in the selected section, the selected one, and their edits. */
+export function usePianoRoll(instrumentId: InstrumentId) {
+  const { editor, sequencerStore } = useApplication();
+  const audition = useAudition();
+  const sectionId = useSection(section => section.id);
+  const notes = useSection(section => getNotes(section, instrumentId));
+  const tickCount = useSection(getTickCount);
+  const gridTicks = useGridTicks(instrumentId);
+  const pitches = useRowPitches(notes);
+  const roll = useMemo<PianoRoll>(
+    () => ({ instrumentId, notes, tickCount, gridTicks, pitches }),
+    [instrumentId, notes, tickCount, gridTicks, pitches],
+  );
+  const notePosition = useSequencerState(state => state.notePosition);
+  const selectedNote =
+    notePosition && notes.find(note => isSamePosition(note, notePosition));
+
+  function playNote(note: PitchedNote): void {
+    audition.playNotes(instrumentId, [note]);
+  }
+
+  /** Selects `editedNote`. Returns false when the edit was refused. */
+  function changeNote(
+    position: NotePosition,
+    editedNote: PitchedNote,
+    group?: UndoGroup,
+  ): boolean {
+    const isApplied = editor.apply(
+      beat => replaceNote(beat, sectionId, instrumentId, position, editedNote),
+      group,
+    );
+    if (isApplied) {
+      sequencerStore.setState({ notePosition: editedNote });
+    }
+    return isApplied;
+  }
+
+  function deleteNote({ midiNote, tick }: PitchedNote): void {
+    const sound = { trackKind: instrumentId, midiNote };
+    editor.apply(beat => removeNote(beat, sectionId, sound, tick));
+  }
+
+  return {
+    roll,
+    selectedNote,
+    playNote,
+    changeNote,
+    deleteNote,
+    playPitch(midiNote: number): void {
+      audition.playSound({ trackKind: instrumentId, midiNote });
+    },
+    addNote(position: NotePosition): void {
+      const note = createRollNote(roll, position);
+      if (changeNote(position, note)) {
+        playNote(note);
+      }
+    },
+    /** A first tap selects. Further taps continue a step's cycle: ghost, then off. */
+    tapNote(note: PitchedNote): void {
+      if (note !== selectedNote) {
+        sequencerStore.setState({ notePosition: note });
+        playNote(note);
+      } else if (note.ghost) {
+        deleteNote(note);
+      } else if (changeNote(note, { ...note, ghost: true })) {
+        playNote({ ...note, ghost: true });
+      }
+    },
+    /** Selects `note` and shows the bar in which it starts. */
+    showNote(note: PitchedNote): void {
+      const barIndex = getBarIndex(note.tick);
+      sequencerStore.setState({ notePosition: note, barIndex });
+    },
+  };
+}
+
+export type PianoRollEditor = ReturnType<typeof usePianoRoll>;

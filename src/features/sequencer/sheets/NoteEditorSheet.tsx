@@ -1,0 +1,156 @@
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ActionRow } from '../../../components/ActionRow';
+import { BottomSheet } from '../../../components/BottomSheet';
+import { ClosingRule } from '../../../components/LabeledRow';
+import { SheetHeader } from '../../../components/SheetHeader';
+import { useApplication } from '../../../context/ApplicationContext';
+import { useBeat } from '../../../context/useBeat';
+import { choosePitch, getDefaultPitch } from '../../../core/cellEdits';
+import { formatCount } from '../../../core/formatCount';
+import { clamp } from '../../../core/math';
+import { MIDI_NOTE_RANGE, type Note } from '../../../core/notes';
+import { getMidiNote, getOctave } from '../../../core/pitch';
+import { startsInSpan } from '../../../core/rowEdits';
+import { SEMITONES_PER_OCTAVE } from '../../../core/scales';
+import { TRACK_PROPERTIES } from '../../../core/sound';
+import type { UndoGroup } from '../../../editor/beatEditor';
+import type { RootRoutes } from '../../../navigation/routes';
+import { PAGE_MARGIN, SPACING, useWindowLayout } from '../../../theme';
+import { OctaveKeyboard } from '../../keys/OctaveKeyboard';
+import { useBeatSummary } from '../../library/useBeatSummary';
+import { formatNoteNames } from '../cellValues';
+import {
+  IndexRow,
+  StepperRow,
+  useCellEditor,
+  VelocityRow,
+} from './CellEditorRows';
+
+/** The keyboard of the top octave ends on the highest note. */
+const OCTAVE_RANGE = {
+  min: getOctave(MIDI_NOTE_RANGE.min),
+  max: getOctave(MIDI_NOTE_RANGE.max) - 1,
+};
+const SHORT_KEYBOARD_HEIGHT = 104;
+/** Keeps the title on one line, so that the keys stay in position while a chord grows. */
+const MAX_TITLE_LENGTH = 11;
+
+function getKeyboardOctave(midiNote: number): number {
+  return clamp(getOctave(midiNote), OCTAVE_RANGE);
+}
+
+/** Sets a step's pitch by key, and changes a chord as one. The piano roll edits single notes. */
+export function NoteEditorSheet({
+  instrumentId,
+  index: initialIndex,
+}: RootRoutes['NoteEditor']) {
+  const { editor } = useApplication();
+  const { isShort } = useWindowLayout();
+  const scaleLock = useBeat(beat => beat.scaleLock);
+  const cellEditor = useCellEditor({ trackKind: instrumentId }, initialIndex);
+  const { cell, index, onsetIndex, notes, values } = cellEditor;
+  const { midiNotes } = values;
+  const [lowestNote] = midiNotes;
+  const { isMonophonic } = TRACK_PROPERTIES[instrumentId];
+  const isHeld = onsetIndex !== index;
+  /** When a cell's only key is exchanged for another, the new note takes this one's values. */
+  const previousNoteRef = useRef<Note>(undefined);
+
+  const [keyboard, setKeyboard] = useState(() => ({
+    index,
+    octave: getKeyboardOctave(
+      lowestNote ??
+        getDefaultPitch(editor.getBeat(), cell.sectionId, instrumentId),
+    ),
+  }));
+  const { octave } = keyboard;
+  // Moving to another step brings its notes into view.
+  if (keyboard.index !== index) {
+    setKeyboard({
+      index,
+      octave: lowestNote === undefined ? octave : getKeyboardOctave(lowestNote),
+    });
+  }
+
+  function selectKey(midiNote: number, group?: UndoGroup) {
+    const previousNote = [notes[0], previousNoteRef.current].find(
+      note => note && startsInSpan(note, cell),
+    );
+    previousNoteRef.current = previousNote;
+    editor.apply(
+      beat => choosePitch(beat, cell, midiNote, previousNote),
+      group,
+    );
+    cellEditor.playCell(cell);
+  }
+
+  /** A single note moves with the keyboard. A chord stays, so that it can span octaves. */
+  function changeOctave(nextOctave: number, group: UndoGroup) {
+    setKeyboard({ index, octave: nextOctave });
+    if (isMonophonic && !isHeld && lowestNote !== undefined) {
+      const semitones = (nextOctave - octave) * SEMITONES_PER_OCTAVE;
+      selectKey(clamp(lowestNote + semitones, MIDI_NOTE_RANGE), group);
+    }
+  }
+
+  const instruction = isMonophonic ? 'Tap a key' : 'Tap keys for a chord';
+  return (
+    <BottomSheet>
+      <SheetHeader
+        label={cellEditor.label}
+        title={
+          formatNoteNames(midiNotes, scaleLock, MAX_TITLE_LENGTH) || 'No note'
+        }
+        detail={isHeld ? `Held from step ${onsetIndex + 1}` : instruction}
+        summary={useBeatSummary()}
+        closeLabel="Done"
+      />
+      <OctaveKeyboard
+        lowestNote={getMidiNote(octave, 0)}
+        selectedNotes={isHeld ? [] : midiNotes}
+        scaleLock={scaleLock}
+        onSelect={selectKey}
+        height={isShort ? SHORT_KEYBOARD_HEIGHT : undefined}
+        style={styles.keyboard}
+      />
+      <IndexRow cellEditor={cellEditor} />
+      <StepperRow
+        label="Octave"
+        value={octave}
+        range={OCTAVE_RANGE}
+        onChange={changeOctave}
+      />
+      {!isMonophonic && (
+        <>
+          <StepperRow
+            label="Length"
+            value={values.lengthInSteps}
+            range={{ min: 1, max: notes.length > 0 ? cellEditor.stepCount : 1 }}
+            formatValue={stepCount => formatCount(stepCount, 'step')}
+            onChange={(stepCount, group) =>
+              cellEditor.changeCell(
+                { durationTicks: stepCount * cell.tickCount },
+                group,
+              )
+            }
+            onChangeEnd={() => cellEditor.playCell()}
+          />
+          <VelocityRow cellEditor={cellEditor} />
+        </>
+      )}
+      <ClosingRule />
+      <ActionRow
+        isDestructive
+        title={midiNotes.length > 1 ? 'Remove chord' : 'Remove note'}
+        disabled={notes.length === 0}
+        onPress={cellEditor.removeCell}
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  keyboard: { marginHorizontal: PAGE_MARGIN, marginVertical: SPACING.sm },
+});

@@ -1,5 +1,0 @@
-import { DropBarSheet } from '../features/sequencer/DropBarSheet';
-
-export function DropBarScreen() {
-  return <DropBarSheet />;
-}
