@@ -5,17 +5,17 @@ import type {
   KeepAwake,
 } from '../src/audio/audioPlatform';
 import { createEventEmitter } from '../src/core/eventEmitter';
-import type { OutputRoute } from '../src/core/outputRoute';
+import type { OutputConnection } from '../src/core/outputLatency';
 
 export interface FakeAudioSession extends AudioSession {
   activationCount: number;
   emit(event: AudioSessionEvent): void;
-  setRoute(route: OutputRoute): void;
+  setRoute(route: OutputConnection): void;
 }
 
 export function createFakeAudioSession(): FakeAudioSession {
   const events = createEventEmitter<AudioSessionEvent>();
-  let currentRoute: OutputRoute = 'speaker';
+  let currentRoute: OutputConnection = 'speaker';
   const session = {
     ...events,
     activationCount: 0,
@@ -23,7 +23,7 @@ export function createFakeAudioSession(): FakeAudioSession {
       session.activationCount += 1;
     },
     getOutputRoute: async () => currentRoute,
-    setRoute(route: OutputRoute) {
+    setRoute(route: OutputConnection) {
       currentRoute = route;
       events.emit('routeChanged');
     },

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { type Beat, findTrack, type SectionId } from '../core/beat';
 import type { CancelTimer, Clock } from '../core/clock';
 import type { ReportError } from '../core/errorReporter';
-import { getOutputLatencyMs } from '../core/outputRoute';
+import { getOutputLatencyMs } from '../core/outputLatency';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import { hasSong } from '../core/song';
 import type { InstrumentId, TrackKind } from '../core/soundIds';

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Clock } from '../core/clock';
 import type { ReportError } from '../core/errorReporter';
-import type { OutputRoute } from '../core/outputRoute';
+import type { OutputConnection } from '../core/outputLatency';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import type { AudioBackend, AudioSession } from './audioPlatform';
 import {
@@ -17,7 +17,7 @@ import type { AudioContext } from './webAudio';
 
 export interface OutputState {
   status: 'suspended' | 'resuming' | 'running' | 'failed';
-  route: OutputRoute;
+  route: OutputConnection;
 }
 
 export interface LiveGraph {

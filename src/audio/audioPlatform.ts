@@ -1,4 +1,4 @@
-import type { OutputRoute } from '../core/outputRoute';
+import type { OutputConnection } from '../core/outputLatency';
 import type {
   AudioBuffer,
   AudioContext,
@@ -23,7 +23,7 @@ export type AudioSessionEvent =
 export interface AudioSession {
   /** Selects the playback category, which ignores the silent switch, and takes audio focus. */
   activate(): void;
-  getOutputRoute(): Promise<OutputRoute>;
+  getOutputRoute(): Promise<OutputConnection>;
   /** Returns a function that removes the listener. */
   subscribe(listener: (event: AudioSessionEvent) => void): () => void;
 }

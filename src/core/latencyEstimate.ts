@@ -1,5 +1,5 @@
 import { clamp, wrap } from './math';
-import { OUTPUT_LATENCY_MS_RANGE } from './outputRoute';
+import { OUTPUT_LATENCY_MS_RANGE } from './outputLatency';
 
 /**
  * Pulses are 1,200 ms apart: over twice the longest latency, so a tap halfway

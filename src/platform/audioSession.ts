@@ -1,7 +1,7 @@
 import { AudioManager } from 'react-native-audio-api';
 
 import type { AudioSession } from '../audio/audioPlatform';
-import type { OutputRoute } from '../core/outputRoute';
+import type { OutputConnection } from '../core/outputLatency';
 
 /** iOS reports AVAudioSession port types; Android, the library's device names. */
 const WIRELESS_CATEGORY_PATTERN = /bluetooth ?(a2dp|le|hfp)|airplay|caraudio/i;
@@ -15,7 +15,7 @@ const WIRED_CATEGORY_PATTERN = /headphones|headset|usb|lineout/i;
 const WIRELESS_ANDROID_TYPES = [23, 26, 27, 30, 33];
 const WIRED_ANDROID_TYPES = [5, 11, 12, 19, 22];
 
-async function getOutputRoute(): Promise<OutputRoute> {
+async function getOutputRoute(): Promise<OutputConnection> {
   const { currentOutputs, availableOutputs } =
     await AudioManager.getDevicesInfo();
   // Android lists only the connected outputs, and sends media to an external

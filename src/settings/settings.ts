@@ -5,7 +5,7 @@ import { createNumberSchema } from '../core/formats/sharedFields';
 import {
   type LatencyCalibration,
   OUTPUT_LATENCY_MS_RANGE,
-} from '../core/outputRoute';
+} from '../core/outputLatency';
 import type { InstrumentId } from '../core/soundIds';
 
 export const KEYBOARD_OCTAVE_RANGE = { min: -2, max: 2 };

@@ -10,11 +10,11 @@ import { LATENCY_INCREMENT_MS } from '../../core/latencyEstimate';
 import {
   getOutputLatencyMs,
   OUTPUT_LATENCY_MS_RANGE,
-  type OutputRoute,
-} from '../../core/outputRoute';
+  type OutputConnection,
+} from '../../core/outputLatency';
 import type { LatencyCalibrator } from './latencyCalibrator';
 
-const ROUTE_NAMES: Record<OutputRoute, string> = {
+const ROUTE_NAMES: Record<OutputConnection, string> = {
   speaker: 'Built-in speaker',
   wired: 'Wired output',
   wireless: 'Wireless output',
