@@ -9,6 +9,7 @@ module.exports = {
   testTimeout,
   testMatch: [
     '<rootDir>/src/{audio,export,recording,samples}/**/*.test.ts',
+    '<rootDir>/dev/audio/**/*.contract.test.ts',
     '**/*.engine.test.ts',
   ],
   testPathIgnorePatterns: ['/node_modules/'],
