@@ -31,7 +31,7 @@ function getKeyPoint(page: Page, midiNote: number) {
 async function expectNotes(page: Page, expectedNotes: string[]) {
   const readNotes = async () =>
     (await readVoices(page)).map(voice => {
-      const rootNote = Number(/\d+/.exec(voice.sampleFile ?? ''));
+      const rootNote = Number(/note_(\d+)/.exec(voice.sampleFile ?? '')?.[1]);
       const state = voice.stopTimeSeconds === undefined ? 'held' : 'released';
       return `${rootNote + voice.detuneCents / 100} ${state}`;
     });
@@ -62,7 +62,6 @@ test('three fingers play a chord, and one slides on while the others hold', asyn
 test('an octave change leaves no note stuck', async ({ page }) => {
   await openSynth(page);
   const octaveButton = page.getByRole('button', { name: 'Increase octave' });
-  await octaveButton.tap();
   const point = await getKeyPoint(page, 60);
   await touchDown(page, point);
   await expectNotes(page, ['60 held']);

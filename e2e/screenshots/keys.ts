@@ -36,6 +36,26 @@ export const SCREENSHOTS: ScreenshotState[] = [
       await touchDown(page, ...(await Promise.all(points)));
     },
   },
+  {
+    name: 'chord-pads',
+    scenario: 'pro',
+    async setUp(page) {
+      await openKeys(page);
+      await page.getByTestId('instrument-epiano').tap();
+      await page.getByTestId('mode-chords').tap();
+      await expect(page.getByTestId('editor-status')).not.toHaveText('Loading');
+      await touchDown(page, page.getByTestId('chord-3'));
+    },
+  },
+  {
+    name: 'ninths-on-bass',
+    async setUp(page) {
+      await selectScale(page);
+      await tapButton(page, 'Done');
+      await page.getByTestId('mode-chords').tap();
+      await page.getByRole('radio', { name: 'Ninth' }).tap();
+    },
+  },
   { name: 'scale-sheet', setUp: selectScale },
   {
     name: 'scale-locked',

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import {
   expect,
+  getButton,
   reloadApp,
   type ScreenshotState,
   startNewBeat,
@@ -20,6 +21,17 @@ async function openTempoSheet(page: Page): Promise<void> {
   await openStudio(page);
   await tapTargets(page, page.getByTestId('bpm-value'));
   await expect(page.getByLabel('Tempo in BPM')).toBeVisible();
+}
+
+async function playAlong(page: Page): Promise<void> {
+  await tapButton(page, 'Play');
+  await expect(page.getByTestId('editor-status')).not.toHaveText('Loading');
+  await tapTargets(
+    page,
+    page.getByTestId('pad-snare'),
+    page.getByTestId('pad-kick'),
+  );
+  await expect(getButton(page, /^Keep what I played/)).toBeVisible();
 }
 
 async function waitForFailure(page: Page): Promise<void> {
@@ -66,13 +78,35 @@ export const SCREENSHOTS: ScreenshotState[] = [
     name: 'capture-offer',
     async setUp(page) {
       await openStudio(page);
-      await tapButton(page, 'Play');
-      await tapTargets(
-        page,
-        page.getByTestId('pad-snare'),
-        page.getByTestId('pad-kick'),
-      );
-      await expect(page.getByText('Keep what I played')).toBeVisible();
+      await playAlong(page);
+    },
+  },
+  {
+    name: 'capture-sheet',
+    async setUp(page) {
+      await openStudio(page);
+      await playAlong(page);
+      await tapButton(page, 'Back');
+      await expect(page.getByRole('dialog')).toBeVisible();
+    },
+  },
+  {
+    name: 'capture-locked',
+    scenario: 'pro',
+    async setUp(page) {
+      await openStudio(page);
+      await page.getByTestId('kit-trap').tap();
+      await page.evaluate(() => window.preview.billing.expireSubscription());
+      await expect(getButton(page, 'Record, locked')).toBeVisible();
+      await playAlong(page);
+    },
+  },
+  {
+    name: 'repeat',
+    async setUp(page) {
+      await openStudio(page);
+      await page.getByRole('checkbox', { name: 'Repeat' }).tap();
+      await touchDown(page, page.getByTestId('pad-hatClosed'));
     },
   },
   {

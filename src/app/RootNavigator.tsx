@@ -10,6 +10,7 @@ import type { RootRoutes } from '../navigation/routes';
 import { AddRowScreen } from '../screens/AddRowScreen';
 import { BeatActionsScreen } from '../screens/BeatActionsScreen';
 import { ChannelScreen } from '../screens/ChannelScreen';
+import { CaptureScreen } from '../screens/CaptureScreen';
 import { DeleteBeatScreen } from '../screens/DeleteBeatScreen';
 import { DeleteSectionScreen } from '../screens/DeleteSectionScreen';
 import { DiscardDraftScreen } from '../screens/DiscardDraftScreen';
@@ -89,6 +90,7 @@ export function RootNavigator() {
         <Stack.Screen name="UnsavedChanges" component={UnsavedChangesScreen} />
         <Stack.Screen name="Save" component={SaveScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Capture" component={CaptureScreen} />
         <Stack.Screen name="Tempo" component={TempoScreen} />
         <Stack.Screen name="Section" component={SectionScreen} />
         <Stack.Screen name="DeleteSection" component={DeleteSectionScreen} />

@@ -42,6 +42,8 @@ function isWithinLoop(
 export function createCapture(): Capture {
   let recentNotes: PerformedNote[] = [];
   let capturedNotes: PerformedNote[] = [];
+  /** Whether the playing has gone on without a pause since the last captured note. */
+  let isContinued = false;
 
   function hasPaused(position: number): boolean {
     return position - getEndTick(recentNotes) >= PAUSE_TICKS;
@@ -49,8 +51,7 @@ export function createCapture(): Capture {
 
   return {
     addNote(note, tickCount) {
-      const isContinued =
-        recentNotes === capturedNotes && !hasPaused(note.absoluteTick);
+      isContinued &&= !hasPaused(note.absoluteTick);
       recentNotes = [
         ...recentNotes.filter(earlier =>
           isWithinLoop(earlier, note, tickCount),
@@ -68,6 +69,7 @@ export function createCapture(): Capture {
         (isContinued || isNothingLost || isNewPass)
       ) {
         capturedNotes = recentNotes;
+        isContinued = true;
       }
     },
     getNotes: () => capturedNotes,

@@ -1,8 +1,11 @@
 import type { AudioEngine } from '../audio/audioEngine';
 import type { LiveNote } from '../audio/liveNotes';
+import { getPresetId } from '../core/beat';
 import { DEFAULT_VELOCITY } from '../core/notes';
 import { type PitchedSound, TRACK_PROPERTIES } from '../core/sound';
+import type { InstrumentId } from '../core/soundIds';
 import { type BeatEditor, getRowGridTicks } from '../editor/beatEditor';
+import { PRESETS } from '../sounds/catalog';
 import { createHeldNote, type HeldNote } from './heldNote';
 import type { NoteWriter } from './noteWriter';
 
@@ -52,6 +55,12 @@ export function createHeldKeys({
       trackKind: engine.store.getState().keyboardInstrumentId,
       midiNote,
     };
+  }
+
+  function isGliding(instrumentId: InstrumentId): boolean {
+    return (
+      PRESETS[getPresetId(editor.getBeat(), instrumentId)].hasKeyGlide ?? false
+    );
   }
 
   function recordNote(
@@ -121,12 +130,18 @@ export function createHeldKeys({
     isPressed: boolean,
     touchTimeMs: number,
   ): void {
-    const liveNote = engine.playNote(sound, DEFAULT_VELOCITY);
-    previous.liveNote.release();
+    const glide = isGliding(sound.trackKind);
+    let { liveNote } = previous;
+    if (glide) {
+      liveNote.glideTo(sound.midiNote);
+    } else {
+      liveNote = engine.playNote(sound, DEFAULT_VELOCITY);
+      previous.liveNote.release();
+    }
     writeDurations(touchTimeMs);
     soundingNotes.clear();
     const heldNote = recordNote(sound, touchTimeMs, {
-      glide: false,
+      glide,
       isTentative: !isPressed,
     });
     previous.heldNote.tieTo(heldNote);

@@ -162,8 +162,8 @@ export function createNoteWriter({
     }
   }
 
-  editor.store.subscribe(({ sectionId }) => {
-    if (sectionId !== take?.sectionId) {
+  editor.store.subscribe(({ sectionId }, previous) => {
+    if (sectionId !== previous.sectionId) {
       endTake();
     }
   });

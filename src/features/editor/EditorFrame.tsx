@@ -6,6 +6,7 @@ import { Page } from '../../components/Page';
 import { useApplication } from '../../context/ApplicationContext';
 import { HAIRLINE, useColors, useWindowLayout } from '../../theme';
 import { AudioFailureBanner } from './AudioFailureBanner';
+import { useCaptureProtection } from './CaptureSheet';
 import { EditorHeader } from './EditorHeader';
 import type { EditorTabsProps } from './EditorTabs';
 import { TransportBar } from './TransportBar';
@@ -35,6 +36,7 @@ export function EditorFrame({
   const { width, isCompact } = useWindowLayout();
 
   useLimitMessages();
+  useCaptureProtection();
   useEffect(() => {
     engine.openEditor();
     return () => engine.closeEditor();
@@ -44,7 +46,7 @@ export function EditorFrame({
     <Page maxWidth={width}>
       <EditorHeader {...tabs} />
       <HeaderRule />
-      {!isCompact && <TransportBar playsSong={tabs.activeTab === 'Song'} />}
+      {!isCompact && <TransportBar activeTab={tabs.activeTab} />}
       <AudioFailureBanner />
       <View style={styles.content}>{children}</View>
     </Page>

@@ -10,10 +10,12 @@ import {
   useWindowLayout,
 } from '../../theme';
 import { BeatTitle } from './BeatTitle';
+import { CaptureOffer } from './CaptureOffer';
 import { EditorActions } from './EditorActions';
 import { EditorTabs, type EditorTabsProps } from './EditorTabs';
 import { TempoDisplay } from './TempoDisplay';
 import { TransportButtons } from './TransportButtons';
+import { useRecorderState } from './useRecorderState';
 
 // The one-row header needs these widths: its buttons, and its text at normal size.
 const ONE_ROW_BUTTON_WIDTH = 420;
@@ -24,6 +26,7 @@ export function EditorHeader(tabs: EditorTabsProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { width, isCompact, isShort } = useWindowLayout();
+  const isCaptureOffered = useRecorderState('isCaptureOffered');
   const fontScale = useFontScale();
   const isOneRow =
     isCompact &&
@@ -38,12 +41,12 @@ export function EditorHeader(tabs: EditorTabsProps) {
           size={EDITOR_TOUCH_TARGET}
           onPress={() => navigation.goBack()}
         />
-        <BeatTitle />
+        {isCaptureOffered ? <CaptureOffer /> : <BeatTitle />}
         {isOneRow && <EditorTabs {...tabs} isInline />}
         {isCompact && (
           <>
             <TransportButtons
-              playsSong={tabs.activeTab === 'Song'}
+              activeTab={tabs.activeTab}
               width={EDITOR_TOUCH_TARGET}
               height={EDITOR_TOUCH_TARGET}
             />

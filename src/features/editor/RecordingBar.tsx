@@ -1,10 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useApplication } from '../../context/ApplicationContext';
-import { EDITOR_TOUCH_TARGET, SPACING, useWindowLayout } from '../../theme';
+import { SPACING, useWindowLayout } from '../../theme';
 import { SectionStrip } from '../sections/SectionStrip';
-import { CaptureOffer } from './CaptureOffer';
 import { RecordingOptions } from './RecordingOptions';
 
 interface RecordingBarProps {
@@ -12,33 +9,18 @@ interface RecordingBarProps {
   isStacked?: boolean;
 }
 
-/** The recording options, the loop position and the capture offer, above an instrument. */
+/** The recording options and the section strip, above an instrument. */
 export function RecordingBar({ isStacked = false }: RecordingBarProps) {
-  const { recorder } = useApplication();
   const isOneRow = useWindowLayout().isLandscape && !isStacked;
-  const isCaptureOffered = useStore(
-    recorder.store,
-    state => state.isCaptureOffered,
-  );
   return (
     <View style={isOneRow && styles.oneRow}>
       <RecordingOptions />
-      <View style={[styles.loopRow, isOneRow && styles.fill]}>
-        <SectionStrip style={styles.fill} />
-        {isCaptureOffered && <CaptureOffer />}
-      </View>
+      <SectionStrip style={isOneRow && styles.fill} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   oneRow: { flexDirection: 'row', gap: SPACING.md },
-  loopRow: {
-    height: EDITOR_TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: SPACING.sm,
-  },
   fill: { flex: 1 },
 });

@@ -12,6 +12,7 @@ import {
   useColors,
   useWindowLayout,
 } from '../../theme';
+import { useRecorderState } from './useRecorderState';
 
 const NEXT_COUNT_IN_BARS = { 0: 1, 1: 2, 2: 0 } as const;
 const COUNT_IN_NAMES = { 0: 'off', 1: '1 bar', 2: '2 bars' };
@@ -20,8 +21,8 @@ export function RecordingOptions() {
   const { engine, recorder } = useApplication();
   const colors = useColors();
   const { isWide } = useWindowLayout();
-  const isOverdubOn = useStore(recorder.store, state => state.isOverdubOn);
-  const countInBars = useStore(recorder.store, state => state.countInBars);
+  const isOverdubOn = useRecorderState('isOverdubOn');
+  const countInBars = useRecorderState('countInBars');
   const isMetronomeOn = useStore(engine.store, state => state.isMetronomeOn);
   return (
     <View style={[styles.row, isWide && styles.wideRow]}>

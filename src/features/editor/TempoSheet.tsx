@@ -11,6 +11,7 @@ import { parseBpm } from '../../core/tempoInput';
 import { createUndoGroup } from '../../editor/beatEditor';
 import { SPACING, useWindowLayout } from '../../theme';
 import { useBeatSummary } from '../library/useBeatSummary';
+import { QuantizeRow } from './QuantizeRow';
 import { TempoButtons } from './TempoButtons';
 import { useTempo } from './useTempo';
 
@@ -65,6 +66,7 @@ export function TempoSheet() {
           />
         </LabeledRow>
       )}
+      <QuantizeRow />
       <ClosingRule />
     </BottomSheet>
   );

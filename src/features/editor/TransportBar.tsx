@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { StepButton } from '../../components/StepButton';
+import type { EditorTab } from '../../navigation/routes';
 import {
   EDITOR_MARGIN,
   EDITOR_TOUCH_TARGET,
@@ -18,7 +19,7 @@ const SMALL_BUTTON_SIZE = { width: 46, height: EDITOR_TOUCH_TARGET };
 /** Fits three digits, so that − and + stay under the finger while the tempo changes. */
 const TEMPO_WIDTH = 92;
 
-export function TransportBar({ playsSong }: { playsSong: boolean }) {
+export function TransportBar({ activeTab }: { activeTab: EditorTab }) {
   const tempo = useTempo();
   const { width, isShort } = useWindowLayout();
   const isSmall = isShort || width < MIN_REGULAR_WIDTH;
@@ -30,7 +31,7 @@ export function TransportBar({ playsSong }: { playsSong: boolean }) {
   } as const;
   return (
     <View style={[styles.bar, isSmall && styles.smallBar]}>
-      <TransportButtons {...buttonSize} playsSong={playsSong} />
+      <TransportButtons {...buttonSize} activeTab={activeTab} />
       <View style={styles.tempoRow}>
         <StepButton {...stepProps} direction={-1} />
         <View style={styles.tempo}>

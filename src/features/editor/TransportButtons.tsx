@@ -5,24 +5,31 @@ import { BusyLine } from '../../components/BusyLine';
 import { GestureButton } from '../../components/GestureButton';
 import { Icon } from '../../components/Icon';
 import { useApplication } from '../../context/ApplicationContext';
+import type { EditorTab } from '../../navigation/routes';
 import { HAIRLINE, useColors } from '../../theme';
+import { useIsAnyTrackLocked } from './useIsAnyTrackLocked';
+import { useRecorderState } from './useRecorderState';
 
 interface TransportButtonsProps {
   width: number;
   height: number;
-  /** Play starts the song, if there is one, instead of looping the section. */
-  playsSong: boolean;
+  /** On the Song tab, Play starts the song. On Keys, Record is for its instrument. */
+  activeTab: EditorTab;
 }
 
 /** Play or Stop, and Record. */
 export function TransportButtons({
-  playsSong,
+  activeTab,
   ...size
 }: TransportButtonsProps) {
-  const { engine, recorder } = useApplication();
+  const { engine, proAccess, recorder } = useApplication();
   const colors = useColors();
   const status = useStore(engine.transport.store, state => state.status);
-  const isRecording = useStore(recorder.store, state => state.isRecording);
+  const isRecording = useRecorderState('isRecording');
+  const recordedKind = useStore(engine.store, state =>
+    activeTab === 'Keys' ? state.keyboardInstrumentId : 'drums',
+  );
+  const isRecordLocked = useIsAnyTrackLocked([recordedKind]) && !isRecording;
   const isStopped = status === 'stopped';
   const playColors = {
     backgroundColor: colors.foreground,
@@ -31,7 +38,7 @@ export function TransportButtons({
   const recordColors = isRecording
     ? { backgroundColor: colors.recording, borderColor: colors.recording }
     : { borderColor: colors.border };
-  const play = () => (playsSong ? engine.playSong() : engine.play());
+  const play = () => (activeTab === 'Song' ? engine.playSong() : engine.play());
   return (
     <View style={styles.row}>
       <GestureButton
@@ -43,12 +50,19 @@ export function TransportButtons({
         {status === 'starting' && <BusyLine color="background" />}
       </GestureButton>
       <GestureButton
-        aria-label="Record"
+        aria-label={isRecordLocked ? 'Record, locked' : 'Record'}
         aria-selected={isRecording}
-        onPress={recorder.toggleRecording}
+        onPress={() =>
+          isRecordLocked ? proAccess.requirePro() : recorder.toggleRecording()
+        }
         style={[size, styles.button, recordColors]}
       >
         <Icon name="record" color={isRecording ? 'background' : 'recording'} />
+        {isRecordLocked && (
+          <View style={styles.lock}>
+            <Icon name="lock" size={12} color="textSecondary" />
+          </View>
+        )}
       </GestureButton>
     </View>
   );
@@ -56,6 +70,7 @@ export function TransportButtons({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
+  lock: { position: 'absolute', top: 2, right: 2 },
   button: {
     alignItems: 'center',
     justifyContent: 'center',

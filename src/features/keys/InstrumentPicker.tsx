@@ -9,7 +9,11 @@ import { EDITOR_TOUCH_TARGET } from '../../theme';
 import { useIsPro } from '../paywall/useIsPro';
 import { useKeyboardInstrument } from './useKeyboardInstrument';
 
-export function InstrumentPicker() {
+export function InstrumentPicker({
+  textVariant,
+}: {
+  textVariant: 'label' | 'smallLabel';
+}) {
   const { engine, proAccess } = useApplication();
   const isPro = useIsPro();
   const selectedId = useKeyboardInstrument();
@@ -42,6 +46,7 @@ export function InstrumentPicker() {
       value={selectedId}
       onChange={selectInstrument}
       size={EDITOR_TOUCH_TARGET}
+      textVariant={textVariant}
     />
   );
 }

@@ -14,7 +14,7 @@ import {
   useColors,
   useIsDarkMode,
 } from '../../theme';
-import type { KeyFrame } from './keyboardLayout';
+import type { KeyArea, KeyFrame } from './keyboardLayout';
 
 const KEY_GAP = 2;
 const ROW_GAP = SPACING.sm;
@@ -46,8 +46,8 @@ const DARK_APPEARANCES: Record<KeyState, Appearance> = {
 };
 
 /** Positions a key's view within the keyboard, with the sharps on top. */
-export function getKeyStyle(frame: KeyFrame): ViewStyle {
-  const { left, top, width, height, isSharp } = frame;
+export function getKeyStyle(area: KeyArea): ViewStyle {
+  const { left, top, width, height, isSharp } = area;
   const zIndex = isSharp ? 1 : 0;
   return { position: 'absolute', left, top, width, height, zIndex };
 }

@@ -7,13 +7,15 @@ import { KEYBOARD_OCTAVE_RANGE } from '../../settings/settings';
 import { EDITOR_TOUCH_TARGET } from '../../theme';
 import { useKeyboardOctave } from './useKeyboardOctave';
 
-export function OctaveStepper() {
+export function OctaveStepper({ hasLabel }: { hasLabel: boolean }) {
   const { octave, setOctave } = useKeyboardOctave();
   return (
     <View style={styles.row}>
-      <Text variant="label" color="textSecondary" aria-hidden>
-        Oct
-      </Text>
+      {hasLabel && (
+        <Text variant="label" color="textSecondary" aria-hidden>
+          Oct
+        </Text>
+      )}
       <Stepper
         label="Octave"
         value={octave}

@@ -35,7 +35,7 @@ export function ScaleLockButton({
         </Text>
       )}
       <Text variant="action" numberOfLines={1} style={styles.name}>
-        {name}
+        {name.replace('pentatonic', 'pent.')}
       </Text>
       <Icon name="chevronRight" size={16} color="textSecondary" />
     </Touchable>

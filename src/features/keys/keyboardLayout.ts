@@ -7,15 +7,18 @@ const SHARP_PITCH_CLASSES = [1, 3, 6, 8, 10];
 const SHARP_WIDTH_RATIO = 0.92;
 const SHARP_HEIGHT_RATIO = 0.58;
 
-/** A key's touch area. The areas of the naturals cover the whole keyboard. */
-export interface KeyFrame {
+/** The touch area of a piano key or a chord pad. */
+export interface KeyArea extends Size {
+  left: number;
+  top: number;
+  isSharp?: boolean;
+}
+
+/** The areas of the naturals cover the whole keyboard. */
+export interface KeyFrame extends KeyArea {
   midiNote: number;
   isSharp: boolean;
   rowIndex: number;
-  left: number;
-  top: number;
-  width: number;
-  height: number;
 }
 
 interface KeyboardShape {
@@ -59,7 +62,7 @@ export function layoutKeys(
 }
 
 /** The key under the point, where a sharp covers a natural; undefined outside the keyboard. */
-export function findKeyAt<Key extends KeyFrame>(
+export function findKeyAt<Key extends KeyArea>(
   keys: readonly Key[],
   x: number,
   y: number,

@@ -3,10 +3,10 @@ import type { ScaleLock } from '../../core/scales';
 import type { KeyFrame } from './keyboardLayout';
 
 export interface PlayableKey extends KeyFrame {
-  /** The nearest note of the scale. */
-  soundingNote: number;
-  /** `soundingNote`, or the key's own note when that lies beyond the keyboard's ends. */
-  highlightedNote: number;
+  /** The nearest MIDI note of the scale. */
+  soundId: number;
+  /** `soundId`, or the key's own note when that lies beyond the keyboard's ends. */
+  highlightedId: number;
   /** True for the top C of a row when the next row starts with the same note. */
   isDuplicate: boolean;
 }
@@ -20,8 +20,8 @@ export function createPlayableKeys(
     const hasKey = frames.some(({ midiNote }) => midiNote === soundingNote);
     return {
       ...frame,
-      soundingNote,
-      highlightedNote: hasKey ? soundingNote : frame.midiNote,
+      soundId: soundingNote,
+      highlightedId: hasKey ? soundingNote : frame.midiNote,
       isDuplicate: frames[index + 1]?.midiNote === frame.midiNote,
     };
   });

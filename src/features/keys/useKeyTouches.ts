@@ -1,46 +1,43 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useStableCallback } from '../../components/useStableCallback';
 import {
   type SurfaceTouch,
   useTouchSurface,
 } from '../../components/useTouchSurface';
 import { useApplication } from '../../context/ApplicationContext';
-import { findKeyAt } from './keyboardLayout';
-import type { PlayableKey } from './playableKeys';
+import { usePerformanceTouch } from '../editor/usePerformanceTouch';
+import { findKeyAt, type KeyArea } from './keyboardLayout';
 
-/** The key under each finger, by pointer id; null while the finger is off the keyboard. */
-export type TouchedKeys = Record<number, PlayableKey | null>;
+/** A piano key or a chord pad. */
+export interface TouchKey extends KeyArea {
+  /** A slide between keys with equal ids plays nothing new. */
+  soundId: number;
+  /** The `keyId` of the `KeyView` that lights up. */
+  highlightedId: number;
+}
+
+/** The key under each finger, by pointer id; null while the finger is off the keys. */
+export type TouchedKeys = Record<number, TouchKey | null>;
 
 /** Plays `keys` from one multi-touch surface, without a React render. */
-export function useKeyTouches(keys: readonly PlayableKey[]) {
+export function useKeyTouches<Key extends TouchKey>(
+  keys: readonly Key[],
+  pressKey: (pointerId: number, key: Key, touchTimeMs: number) => void,
+) {
   const { engine, recorder } = useApplication();
-  const navigation = useNavigation();
   const { releaseKey } = recorder;
   const touchedKeys = useSharedValue<TouchedKeys>({});
+  const { press, pressFor, releaseAll } = usePerformanceTouch({
+    press: pressKey,
+    release: releaseKey,
+    // A finger that stays down afterwards is ignored until it lifts.
+    onReleaseAll: () => touchedKeys.set({}),
+  });
 
-  // A press queued on the UI thread can arrive after the keyboard has been
-  // removed, when no release would follow it.
-  const pressKey = useStableCallback<Parameters<typeof recorder.pressKey>>(
-    (...args) => {
-      if (navigation.isFocused()) {
-        recorder.pressKey(...args);
-      }
-    },
-  );
-
-  // A finger that stays down afterwards is ignored until it lifts.
-  const releaseAll = useCallback(() => {
-    touchedKeys.set({});
-    recorder.releaseAll();
-  }, [touchedKeys, recorder]);
-
-  // `keys` changes with the octave, the scale and the keyboard's size.
+  // `keys` changes with the octave, the scale and the surface's size.
   useEffect(() => releaseAll, [keys, releaseAll]);
-  useFocusEffect(useCallback(() => releaseAll, [releaseAll]));
   useEffect(
     () =>
       engine.store.subscribe((state, previous) => {
@@ -50,26 +47,17 @@ export function useKeyTouches(keys: readonly PlayableKey[]) {
       }),
     [engine, releaseAll],
   );
-  useEffect(
-    () =>
-      engine.outputStore.subscribe(({ status }) => {
-        if (status === 'suspended') {
-          releaseAll();
-        }
-      }),
-    [engine, releaseAll],
-  );
 
   function playKeyAt({ id, x, y, timeMs }: SurfaceTouch) {
     'worklet';
     const key = findKeyAt(keys, x, y) ?? null;
-    if (key?.soundingNote === touchedKeys.get()[id]?.soundingNote) {
+    if (key?.soundId === touchedKeys.get()[id]?.soundId) {
       return;
     }
     if (key === null) {
       scheduleOnRN(releaseKey, id, timeMs);
     } else {
-      scheduleOnRN(pressKey, id, key.soundingNote, timeMs);
+      scheduleOnRN(press, id, key, timeMs);
     }
     touchedKeys.set({ ...touchedKeys.get(), [id]: key });
   }
@@ -91,5 +79,5 @@ export function useKeyTouches(keys: readonly PlayableKey[]) {
     },
   });
 
-  return { gesture, touchedKeys };
+  return { gesture, touchedKeys, pressFor };
 }

@@ -1,48 +1,25 @@
 import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+import { scheduleOnUI } from 'react-native-worklets';
 
 import { getActivationProps } from '../../components/activation';
 import { useElementSize } from '../../components/useElementSize';
-import { useTouchSurface } from '../../components/useTouchSurface';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
-import { DEFAULT_VELOCITY } from '../../core/notes';
 import { KITS } from '../../sounds/catalog';
 import { PadCanvas } from './PadCanvas';
-import {
-  createPadHighlight,
-  flashPad,
-  holdPad,
-  releasePad,
-} from './padHighlights';
-import { getPadFrame, getPadHit, PAD_VOICES } from './padLayout';
+import { createPadHighlight, flashPad } from './padHighlights';
+import { getPadFrame, PAD_VOICES } from './padLayout';
+import { usePadTouches } from './usePadTouches';
 
 /** The 16 pads. Touches and playback change shared values only, and never render it. */
 export const PadGrid = memo(function PadGridView() {
-  const { clock, engine, recorder } = useApplication();
-  const { hitPad } = recorder;
+  const { engine } = useApplication();
   const kitId = useBeat(beat => beat.kitId);
   const [gridSize, onLayout] = useElementSize();
   const [highlights] = useState(() => PAD_VOICES.map(createPadHighlight));
-
-  const gesture = useTouchSurface({
-    onTouchStart: ({ id, x, y, timeMs }) => {
-      'worklet';
-      const { padIndex, velocity } = getPadHit(gridSize, x, y);
-      const voice = PAD_VOICES[padIndex];
-      const highlight = highlights[padIndex];
-      if (voice && highlight) {
-        scheduleOnRN(hitPad, voice, velocity, timeMs);
-        holdPad(highlight, id, velocity);
-      }
-    },
-    onTouchEnd: ({ id }) => {
-      'worklet';
-      highlights.forEach(highlight => releasePad(highlight, id));
-    },
-  });
+  const { gesture, activatePad } = usePadTouches(gridSize, highlights);
 
   useEffect(
     () =>
@@ -68,9 +45,7 @@ export const PadGrid = memo(function PadGridView() {
           return (
             <View
               key={voice}
-              {...getActivationProps(() =>
-                hitPad(voice, DEFAULT_VELOCITY, clock.getTimeMs()),
-              )}
+              {...getActivationProps(() => activatePad(voice))}
               aria-label={KITS[kitId].voices[voice].label}
               testID={`pad-${voice}`}
               style={[styles.pad, { left: x, top: y, width, height }]}

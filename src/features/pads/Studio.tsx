@@ -7,7 +7,7 @@ import { TempoButtons } from '../editor/TempoButtons';
 import { useAudioFailure } from '../editor/useAudioFailure';
 import { useHint } from '../editor/useHint';
 import { useIsLoadingSounds } from '../editor/useIsLoadingSounds';
-import { KitPicker } from './KitPicker';
+import { PadBar } from './PadBar';
 import { PadGrid } from './PadGrid';
 
 const SIDE_PANEL_WIDTH = 296;
@@ -40,7 +40,7 @@ export function Studio() {
         contentContainerStyle={styles.controlsContent}
       >
         <RecordingBar isStacked />
-        <KitPicker />
+        <PadBar />
         <VelocityHint />
         {isCompact && (
           <View style={styles.tempoButtons}>

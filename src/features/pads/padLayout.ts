@@ -45,20 +45,24 @@ function getCellIndex(position: number, length: number, cellCount: number) {
   return clamp(index, { min: 0, max: cellCount - 1 });
 }
 
-/**
- * The pad nearest to a touch, so that a touch in a gap still plays. Velocity
- * rises from the pad's bottom edge to its top edge.
- */
+/** Velocity rises from the pad's bottom edge to its top edge. */
+export function getPadVelocity(
+  gridSize: Size,
+  padIndex: number,
+  y: number,
+): number {
+  'worklet';
+  const frame = getPadFrame(gridSize, padIndex);
+  const { min, max } = PAD_VELOCITY_RANGE;
+  const velocity = max - ((y - frame.y) / frame.height) * (max - min);
+  return clamp(Math.round(velocity), PAD_VELOCITY_RANGE);
+}
+
+/** The pad nearest to a touch, so that a touch in a gap still plays. */
 export function getPadHit(gridSize: Size, x: number, y: number): PadHit {
   'worklet';
   const padIndex =
     getCellIndex(y, gridSize.height, ROW_COUNT) * COLUMN_COUNT +
     getCellIndex(x, gridSize.width, COLUMN_COUNT);
-  const frame = getPadFrame(gridSize, padIndex);
-  const { min, max } = PAD_VELOCITY_RANGE;
-  const velocity = max - ((y - frame.y) / frame.height) * (max - min);
-  return {
-    padIndex,
-    velocity: clamp(Math.round(velocity), PAD_VELOCITY_RANGE),
-  };
+  return { padIndex, velocity: getPadVelocity(gridSize, padIndex, y) };
 }

@@ -1,16 +1,25 @@
+import {
+  addTestSection,
+  createTestBeat,
+  listTestSteps,
+} from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
+import { deleteSection, setSectionBars } from '../../core/sectionEdits';
 import {
   hitPadAt,
+  listIndexes,
+  listNotes,
   listSteps,
   pressKeyAt,
   releaseKeyAt,
+  selectInstrument,
   startRecording,
 } from './recordingSupport';
 
 const isOffered = app => app.recorder.store.getState().isCaptureOffered;
 
-async function playAlong(hitTimesMs) {
-  const app = await openTestEditor();
+async function playAlong(hitTimesMs, options?) {
+  const app = await openTestEditor(options);
   app.engine.play();
   hitTimesMs.forEach(timeMs => hitPadAt(app, timeMs, 'kick'));
   return app;
@@ -31,8 +40,19 @@ describe('the offer', () => {
     expect(isOffered(app)).toBe(true);
   });
 
-  it('disappears when playing continues', async () => {
-    expect(isOffered(await playAlong([0, 500, 1750]))).toBe(false);
+  it('appears once, and stays, under two kicks a bar', async () => {
+    const app = await playAlong([]);
+    const changes = [];
+    app.recorder.store.subscribe((state, previous) => {
+      if (state.isCaptureOffered !== previous.isCaptureOffered) {
+        changes.push(state.isCaptureOffered);
+      }
+    });
+    [0, 1050, 2000, 3050, 4000, 5050].forEach(timeMs =>
+      hitPadAt(app, timeMs, 'kick'),
+    );
+    app.advanceTo(7000);
+    expect(changes).toEqual([true]);
   });
 
   it('does not appear for a single tap', async () => {
@@ -55,7 +75,133 @@ describe('the offer', () => {
   });
 });
 
+describe('an offered performance', () => {
+  async function offerPerformance() {
+    const app = await playAlong([0, 500, 1000]);
+    app.advanceTo(2100);
+    return app;
+  }
+
+  it.each([
+    ['a stray tap', app => hitPadAt(app, 2750, 'rim')],
+    [
+      'a stray double tap',
+      app => [2750, 2900].forEach(timeMs => hitPadAt(app, timeMs, 'rim')),
+    ],
+    [
+      'Stop, Play and a stray tap',
+      app => {
+        app.engine.stop();
+        app.engine.play();
+        hitPadAt(app, 250, 'rim');
+      },
+    ],
+    ['Record', app => app.recorder.toggleRecording()],
+  ])('stays as it is after %s', async (_, interrupt) => {
+    const app = await offerPerformance();
+    interrupt(app);
+    expect(isOffered(app)).toBe(true);
+    app.recorder.keepCapture();
+    expect(listIndexes(app)).toEqual([0, 4, 8]);
+  });
+
+  it('is replaced by a new pass', async () => {
+    const app = await offerPerformance();
+    [4250, 4750, 5250, 5750].forEach(timeMs => hitPadAt(app, timeMs, 'rim'));
+    app.recorder.keepCapture();
+    expect(listIndexes(app)).toEqual([2, 6, 10, 14]);
+  });
+
+  it('is gone once it is dismissed', async () => {
+    const app = await offerPerformance();
+    app.recorder.dismissCapture();
+    app.engine.stop();
+    expect(isOffered(app)).toBe(false);
+  });
+});
+
+describe('on a locked track', () => {
+  async function keepLockedPerformance() {
+    const beat = createTestBeat([], { kitId: 'trap' });
+    const app = await playAlong([0, 500], { beat, isPro: false });
+    app.engine.stop();
+    app.recorder.keepCapture();
+    return app;
+  }
+
+  it('the offer stays after a refused Paywall', async () => {
+    const app = await keepLockedPerformance();
+    app.proAccess.settlePaywallRequest();
+    expect([isOffered(app), listIndexes(app)]).toEqual([true, []]);
+  });
+
+  it('the notes are kept after a purchase', async () => {
+    const app = await keepLockedPerformance();
+    app.services.billing.grantPlan('lifetime');
+    await app.waitUntilIdle();
+    app.proAccess.settlePaywallRequest();
+    expect([isOffered(app), listIndexes(app)]).toEqual([false, [0, 4]]);
+  });
+});
+
 describe('keeping it', () => {
+  it('adds the first kick too when a crash follows on the next downbeat', async () => {
+    const app = await playAlong([]);
+    ['kick', 'snare', 'kick', 'snare', 'crash'].forEach((voice, index) =>
+      hitPadAt(app, index * 500, voice),
+    );
+    app.recorder.keepCapture();
+    expect(listSteps(app).map(step => `${step.voice} ${step.index}`)).toEqual([
+      'kick 0',
+      'snare 4',
+      'kick 8',
+      'snare 12',
+      'crash 0',
+    ]);
+  });
+
+  it('adds only the later of two chords on one step', async () => {
+    const app = await playAlong([]);
+    await selectInstrument(app, 'synth');
+    app.recorder.pressChord(0, [60, 64], app.clock.getTimeMs());
+    app.advanceTo(2000);
+    app.recorder.pressChord(0, [62, 65], app.clock.getTimeMs());
+    releaseKeyAt(app, 2500, 0);
+    app.recorder.keepCapture();
+    expect(listNotes(app, 'synth')).toEqual([
+      [0, '62', 4],
+      [0, '65', 4],
+    ]);
+  });
+
+  it('cuts a note to the length of a section that has been shortened', async () => {
+    const app = await playAlong([0], { beat: createTestBeat([], { bars: 2 }) });
+    pressKeyAt(app, 0, 43);
+    releaseKeyAt(app, 3500, 43);
+    app.editor.apply(beat => setSectionBars(beat, 'A', 1));
+    app.recorder.keepCapture();
+    expect(listNotes(app)).toEqual([[0, '43', 16]]);
+  });
+
+  it('adds the notes to the section that was playing, and selects it', async () => {
+    const beat = addTestSection(createTestBeat(), 'B', []);
+    const app = await playAlong([0, 500], { beat });
+    app.editor.selectSection('B');
+    app.recorder.keepCapture();
+    expect([app.editor.getSection().id, listIndexes(app)]).toEqual([
+      'A',
+      [0, 4],
+    ]);
+  });
+
+  it('adds the notes of a deleted section to the selected one', async () => {
+    const beat = addTestSection(createTestBeat(), 'B', []);
+    const app = await playAlong([0, 500], { beat });
+    app.editor.apply(edited => deleteSection(edited, 'A'));
+    app.recorder.keepCapture();
+    expect(listTestSteps(app.editor.getBeat(), 'drums', 'B')).toHaveLength(2);
+  });
+
   it('adds only the last loop length that was played', async () => {
     const app = await playAlong([250, 750, 2000, 2500, 3000]);
     app.recorder.keepCapture();

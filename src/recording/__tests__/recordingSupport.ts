@@ -30,3 +30,24 @@ export function releaseKeyAt(app, timeMs, pointerId) {
 export function listSteps(app, trackKind = 'drums') {
   return listTestSteps(app.editor.getBeat(), trackKind);
 }
+
+export function listIndexes(app) {
+  return listSteps(app).map(step => step.index);
+}
+
+/** Each note of an instrument as `[index, pitch, length in steps]`, in time order. */
+export function listNotes(app, trackKind = 'bass') {
+  return listSteps(app, trackKind)
+    .sort((a, b) => a.index - b.index)
+    .map(step => [step.index, step.voice, step.lengthInSteps]);
+}
+
+export function isRecording(app) {
+  return app.recorder.store.getState().isRecording;
+}
+
+/** Makes the keyboard play `instrumentId`, once it is decoded. */
+export async function selectInstrument(app, instrumentId) {
+  app.engine.setKeyboardInstrument(instrumentId);
+  await app.waitUntilIdle();
+}

@@ -13,7 +13,7 @@ function createKeys(scaleLock?: ScaleLock) {
 describe('createPlayableKeys', () => {
   it('maps one octave onto the C minor pentatonic scale', () => {
     const keys = createKeys({ root: 0, scale: 'pentatonic' }).slice(0, 13);
-    expect(keys.map(key => key.soundingNote)).toEqual([
+    expect(keys.map(key => key.soundId)).toEqual([
       48, 48, 51, 51, 51, 53, 53, 55, 55, 58, 58, 58, 60,
     ]);
   });
@@ -21,14 +21,14 @@ describe('createPlayableKeys', () => {
   it('highlights the key that sounds instead of the touched one', () => {
     expect(createKeys({ root: 0, scale: 'major' })[1]).toMatchObject({
       midiNote: 49,
-      highlightedNote: 48,
+      highlightedId: 48,
     });
   });
 
   it('highlights the touched key when its note lies below the keyboard', () => {
     expect(createKeys({ root: 2, scale: 'major' })[0]).toMatchObject({
-      soundingNote: 47,
-      highlightedNote: 48,
+      soundId: 47,
+      highlightedId: 48,
     });
   });
 

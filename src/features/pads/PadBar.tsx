@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Checkbox } from '../../components/Checkbox';
+import { OptionSelector } from '../../components/OptionSelector';
+import { useApplication } from '../../context/ApplicationContext';
+import { EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
+import { useRecorderState } from '../editor/useRecorderState';
+import { KitPicker } from './KitPicker';
+
+/** The values are intervals in ticks. */
+const RATE_OPTIONS = [
+  { value: 480, label: '1/8', accessibleName: 'Eighths' },
+  { value: 320, label: '1/8T', accessibleName: 'Eighth triplets' },
+  { value: 240, label: '1/16', accessibleName: 'Sixteenths' },
+  { value: 160, label: '1/16T', accessibleName: 'Sixteenth triplets' },
+  { value: 120, label: '1/32', accessibleName: 'Thirty-seconds' },
+];
+
+function RatePicker() {
+  const { recorder } = useApplication();
+  return (
+    <OptionSelector
+      label="Repeat rate"
+      options={RATE_OPTIONS}
+      value={useRecorderState('repeatIntervalTicks')}
+      onChange={repeatIntervalTicks =>
+        recorder.setOptions({ repeatIntervalTicks })
+      }
+      size={EDITOR_TOUCH_TARGET}
+      textVariant="smallLabel"
+    />
+  );
+}
+
+/** The row above the pads: the kits or, with Repeat on, its rates. */
+export function PadBar() {
+  const { recorder } = useApplication();
+  const isRepeatOn = useRecorderState('isRepeatOn');
+  return (
+    <View style={styles.row}>
+      <View style={styles.picker}>
+        {isRepeatOn ? <RatePicker /> : <KitPicker />}
+      </View>
+      <Checkbox
+        label="Repeat"
+        isChecked={isRepeatOn}
+        onChange={isChecked => recorder.setOptions({ isRepeatOn: isChecked })}
+        size={EDITOR_TOUCH_TARGET}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
+  picker: { flex: 1 },
+});

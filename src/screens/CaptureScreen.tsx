@@ -1,0 +1,5 @@
+import { CaptureSheet } from '../features/editor/CaptureSheet';
+
+export function CaptureScreen() {
+  return <CaptureSheet />;
+}
