@@ -109,3 +109,28 @@ test('a drum’s tuning is saved and solo is not', async ({ page }) => {
   await openDrumMix(page);
   await expect(tune).toHaveAttribute('aria-valuenow', '12');
 });
+
+test('an echo set during playback rings on after Stop, and then ends', async ({
+  page,
+}) => {
+  await tapButton(page, 'Play');
+  await tapButton(page, 'Bass effects');
+  const echo = getSlider(page, 'Bass echo');
+  await echo.tap({ trial: true });
+  await tapTargets(page, await getPoint(echo, 0.99));
+  await expect(echo).toHaveAttribute('aria-valuenow', '100');
+  await tapButton(page, 'Done');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect
+    .poll(() => readMeterLevel(page, 'bass'), { intervals: [50] })
+    .toBeGreaterThan(0.5);
+
+  await tapButton(page, 'Stop');
+  await expect
+    .poll(() => readMeterLevel(page, 'bass'), { intervals: [50] })
+    .toBeCloseTo(0);
+  expect(await readMeterLevel(page, 'master')).toBeGreaterThan(0.1);
+  await expect
+    .poll(() => readOutputPeak(page), { timeout: 10000 })
+    .toBeLessThan(0.001);
+});

@@ -62,7 +62,7 @@ export function observeNodes(
   for (const name of NODE_FACTORY_NAMES) {
     const createNode = context[name].bind(context);
     Object.assign(context, {
-      [name]: (...parameters: [number, number]) => {
+      [name]: (...parameters: [number, number, number]) => {
         const node = createNode(...parameters);
         listener(node, name);
         return node;

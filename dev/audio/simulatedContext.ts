@@ -158,12 +158,17 @@ export function createSimulatedOutput(
         { type: 'lowpass' },
         (real, { type }) => Object.assign(real.createBiquadFilter(), { type }),
       ),
-    createExplicitDelay: (channelCount, maxDelaySeconds) =>
-      addNode({ delayTime: 0 }, {}, real =>
-        real.createExplicitDelay(channelCount, maxDelaySeconds),
+    createExplicitDelay: (channelCount, delayTime, maxDelaySeconds) =>
+      addNode({ delayTime }, {}, real =>
+        real.createExplicitDelay(channelCount, delayTime, maxDelaySeconds),
       ),
-    createExplicitGain: channelCount =>
-      addNode({ gain: 1 }, {}, real => real.createExplicitGain(channelCount)),
+    createExplicitGain(channelCount, gain) {
+      const node = addNode({ gain }, {}, real =>
+        real.createExplicitGain(channelCount, gain),
+      );
+      node.gain.hasInitialValue = true;
+      return node;
+    },
     createGain: () => addNode({ gain: 1 }, {}, real => real.createGain()),
     createStereoPanner: () =>
       addNode({ pan: 0 }, {}, real => real.createStereoPanner()),

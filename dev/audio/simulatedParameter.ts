@@ -9,6 +9,8 @@ interface ParameterEvent {
 }
 
 export interface SimulatedParameter extends AudioParam {
+  /** True if the node's constructor took the initial value, which then holds until the first event. */
+  hasInitialValue: boolean;
   /** Schedules on `real` everything that was scheduled on this parameter. */
   replay(real: AudioParam): void;
 }
@@ -28,6 +30,7 @@ export function createSimulatedParameter(
   }
 
   return {
+    hasInitialValue: false,
     get value() {
       return events.at(-1)?.value ?? defaultValue;
     },
@@ -47,6 +50,7 @@ export function createSimulatedParameter(
     replay(real) {
       for (const { methodName, value, timeSeconds, timeConstant } of events) {
         if (
+          !this.hasInitialValue &&
           methodName === 'setValueAtTime' &&
           timeSeconds === creationTimeSeconds
         ) {

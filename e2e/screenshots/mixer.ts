@@ -16,7 +16,46 @@ async function playInMixer(page: Page, beatName: string): Promise<void> {
   await tapButton(page, 'Play');
 }
 
+async function setSlider(
+  page: Page,
+  name: string,
+  fraction: number,
+): Promise<void> {
+  const slider = page.getByRole('slider', { name, exact: true });
+  await slider.tap({ trial: true });
+  await tapTargets(page, await getPoint(slider, fraction));
+}
+
+async function openChannel(page: Page, name: string): Promise<void> {
+  await playInMixer(page, 'Night Bus');
+  await tapButton(page, `${name} effects`);
+}
+
 export const SCREENSHOTS: ScreenshotState[] = [
+  {
+    name: 'bass-channel',
+    scenario: 'save-limit',
+    async setUp(page) {
+      await openChannel(page, 'Bass');
+      await setSlider(page, 'Bass pan', 0.62);
+      await setSlider(page, 'Bass tone', 0.25);
+      await setSlider(page, 'Bass reverb', 0.6);
+      await setSlider(page, 'Bass duck', 0.3);
+    },
+  },
+  {
+    name: 'drums-channel',
+    scenario: 'save-limit',
+    setUp: page => openChannel(page, 'Drums'),
+  },
+  {
+    name: 'master-channel',
+    scenario: 'save-limit',
+    async setUp(page) {
+      await openChannel(page, 'Master');
+      await setSlider(page, 'Vinyl', 0.4);
+    },
+  },
   {
     name: 'one-track',
     async setUp(page) {

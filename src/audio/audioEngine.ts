@@ -262,8 +262,8 @@ export function createAudioEngine(
     },
     closeEditor() {
       transport.stop();
-      output.getRunningGraph()?.mixer.cutTails();
       store.setState(CLOSED_EDITOR_STATE);
+      output.getRunningGraph()?.mixer.cutTails();
       scheduleIdleSuspend();
     },
     retry() {

@@ -80,8 +80,12 @@ export interface BaseAudioContext {
   createBuffer(channels: number, length: number, rate: number): AudioBuffer;
   createBufferSource(): AudioBufferSourceNode;
   /** An explicit node sums its inputs into its own buffer. See `addExplicitNodeFactories`. */
-  createExplicitDelay(channelCount: number, maxDelaySeconds: number): DelayNode;
-  createExplicitGain(channelCount: number): GainNode;
+  createExplicitDelay(
+    channelCount: number,
+    delaySeconds: number,
+    maxDelaySeconds: number,
+  ): DelayNode;
+  createExplicitGain(channelCount: number, gain: number): GainNode;
   createGain(): GainNode;
   createStereoPanner(): StereoPannerNode;
   createWaveShaper(): WaveShaperNode;
@@ -105,6 +109,8 @@ type NodeClass<Context, Node> = new (
   options: {
     channelCount: number;
     channelCountMode: 'explicit';
+    delayTime?: number;
+    gain?: number;
     maxDelayTime?: number;
   },
 ) => Node;
@@ -119,13 +125,18 @@ export function addExplicitNodeFactories<Context extends object, Delay, Gain>(
 ) {
   const channelCountMode = 'explicit';
   return Object.assign(context, {
-    createExplicitDelay: (channelCount: number, maxDelayTime: number) =>
+    createExplicitDelay: (
+      channelCount: number,
+      delayTime: number,
+      maxDelayTime: number,
+    ) =>
       new classes.DelayNode(context, {
         channelCount,
         channelCountMode,
+        delayTime,
         maxDelayTime,
       }),
-    createExplicitGain: (channelCount: number) =>
-      new classes.GainNode(context, { channelCount, channelCountMode }),
+    createExplicitGain: (channelCount: number, gain: number) =>
+      new classes.GainNode(context, { channelCount, channelCountMode, gain }),
   });
 }

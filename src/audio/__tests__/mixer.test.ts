@@ -3,6 +3,7 @@ import { createTestBeat } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
 import { setMasterVolume } from '../../core/beatEdits';
 import {
+  addTrack,
   removeTrack,
   setTrackMuted,
   setTrackVolume,
@@ -95,6 +96,15 @@ describe('solo', () => {
       engine.toggleSolo('bass'),
     );
     expect(left).toBeLessThan(0.001);
+  });
+
+  it('does not return when the soloed track is removed and added again', async () => {
+    const { left } = await renderBeat(beat, ({ engine, editor }) => {
+      engine.toggleSolo('bass');
+      editor.apply(current => removeTrack(current, 'bass'));
+      editor.apply(current => addTrack(current, 'bass'));
+    });
+    expect(left).toBeGreaterThan(0.1);
   });
 
   it('has no effect once the soloed track is removed', async () => {

@@ -91,20 +91,18 @@ export function createGraphBuilder(
     context,
     isLive,
     createGain(channelCount, gain, ...destinations) {
-      const node = context.createExplicitGain(channelCount);
-      node.gain.value = gain;
+      const node = context.createExplicitGain(channelCount, gain);
       writtenValues.set(node.gain, gain);
       destinations.forEach(destination => node.connect(destination));
       return node;
     },
     createDelay(channelCount, frameCount, maxFrameCount = frameCount) {
       // The phone writes a whole block before it reads, which needs room of its own.
-      const node = context.createExplicitDelay(
+      return context.createExplicitDelay(
         channelCount,
+        convertDelayToSeconds(frameCount),
         (maxFrameCount + 2 * BLOCK_FRAME_COUNT) / SAMPLE_RATE,
       );
-      node.delayTime.value = convertDelayToSeconds(frameCount);
-      return node;
     },
     createFilter(type, frequencyHz, destination) {
       const node = context.createBiquadFilter();

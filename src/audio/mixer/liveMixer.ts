@@ -40,7 +40,10 @@ export interface LiveMixer {
   applyMix(settings: MixSettings, transition: Transition): void;
   /** Removes the effects that are at zero. Call once the last `applyMix` has settled. */
   removeUnusedNodes(): void;
-  /** Fades out the reverb's and the echo's tails, which a suspended context would keep. */
+  /**
+   * Fades out the tails of the reverb, the echo and the vinyl, which a suspended
+   * context would keep. The sends stay off until the next `applyMix`.
+   */
   cutTails(): void;
   /** The channel's recent peak after its fader; 1 is full scale. */
   readPeak(channel: MeterChannel): number;
@@ -78,7 +81,7 @@ export function createLiveMixer(context: BaseAudioContext): LiveMixer {
   const masterMeter = getMeterInput('master', clipper);
   const mixer = createMixer(builder, settings, masterMeter, getMeterInput);
   const dips = createLiveDips(builder, mixer.ducker, () => settings.beat);
-  const vinyl = createLiveVinyl(builder, mixer.master);
+  const vinyl = createLiveVinyl(builder, mixer.sends.getReturns);
   // So that `applyMix` builds the effects, and no touch waits for that.
   TRACK_KINDS.forEach(kind => mixer.getChannelInput(kind));
 
@@ -104,10 +107,7 @@ export function createLiveMixer(context: BaseAudioContext): LiveMixer {
       mixer.sends.removeUnusedNodes();
       vinyl.removeUnusedNodes();
     },
-    cutTails() {
-      mixer.sends.cutTails();
-      mixer.update(settings, 'smooth');
-    },
+    cutTails: mixer.sends.cutTails,
     readPeak(channel) {
       meters.get(channel)!.analyser.getFloatTimeDomainData(meterSamples);
       return findPeak(meterSamples, 0, METER_FRAME_COUNT);

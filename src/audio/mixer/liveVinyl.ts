@@ -12,7 +12,7 @@ export interface LiveVinyl {
 
 export function createLiveVinyl(
   builder: GraphBuilder,
-  destination: AudioNode,
+  getDestination: () => AudioNode,
 ): LiveVinyl {
   const { context } = builder;
   let startTimeSeconds: number | undefined;
@@ -20,7 +20,7 @@ export function createLiveVinyl(
   let nodes: ReturnType<typeof createNodes> | undefined;
 
   function createNodes(beatTimeSeconds: number) {
-    const amplifier = builder.createGain(STEREO, 0, destination);
+    const amplifier = builder.createGain(STEREO, 0, getDestination());
     const source = builder.createSource(getVinylLoop(), amplifier);
     source.loop = true;
     const timeSeconds = Math.max(beatTimeSeconds, context.currentTime);

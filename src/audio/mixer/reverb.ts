@@ -30,7 +30,7 @@ const REVERB_DESIGNS: Record<ReverbSize, ReverbDesign> = {
     trebleDecaySeconds: 1.2,
     predelayFrameCount: 1000,
     stageFrameCounts: [
-      47546, 25732, 14378, 8834, 5009, 3109, 1578, 877, 425, 274, 155, 73, 53,
+      49730, 25466, 14041, 8036, 4725, 2771, 1597, 850, 457, 198, 105, 45, 23,
     ],
   },
 };

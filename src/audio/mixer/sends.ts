@@ -15,6 +15,8 @@ type EffectId = ReverbSize | 'echo';
 
 /** The reverb and the echo. Each exists only while a channel sends to it. */
 export interface Sends {
+  /** The way into the master that `cutTails` fades out and replaces. */
+  getReturns(): AudioNode;
   /** `fader` is the channel's output. The levels are gains. */
   setLevels(
     fader: GainNode,
@@ -35,14 +37,18 @@ export function createSends(
   const buses = new Map<EffectId, EffectBus>();
   let returns: GainNode | undefined;
 
-  function createBus(effectId: EffectId, beat: Beat): EffectBus {
+  function getReturns(): GainNode {
     returns ??= builder.isLive
       ? builder.createGain(STEREO, 1, destination)
       : destination;
+    return returns;
+  }
+
+  function createBus(effectId: EffectId, beat: Beat): EffectBus {
     const effect: { input: AudioNode } =
       effectId === 'echo'
-        ? createEcho(builder, getEchoFrameCount(beat), returns)
-        : { input: createReverb(builder, effectId, returns) };
+        ? createEcho(builder, getEchoFrameCount(beat), getReturns())
+        : { input: createReverb(builder, effectId, getReturns()) };
     const bus = { effect, sends: new Map() };
     buses.set(effectId, bus);
     return bus;
@@ -64,6 +70,7 @@ export function createSends(
   }
 
   return {
+    getReturns,
     setLevels(fader, beat, { reverb, echo }, transition) {
       const { reverbSize } = getMasterEffects(beat);
       const levels = { room: 0, hall: 0, [reverbSize]: reverb, echo };

@@ -14,11 +14,11 @@ const TURN_FRAME_COUNT = Math.round(1.8 * SAMPLE_RATE);
 const TURN_COUNT = 4;
 export const VINYL_FRAME_COUNT = TURN_COUNT * TURN_FRAME_COUNT;
 
-const HISS_AMPLITUDE = 0.028;
+const HISS_AMPLITUDE = 0.022;
 /** The coefficient of a one-pole low-pass at about 2 kHz. */
 const HISS_SMOOTHING = 0.25;
 const CRACKLE_COUNT = 260;
-const MIN_CRACKLE_AMPLITUDE = 0.012;
+const MIN_CRACKLE_AMPLITUDE = 0.022;
 const MAX_CRACKLE_AMPLITUDE = 0.16;
 const CRACKLE_FRAME_COUNT = 64;
 

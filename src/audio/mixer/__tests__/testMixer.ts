@@ -1,15 +1,18 @@
 import type { AudioImplementation } from '../../../../dev/audio/audioImplementation';
+import { observeCalls, observeNodes } from '../../../../dev/audio/observeCalls';
 import { createTestAudio } from '../../../../dev/audio/testAudio';
 import { testImplementation } from '../../../../dev/audio/testImplementation';
 import { createFakeClock } from '../../../../dev/clock.fake';
 import { createTestBeat } from '../../../../dev/testing/testBeats';
 import type { Beat, Track } from '../../../core/beat';
+import { combineHash, convertHashToFraction } from '../../../core/random';
 import type { Sound } from '../../../core/sound';
 import { TRACK_KINDS, type TrackKind } from '../../../core/soundIds';
 import { updateTrack } from '../../../core/trackEdits';
 import { isDuckTrigger } from '../../mixLevels';
 import { alignToFrame } from '../../voice';
 import {
+  type AudioBufferSourceNode,
   type AudioNode,
   type BaseAudioContext,
   SAMPLE_RATE,
@@ -58,6 +61,34 @@ export function createMix(
     createTestBeat([], fields),
   );
 }
+
+export const FULL_MIX = createMix(
+  {
+    drums: { tone: 20, reverb: 30, echo: 20 },
+    bass: { tone: -30, duck: 80 },
+    synth: { pan: 40, tone: -50, reverb: 60, echo: 45, duck: 30 },
+  },
+  { reverbSize: 'hall', masterVolume: 70 },
+);
+
+/** Broadband, so that every filter acts on it. */
+const NOISE = Float32Array.from(
+  { length: 4410 },
+  (_, frame) => 0.2 * (convertHashToFraction(combineHash(1, frame)) - 0.5),
+);
+
+/** Quiet enough together for the soft clipper to leave them alone. */
+export const FULL_MIX_HITS: TestHit[] = [
+  { sound: KICK, samples: createSine(60, 0.1), timeSeconds: 0.1 },
+  { sound: KICK, samples: createSine(60, 0.1), timeSeconds: 0.6 },
+  { sound: SNARE, samples: NOISE, timeSeconds: 0.35 },
+  {
+    sound: { trackKind: 'bass', midiNote: 45 },
+    samples: createSine(110, 0.6),
+    timeSeconds: 0.1,
+  },
+  { sound: SYNTH, samples: NOISE, timeSeconds: 0.65 },
+];
 
 function startHit(
   context: BaseAudioContext,
@@ -114,6 +145,34 @@ export async function renderOffline(
   };
 }
 
+/** Returns a function that counts the nodes fed by a source that has not been stopped. */
+function trackConnections(context: BaseAudioContext): () => number {
+  const destinations = new Map<unknown, Set<unknown>>();
+  const sources = new Set<unknown>();
+  observeNodes(context, (node, factoryName) => {
+    const connected = new Set();
+    destinations.set(node, connected);
+    observeCalls(node, 'connect', destination => connected.add(destination));
+    observeCalls(node, 'disconnect', destination =>
+      connected.delete(destination),
+    );
+    if (factoryName === 'createBufferSource') {
+      sources.add(node);
+      observeCalls(node as AudioBufferSourceNode, 'stop', () =>
+        sources.delete(node),
+      );
+    }
+  });
+  return () => {
+    const running = new Set(sources);
+    // A set's iteration also visits the entries that are added during it.
+    for (const node of running) {
+      destinations.get(node)?.forEach(destination => running.add(destination));
+    }
+    return running.size;
+  };
+}
+
 /** The live mixer on a running context. Times are on the audio clock, which starts at 0. */
 export async function openLiveMixer(
   beat: Beat,
@@ -126,12 +185,14 @@ export async function openLiveMixer(
   while (context.state !== 'running') {
     clock.advance(1);
   }
+  const countRunningNodes = trackConnections(context);
   const mixer = createLiveMixer(context);
   let settings: MixSettings = { beat, soloedTracks: [], metronomeVolume: 0 };
   mixer.applyMix(settings, 'immediate');
 
   return {
     mixer,
+    countRunningNodes,
     render: output.render,
     play({ sound, samples, timeSeconds = context.currentTime }: TestHit) {
       startHit(context, mixer.getInput(sound), samples, timeSeconds);

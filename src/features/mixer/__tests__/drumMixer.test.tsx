@@ -8,6 +8,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../app/__tests__/renderApp';
+import { setPadSound } from '../../../core/padSounds';
 
 jest.useFakeTimers();
 
@@ -16,8 +17,8 @@ const SNARE_AND_KICK = createTestBeat([
   { index: 12, voice: 'kick' },
 ]);
 
-async function openDrumMixer() {
-  const app = await openEditorTab('Mixer', { beat: SNARE_AND_KICK });
+async function openDrumMixer(beat = SNARE_AND_KICK) {
+  const app = await openEditorTab('Mixer', { beat });
   pressButton('Drums effects');
   pressButton(/Mix each drum/);
   return {
@@ -97,6 +98,40 @@ describe('the drum mixer', () => {
     expect(app.editor.getBeat()).toEqual(SNARE_AND_KICK);
     act(() => app.editor.redo());
     expect(app.getVoiceMixes()).toEqual({ kick: expectedMix });
+  });
+
+  it('makes a drum louder than its default', async () => {
+    const app = await openDrumMixer();
+    performAction('Kick volume', 'increment');
+    expect(app.getVoiceMixes()).toEqual({ kick: { volume: 110 } });
+  });
+
+  it('leaves the beat unedited after mute and unmute', async () => {
+    const app = await openDrumMixer();
+    pressControl('checkbox', 'Mute Kick');
+    pressControl('checkbox', 'Mute Kick');
+    expect(app.editor.getBeat()).toStrictEqual(SNARE_AND_KICK);
+  });
+
+  it('stores no pan that is back at the drum’s default', async () => {
+    const app = await openDrumMixer();
+    pressControl('radio', 'Hat');
+    performAction('Hat pan', 'increment');
+    performAction('Hat pan', 'decrement');
+    expect(app.getVoiceMixes()).toBeUndefined();
+  });
+
+  it('names a pad after its own sample, which starts at the center', async () => {
+    const sample = {
+      kind: 'sample',
+      sampleId: 'a'.repeat(64),
+      label: 'Bottle',
+    } as const;
+    await openDrumMixer(setPadSound(SNARE_AND_KICK, 'crash', sample));
+    pressControl('radio', 'Bottle');
+    expect(screen.getByLabelText('Bottle pan')).toHaveAccessibilityValue({
+      text: 'C',
+    });
   });
 
   it('resets only the selected voice', async () => {
