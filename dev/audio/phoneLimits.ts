@@ -14,7 +14,6 @@ import {
 /** Past these, react-native-audio-api hangs or drops calls instead of throwing. */
 const MAX_GRAPH_OPERATIONS = 1023;
 const MAX_STARTS_PER_CALLBACK = 48;
-const MAX_OFFLINE_VOICES = 80;
 const MAX_PARAMETER_EVENTS = 64;
 
 function assertWithinLimit(count: number, limit: number, unit: string): void {
@@ -125,7 +124,8 @@ export function enforcePhoneLimits(backend: AudioBackend): AudioBackend {
     },
     createOfflineContext(frameCount) {
       const context = backend.createOfflineContext(frameCount);
-      limitContext(context, MAX_OFFLINE_VOICES, () => {});
+      // Until it renders, an offline context runs calls at once and drops none.
+      limitContext(context, Infinity, () => {});
       const startRendering = context.startRendering.bind(context);
       context.startRendering = async () => {
         const buffer = await startRendering();

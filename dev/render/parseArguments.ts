@@ -2,10 +2,25 @@ import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
-import { EXPORT_FORMATS, LOOP_COUNTS } from '../../src/export/exportPlan';
+import { SECTION_IDS } from '../../src/core/beat';
+import {
+  EXPORT_FORMATS,
+  EXPORT_LEVELS,
+  type ExportFormat,
+  LOOP_COUNTS,
+  STEM_SPLITS,
+} from '../../src/export/exportPlan';
 
-export const USAGE =
-  'Usage: npm run render -- beat.json out.wav [--loops 1|2|4] [--seed 1] [--format wav|stems|midi]';
+export const USAGE = `Usage: npm run render -- beat.json out.wav [options]
+
+  --song                       Render the arrangement once, with its ending
+  --section A…H                Render that section as a loop (default: the first)
+  --loops 1|2|4                How often the section plays (default: 1)
+  --format wav|m4a|stems|midi  Default: by the output's extension, or wav
+  --level mix|loud             For wav and m4a (default: mix)
+  --split track|drum           For stems: one drum file, or one for each drum (default: track)
+  --seed <integer>             Decides humanize and chance (default: 1)
+  --engine web|native          node-web-audio-api, or the phone's engine (default: web)`;
 
 const integerSchema = z
   .string()
@@ -13,24 +28,43 @@ const integerSchema = z
   .transform(Number);
 
 const optionsSchema = z.object({
+  engine: z.enum(['web', 'native']),
   format: z.enum(EXPORT_FORMATS),
+  level: z.enum(EXPORT_LEVELS),
   loops: integerSchema.pipe(z.literal(LOOP_COUNTS)),
+  section: z.string().toUpperCase().pipe(z.enum(SECTION_IDS)).optional(),
   seed: integerSchema.pipe(
     z
       .number()
       .min(-(2 ** 31))
       .max(2 ** 32 - 1),
   ),
+  song: z.boolean(),
+  split: z.enum(STEM_SPLITS),
 });
+
+export type RenderOptions = z.infer<typeof optionsSchema>;
+
+function getDefaultFormat(outputPath: string): ExportFormat {
+  if (/\.midi?$/i.test(outputPath)) {
+    return 'midi';
+  }
+  return /\.m4a$/i.test(outputPath) ? 'm4a' : 'wav';
+}
 
 export function parseArguments(args: string[]) {
   const { values, positionals } = parseArgs({
     args,
     allowPositionals: true,
     options: {
+      engine: { type: 'string', default: 'web' },
       format: { type: 'string' },
+      level: { type: 'string', default: 'mix' },
       loops: { type: 'string', default: '1' },
+      section: { type: 'string' },
       seed: { type: 'string', default: '1' },
+      song: { type: 'boolean', default: false },
+      split: { type: 'string', default: 'track' },
     },
   });
   const [inputPath, outputPath] = positionals;
@@ -39,16 +73,19 @@ export function parseArguments(args: string[]) {
       `Expected an input path and an output path, received ${JSON.stringify(positionals)}\n${USAGE}`,
     );
   }
-  const options = optionsSchema.safeParse({
-    format: /\.midi?$/i.test(outputPath) ? 'midi' : 'wav',
+  const { data: options, error } = optionsSchema.safeParse({
+    format: getDefaultFormat(outputPath),
     ...values,
   });
-  if (!options.success) {
-    const lines = options.error.issues.map(({ path, message }) => {
+  if (error !== undefined) {
+    const lines = error.issues.map(({ path, message }) => {
       const name = path[0] as keyof typeof values;
       return `--${name} "${values[name]}": ${message}`;
     });
     throw new Error(lines.join('\n'));
   }
-  return { inputPath, outputPath, ...options.data };
+  if (options.song && (options.section !== undefined || options.loops !== 1)) {
+    throw new Error('--song cannot be combined with --section or --loops');
+  }
+  return { inputPath, outputPath, options };
 }

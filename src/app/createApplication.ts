@@ -13,6 +13,7 @@ import { createRecorder } from '../recording/recorder';
 import { createSampleStore } from '../samples/sampleStore';
 import { createSettingsService } from '../settings/settingsService';
 import type { Services } from './services';
+import { shareKeepAwake } from './shareKeepAwake';
 
 /** Call when the app may be about to end. */
 export function preserveWork({
@@ -27,6 +28,7 @@ export function preserveWork({
 export function createApplication(baseServices: Services): Application {
   const services = { ...baseServices, audio: addDecodeTimeout(baseServices) };
   const { clock } = services;
+  const createKeepAwake = shareKeepAwake(services.keepAwake);
   const settings = createSettingsService(services);
   const entitlement = createEntitlementService(services);
   const proAccess = createProAccess({ entitlement });
@@ -42,6 +44,7 @@ export function createApplication(baseServices: Services): Application {
   const engine = createAudioEngine({
     ...services,
     beatStore: editor.store,
+    keepAwake: createKeepAwake(),
     settingsStore: settings.store,
   });
   const library = createLibraryService({ ...services, editor, proAccess });
@@ -52,7 +55,10 @@ export function createApplication(baseServices: Services): Application {
     proAccess,
     settingsStore: settings.store,
   });
-  const exporter = createExportService(services);
+  const exporter = createExportService({
+    ...services,
+    keepAwake: createKeepAwake(),
+  });
 
   services.lifecycle.subscribe(state => {
     if (state === 'background') {

@@ -33,13 +33,19 @@ const BACKDROP_OPACITY = 0.78;
 interface BottomSheetProps extends PropsWithChildren {
   /** Buttons below the content, inside the page margins. */
   footer?: ReactNode;
+  /** Full-width content that stays in view below the rest, in landscape too. */
+  pinnedContent?: ReactNode;
 }
 
 /**
  * The body of a route in the navigator's sheet group. `navigation.goBack()`
  * closes it with an animation, as do a downward drag, the backdrop and Back.
  */
-export function BottomSheet({ children, footer }: BottomSheetProps) {
+export function BottomSheet({
+  children,
+  footer,
+  pinnedContent,
+}: BottomSheetProps) {
   const navigation = useNavigation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -116,6 +122,7 @@ export function BottomSheet({ children, footer }: BottomSheetProps) {
               {children}
               {!isFooterFixed && footerView}
             </ScrollView>
+            {pinnedContent}
             {isFooterFixed && footerView}
             {isScrollable && (
               <GestureDetector gesture={handleDrag}>

@@ -1,93 +1,179 @@
+import type { AudioBackend } from '../audio/audioPlatform';
 import { createSampleCache } from '../audio/sampleCache';
 import { loadBankForNotes } from '../audio/soundBank';
-import { type Beat, getNotes } from '../core/beat';
-import type { ExportEnvironment } from './exportEnvironment';
-import { createExportNotes } from './exportNotes';
+import type { AudioCodec } from '../core/audioCodec';
+import type { FileSystem } from '../core/fileSystem';
+import { convertDecibelsToGain } from '../core/gain';
+import type { Task } from '../core/task';
+import { encodeWavHeader } from '../core/wavHeader';
+import { createBatches } from './batches';
+import { createBatchRenderer } from './batchRenderer';
 import {
+  type Chunk,
+  getBlockStart,
+  listChunkBoundaries,
+  measureBlockPeaks,
+} from './chunks';
+import type { ExportFile } from './exportFiles';
+import {
+  convertSecondsToFrames,
   type ExportRequest,
-  getLoopFrameCount,
-  listAudibleTracks,
+  SilentExportError,
 } from './exportPlan';
-import { createConstantGain, createLimiterGain, getSafeGain } from './limiter';
-import { createMixdown, type Mixdown } from './mixdown';
-import { createSignal, measureBlockPeaks, measureSummingPeak } from './signal';
-import { writeWav } from './wav';
+import { createLevelSearch, type CreateMixdown, type Level } from './levels';
+import { createLimiter, RELEASE_CHUNK_COUNT } from './limiter';
+import { type Mixdown, streamMixdown } from './mixdown';
+import { encodePcm, PCM_FORMAT } from './pcm';
+import { listDistinctNotes, type Score } from './score';
+import { createTruePeakMeter } from './truePeak';
 
-function isRandom(beat: Beat): boolean {
-  return (
-    beat.humanize ||
-    getNotes(beat.sections[0], 'drums').some(
-      note => note.probability !== undefined,
-    )
-  );
+const SILENCE_GAIN = convertDecibelsToGain(-60);
+/** A song's file lasts this much longer than its last sample above −60 dBFS. */
+const ENDING_MARGIN_FRAME_COUNT = convertSecondsToFrames(0.1);
+
+export interface AudioExportServices {
+  audio: AudioBackend;
+  codec: AudioCodec;
+  fileSystem: FileSystem;
+  task: Task;
 }
 
-/** The period is what gets rendered: one loop if all are equal, else the whole file. */
-async function preparePeriod(
-  request: ExportRequest,
-  { audio, task }: ExportEnvironment,
-) {
-  const { beat, loops } = request;
-  const loopCount = isRandom(beat) ? loops : 1;
-  const notes = await createExportNotes(request, loopCount, task);
-  const events = notes.map(note => note.event);
-  const bank = await loadBankForNotes(createSampleCache(audio), beat, events);
-  return {
-    notes,
-    source: { beat, bank },
-    frameCount: loopCount * getLoopFrameCount(beat),
-    repeatCount: loops / loopCount,
-  };
-}
+type AppendPcm = (pcm: Uint8Array) => Promise<void>;
 
-/** Writes the limited mix. */
-export async function exportMix(
-  request: ExportRequest,
-  environment: ExportEnvironment,
-): Promise<void> {
-  const { audio, task, openFile } = environment;
-  const { notes, source, frameCount, repeatCount } = await preparePeriod(
-    request,
-    environment,
+/** A song ends after its last bar and its last audible tail. A WAV header needs that first. */
+async function findFrameCount(mix: Mixdown, gain: number, task: Task) {
+  const { frameCount, loopFrameCount } = mix.score;
+  const tailFrameCount = mix.batches.reduce(
+    (longest, { startFrame, batch }) =>
+      Math.max(longest, startFrame + batch.frameCount - frameCount),
+    0,
   );
-  const signal = createSignal(2, frameCount);
-  const mixdown = await createMixdown(source, notes, signal, task);
-  task.setTotalWork(mixdown.work + frameCount * (1 + repeatCount));
-
-  await mixdown.render(audio);
-  const gains = createLimiterGain(await measureBlockPeaks(signal, task));
-  await writeWav({ signal, gains, repeatCount }, openFile(0), task);
-}
-
-/** Writes one file a track, unlimited, with one gain at which neither a stem nor their sum clips. */
-export async function exportStems(
-  request: ExportRequest,
-  environment: ExportEnvironment,
-): Promise<void> {
-  const { audio, task, openFile } = environment;
-  const { notes, source, frameCount, repeatCount } = await preparePeriod(
-    request,
-    environment,
-  );
-  const stems: Mixdown[] = [];
-  for (const kind of listAudibleTracks(request.beat)) {
-    const trackNotes = notes.filter(({ event }) => event.trackKind === kind);
-    // Instruments are not panned, and one channel halves their memory.
-    const signal = createSignal(kind === 'drums' ? 2 : 1, frameCount);
-    stems.push(await createMixdown(source, trackNotes, signal, task));
+  if (loopFrameCount !== undefined || tailFrameCount === 0) {
+    return frameCount;
   }
-  task.setTotalWork(
-    stems.reduce((work, stem) => work + stem.work, 0) +
-      stems.length * frameCount * (1 + repeatCount),
+  const boundaries = listChunkBoundaries({ frameCount: tailFrameCount }).map(
+    frame => frameCount + frame,
   );
+  let endFrame = frameCount;
+  await streamMixdown(mix, boundaries, task, chunk => {
+    measureBlockPeaks(chunk).forEach((peak, block) => {
+      if (peak * gain >= SILENCE_GAIN) {
+        endFrame =
+          chunk.startFrame +
+          getBlockStart(chunk, block + 1) +
+          ENDING_MARGIN_FRAME_COUNT;
+      }
+    });
+  });
+  return endFrame;
+}
 
-  for (const stem of stems) {
-    await stem.render(audio);
+/** The limiter also sees the audio around the file, so its gain is continuous across a loop's seam. */
+async function streamPcm(
+  mixdown: Mixdown,
+  frameCount: number,
+  level: Level,
+  task: Task,
+  appendPcm: AppendPcm,
+): Promise<void> {
+  const boundaries = listChunkBoundaries({
+    frameCount,
+    periodFrameCount: mixdown.score.loopFrameCount,
+    leadingChunkCount: RELEASE_CHUNK_COUNT,
+    trailingChunkCount: 1,
+  });
+  const measurePeaks = level.limitsTruePeak
+    ? createTruePeakMeter(level.ceiling / level.gain, task)
+    : measureBlockPeaks;
+  const limit = createLimiter(level);
+  let previousChunk: Chunk | undefined;
+  await streamMixdown(mixdown, boundaries, task, async chunk => {
+    const gains = limit(await measurePeaks(chunk));
+    if (previousChunk !== undefined && previousChunk.startFrame >= 0) {
+      await task.advance();
+      const pcm = encodePcm(previousChunk, gains);
+      await task.advance();
+      await appendPcm(pcm);
+    }
+    previousChunk = chunk;
+  });
+}
+
+async function writeWav(
+  path: string,
+  frameCount: number,
+  { fileSystem }: AudioExportServices,
+  writePcm: (appendPcm: AppendPcm) => Promise<void>,
+): Promise<void> {
+  await fileSystem.appendFile(
+    path,
+    encodeWavHeader({ ...PCM_FORMAT, frameCount }),
+  );
+  await writePcm(pcm => fileSystem.appendFile(path, pcm));
+}
+
+async function writeM4a(
+  path: string,
+  { codec }: AudioExportServices,
+  writePcm: (appendPcm: AppendPcm) => Promise<void>,
+): Promise<void> {
+  const encoder = await codec.createM4aEncoder(path, PCM_FORMAT);
+  try {
+    await writePcm(encoder.append);
+    await encoder.finish();
+  } catch (error) {
+    await encoder.cancel();
+    throw error;
   }
-  const signals = stems.map(stem => stem.signal);
-  const gain = getSafeGain(await measureSummingPeak(signals, task));
-  const gains = createConstantGain(gain, frameCount);
-  for (const [fileIndex, signal] of signals.entries()) {
-    await writeWav({ signal, gains, repeatCount }, openFile(fileIndex), task);
+}
+
+/** Writes the mix, or each stem, to its `path`. Memory does not grow with their length. */
+export async function exportAudio(
+  request: ExportRequest,
+  score: Score,
+  files: (ExportFile & { path: string })[],
+  services: AudioExportServices,
+): Promise<void> {
+  const { beat, format } = request;
+  const { audio, task } = services;
+  const bank = await loadBankForNotes(
+    createSampleCache(audio),
+    beat,
+    await listDistinctNotes(score, task),
+  );
+  const renderer = createBatchRenderer(audio, beat, task);
+  const createMixdown: CreateMixdown = async (mixedScore, stemId) => ({
+    score: mixedScore,
+    renderer,
+    batches: await createBatches(
+      { beat, bank, score: mixedScore },
+      stemId,
+      task,
+    ),
+  });
+
+  const mix = await createMixdown(score);
+  if (mix.batches.every(({ batch }) => batch.voices.length === 0)) {
+    throw new SilentExportError();
+  }
+  const stemIds = files.flatMap(file => file.stemId ?? []);
+  const search = await createLevelSearch(
+    request,
+    score,
+    stemIds,
+    createMixdown,
+    task,
+  );
+  task.setTotalWork(search.work + files.length * score.frameCount);
+  const level = await search.findLevel();
+  const frameCount = await findFrameCount(mix, level.gain, task);
+
+  for (const { path, stemId } of files) {
+    const mixdown = stemId ? await createMixdown(score, stemId) : mix;
+    const writePcm = (appendPcm: AppendPcm) =>
+      streamPcm(mixdown, frameCount, level, task, appendPcm);
+    await (format === 'm4a'
+      ? writeM4a(path, services, writePcm)
+      : writeWav(path, frameCount, services, writePcm));
   }
 }

@@ -1,104 +1,209 @@
+import { getDipSeconds } from '../audio/mixer/duck';
+import { getTailSeconds, type OfflineMixer } from '../audio/mixer/offlineMixer';
+import { VINYL_FADE_SECONDS, VINYL_FRAME_COUNT } from '../audio/mixer/vinyl';
+import { isDuckTrigger } from '../audio/mixLevels';
 import { createVoiceSpec, type SoundBank } from '../audio/soundBank';
 import { getSilenceTime, type VoiceSpec } from '../audio/voice';
 import { SAMPLE_RATE } from '../audio/webAudio';
 import type { Beat } from '../core/beat';
-import type { ExportNote } from './exportNotes';
-import { getLoopFrameCount } from './exportPlan';
+import { getTrackEffect } from '../core/effects';
+import type { NoteEvent } from '../core/noteEvents';
+import { getSoundKey } from '../core/sound';
 import type { Task } from '../core/task';
+import { isInStem, type StemId } from './exportFiles';
+import { convertSecondsToFrames } from './exportPlan';
+import { listRepeatOffsets, type Score } from './score';
 
-/** The phone's graph queue holds 1,023 operations, and a voice takes four. */
-const MAX_VOICES_PER_BATCH = 64;
+/** The phone's graph queue holds 1,023 operations: four for a voice, and up to 400 for the mixer. */
+const MAX_VOICES_PER_BATCH = 128;
 
 /** Bounds a batch's memory, and the time that its voices idle before they start. */
-const MAX_ONSET_SPAN_FRAMES = 4 * SAMPLE_RATE;
+const MAX_ONSET_SPAN_FRAMES = 10 * SAMPLE_RATE;
 
-interface BatchVoice {
-  /** Times count from the start of the batch. */
-  spec: VoiceSpec;
-  pan: number | undefined;
+/** What one offline context renders through the mixer. Times count from its start. */
+export interface Batch {
+  /** Equal for batches that sound the same. */
+  key: string;
+  /** Includes the tails of the effects. */
+  frameCount: number;
+  voices: { note: NoteEvent; spec: VoiceSpec }[];
+  /** The kicks that duck the voices, whichever batch plays them. */
+  kickTimesSeconds: number[];
+  vinyl?: Parameters<OfflineMixer['playVinyl']>;
 }
 
-/** The voices that one offline context renders. */
-export interface Batch {
-  /** The batch's position in the file. */
+export interface PlacedBatch {
+  batch: Batch;
   startFrame: number;
-  frameCount: number;
-  voices: BatchVoice[];
 }
 
 export interface BatchSource {
   beat: Beat;
   bank: SoundBank;
+  score: Score;
 }
 
-/** Rounds within the loop, so that a hit has the same offset in every loop. */
-function getFileFrame(beat: Beat, loopIndex: number, timeSeconds: number) {
-  return (
-    loopIndex * getLoopFrameCount(beat) + Math.round(timeSeconds * SAMPLE_RATE)
-  );
+interface PlacedNote {
+  note: NoteEvent;
+  passFrame: number;
+  onsetFrame: number;
 }
 
-function getOnsetFrame(beat: Beat, { loopIndex, event }: ExportNote): number {
-  return getFileFrame(beat, loopIndex, event.timeSeconds);
-}
-
-function createBatchVoice(
-  { beat, bank }: BatchSource,
-  note: ExportNote,
-  startFrame: number,
-): BatchVoice {
-  const { event, loopIndex, levels } = note;
-  const endFrame = getFileFrame(beat, loopIndex, event.endTimeSeconds);
-  const spec = createVoiceSpec(bank, beat, {
-    ...event,
-    timeSeconds: (getOnsetFrame(beat, note) - startFrame) / SAMPLE_RATE,
+/** Moves a note to whole frames, counted from `startFrame`. */
+function moveNote({ note, passFrame }: PlacedNote, startFrame: number) {
+  const moveTime = (timeSeconds: number, frameFraction: number) =>
+    (passFrame -
+      startFrame +
+      convertSecondsToFrames(timeSeconds) +
+      frameFraction) /
+    SAMPLE_RATE;
+  return {
+    ...note,
+    timeSeconds: moveTime(note.timeSeconds, 0),
     // The middle of a frame rounds the same way wherever the batch starts.
-    endTimeSeconds: (endFrame - startFrame + 0.5) / SAMPLE_RATE,
-    glides: event.glides?.map(glide => ({
+    endTimeSeconds: moveTime(note.endTimeSeconds, 0.5),
+    glides: note.glides?.map(glide => ({
       ...glide,
-      timeSeconds:
-        (getFileFrame(beat, loopIndex, glide.timeSeconds) - startFrame) /
-        SAMPLE_RATE,
+      timeSeconds: moveTime(glide.timeSeconds, 0.5),
     })),
-  });
-  if (spec === undefined) {
-    throw new Error(`The sample of note "${event.key}" is not in the bank`);
+  };
+}
+
+function listKickTimes(
+  { beat, score }: BatchSource,
+  kickFrames: number[],
+  startFrame: number,
+  endFrame: number,
+): number[] {
+  const firstFrame =
+    startFrame - convertSecondsToFrames(getDipSeconds(beat.bpm));
+  return listRepeatOffsets(score, firstFrame, endFrame).flatMap(offset =>
+    kickFrames
+      .filter(frame => frame + offset > firstFrame && frame + offset < endFrame)
+      .map(frame => (frame + offset - startFrame) / SAMPLE_RATE),
+  );
+}
+
+function createVoiceBatch(
+  source: BatchSource,
+  notes: PlacedNote[],
+  kickFrames: number[],
+): PlacedBatch {
+  const { beat, bank } = source;
+  const startFrame = Math.min(...notes.map(note => note.onsetFrame));
+  const voices: Batch['voices'] = [];
+  let endSeconds = 0;
+  let duckEndSeconds = 0;
+  for (const placedNote of notes) {
+    const note = moveNote(placedNote, startFrame);
+    const spec = createVoiceSpec(bank, beat, note);
+    // The rest of the beat exports without a missing sample.
+    if (spec !== undefined) {
+      voices.push({ note, spec });
+      const silenceTime = getSilenceTime(spec);
+      const tailSeconds = getTailSeconds(beat, note.trackKind);
+      endSeconds = Math.max(endSeconds, silenceTime + tailSeconds);
+      if (getTrackEffect(beat, note.trackKind, 'duck') > 0) {
+        duckEndSeconds = Math.max(duckEndSeconds, silenceTime);
+      }
+    }
   }
-  return { spec: { ...spec, gain: spec.gain * levels.gain }, pan: levels.pan };
+  const duckEndFrame = startFrame + convertSecondsToFrames(duckEndSeconds);
+  const kickTimesSeconds =
+    duckEndSeconds > 0
+      ? listKickTimes(source, kickFrames, startFrame, duckEndFrame)
+      : [];
+  const key = JSON.stringify([
+    kickTimesSeconds,
+    voices.map(({ note }) => [
+      getSoundKey(note),
+      note.velocity,
+      note.timeSeconds,
+      note.endTimeSeconds,
+      note.glides,
+    ]),
+  ]);
+  const frameCount = Math.ceil(endSeconds * SAMPLE_RATE) + 1;
+  return { startFrame, batch: { key, frameCount, voices, kickTimesSeconds } };
 }
 
-function createBatch(source: BatchSource, notes: ExportNote[]): Batch {
-  const startFrame = Math.min(
-    ...notes.map(note => getOnsetFrame(source.beat, note)),
-  );
-  const voices = notes.map(note => createBatchVoice(source, note, startFrame));
-  const endTimeSeconds = Math.max(
-    ...voices.map(voice => getSilenceTime(voice.spec)),
-  );
-  const frameCount = Math.ceil(endTimeSeconds * SAMPLE_RATE) + 1;
-  return { startFrame, frameCount, voices };
+/** A pass that is not random starts and ends a group, so that its repeats give equal batches. */
+async function groupNotes(
+  { beat, score }: BatchSource,
+  stemId: StemId | undefined,
+  task: Task,
+) {
+  const groups: PlacedNote[][] = [];
+  const kickFrames: number[] = [];
+  let group: PlacedNote[] | undefined;
+  for (const [index, pass] of score.passes.entries()) {
+    if (!pass.isRandom || !score.passes[index - 1]?.isRandom) {
+      group = undefined;
+    }
+    for (const note of pass.notes) {
+      const passFrame = pass.startFrame;
+      const onsetFrame = passFrame + convertSecondsToFrames(note.timeSeconds);
+      if (isDuckTrigger(beat, note)) {
+        kickFrames.push(onsetFrame);
+      }
+      if (!isInStem(note, stemId)) {
+        continue;
+      }
+      if (
+        group === undefined ||
+        group.length === MAX_VOICES_PER_BATCH ||
+        onsetFrame - group[0]!.onsetFrame > MAX_ONSET_SPAN_FRAMES
+      ) {
+        group = [];
+        groups.push(group);
+      }
+      group.push({ note, passFrame, onsetFrame });
+    }
+    await task.advance();
+  }
+  return { groups, kickFrames };
 }
 
-/** Splits `notes`, which are in step order, into consecutive batches. */
+function createVinylBatches(score: Score): PlacedBatch[] {
+  const batches: PlacedBatch[] = [];
+  const endFrame = score.frameCount;
+  for (let frame = 0; frame < endFrame; frame += VINYL_FRAME_COUNT) {
+    const bedFrameCount = Math.min(VINYL_FRAME_COUNT, endFrame - frame);
+    const isEnding =
+      score.loopFrameCount === undefined && frame + bedFrameCount === endFrame;
+    const fadeFrameCount = convertSecondsToFrames(VINYL_FADE_SECONDS);
+    batches.push({
+      startFrame: frame,
+      batch: {
+        key: `vinyl ${bedFrameCount} ${isEnding}`,
+        frameCount: bedFrameCount + (isEnding ? fadeFrameCount : 0),
+        voices: [],
+        kickTimesSeconds: [],
+        vinyl: [0, bedFrameCount, isEnding],
+      },
+    });
+  }
+  return batches;
+}
+
+/** The batches whose sum is the stem `stemId`, or the whole mix. */
 export async function createBatches(
   source: BatchSource,
-  notes: ExportNote[],
+  stemId: StemId | undefined,
   task: Task,
-): Promise<Batch[]> {
-  const batches: Batch[] = [];
-  let index = 0;
-  while (index < notes.length) {
+): Promise<PlacedBatch[]> {
+  const hasVinyl = source.beat.vinyl && (stemId ?? 'vinyl') === 'vinyl';
+  const batches = hasVinyl ? createVinylBatches(source.score) : [];
+  const { groups, kickFrames } = await groupNotes(source, stemId, task);
+  const batchesByKey = new Map<string, Batch>();
+  for (const notes of groups) {
+    const { batch, startFrame } = createVoiceBatch(source, notes, kickFrames);
+    if (batch.voices.length > 0) {
+      const sharedBatch = batchesByKey.get(batch.key) ?? batch;
+      batchesByKey.set(batch.key, sharedBatch);
+      batches.push({ batch: sharedBatch, startFrame });
+    }
     await task.advance();
-    const lastOnsetFrame =
-      getOnsetFrame(source.beat, notes[index]!) + MAX_ONSET_SPAN_FRAMES;
-    const candidates = notes.slice(index, index + MAX_VOICES_PER_BATCH);
-    const lateIndex = candidates.findIndex(
-      note => getOnsetFrame(source.beat, note) > lastOnsetFrame,
-    );
-    const batchNotes =
-      lateIndex < 0 ? candidates : candidates.slice(0, lateIndex);
-    batches.push(createBatch(source, batchNotes));
-    index += batchNotes.length;
   }
   return batches;
 }

@@ -1,37 +1,33 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { AudioBackend } from '../audio/audioPlatform';
+import type { KeepAwake } from '../audio/audioPlatform';
+import type { AppLifecycle } from '../core/appLifecycle';
 import type { Beat } from '../core/beat';
 import type { Clock } from '../core/clock';
-import type { FileSystem } from '../core/fileSystem';
+import type { ReportError } from '../core/errorReporter';
+import { hasFreeSpace } from '../core/fileSystem';
 import type { ReadonlyStore } from '../core/readonlyStore';
+import { createTask } from '../core/task';
+import type { AudioExportServices } from './audioExport';
 import {
   getExportDirectory,
   removeExpiredDirectories,
   removeExportDirectory,
 } from './exportDirectory';
+import { estimateByteCount, FILE_TYPES } from './exportFiles';
 import {
-  type ExportFormat,
+  DEFAULT_EXPORT_OPTIONS,
   type ExportOptions,
   type ExportRequest,
-  getLoopFrameCount,
-  listFileNames,
+  type ExportSource,
+  SilentExportError,
 } from './exportPlan';
 import type { ShareSheet } from './exportPlatform';
-import { createTask } from '../core/task';
-import { getWavByteCount } from './wav';
 import { writeExportFiles } from './writeExportFiles';
 
-/** A disk with less than this free counts as full. It also covers any MIDI file. */
-const RESERVED_BYTE_COUNT = 1e6;
-
-const MIME_TYPES: Record<ExportFormat, string> = {
-  wav: 'audio/wav',
-  stems: 'audio/wav',
-  midi: 'audio/midi',
-};
-
-export type ExportFailure = 'storageFull' | 'renderFailed' | 'shareFailed';
+/** `interrupted`: the app went to the background, where the system may freeze or end it. */
+export type ExportFailure =
+  'storageFull' | 'silent' | 'interrupted' | 'renderFailed' | 'shareFailed';
 
 /** `progress` runs from 0 to 1 in steps of 0.01. */
 type ExportJob =
@@ -51,6 +47,8 @@ export interface ExportService {
   store: ReadonlyStore<ExportState>;
   /** Also resets the job, whose files no longer match the options. */
   setOptions(changes: Partial<ExportOptions>): void;
+  /** Also selects the source's usual level: loud for a song, as mixed for a loop. */
+  selectSource(source: ExportSource): void;
   /** Renders `beat` and opens the share sheet. Ignored while a job is rendering. */
   startExport(beat: Beat): Promise<void>;
   cancelExport(): void;
@@ -62,36 +60,29 @@ export interface ExportService {
   removeExpiredFiles(): Promise<void>;
 }
 
-export interface ExportDependencies {
-  audio: AudioBackend;
-  fileSystem: FileSystem;
-  share: ShareSheet;
+export interface ExportDependencies extends Omit<AudioExportServices, 'task'> {
   clock: Clock;
+  keepAwake: KeepAwake;
+  lifecycle: AppLifecycle;
+  reportError: ReportError;
+  share: ShareSheet;
   createId(): string;
   createSeed(): number;
 }
 
-function getAudioByteCount({ beat, format, loops }: ExportRequest): number {
-  const fileCount = format === 'midi' ? 0 : listFileNames(beat, format).length;
-  return fileCount * getWavByteCount(loops * getLoopFrameCount(beat));
-}
-
-export function createExportService({
-  audio,
-  fileSystem,
-  share,
-  clock,
-  createId,
-  createSeed,
-}: ExportDependencies): ExportService {
+export function createExportService(
+  dependencies: ExportDependencies,
+): ExportService {
+  const { clock, fileSystem, keepAwake, reportError, share } = dependencies;
   const store = createStore<ExportState>(() => ({
-    options: { format: 'wav', loops: 1 },
+    options: DEFAULT_EXPORT_OPTIONS,
     job: { state: 'idle' },
   }));
   let abortController = new AbortController();
 
   function setJob(job: ExportJob): void {
     store.setState({ job });
+    keepAwake.setEnabled(job.state === 'rendering');
   }
 
   function setProgress(exactProgress: number): void {
@@ -102,34 +93,33 @@ export function createExportService({
     }
   }
 
-  /** When the free space is unknown, the write itself decides. */
-  async function hasSpaceFor(byteCount: number): Promise<boolean> {
-    const freeByteCount = await fileSystem
-      .getFreeByteCount()
-      .catch(() => Infinity);
-    return freeByteCount >= byteCount + RESERVED_BYTE_COUNT;
-  }
-
   async function runJob(
     request: ExportRequest,
     directory: string,
     signal: AbortSignal,
   ): Promise<ExportJob> {
-    if (!(await hasSpaceFor(getAudioByteCount(request)))) {
+    if (!(await hasFreeSpace(fileSystem, estimateByteCount(request)))) {
       return { state: 'failed', failure: 'storageFull' };
     }
     try {
       const task = createTask({ clock, signal, onProgress: setProgress });
       const filePaths = await writeExportFiles(request, directory, {
-        audio,
-        fileSystem,
+        ...dependencies,
         task,
       });
       return { state: 'done', filePaths };
-    } catch {
-      // iOS reports a full disk as a generic error, so measure the disk instead.
-      const failure = (await hasSpaceFor(0)) ? 'renderFailed' : 'storageFull';
-      return { state: 'failed', failure };
+    } catch (cause) {
+      if (cause instanceof SilentExportError) {
+        return { state: 'failed', failure: 'silent' };
+      }
+      if (!signal.aborted) {
+        reportError('write export files', cause);
+      }
+      const hasSpace = await hasFreeSpace(fileSystem, 0);
+      return {
+        state: 'failed',
+        failure: hasSpace ? 'renderFailed' : 'storageFull',
+      };
     }
   }
 
@@ -139,9 +129,10 @@ export function createExportService({
       return;
     }
     try {
-      const mimeType = MIME_TYPES[options.format];
+      const { mimeType } = FILE_TYPES[options.format];
       await share.shareFiles({ filePaths: job.filePaths, mimeType });
-    } catch {
+    } catch (cause) {
+      reportError('share export files', cause);
       if (store.getState().job === job) {
         setJob({ state: 'failed', failure: 'shareFailed' });
       }
@@ -157,11 +148,11 @@ export function createExportService({
     const { signal } = abortController;
     setJob({ state: 'rendering', progress: 0 });
 
-    const request = { ...options, beat, seed: createSeed() };
+    const request = { ...options, beat, seed: dependencies.createSeed() };
     const directory = getExportDirectory(
       fileSystem,
       clock.getTimeMs(),
-      createId(),
+      dependencies.createId(),
     );
     const result = await runJob(request, directory, signal);
     if (result.state !== 'done' || signal.aborted) {
@@ -179,23 +170,33 @@ export function createExportService({
     setJob({ state: 'idle' });
   }
 
+  function setOptions(changes: Partial<ExportOptions>): void {
+    resetJob();
+    store.setState(({ options }) => ({ options: { ...options, ...changes } }));
+  }
+
+  function abortRender(outcome: ExportJob): void {
+    if (store.getState().job.state === 'rendering') {
+      abortController.abort();
+      setJob(outcome);
+    }
+  }
+
+  dependencies.lifecycle.subscribe(state => {
+    if (state === 'background') {
+      abortRender({ state: 'failed', failure: 'interrupted' });
+    }
+  });
+
   return {
     store,
     startExport,
     resetJob,
     shareFiles,
-    setOptions(changes) {
-      resetJob();
-      store.setState(({ options }) => ({
-        options: { ...options, ...changes },
-      }));
-    },
-    cancelExport() {
-      if (store.getState().job.state === 'rendering') {
-        abortController.abort();
-        setJob({ state: 'cancelled' });
-      }
-    },
+    setOptions,
+    selectSource: source =>
+      setOptions({ source, level: source === 'song' ? 'loud' : 'mix' }),
+    cancelExport: () => abortRender({ state: 'cancelled' }),
     removeExpiredFiles: () =>
       removeExpiredDirectories(fileSystem, clock.getTimeMs()),
   };

@@ -1,7 +1,7 @@
-import { getBlockCount } from './signal';
+import { BLOCKS_PER_CHUNK } from './chunks';
 
 /** The highest 16-bit value at or below −1 dBFS. */
-const CEILING = 29203 / 32768;
+export const SAMPLE_PEAK_CEILING = 29203 / 32768;
 
 /** 23 ms spans half a cycle of the lowest bass note, which keeps it undistorted. */
 const HOLD_BLOCK_COUNT = 4;
@@ -12,66 +12,52 @@ const ATTACK_RATIO = 10 ** (3 / 20);
 /** The gain recovers by 0.25 dB a block, or 43 dB a second. */
 const RELEASE_RATIO = 10 ** (0.25 / 20);
 
-/**
- * The gain at the start of each block. It ramps linearly to the next value, and
- * from the last value to the first, so it is continuous across the loop seam.
- */
-export type GainCurve = Float32Array;
+/** The gain recovers from any peak within this many chunks. */
+export const RELEASE_CHUNK_COUNT = 4;
 
-/** The largest gain, up to 1, that keeps `peak` at or below the ceiling. */
-export function getSafeGain(peak: number): number {
-  return peak > CEILING ? CEILING / peak : 1;
-}
-
-export function createConstantGain(
-  gain: number,
-  frameCount: number,
-): GainCurve {
-  return new Float32Array(getBlockCount(frameCount)).fill(gain);
-}
-
-/** Lowers gains so that none exceeds `ratio` times its predecessor in `direction`. */
-function limitSlope(
-  gains: GainCurve,
-  lowestIndex: number,
-  direction: 1 | -1,
-  ratio: number,
-): void {
-  const { length } = gains;
-  let gain = gains[lowestIndex]!;
-  for (let distance = 1; distance < length; distance += 1) {
-    const index = (lowestIndex + length + distance * direction) % length;
-    gain *= ratio;
-    if (gains[index]! < gain) {
-      gain = gains[index]!;
-    } else {
-      gains[index] = gain;
-    }
-  }
+export interface LimiterSettings {
+  /** Applied wherever it keeps the signal at or below `ceiling`. */
+  gain: number;
+  ceiling: number;
 }
 
 /**
- * A look-ahead limiter for a looping signal. It only scales samples, so it adds
- * no delay, and its gain is exactly 1 away from peaks above the ceiling.
+ * Takes the block peaks of each chunk in turn, and returns the gains for the
+ * chunk before it: one at the start of each block and one at the end, to be
+ * joined by linear ramps.
  */
-export function createLimiterGain(blockPeaks: Float32Array): GainCurve {
-  const { length } = blockPeaks;
-  const gains = new Float32Array(length).fill(1);
-  let lowestIndex = 0;
-  for (let block = 0; block < length; block += 1) {
-    const gain = getSafeGain(blockPeaks[block]!);
-    for (let offset = 0; gain < 1 && offset <= HOLD_BLOCK_COUNT; offset += 1) {
-      const index = (block + offset) % length;
-      if (gain < gains[index]!) {
-        gains[index] = gain;
+export type Limiter = (blockPeaks: Float32Array) => Float32Array;
+
+/** A look-ahead limiter. It only scales samples, so it adds no delay. */
+export function createLimiter({ gain, ceiling }: LimiterSettings): Limiter {
+  // The largest safe gain of each block of the previous, this and the next chunk.
+  const safeGains = new Float32Array(3 * BLOCKS_PER_CHUNK).fill(gain);
+  let startGain = gain;
+
+  return blockPeaks => {
+    safeGains.copyWithin(0, BLOCKS_PER_CHUNK);
+    safeGains.set(
+      blockPeaks.map(peak => Math.min(gain, ceiling / peak)),
+      2 * BLOCKS_PER_CHUNK,
+    );
+
+    const gains = new Float32Array(2 * BLOCKS_PER_CHUNK);
+    let laterGain = gain;
+    for (let block = gains.length - 1; block > 0; block -= 1) {
+      laterGain *= ATTACK_RATIO;
+      for (let age = 0; age <= HOLD_BLOCK_COUNT; age += 1) {
+        laterGain = Math.min(
+          laterGain,
+          safeGains[BLOCKS_PER_CHUNK + block - age]!,
+        );
       }
+      gains[block] = laterGain;
     }
-    if (gain < gains[lowestIndex]!) {
-      lowestIndex = block;
+    gains[0] = startGain;
+    for (let block = 1; block <= BLOCKS_PER_CHUNK; block += 1) {
+      gains[block] = Math.min(gains[block]!, gains[block - 1]! * RELEASE_RATIO);
     }
-  }
-  // Nothing lowers the lowest gain, so one lap from it settles the whole loop.
-  limitSlope(gains, lowestIndex, -1, ATTACK_RATIO);
-  limitSlope(gains, lowestIndex, 1, RELEASE_RATIO);
-  return gains;
+    startGain = gains[BLOCKS_PER_CHUNK]!;
+    return gains.subarray(0, BLOCKS_PER_CHUNK + 1);
+  };
 }

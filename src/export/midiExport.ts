@@ -1,18 +1,21 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import { type MidiEvent, writeMidi } from 'midi-file';
 
-import { getBusLevels, getTrackGain } from '../audio/mixLevels';
+import { getTrackGain } from '../audio/mixLevels';
 import { type Beat, getTickCount } from '../core/beat';
-import { VELOCITY_RANGE } from '../core/notes';
 import { convertVolumeToGain } from '../core/gain';
-import { clamp } from '../core/math';
-import { isInstrumentId, type TrackKind } from '../core/soundIds';
-import { TICKS_PER_QUARTER_NOTE, TICKS_PER_STEP } from '../core/ticks';
-import { getTrackName } from '../sounds/catalog';
-import type { ExportEnvironment } from './exportEnvironment';
-import { createExportNotes, type ExportNote } from './exportNotes';
-import { type ExportRequest, listAudibleTracks } from './exportPlan';
+import { isInstrumentId, TRACK_KINDS, type TrackKind } from '../core/soundIds';
 import type { Task } from '../core/task';
-import { MIDI_CHANNELS, MIDI_DRUM_NOTES, MIDI_PROGRAMS } from './generalMidi';
+import { TICKS_PER_QUARTER_NOTE } from '../core/ticks';
+import { getTrackName } from '../sounds/catalog';
+import {
+  type ExportPlan,
+  listAudibleSounds,
+  listExportParts,
+} from './exportPlan';
+import { MIDI_CHANNELS, MIDI_PROGRAMS } from './generalMidi';
+import { createNoteMessages } from './midiNotes';
+import type { Score } from './score';
 
 /** Hermes has it, but React Native's types omit it. */
 declare const TextEncoder: new () => { encode(text: string): Uint8Array };
@@ -21,22 +24,25 @@ const MICROSECONDS_PER_MINUTE = 60e6;
 const VOLUME_CONTROLLER = 7;
 const MAX_CONTROLLER_VALUE = 127;
 
-interface MidiNote {
-  noteNumber: number;
-  velocity: number;
-  startTick: number;
-  endTick: number;
-}
+const FILE_HEADER_BYTE_COUNT = 14;
+const TRACK_HEADER_BYTE_COUNT = 8;
+const EVENTS_PER_SLICE = 256;
+
+type AppendBytes = (bytes: Uint8Array) => Promise<void>;
 
 /** midi-file writes one byte a character, so text is passed as UTF-8 bytes. */
-function createNameEvent(name: string): MidiEvent {
-  const text = String.fromCharCode(...new TextEncoder().encode(name));
-  return { type: 'trackName', deltaTime: 0, text };
+function encodeText(text: string): string {
+  return String.fromCharCode(...new TextEncoder().encode(text));
 }
 
-function createTempoTrack(beat: Beat, tickCount: number): MidiEvent[] {
-  return [
-    createNameEvent(beat.name),
+function createNameEvent(name: string): MidiEvent {
+  return { type: 'trackName', deltaTime: 0, text: encodeText(name) };
+}
+
+/** The name, meter and tempo, and a marker at the start of each part of a song. */
+function createTempoTrack(plan: ExportPlan): MidiEvent[] {
+  const events: MidiEvent[] = [
+    createNameEvent(plan.beat.name),
     {
       type: 'timeSignature',
       deltaTime: 0,
@@ -48,10 +54,18 @@ function createTempoTrack(beat: Beat, tickCount: number): MidiEvent[] {
     {
       type: 'setTempo',
       deltaTime: 0,
-      microsecondsPerBeat: Math.round(MICROSECONDS_PER_MINUTE / beat.bpm),
+      microsecondsPerBeat: Math.round(MICROSECONDS_PER_MINUTE / plan.beat.bpm),
     },
-    { type: 'endOfTrack', deltaTime: tickCount },
   ];
+  let deltaTime = 0;
+  for (const { name, section, repeatCount } of listExportParts(plan)) {
+    if (plan.source === 'song') {
+      const text = encodeText(name ?? `Section ${section.id}`);
+      events.push({ type: 'marker', deltaTime, text });
+    }
+    deltaTime = repeatCount * getTickCount(section);
+  }
+  return [...events, { type: 'endOfTrack', deltaTime }];
 }
 
 function createSetupEvents(beat: Beat, kind: TrackKind): MidiEvent[] {
@@ -75,125 +89,64 @@ function createSetupEvents(beat: Beat, kind: TrackKind): MidiEvent[] {
   return events;
 }
 
-/** MIDI cannot wrap, so a note that crosses the end of the file ends there. */
-function createMidiNote(
-  beat: Beat,
-  { event, loopIndex }: ExportNote,
-  tickCount: number,
-): MidiNote {
-  const convertToTick = (timeSeconds: number) =>
-    Math.round(
-      loopIndex * getTickCount(beat.sections[0]) +
-        ((timeSeconds * beat.bpm) / 60) * TICKS_PER_QUARTER_NOTE,
+/** A type 1 file. */
+function encodeFile(tracks: MidiEvent[][]): Uint8Array {
+  const header = {
+    format: 1,
+    numTracks: tracks.length,
+    ticksPerBeat: TICKS_PER_QUARTER_NOTE,
+  } as const;
+  return new Uint8Array(writeMidi({ header, tracks }));
+}
+
+/** midi-file takes quadratic time and cannot yield, so it encodes a long track in slices. */
+async function encodeTrack(
+  events: MidiEvent[],
+  task: Task,
+): Promise<Uint8Array> {
+  const slices: Uint8Array[] = [];
+  for (let index = 0; index < events.length; index += EVENTS_PER_SLICE) {
+    const file = encodeFile([events.slice(index, index + EVENTS_PER_SLICE)]);
+    slices.push(
+      file.subarray(FILE_HEADER_BYTE_COUNT + TRACK_HEADER_BYTE_COUNT),
     );
-  const isDrum = event.trackKind === 'drums';
-  const startTick = Math.min(convertToTick(event.timeSeconds), tickCount - 1);
-  const endTick = isDrum
-    ? startTick + TICKS_PER_STEP
-    : convertToTick(event.endTimeSeconds);
-  // All drums share a channel, so velocity carries each drum's own volume.
-  const gain = isDrum ? getBusLevels(beat, event.voice).gain : 1;
-  return {
-    noteNumber: isDrum ? MIDI_DRUM_NOTES[event.voice] : event.midiNote,
-    velocity: clamp(Math.round(event.velocity * gain), VELOCITY_RANGE),
-    startTick,
-    endTick: clamp(endTick, { min: startTick + 1, max: tickCount }),
-  };
-}
-
-/** The notes that start at each tick. */
-async function groupByStartTick(
-  beat: Beat,
-  notes: ExportNote[],
-  tickCount: number,
-  task: Task,
-): Promise<Map<number, MidiNote[]>> {
-  const notesByTick = new Map<number, MidiNote[]>();
-  for (const note of notes) {
-    const midiNote = createMidiNote(beat, note, tickCount);
-    const { startTick } = midiNote;
-    notesByTick.set(startTick, [
-      ...(notesByTick.get(startTick) ?? []),
-      midiNote,
-    ]);
-    await task.advance(1);
-  }
-  return notesByTick;
-}
-
-/** Notes of one pitch never overlap: a new one ends the one that is sounding. */
-async function createNoteMessages(
-  notesByTick: Map<number, MidiNote[]>,
-  channel: number,
-  tickCount: number,
-  task: Task,
-): Promise<MidiEvent[]> {
-  const events: MidiEvent[] = [];
-  const soundingNotes = new Map<number, MidiNote>();
-  let lastTick = 0;
-
-  function addEvent(type: 'noteOn' | 'noteOff', note: MidiNote, tick: number) {
-    const { noteNumber } = note;
-    const velocity = type === 'noteOn' ? note.velocity : 0;
-    const deltaTime = tick - lastTick;
-    events.push({ type, deltaTime, channel, noteNumber, velocity });
-    lastTick = tick;
-  }
-
-  function endNotesUntil(tick: number): void {
-    const endedNotes = [...soundingNotes.values()]
-      .filter(note => note.endTick <= tick)
-      .sort((a, b) => a.endTick - b.endTick);
-    for (const note of endedNotes) {
-      addEvent('noteOff', note, note.endTick);
-      soundingNotes.delete(note.noteNumber);
-    }
-  }
-
-  for (const tick of Uint32Array.from(notesByTick.keys()).sort()) {
-    endNotesUntil(tick);
-    for (const note of notesByTick.get(tick)!) {
-      if (soundingNotes.has(note.noteNumber)) {
-        addEvent('noteOff', note, tick);
-      }
-      addEvent('noteOn', note, tick);
-      soundingNotes.set(note.noteNumber, note);
-    }
     await task.advance();
   }
-  endNotesUntil(tickCount);
-  events.push({ type: 'endOfTrack', deltaTime: tickCount - lastTick });
-  return events;
+  const track = concatBytes(
+    encodeFile([[]]).subarray(FILE_HEADER_BYTE_COUNT),
+    ...slices,
+  );
+  new DataView(track.buffer).setUint32(
+    4,
+    track.length - TRACK_HEADER_BYTE_COUNT,
+  );
+  return track;
 }
 
-/** Writes a type 1 file: a tempo track, then one track for each audible track. */
+/** Writes a tempo track, then one track for each audible track. */
 export async function exportMidi(
-  request: ExportRequest,
-  { task, openFile }: ExportEnvironment,
+  plan: ExportPlan,
+  score: Score,
+  task: Task,
+  appendBytes: AppendBytes,
 ): Promise<void> {
-  const { beat, loops } = request;
-  const tickCount = loops * getTickCount(beat.sections[0]);
-  const notes = await createExportNotes(request, loops, task);
-  task.setTotalWork(notes.length);
+  const { beat } = plan;
+  const sounds = listAudibleSounds(plan);
+  const kinds = TRACK_KINDS.filter(kind =>
+    sounds.some(sound => sound.trackKind === kind),
+  );
+  task.setTotalWork(
+    score.passes.reduce((sum, pass) => sum + pass.notes.length, 0),
+  );
 
-  const tracks = [createTempoTrack(beat, tickCount)];
-  for (const kind of listAudibleTracks(beat)) {
-    const trackNotes = notes.filter(({ event }) => event.trackKind === kind);
-    const messages = await createNoteMessages(
-      await groupByStartTick(beat, trackNotes, tickCount, task),
-      MIDI_CHANNELS[kind],
-      tickCount,
-      task,
-    );
-    tracks.push(createSetupEvents(beat, kind).concat(messages));
+  const emptyTracks = [[], ...kinds.map(() => [])];
+  await appendBytes(
+    encodeFile(emptyTracks).subarray(0, FILE_HEADER_BYTE_COUNT),
+  );
+  await appendBytes(await encodeTrack(createTempoTrack(plan), task));
+  for (const kind of kinds) {
+    const messages = await createNoteMessages(beat, score, kind, task);
+    const events = createSetupEvents(beat, kind).concat(messages);
+    await appendBytes(await encodeTrack(events, task));
   }
-  const bytes = writeMidi({
-    header: {
-      format: 1,
-      numTracks: tracks.length,
-      ticksPerBeat: TICKS_PER_QUARTER_NOTE,
-    },
-    tracks,
-  });
-  await openFile(0)(new Uint8Array(bytes));
 }

@@ -1,43 +1,38 @@
-import type { AudioBackend } from '../audio/audioPlatform';
-import type { FileSystem } from '../core/fileSystem';
-import { exportMix, exportStems } from './audioExport';
-import { type ExportRequest, listFileNames } from './exportPlan';
-import type { Task } from '../core/task';
+import { type AudioExportServices, exportAudio } from './audioExport';
+import { PARTIAL_FILE_PREFIX } from './exportDirectory';
+import { FILE_TYPES, listExportFiles } from './exportFiles';
+import { type ExportRequest, SilentExportError } from './exportPlan';
 import { exportMidi } from './midiExport';
-
-const EXPORTERS = { wav: exportMix, stems: exportStems, midi: exportMidi };
+import { createScore } from './score';
 
 /** Writes the files of `request` into `directory`, and returns their paths. */
 export async function writeExportFiles(
   request: ExportRequest,
   directory: string,
-  {
-    audio,
-    fileSystem,
-    task,
-  }: {
-    audio: AudioBackend;
-    fileSystem: FileSystem;
-    task: Task;
-  },
+  services: AudioExportServices,
 ): Promise<string[]> {
-  // Android misreads `#`, `?` and `%` when it writes a file, but not when it renames one.
-  const getPartialPath = (fileIndex: number) =>
-    `${directory}/${fileIndex}.part`;
+  const { fileSystem, task } = services;
+  const score = await createScore(request, task);
+  if (score.passes.every(pass => pass.notes.length === 0)) {
+    throw new SilentExportError();
+  }
+  const { extension } = FILE_TYPES[request.format];
+  const files = listExportFiles(request).map((file, index) => ({
+    ...file,
+    // Android misreads `#`, `?` and `%` when it writes a file, but not when it renames one.
+    path: `${directory}/${PARTIAL_FILE_PREFIX}${index}.${extension}`,
+  }));
 
   await fileSystem.createDirectory(directory);
-  await EXPORTERS[request.format](request, {
-    audio,
-    task,
-    openFile: fileIndex => bytes =>
-      fileSystem.appendFile(getPartialPath(fileIndex), bytes),
-  });
-
-  const filePaths = listFileNames(request.beat, request.format).map(
-    name => `${directory}/${name}`,
-  );
-  for (const [fileIndex, filePath] of filePaths.entries()) {
-    await fileSystem.moveFile(getPartialPath(fileIndex), filePath);
+  if (request.format === 'midi') {
+    await exportMidi(request, score, task, bytes =>
+      fileSystem.appendFile(files[0]!.path, bytes),
+    );
+  } else {
+    await exportAudio(request, score, files, services);
   }
-  return filePaths;
+  for (const { path, name } of files) {
+    await fileSystem.moveFile(path, `${directory}/${name}`);
+  }
+  return files.map(({ name }) => `${directory}/${name}`);
 }

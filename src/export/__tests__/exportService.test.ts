@@ -1,15 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { createFakeClock } from '../../../dev/clock.fake';
 import { createTestBeat, fillRow } from '../../../dev/testing/testBeats';
 import { EXPORT_FORMATS, type ExportFormat } from '../exportPlan';
 import type { ExportDependencies } from '../exportService';
-import { createTask } from '../../core/task';
 import { createPulseAudio, createTestExporter } from './testExport';
 
 const HOUR_MS = 60 * 60 * 1000;
 
-/** Three batches, and a WAV of 176,444 bytes. */
+/** Two batches, and a WAV of 176,444 bytes. */
 const BEAT = createTestBeat(
   [
     ...fillRow('kick', { ratchetCount: 4 }),
@@ -55,6 +53,7 @@ async function countOperations(format: ExportFormat): Promise<number> {
 describe.each(EXPORT_FORMATS)('a %s export', format => {
   it('reports progress that rises in steps from 0 to 1', async () => {
     const { exporter } = setUp(format);
+    exporter.setOptions({ loops: 4 });
     const values: number[] = [];
     exporter.store.subscribe(({ job }) => {
       if (job.state === 'rendering') {
@@ -85,7 +84,38 @@ describe.each(EXPORT_FORMATS)('a %s export', format => {
       expect(test.getJob()).toEqual({ state: 'cancelled' });
       expect(test.fileSystem.listFiles()).toEqual([]);
       expect(test.share.shares).toEqual([]);
+      expect(test.reportedErrors).toEqual([]);
     }
+  });
+
+  it('stops, says why and leaves no file when the app goes to the background', async () => {
+    const { exporter, lifecycle, fileSystem, hooks, operations, getJob } =
+      setUp(format);
+    hooks.onOperation = () => {
+      if (operations.includes('appendFile')) {
+        lifecycle.emit('background');
+      }
+    };
+    await exporter.startExport(BEAT);
+    expect(getJob()).toEqual({ state: 'failed', failure: 'interrupted' });
+    expect(fileSystem.listFiles()).toEqual([]);
+  });
+
+  it('fails without a file when chance plays no note', async () => {
+    const { exporter, fileSystem, getJob } = setUp(format);
+    await exporter.startExport(
+      createTestBeat([{ voice: 'kick', probability: 1 }]),
+    );
+    expect(getJob()).toEqual({ state: 'failed', failure: 'silent' });
+    expect(fileSystem.listFiles()).toEqual([]);
+  });
+
+  it('names a disk that fills during the write, and leaves no file', async () => {
+    const { exporter, fileSystem, hooks, getJob } = setUp(format);
+    hooks.onOperation = () => fileSystem.setCapacity(100);
+    await exporter.startExport(BEAT);
+    expect(getJob()).toEqual({ state: 'failed', failure: 'storageFull' });
+    expect(fileSystem.listFiles()).toEqual([]);
   });
 
   it('fails and leaves no file when any stage throws', async () => {
@@ -102,6 +132,7 @@ describe.each(EXPORT_FORMATS)('a %s export', format => {
         state: 'failed',
         failure: 'renderFailed',
       });
+      expect(test.reportedErrors).toHaveLength(1);
       expect(test.fileSystem.listFiles()).toEqual([]);
     }
   });
@@ -118,6 +149,21 @@ describe('the export job', () => {
       'Test beat.wav',
     ]);
     expect(operations).toEqual([]);
+  });
+
+  it('keeps the screen awake while it renders', async () => {
+    const { exporter, keepAwake } = setUp();
+    const exporting = exporter.startExport(BEAT);
+    expect(keepAwake.isEnabled).toBe(true);
+    await exporting;
+    expect(keepAwake.isEnabled).toBe(false);
+  });
+
+  it('stays done when the share sheet sends the app to the background', async () => {
+    const { exporter, lifecycle, getJob } = setUp();
+    await exporter.startExport(BEAT);
+    lifecycle.emit('background');
+    expect(getJob().state).toBe('done');
   });
 
   it('ignores a second start while rendering', async () => {
@@ -148,9 +194,10 @@ describe('the export job', () => {
 
   it('reports a share sheet that fails', async () => {
     const share = { shareFiles: () => Promise.reject(new Error('No app')) };
-    const { exporter, getJob } = setUp('wav', { share });
+    const { exporter, getJob, reportedErrors } = setUp('wav', { share });
     await exporter.startExport(BEAT);
     expect(getJob()).toEqual({ state: 'failed', failure: 'shareFailed' });
+    expect(reportedErrors).toMatchObject([{ cause: { message: 'No app' } }]);
   });
 });
 
@@ -190,26 +237,20 @@ describe('removeExpiredFiles', () => {
     expect(fileSystem.listFiles()).toEqual([expect.stringMatching(/New.wav$/)]);
   });
 
+  it('removes the partial file of an export during which the app was ended', async () => {
+    const { exporter, fileSystem } = setUp();
+    await new Promise<void>(resolve => {
+      fileSystem.moveFile = () => new Promise(() => resolve());
+      void exporter.startExport(BEAT);
+    });
+    expect(fileSystem.listFiles()).toHaveLength(1);
+    await exporter.removeExpiredFiles();
+    expect(fileSystem.listFiles()).toEqual([]);
+  });
+
   it('resolves before the first export', async () => {
     await expect(
       setUp().exporter.removeExpiredFiles(),
     ).resolves.toBeUndefined();
-  });
-});
-
-describe('the export task', () => {
-  it('waits for a timer only after 8 ms of work', async () => {
-    const clock = createFakeClock();
-    const task = createTask({ clock });
-    const onResume = jest.fn();
-    clock.stall(7);
-    await task.advance();
-    clock.stall(1);
-    void task.advance().then(onResume);
-    await setImmediate();
-    expect(onResume).not.toHaveBeenCalled();
-    clock.advance(0);
-    await setImmediate();
-    expect(onResume).toHaveBeenCalled();
   });
 });

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 
 import { createTestBeat } from '../../../dev/testing/testBeats';
+import { setPadSound } from '../../core/padSounds';
+import { DRUM_VOICE_IDS } from '../../core/soundIds';
+import { listExportFiles } from '../exportFiles';
+import { DEFAULT_EXPORT_OPTIONS } from '../exportPlan';
 import { sanitizeBeatName } from '../fileNames';
 import { createPulseAudio, exportFiles } from './testExport';
 
@@ -57,5 +61,41 @@ describe('exported file names', () => {
     const beat = createTestBeat(STEPS, { name: '#1 100%' });
     const [file] = await exportFiles(beat, { format: 'midi' });
     expect(file).toMatchObject({ name: '#1 100%.mid', mimeType: 'audio/midi' });
+  });
+});
+
+describe('the names of drum stems', () => {
+  function listNames(name: string, labels: string[]): string[] {
+    const voices = DRUM_VOICE_IDS.slice(0, labels.length);
+    const beat = voices.reduce(
+      (result, voice, index) =>
+        setPadSound(result, voice, {
+          kind: 'sample',
+          sampleId: '0',
+          label: labels[index],
+        }),
+      createTestBeat(
+        voices.map(voice => ({ voice })),
+        { name },
+      ),
+    );
+    const plan = { ...DEFAULT_EXPORT_OPTIONS, beat };
+    return listExportFiles({ ...plan, format: 'stems', stemSplit: 'drum' }).map(
+      file => file.name,
+    );
+  }
+
+  it('are safe and distinct for any labels of samples', () => {
+    expect(listNames('Loop', ['a/b', 'A_B', 'a_b 2'])).toEqual([
+      'Loop - a_b.wav',
+      'Loop - A_B 2.wav',
+      'Loop - a_b 2 2.wav',
+    ]);
+  });
+
+  it('stay within 255 bytes', () => {
+    const longName = '🥁'.repeat(40);
+    const [, name] = listNames(longName, [longName, longName]);
+    expect(Buffer.byteLength(name)).toBe(249);
   });
 });

@@ -1,6 +1,10 @@
 import { type MidiEvent, parseMidi } from 'midi-file';
 
-import { createTestBeat, fillRow } from '../../../dev/testing/testBeats';
+import {
+  addTestSection,
+  createTestBeat,
+  fillRow,
+} from '../../../dev/testing/testBeats';
 import type { Beat } from '../../core/beat';
 import { DRUM_VOICE_IDS } from '../../core/soundIds';
 import type { LoopCount } from '../exportPlan';
@@ -114,7 +118,91 @@ describe('the MIDI file', () => {
   });
 });
 
+describe('a song’s MIDI file', () => {
+  const song: Beat = {
+    ...addTestSection(BAND_BEAT, 'B', [{ index: 16, voice: 'snare' }], 2),
+    arrangement: [
+      {
+        sectionId: 'A',
+        repeatCount: 2,
+        name: 'Intro',
+        mutedTracks: ['drums', 'synth'],
+      },
+      { sectionId: 'B', repeatCount: 1 },
+      { sectionId: 'A', repeatCount: 1, name: 'Höök', mutedTracks: ['synth'] },
+    ],
+  };
+
+  async function exportSong() {
+    const [file] = await exportFiles(song, { format: 'midi', source: 'song' });
+    return parseMidi(file!.bytes).tracks;
+  }
+
+  it('has a marker at the start of each part', async () => {
+    const [tempoTrack] = await exportSong();
+    expect(tempoTrack.slice(3)).toMatchObject([
+      { type: 'marker', deltaTime: 0, text: 'Intro' },
+      { type: 'marker', deltaTime: 7680, text: 'Section B' },
+      {
+        type: 'marker',
+        deltaTime: 7680,
+        text: Buffer.from('Höök').toString('latin1'),
+      },
+      { type: 'endOfTrack', deltaTime: 3840 },
+    ]);
+  });
+
+  it('follows the repeats and the switches of the parts', async () => {
+    const tracks = (await exportSong()).slice(1);
+    expect(
+      tracks.map(track => listNotes(track).map(note => note.tick)),
+    ).toEqual([
+      [11520, 15360],
+      [0, 3840, 15360],
+      [0, 3840, 15360],
+    ]);
+  });
+});
+
 describe('MIDI notes', () => {
+  it('carry triplets and repeated notes on their ticks, without swing', async () => {
+    const ticks = [0, 120, 160, 320, 360, 640];
+    const beat = createTestBeat(
+      ticks.map(tick => ({ voice: 'hatClosed', tick })),
+      { bpm: 97, swing: 60 },
+    );
+    expect((await exportNotes(beat)).map(note => note.tick)).toEqual(ticks);
+  });
+
+  it.each([
+    [100, [960, 1920]],
+    [50, [990, 1900]],
+    [0, [1020, 1880]],
+  ])(
+    'carry the played offsets at Quantize %i',
+    async (quantizeStrength, ticks) => {
+      const beat = createTestBeat(
+        [
+          { ...KICK, index: 4, offsetTicks: 60 },
+          { ...KICK, index: 8, offsetTicks: -40 },
+        ],
+        { quantizeStrength },
+      );
+      expect((await exportNotes(beat)).map(note => note.tick)).toEqual(ticks);
+    },
+  );
+
+  it('write a glide as a note that starts where the previous one ends', async () => {
+    const beat = createTestBeat([
+      { index: 0, voice: '36', lengthInSteps: 4 },
+      { index: 2, voice: '43', lengthInSteps: 3, glide: true, velocity: 80 },
+    ]);
+    expect(await exportNotes(beat)).toMatchObject([
+      { noteNumber: 36, tick: 0, length: 480, velocity: 100 },
+      { noteNumber: 43, tick: 480, length: 720, velocity: 80 },
+    ]);
+  });
+
   it('use General MIDI drum notes on channel 10', async () => {
     const steps = DRUM_VOICE_IDS.map((voice, index) => ({ index, voice }));
     const notes = await exportNotes(createTestBeat(steps));

@@ -4,14 +4,18 @@ import path from 'node:path';
 
 import { WaveFile } from 'wavefile';
 
-import { createTestBeat, fillRow } from '../../../dev/testing/testBeats';
+import {
+  createTestBeat,
+  fillRow,
+  listTestSteps,
+} from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
-import type { Beat } from '../../core/beat';
+import { type Beat, BEAT_DEFAULTS } from '../../core/beat';
 import { DRUM_VOICE_IDS, type DrumVoiceId, KIT_IDS } from '../../core/soundIds';
 import { KITS } from '../../sounds/catalog';
-import { EXPORT_FORMATS } from '../exportPlan';
 import {
   changeTrack,
+  createEffectsSong,
   exportFiles,
   exportWav,
   getLargestDifference,
@@ -48,11 +52,11 @@ function readSample(sampleFile: string): Float64Array {
 /** One loop of unchoked drums, mixed sample by sample without Web Audio or export code. */
 function mixDrums(beat: Beat) {
   const stepFrames = (60 / beat.bpm / 4) * 44100;
-  const frameCount = Math.round(16 * beat.bars * stepFrames);
+  const frameCount = Math.round(16 * beat.sections[0].bars * stepFrames);
   const left = new Float64Array(frameCount);
   const right = new Float64Array(frameCount);
   const track = beat.tracks[0]!;
-  for (const step of track.steps) {
+  for (const step of listTestSteps(beat, 'drums')) {
     const voice = KITS[beat.kitId].voices[step.voice as DrumVoiceId];
     const velocity = step.velocity * (step.ghost ? 0.35 : 1);
     const layer = voice.layers.findLast(
@@ -133,9 +137,32 @@ describe('the exported mix', () => {
       );
     }
   });
+
+  it.each([false, true])(
+    'of a song with effects and humanize %s equals its playback',
+    async humanize => {
+      const beat = createEffectsSong({ humanize });
+      const editor = await openTestEditor({ beat });
+      editor.engine.playSong(0);
+      await editor.waitUntilIdle();
+      editor.advanceTo(10000);
+      const live = await editor.render();
+      const exported = await exportWav(beat, { source: 'song' });
+      for (const channel of ['left', 'right'] as const) {
+        const played = live[channel]
+          .slice(0, exported[channel].length)
+          .map(sample => sample * 32768);
+        expect(getPeak(played)).toBeGreaterThan(3000);
+        expect(getLargestDifference(exported[channel], played)).toBeLessThan(
+          40,
+        );
+      }
+    },
+  );
 });
 
-describe.each(EXPORT_FORMATS)('%s bytes', format => {
+// An M4A file contains the time at which it was written.
+describe.each(['wav', 'stems', 'midi'] as const)('%s bytes', format => {
   it('are the same with every optional field absent or at its default', async () => {
     const voiceMixes = Object.fromEntries(
       Object.values(KITS.core.voices).map(({ id, pan }) => [
@@ -143,12 +170,18 @@ describe.each(EXPORT_FORMATS)('%s bytes', format => {
         { volume: 100, muted: false, pan, tuneSemitones: 0 },
       ]),
     );
-    const defaults = { lengthInSteps: 1, ratchetCount: 1, probability: 100 };
-    const tracks = BEAT.tracks.map(track => ({
-      ...track,
-      steps: track.steps.map(step => ({ ...step, ...defaults })),
-    }));
-    const beat = changeTrack({ ...BEAT, tracks }, 'drums', { voiceMixes });
+    const noteDefaults = { ghost: false, durationTicks: 240, offsetTicks: 0 };
+    const notes = Object.fromEntries(
+      Object.entries(BEAT.sections[0].notes).map(([kind, trackNotes]) => [
+        kind,
+        trackNotes.map(note => ({ ...noteDefaults, ...note })),
+      ]),
+    );
+    const beat = changeTrack(
+      { ...BEAT, ...BEAT_DEFAULTS, sections: [{ ...BEAT.sections[0], notes }] },
+      'drums',
+      { voiceMixes, tone: 0, reverb: 0, echo: 0 },
+    );
     expect(hashFiles(await exportFiles(beat, { format, loops: 2 }))).toEqual(
       hashFiles(await exportFiles(BEAT, { format, loops: 2 })),
     );
@@ -165,6 +198,7 @@ describe.each(EXPORT_FORMATS)('%s bytes', format => {
     await waitUntilIdle();
     advanceTo(1000);
     await exporter.startExport(BEAT);
+    expect(services.share.shares).toHaveLength(2);
     const [before, during] = services.share.shares.map(hashFiles);
     expect(during).toEqual(before);
   });

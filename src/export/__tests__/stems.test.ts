@@ -2,12 +2,14 @@ import { createTestBeat, fillRow } from '../../../dev/testing/testBeats';
 import type { Beat } from '../../core/beat';
 import {
   changeTrack,
+  createEffectsSong,
   createPulseAudio,
   exportFiles,
   exportWav,
   getLargestDifference,
   getPeak,
   readWav,
+  sumChannels,
 } from './testExport';
 
 const BEAT = createTestBeat(
@@ -39,7 +41,6 @@ describe('stems', () => {
   it.each([
     ['muted', { muted: true }],
     ['at volume 0', { volume: 0 }],
-    ['empty', { steps: [] }],
     [
       'silenced drum by drum',
       {
@@ -58,6 +59,49 @@ describe('stems', () => {
     ]);
   });
 
+  it('leave out a track without notes', async () => {
+    const stems = await exportStems(createTestBeat([{ voice: '36' }]));
+    expect(stems.map(stem => stem.name)).toEqual(['Test beat - Bass.wav']);
+  });
+
+  it('can be one file for each drum', async () => {
+    const files = await exportFiles(BEAT, {
+      format: 'stems',
+      stemSplit: 'drum',
+    });
+    expect(files.map(file => file.name)).toEqual([
+      'Loop - Kick.wav',
+      'Loop - Hat.wav',
+      'Loop - Crash.wav',
+      'Loop - Bass.wav',
+      'Loop - E-Piano.wav',
+    ]);
+  });
+
+  it.each([
+    ['track', 5],
+    ['drum', 9],
+  ] as const)(
+    'of a song with effects, split by %s, are %i files that sum to the mix',
+    async (stemSplit, fileCount) => {
+      const beat = createEffectsSong({ humanize: true });
+      const mix = await exportWav(beat, { source: 'song' });
+      const files = await exportFiles(beat, {
+        source: 'song',
+        format: 'stems',
+        stemSplit,
+        level: 'loud',
+      });
+      const stems = files.map(file => readWav(file.bytes));
+      expect(stems).toHaveLength(fileCount);
+      for (const channel of ['left', 'right'] as const) {
+        const sum = sumChannels(stems.map(stem => stem[channel]));
+        expect(getPeak(sum)).toBeGreaterThan(1000);
+        expect(getLargestDifference(sum, mix[channel])).toBeLessThanOrEqual(6);
+      }
+    },
+  );
+
   it('sum to the mix, with humanize, chance, rolls, pan and tune', async () => {
     const beat = changeTrack(BEAT, 'drums', {
       voiceMixes: { crash: { pan: 80, tuneSemitones: -5, volume: 70 } },
@@ -66,9 +110,7 @@ describe('stems', () => {
     const files = await exportFiles(beat, { format: 'stems', loops: 2 });
     const stems = files.map(file => readWav(file.bytes));
     for (const channel of ['left', 'right'] as const) {
-      const sum = mix[channel].map((_, frame) =>
-        stems.reduce((total, stem) => total + stem[channel][frame]!, 0),
-      );
+      const sum = sumChannels(stems.map(stem => stem[channel]));
       expect(getPeak(sum)).toBeGreaterThan(1000);
       // Each of the four files rounds by up to half a step.
       expect(getLargestDifference(sum, mix[channel])).toBeLessThanOrEqual(2);

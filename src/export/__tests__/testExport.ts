@@ -2,6 +2,8 @@ import { WaveFile } from 'wavefile';
 
 import { testOfflineAudio } from '../../../dev/audio/testImplementation';
 import {
+  addTestSection,
+  addTestSong,
   createTestBeat,
   fillRow,
   type TestStep,
@@ -21,10 +23,23 @@ export const PULSE_FRAME_COUNT = 20;
 
 /** Every sample is a constant 0.5 for `frameCount` frames, so levels and onsets can be read. */
 export function createPulseAudio(frameCount = PULSE_FRAME_COUNT): AudioBackend {
-  const context = testOfflineAudio.createOfflineContext(1);
-  const buffer = context.createBuffer(1, frameCount, 44100);
-  buffer.getChannelData(0).fill(0.5);
+  return createSampleAudio(new Float32Array(frameCount).fill(0.5));
+}
+
+/** Every sample is `samples`. */
+export function createSampleAudio(samples: ArrayLike<number>): AudioBackend {
+  const buffer = testOfflineAudio.createBuffer(samples.length);
+  buffer.getChannelData(0).set(samples);
   return { ...testOfflineAudio, decodeSample: async () => buffer };
+}
+
+/** Counts the offline contexts that an export creates on `audio`. */
+export function countContexts(audio: AudioBackend) {
+  const createOfflineContext = jest.fn(audio.createOfflineContext);
+  return {
+    audio: { ...audio, createOfflineContext },
+    getCount: () => createOfflineContext.mock.calls.length,
+  };
 }
 
 export function createTestExporter(overrides: Partial<ExportDependencies>) {
@@ -44,12 +59,13 @@ export async function exportFiles(
   beat: Beat,
   { audio, seed = 1, ...options }: TestOptions = {},
 ) {
-  const { exporter, share } = createTestExporter({
+  const { exporter, share, reportedErrors } = createTestExporter({
     ...(audio && { audio }),
     createSeed: () => seed,
   });
   exporter.setOptions(options);
   await exporter.startExport(beat);
+  expect(reportedErrors).toEqual([]);
   expect(exporter.store.getState().job).toMatchObject({ state: 'done' });
   return share.shares[0]!;
 }
@@ -64,6 +80,12 @@ export function readWav(bytes: Uint8Array) {
 export async function exportWav(beat: Beat, options?: TestOptions) {
   const [file] = await exportFiles(beat, options);
   return readWav(file!.bytes);
+}
+
+export function sumChannels(channels: Int16Array[]): Float64Array {
+  return Float64Array.from(channels[0]!, (_, frame) =>
+    channels.reduce((sum, channel) => sum + channel[frame]!, 0),
+  );
 }
 
 export function listPulses(samples: Int16Array) {
@@ -105,6 +127,32 @@ export function changeTrack(
     track.kind === kind ? { ...track, ...changes } : track,
   );
   return { ...beat, tracks };
+}
+
+/** A song of every sound and effect, whose parts ring into each other. */
+export function createEffectsSong(fields: Partial<Beat> = {}): Beat {
+  const verse = createTestBeat(
+    [
+      ...[0, 7, 10, 15].map(index => ({ index, voice: 'kick' })),
+      ...fillRow('hatClosed', { velocity: 60 }, 8),
+      { index: 12, voice: 'snare' },
+      { index: 14, voice: 'hatOpen' },
+      { index: 0, voice: '36', lengthInSteps: 4 },
+      { index: 4, voice: '43', lengthInSteps: 4, glide: true },
+      { index: 12, voice: '64', trackKind: 'epiano', lengthInSteps: 12 },
+    ],
+    { bpm: 150, swing: 20, masterVolume: 60, vinyl: 50, ...fields },
+  );
+  const hook: TestStep[] = [
+    { index: 2, voice: 'kick' },
+    { index: 8, voice: 'crash' },
+    { index: 4, voice: '60', trackKind: 'synth', lengthInSteps: 6 },
+  ];
+  let song = addTestSong(addTestSection(verse, 'B', hook), 'AABA');
+  song = changeTrack(song, 'drums', { reverb: 40, tone: 20 });
+  song = changeTrack(song, 'bass', { duck: 80 });
+  song = changeTrack(song, 'synth', { echo: 50, pan: -50, tone: -40 });
+  return changeTrack(song, 'epiano', { duck: 100, reverb: 30, echo: 20 });
 }
 
 /** Two bars with all 16 drums and three instruments on every step, at full volume. */

@@ -6,12 +6,17 @@ import { Button } from '../../components/Button';
 import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { useApplication } from '../../context/ApplicationContext';
 import type { Beat } from '../../core/beat';
-import { findExportBlocker } from '../../export/exportPlan';
+import type { ExportBlocker } from '../../export/exportPlan';
 import { useIsPro } from '../paywall/useIsPro';
 import { BLOCKER_TEXT } from './exportText';
 
+interface ExportButtonProps {
+  beat: Beat;
+  blocker: ExportBlocker | undefined;
+}
+
 /** The sheet's one action. It stays mounted as the job changes, so it keeps a screen reader's focus. */
-export function ExportButton({ beat }: { beat: Beat }) {
+export function ExportButton({ beat, blocker }: ExportButtonProps) {
   const { exporter, proAccess } = useApplication();
   const state = useStore(exporter.store, ({ job }) => job.state);
   const isPro = useIsPro();
@@ -27,7 +32,6 @@ export function ExportButton({ beat }: { beat: Beat }) {
     if (state === 'done') {
       return { label: 'Share again', onPress: exporter.shareFiles };
     }
-    const blocker = findExportBlocker(beat);
     if (blocker !== undefined) {
       return { label: BLOCKER_TEXT[blocker].buttonLabel, disabled: true };
     }

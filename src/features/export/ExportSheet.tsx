@@ -1,63 +1,98 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { ClosingRule } from '../../components/LabeledRow';
+import type { Option } from '../../components/OptionSelector';
 import { SheetHeader } from '../../components/SheetHeader';
+import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
+import type { Beat } from '../../core/beat';
 import { getBeatDetails } from '../../storage/indexEntry';
-import { useWindowLayout } from '../../theme';
 import { FailureRow } from '../library/FailureRow';
 import { formatDetails } from '../library/libraryText';
 import { useEntryHeader } from '../library/useEntryHeader';
-import { ExportButton } from './ExportButton';
-import { ExportRows } from './ExportRows';
+import { ExportFooter } from './ExportFooter';
+import { ExportOptionRows, OptionRow } from './ExportOptionRows';
 import { useSavedBeat } from './useSavedBeat';
 
-/** Exports the beat in the editor, saved or not. */
+type Version = 'draft' | 'saved';
+
+const VERSION_OPTIONS: Option<Version>[] = [
+  { value: 'draft', label: 'Edited', accessibleName: 'With unsaved changes' },
+  { value: 'saved', label: 'As saved' },
+];
+
+function BeatHeader({ beat }: { beat: Beat }) {
+  const details = useMemo(() => getBeatDetails(beat), [beat]);
+  return (
+    <SheetHeader
+      label="Export"
+      title={beat.name}
+      detail={formatDetails(details)}
+      summary={details.summary}
+    />
+  );
+}
+
+/** Exports the beat in the editor, saved or not: its song or the selected section. */
 export function EditorExportSheet() {
   const beat = useBeat(editorBeat => editorBeat);
-  const details = useMemo(() => getBeatDetails(beat), [beat]);
-  const { isCompact } = useWindowLayout();
+  const sectionId = useStore(
+    useApplication().editor.store,
+    state => state.sectionId,
+  );
   return (
-    <BottomSheet footer={!isCompact && <ExportButton beat={beat} />}>
-      <SheetHeader
-        label="Export"
-        title={beat.name}
-        detail={formatDetails(details)}
-        summary={details.summary}
-      />
-      <ExportRows beat={beat} />
-      <ClosingRule />
+    <BottomSheet pinnedContent={<ExportFooter beat={beat} />}>
+      <BeatHeader beat={beat} />
+      <ExportOptionRows beat={beat} sectionIds={[sectionId]} />
     </BottomSheet>
   );
 }
 
-/** Exports a beat from the Library, as it was saved. */
+/** Exports a beat from the Library. If it has unsaved changes, the user chooses the version. */
 export function LibraryExportSheet({ beatId }: { beatId: string }) {
-  const header = useEntryHeader(beatId);
-  const { beat, failure, readBeat } = useSavedBeat(beatId);
-  const { isCompact } = useWindowLayout();
+  const { library } = useApplication();
+  const entryHeader = useEntryHeader(beatId);
+  const saved = useSavedBeat(beatId);
+  const [draft] = useState(library.getDraft);
+  const hasDraft = draft?.id === beatId;
+  const [version, setVersion] = useState<Version>(hasDraft ? 'draft' : 'saved');
+  const beat = version === 'draft' ? draft : saved.beat;
 
-  function renderFooter() {
-    if (beat !== undefined) {
-      return !isCompact && <ExportButton beat={beat} />;
-    }
-    if (failure === undefined) {
-      return <Button label="Export" isBusy />;
-    }
+  const versionRow = hasDraft && (
+    <OptionRow<Version>
+      label="Version"
+      options={VERSION_OPTIONS}
+      value={version}
+      onChange={setVersion}
+    />
+  );
+  if (beat !== undefined) {
     return (
-      failure === 'storageFailed' && (
-        <Button label="Try again" onPress={readBeat} />
-      )
+      <BottomSheet pinnedContent={<ExportFooter beat={beat} />}>
+        <BeatHeader beat={beat} />
+        {versionRow}
+        <ExportOptionRows
+          key={version}
+          beat={beat}
+          sectionIds={beat.sections.map(section => section.id)}
+        />
+      </BottomSheet>
     );
   }
 
+  const retryButton = saved.failure === 'storageFailed' && (
+    <Button label="Try again" onPress={saved.readBeat} />
+  );
   return (
-    <BottomSheet footer={renderFooter()}>
-      <SheetHeader label="Export" {...header} />
-      {beat && <ExportRows beat={beat} />}
-      {failure && <FailureRow failure={failure} />}
+    <BottomSheet
+      footer={saved.failure ? retryButton : <Button label="Export" isBusy />}
+    >
+      <SheetHeader label="Export" {...entryHeader} />
+      {versionRow}
+      {saved.failure && <FailureRow failure={saved.failure} />}
       <ClosingRule />
     </BottomSheet>
   );

@@ -7,13 +7,12 @@ import { RowText } from '../../components/RowText';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useApplication } from '../../context/ApplicationContext';
-import type { Beat } from '../../core/beat';
-import { findExportBlocker } from '../../export/exportPlan';
+import type { ExportBlocker, ExportPlan } from '../../export/exportPlan';
 import { useIsPro } from '../paywall/useIsPro';
 import {
   BLOCKER_TEXT,
+  describeContents,
   EXPORT_FAILURE_TEXT,
-  FORMAT_DESCRIPTIONS,
   STATUS_TEXT,
   type StatusText,
 } from './exportText';
@@ -32,9 +31,14 @@ function StatusRow({ label, title, detail }: StatusText) {
   );
 }
 
+interface ExportStatusProps {
+  plan: ExportPlan;
+  blocker: ExportBlocker | undefined;
+}
+
 /** The last row of the sheet: progress, the outcome, or why export is unavailable. */
-export function ExportStatus({ beat }: { beat: Beat }) {
-  const { job, options } = useStore(useApplication().exporter.store);
+export function ExportStatus({ plan, blocker }: ExportStatusProps) {
+  const job = useStore(useApplication().exporter.store, state => state.job);
   const isPro = useIsPro();
 
   switch (job.state) {
@@ -52,7 +56,6 @@ export function ExportStatus({ beat }: { beat: Beat }) {
     case 'cancelled':
       return <StatusRow {...STATUS_TEXT[job.state]} />;
   }
-  const blocker = findExportBlocker(beat);
   if (blocker !== undefined) {
     return <StatusRow {...BLOCKER_TEXT[blocker]} />;
   }
@@ -62,7 +65,7 @@ export function ExportStatus({ beat }: { beat: Beat }) {
   return (
     <LabeledRow label="Contains">
       <View style={[styles.content, styles.firstLine]}>
-        <Text color="textSecondary">{FORMAT_DESCRIPTIONS[options.format]}</Text>
+        <Text color="textSecondary">{describeContents(plan)}</Text>
       </View>
     </LabeledRow>
   );

@@ -1,13 +1,11 @@
-import { SAMPLE_RATE } from '../../audio/webAudio';
-import type { Beat } from '../../core/beat';
+import { formatDuration } from '../../core/formatDuration';
 import {
-  type ExportBlocker,
-  type ExportOptions,
-  getLoopSeconds,
-  listFileNames,
-} from '../../export/exportPlan';
+  estimateByteCount,
+  estimateSeconds,
+  listExportFiles,
+} from '../../export/exportFiles';
+import type { ExportBlocker, ExportPlan } from '../../export/exportPlan';
 import type { ExportFailure } from '../../export/exportService';
-import { BITS_PER_SAMPLE } from '../../export/wav';
 import { FAILURE_TEXT } from '../library/libraryText';
 
 export interface StatusText {
@@ -41,6 +39,16 @@ export const EXPORT_FAILURE_TEXT: Record<ExportFailure, StatusText> = {
     title: FAILURE_TEXT.storageFull.title,
     detail: FAILURE_TEXT.storageFull.advice,
   },
+  silent: {
+    label: 'Silent',
+    title: 'No note played',
+    detail: 'Chance skipped every note, or their samples are missing.',
+  },
+  interrupted: {
+    label: 'Stopped',
+    title: 'Export stopped',
+    detail: 'Keep Tactus on screen until it finishes. No file was kept.',
+  },
   renderFailed: {
     label: 'Failed',
     title: 'Export failed',
@@ -57,7 +65,7 @@ export const STATUS_TEXT = {
   locked: {
     label: 'Pro',
     title: 'Export needs Pro',
-    detail: 'Take your beats to any DAW as WAV, stems or MIDI.',
+    detail: 'Share your music as WAV, M4A, stems or MIDI.',
   },
   done: {
     label: 'Done',
@@ -71,26 +79,49 @@ export const STATUS_TEXT = {
   },
 } satisfies Record<string, StatusText>;
 
-export const FORMAT_DESCRIPTIONS: Record<ExportOptions['format'], string> = {
-  wav: 'The whole mix, cut to loop without a gap.',
-  stems: 'A WAV for each track, to mix elsewhere.',
-  midi: 'The notes alone, to play on other sounds.',
-};
+export function describeContents(plan: ExportPlan): string {
+  switch (plan.format) {
+    case 'wav':
+      return plan.source === 'song'
+        ? 'The whole song in full quality, with its ending.'
+        : 'The whole mix, cut to loop without a gap.';
+    case 'm4a':
+      return 'The whole mix, small enough to send in a message.';
+    case 'stems':
+      return `A WAV for each ${plan.stemSplit === 'drum' ? 'drum and instrument' : 'track'}, to mix elsewhere.`;
+    case 'midi':
+      return 'The notes alone, to play on other sounds.';
+  }
+}
 
-/** The name and the length of what `options` would export. */
-export function describeFiles(
-  beat: Beat,
-  { format, loops }: ExportOptions,
-): { title: string; detail: string } {
-  const duration = `${(loops * getLoopSeconds(beat)).toFixed(1)} s`;
-  const [fileName = 'No files', ...otherNames] = listFileNames(beat, format);
-  const title =
-    otherNames.length > 0
-      ? `${fileName} and ${otherNames.length} more`
-      : fileName;
-  const encoding =
-    format === 'midi'
+function formatMegabytes(byteCount: number): string {
+  const megabytes = Math.max(0.1, byteCount / 1e6);
+  return `${megabytes.toFixed(megabytes < 10 ? 1 : 0)} MB`;
+}
+
+/** The name, length and size of what `plan` would export. */
+export function describeFiles(plan: ExportPlan): {
+  title: string;
+  detail?: string;
+} {
+  const [file, ...otherFiles] = listExportFiles(plan);
+  if (file === undefined) {
+    return { title: 'No files' };
+  }
+  const seconds = estimateSeconds(plan);
+  const duration =
+    plan.source === 'song'
+      ? formatDuration(seconds)
+      : `${seconds.toFixed(1)} s`;
+  const size =
+    plan.format === 'midi'
       ? 'General MIDI'
-      : `${SAMPLE_RATE / 1000} kHz · ${BITS_PER_SAMPLE}-bit`;
-  return { title, detail: `${duration} · ${encoding}` };
+      : formatMegabytes(estimateByteCount(plan));
+  return {
+    title:
+      otherFiles.length > 0
+        ? `${file.name} and ${otherFiles.length} more`
+        : file.name,
+    detail: `${duration} · ${size}`,
+  };
 }

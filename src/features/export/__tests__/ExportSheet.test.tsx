@@ -1,7 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { FREE_SAMPLE_BEATS } from '../../../../dev/sampleBeats';
-import { createTestBeat } from '../../../../dev/testing/testBeats';
+import {
+  addTestSection,
+  addTestSong,
+  createTestBeat,
+} from '../../../../dev/testing/testBeats';
 import { openNewBeat } from '../../../app/__tests__/renderApp';
 import { renderLibrary } from '../../library/__tests__/renderLibrary';
 
@@ -12,6 +16,11 @@ const BEAT = createTestBeat([
   { index: 0, voice: 'kick' },
   { index: 4, voice: '36' },
 ]);
+
+const SONG = addTestSong(
+  addTestSection(BEAT, 'B', [{ voice: 'snare' }], 2),
+  'ABA',
+);
 
 type App = Awaited<ReturnType<typeof openNewBeat>>;
 
@@ -47,7 +56,7 @@ describe('the Export sheet', () => {
   it('names the file and its length for the chosen format and loops', async () => {
     await openSheet();
     expect(screen.getByText('Test beat.wav')).toBeTruthy();
-    expect(screen.getByText('2.0 s · 44.1 kHz · 16-bit')).toBeTruthy();
+    expect(screen.getByText('2.0 s · 0.4 MB')).toBeTruthy();
 
     pressControl('Stems', 'radio');
     expect(screen.getByText('Test beat - Drums.wav and 1 more')).toBeTruthy();
@@ -56,6 +65,49 @@ describe('the Export sheet', () => {
     pressControl('4 loops', 'radio');
     expect(screen.getByText('Test beat.mid')).toBeTruthy();
     expect(screen.getByText('8.0 s · General MIDI')).toBeTruthy();
+  });
+
+  it('offers a song as Loud, and the selected section as mixed', async () => {
+    await openSheet(SONG);
+    expect(screen.getByRole('radio', { name: 'Loud' })).toBeChecked();
+    pressControl('M4A', 'radio');
+    expect(screen.getByText('Test beat.m4a')).toBeTruthy();
+    expect(screen.getByText('0:08 · 0.3 MB')).toBeTruthy();
+
+    pressControl('Section A', 'radio');
+    expect(screen.getByRole('radio', { name: 'As mixed' })).toBeChecked();
+    expect(screen.getByText('2.0 s · 0.1 MB')).toBeTruthy();
+  });
+
+  it('shares a file for each drum', async () => {
+    const app = await openSheet(SONG);
+    pressControl('Stems', 'radio');
+    pressControl('A file for each drum', 'radio');
+    await runExport(app);
+    expect(listSharedNames(app)).toEqual([
+      ['Test beat - Kick.wav', 'Test beat - Snare.wav', 'Test beat - Bass.wav'],
+    ]);
+  });
+
+  it('keeps the screen awake when playback stops during the render', async () => {
+    const app = await openSheet();
+    await act(async () => {
+      app.engine.play();
+      await app.waitUntilIdle();
+    });
+    pressControl('Export');
+    act(() => app.engine.stop());
+    expect(app.services.keepAwake.isEnabled).toBe(true);
+    await waitUntilJobEnds(app);
+    expect(app.services.keepAwake.isEnabled).toBe(false);
+  });
+
+  it('says that the background stopped the render', async () => {
+    const app = await openSheet();
+    pressControl('Export');
+    act(() => app.services.lifecycle.emit('background'));
+    await waitUntilJobEnds(app);
+    expect(screen.getByText('Export stopped')).toBeTruthy();
   });
 
   it('shares the unsaved beat, and shares it again on request', async () => {
@@ -137,6 +189,22 @@ describe('the Export sheet in the Library', () => {
     await app.pressButton('Export');
     await runExport(app);
     expect(listSharedNames(app)).toEqual([['Stairwell.wav']]);
+  });
+
+  it('exports the unsaved changes of a beat, or its saved version on request', async () => {
+    const app = await openActions();
+    await act(async () => {
+      await app.library.openBeat('stairwell');
+      app.editor.apply(beat => ({ ...beat, bpm: 240 }));
+    });
+    await app.pressButton('Export');
+    await runExport(app);
+    pressControl('As saved', 'radio');
+    await runExport(app);
+    const [edited, saved] = app.services.share.shares.map(
+      ([file]) => file.bytes.length,
+    );
+    expect(edited).toBeLessThan(saved);
   });
 
   it('says when the beat cannot be opened', async () => {

@@ -1,0 +1,163 @@
+import {
+  addTestSection,
+  addTestSong,
+  createTestBeat,
+  fillRow,
+} from '../../../dev/testing/testBeats';
+import { createTestServices } from '../../../dev/testing/testServices';
+import type { Beat } from '../../core/beat';
+import {
+  changeTrack,
+  countContexts,
+  createPulseAudio,
+  createSampleAudio,
+  exportFiles,
+  exportWav,
+  getLargestDifference,
+  getPeak,
+  listPulses,
+} from './testExport';
+
+const audio = createPulseAudio();
+const source = 'song';
+
+const BEAT = addTestSection(
+  createTestBeat([{ voice: 'kick' }, { index: 8, voice: '36' }]),
+  'B',
+  [{ index: 16, voice: 'kick' }],
+  2,
+);
+
+function repeatSection(beat: Beat, repeatCounts: number[]): Beat {
+  const arrangement = repeatCounts.map(repeatCount => ({
+    sectionId: 'A' as const,
+    repeatCount,
+  }));
+  return { ...beat, arrangement };
+}
+
+describe('a song', () => {
+  it('plays its parts in order, with their repeats and switches', async () => {
+    const arrangement: Beat['arrangement'] = [
+      { sectionId: 'A', repeatCount: 2, mutedTracks: ['bass'] },
+      { sectionId: 'B', repeatCount: 1 },
+      { sectionId: 'A', repeatCount: 1, mutedTracks: ['drums'] },
+    ];
+    const { left } = await exportWav(
+      { ...BEAT, arrangement },
+      { audio, source },
+    );
+    expect(listPulses(left).map(pulse => pulse.frame)).toEqual([
+      0, 88200, 264600, 396900,
+    ]);
+    expect(left).toHaveLength(441000);
+  });
+
+  it('wraps no tail to its start', async () => {
+    const song = addTestSong(
+      createTestBeat([{ index: 15, voice: 'kick' }]),
+      'A',
+    );
+    const { left } = await exportWav(song, {
+      audio: createPulseAudio(22050),
+      source,
+    });
+    expect([getPeak(left.subarray(0, 82000)), left[104000]]).toEqual([0, 5838]);
+  });
+
+  it('ends 0.1 s after its last tail has faded below −60 dBFS', async () => {
+    // The hit starts at 1.875 s and −9 dBFS, and falls by 20 dB a second until 4.426 s.
+    const decay = Array.from(
+      { length: 176400 },
+      (_, frame) => 10 ** (-frame / 44100),
+    );
+    const song = addTestSong(
+      createTestBeat([{ index: 15, voice: 'kick' }]),
+      'A',
+    );
+    const { left } = await exportWav(song, {
+      audio: createSampleAudio(decay),
+      source,
+    });
+    expect(left.length / 44100).toBeCloseTo(4.53, 1);
+    expect(getPeak(left.subarray(-4000))).toBeLessThan(33);
+  });
+
+  it('keeps the echoes of its last hit, across their silent gaps', async () => {
+    const beat = createTestBeat([{ index: 12, voice: 'snare' }], {
+      echoTicks: 960,
+    });
+    const song = changeTrack(addTestSong(beat, 'A'), 'drums', { echo: 100 });
+    const { left } = await exportWav(song, { audio, source });
+    // The sixth echo follows the hit at 1.5 s by 3 s.
+    expect(left.length / 44100).toBeCloseTo(4.6, 1);
+  });
+
+  it('keeps every hit within a frame of its time when a bar is no whole number of frames', async () => {
+    const beat = createTestBeat(fillRow('kick'), { bpm: 233 });
+    const { left } = await exportWav(repeatSection(beat, [16, 16]), {
+      audio,
+      source,
+    });
+    const errors = listPulses(left).map(
+      ({ frame }, hit) => frame - (hit * 15 * 44100) / 233,
+    );
+    expect(errors).toHaveLength(512);
+    expect(getPeak(errors)).toBeLessThanOrEqual(1);
+  });
+
+  it('renders a repeated section once', async () => {
+    const counted = countContexts(audio);
+    await exportWav(addTestSong(BEAT, 'ABABAA'), {
+      audio: counted.audio,
+      source,
+    });
+    expect(counted.getCount()).toBe(2);
+  });
+
+  it('shows no seam between its batches and chunks', async () => {
+    // Windows that overlap by half sum to a constant, so any seam is a deviation from it.
+    const window = Array.from(
+      { length: 8820 },
+      (_, frame) => 0.5 * Math.sin((Math.PI * frame) / 8820) ** 2,
+    );
+    const beat = createTestBeat(fillRow('kick', { probability: 99.9999 }), {
+      bpm: 150,
+    });
+    const { left } = await exportWav(repeatSection(beat, [16, 4]), {
+      audio: createSampleAudio(window),
+      source,
+    });
+    const steady = left.subarray(4410, 20 * 70560);
+    expect(
+      getLargestDifference(
+        steady,
+        steady.map(() => 5838),
+      ),
+    ).toBeLessThanOrEqual(1);
+  });
+
+  it('exports as an M4A that decodes to the WAV', async () => {
+    const song = addTestSong(BEAT, 'AB');
+    const wav = await exportWav(song, { source });
+    const [file] = await exportFiles(song, { source, format: 'm4a' });
+    const { codec, fileSystem } = createTestServices();
+    await fileSystem.appendFile('/cache/song.m4a', file.bytes);
+    await codec.decodeM4a({
+      sourcePath: '/cache/song.m4a',
+      destinationPath: '/cache/song.pcm',
+      maxDurationSeconds: 60,
+    });
+    const left = new Int16Array(fileSystem.readFile('/cache/song.pcm').buffer)
+      .filter((_, index) => index % 2 === 0)
+      .subarray(0, wav.left.length);
+
+    expect(file).toMatchObject({
+      name: 'Test beat.m4a',
+      mimeType: 'audio/mp4',
+    });
+    expect(getLargestDifference(left, wav.left)).toBeLessThan(
+      0.1 * getPeak(wav.left),
+    );
+  });
+});
