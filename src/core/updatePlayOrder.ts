@@ -39,14 +39,30 @@ function continueWith(
   return { firstBar, leadingBars: [...pastBars, ...bars], loopedBars };
 }
 
-/** The current bar, which plays to its end before a change of section. */
-function listUnfinishedBars(
-  { order, currentBar }: OrderInProgress,
+/**
+ * Plays `current` to its end before `nextBars`. If its section was deleted, the
+ * next one fills the rest of the bar.
+ */
+function continueAfterBar(
+  progress: OrderInProgress,
   beat: Beat,
-) {
-  const bar = getPlayedBar(order, currentBar);
-  const barCount = (bar && findSection(beat, bar.sectionId)?.bars) ?? 1;
-  return bar ? [{ ...bar, barIndex: bar.barIndex % barCount }] : [];
+  current: PlayedBar | undefined,
+  nextBars: readonly PlayedBar[],
+  loopedBars: readonly PlayedBar[],
+): PlayOrder {
+  if (current === undefined) {
+    return continueWith(progress, nextBars, loopedBars);
+  }
+  const section = findSection(beat, current.sectionId);
+  const { sectionId } = section
+    ? current
+    : (nextBars[0] ?? loopedBars[0] ?? current);
+  const bar = {
+    ...current,
+    sectionId,
+    barIndex: current.barIndex % (section?.bars ?? 1),
+  };
+  return continueWith(progress, [bar, ...nextBars], loopedBars);
 }
 
 /** Goes on looping `section`, or changes to it at the next bar line. */
@@ -61,10 +77,9 @@ export function continueLoop(
     current !== undefined &&
     current.song === undefined &&
     (current.sectionId === section.id || !findSection(beat, current.sectionId));
-  const leadingBars = keepsPosition
-    ? bars.slice(current.barIndex % section.bars)
-    : listUnfinishedBars(progress, beat);
-  return continueWith(progress, leadingBars, bars);
+  return keepsPosition
+    ? continueWith(progress, bars.slice(current.barIndex % section.bars), bars)
+    : continueAfterBar(progress, beat, current, [], bars);
 }
 
 /**
@@ -114,11 +129,13 @@ export function jumpToPart(
   isLooping: boolean,
 ): PlayOrder {
   const bars = listSongBars(beat);
-  const leadingBars = [
-    ...listUnfinishedBars(progress, beat),
-    ...bars.slice(countSongBars(beat, partIndex)),
-  ];
-  return continueWith(progress, leadingBars, isLooping ? bars : []);
+  return continueAfterBar(
+    progress,
+    beat,
+    getPlayedBar(progress.order, progress.currentBar),
+    bars.slice(countSongBars(beat, partIndex)),
+    isLooping ? bars : [],
+  );
 }
 
 /** Follows the playing part to wherever an edit has moved it. A removed part finishes its bar. */
@@ -138,11 +155,13 @@ export function continueSong(
   const part = getParts(beat)[partIndex];
   if (part === undefined) {
     const nextIndex = findNextPartIndex(progress.beat, beat, song.partIndex);
-    const leadingBars = [
+    return continueAfterBar(
+      progress,
+      beat,
       { ...current, song: { ...song, partIndex: nextIndex } },
-      ...bars.slice(countSongBars(beat, nextIndex)),
-    ];
-    return continueWith(progress, leadingBars, loopedBars);
+      bars.slice(countSongBars(beat, nextIndex)),
+      loopedBars,
+    );
   }
   const barCount = findSection(beat, part.sectionId)?.bars ?? 1;
   const songBarIndex =

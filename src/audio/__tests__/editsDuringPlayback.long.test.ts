@@ -2,11 +2,11 @@ import fc from 'fast-check';
 
 import { createTestBeat, fillRow } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
-import { getStepCount } from '../../core/beat';
 import { setBpm, setHumanize, setSwing } from '../../core/beatEdits';
+import { cycleCell, editCell, getCell } from '../../core/cellEdits';
 import { parseBeat } from '../../core/parseBeat';
+import { clearRow } from '../../core/rowEdits';
 import { setSectionBars } from '../../core/sectionEdits';
-import { clearRow, cycleCell, updateCell } from '../../core/stepEdits';
 import { setTrackMuted, updateVoiceMix } from '../../core/trackEdits';
 
 const OPTIONS = { seed: 20270110, numRuns: 150 };
@@ -27,10 +27,8 @@ const rowArbitrary = fc.constantFrom(
   { trackKind: 'synth' },
 );
 
-const createCell = (beat, row, index) => ({
-  row,
-  index: index % getStepCount(beat),
-});
+const createCell = (beat, row, index) =>
+  getCell('A', row, index % (beat.sections[0].bars * 16));
 
 const editArbitrary = fc.oneof(
   fc.integer({ min: 40, max: 240 }).map(bpm => beat => setBpm(beat, bpm)),
@@ -43,7 +41,7 @@ const editArbitrary = fc.oneof(
       tuneSemitones => beat =>
         updateVoiceMix(beat, 'cowbell', { tuneSemitones }),
     ),
-  rowArbitrary.map(row => beat => clearRow(beat, row)),
+  rowArbitrary.map(row => beat => clearRow(beat, 'A', row)),
   fc.tuple(rowArbitrary, fc.nat(31)).map(
     ([row, index]) =>
       beat =>
@@ -52,7 +50,7 @@ const editArbitrary = fc.oneof(
   fc.tuple(rowArbitrary, fc.nat(31)).map(
     ([row, index]) =>
       beat =>
-        updateCell(beat, createCell(beat, row, index), { velocity: 50 }),
+        editCell(beat, createCell(beat, row, index), { velocity: 50 }),
   ),
 );
 

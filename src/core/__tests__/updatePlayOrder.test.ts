@@ -5,7 +5,7 @@ import {
 } from '../../../dev/testing/testBeats';
 import { movePart, removePart, updatePart } from '../arrangementEdits';
 import { createLoopOrder, createSongOrder, getPlayedBar } from '../playOrder';
-import { setSectionBars } from '../sectionEdits';
+import { deleteSection, setSectionBars } from '../sectionEdits';
 import { continueLoop, continueSong } from '../updatePlayOrder';
 
 /** Six bars from bar 0, each as its letter and one-based bar number, or a dot after the end. */
@@ -77,6 +77,10 @@ describe('the song A B C', () => {
 
   it('finishes the bar of a removed part and goes on', () => {
     expect(continueAt(1, removePart(SONG, 1))).toBe('A1 B1 C1 . . .');
+  });
+
+  it('fills the bar of a deleted section with the next one', () => {
+    expect(continueAt(1, deleteSection(SONG, 'B'))).toBe('A1 C1 C1 . . .');
   });
 
   it('repeats the playing part once its count is raised', () => {

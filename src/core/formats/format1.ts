@@ -128,5 +128,5 @@ function migrateBeat({ bars, tracks, ...fields }: Format1Beat): Beat {
 
 /** Validates a format 1 beat, one loop of steps, and returns it as section A of the current format. */
 export const format1Schema: z.ZodType<Beat> = fieldsSchema
-  .superRefine(checkTracks)
+  .superRefine(checkTracks, { when: ({ issues }) => issues.length === 0 })
   .transform(migrateBeat);
