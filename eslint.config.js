@@ -7,6 +7,7 @@ const LAYERS = [
   ['features'],
   ['context', 'navigation', 'components'],
   ['theme', 'platform'],
+  ['beatFiles'],
   ['library', 'export', 'recording', 'sampler'],
   ['audio', 'editor'],
   ['billing', 'settings'],

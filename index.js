@@ -15,6 +15,7 @@ import { codec } from './src/platform/codec';
 import { documentPicker } from './src/platform/documentPicker';
 import { fileSystem } from './src/platform/fileSystem';
 import { haptics } from './src/platform/haptics';
+import { incomingFiles } from './src/platform/incomingFiles';
 import { keepAwake } from './src/platform/keepAwake';
 import { lifecycle } from './src/platform/lifecycle';
 import { reportError } from './src/platform/reportError';
@@ -31,6 +32,7 @@ const services = {
   documentPicker,
   fileSystem,
   haptics,
+  incomingFiles,
   keepAwake,
   lifecycle,
   reportError,

@@ -1,5 +1,6 @@
 import type { Services } from '../../src/app/services';
 import { systemClock } from '../../src/core/clock';
+import { createEventEmitter } from '../../src/core/eventEmitter';
 import { randomIds } from '../../src/core/randomIds';
 import { lifecycle } from '../../src/platform/lifecycle';
 import { reportError } from '../../src/platform/reportError';
@@ -34,11 +35,13 @@ export async function createPreviewServices(scenario: Scenario) {
     billing: await createPreviewBilling(storage, systemClock, scenario),
     fileSystem: await openPreviewFileSystem(scenario),
     haptics: createFakeHaptics(),
+    incomingFiles: createEventEmitter<string>(),
     keepAwake: createFakeKeepAwake(),
   };
   if (faults.isStorageFull) {
     fakes.fileSystem.setCapacity(0);
   }
+  const documentPicker = createBrowserDocumentPicker(fakes.fileSystem);
 
   const services: Services = {
     ...fakes,
@@ -46,11 +49,14 @@ export async function createPreviewServices(scenario: Scenario) {
     audio: enforcePhoneLimits(addAudioFaults(backend, faults)),
     clock: systemClock,
     codec: createFakeCodec(fakes.fileSystem),
-    documentPicker: createBrowserDocumentPicker(fakes.fileSystem),
+    documentPicker,
     lifecycle,
     reportError,
     share: createDownloadShare(fakes.fileSystem),
     storage: addStorageFaults(storage, faults),
   };
-  return { services, controls: { ...fakes, audio: monitor, faults, storage } };
+  return {
+    services,
+    controls: { ...fakes, audio: monitor, documentPicker, faults, storage },
+  };
 }

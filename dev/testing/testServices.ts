@@ -33,6 +33,7 @@ export function createTestServices(audioImplementation = testImplementation) {
     documentPicker: createFakeDocumentPicker(fileSystem),
     fileSystem,
     haptics: createFakeHaptics(),
+    incomingFiles: createEventEmitter<string>(),
     keepAwake: createFakeKeepAwake(),
     lifecycle: createEventEmitter<AppLifecycleState>(),
     reportError,

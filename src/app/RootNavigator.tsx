@@ -8,6 +8,7 @@ import { ToastOutlet } from '../components/Toast';
 import { usePaywallRequests } from '../features/paywall/usePaywallRequests';
 import type { RootRoutes } from '../navigation/routes';
 import { AddRowScreen } from '../screens/AddRowScreen';
+import { BackupScreen } from '../screens/BackupScreen';
 import { BeatActionsScreen } from '../screens/BeatActionsScreen';
 import { ChannelScreen } from '../screens/ChannelScreen';
 import { CaptureScreen } from '../screens/CaptureScreen';
@@ -18,6 +19,7 @@ import { DrumMixerScreen } from '../screens/DrumMixerScreen';
 import { EditorScreen } from '../screens/EditorScreen';
 import { ExportScreen } from '../screens/ExportScreen';
 import { GroovesScreen } from '../screens/GroovesScreen';
+import { ImportScreen } from '../screens/ImportScreen';
 import { LatencyCalibrationScreen } from '../screens/LatencyCalibrationScreen';
 import { LegalScreen } from '../screens/LegalScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
@@ -31,6 +33,7 @@ import { RowToolsScreen } from '../screens/RowToolsScreen';
 import { SaveScreen } from '../screens/SaveScreen';
 import { ScaleLockScreen } from '../screens/ScaleLockScreen';
 import { SectionScreen } from '../screens/SectionScreen';
+import { SendBeatScreen } from '../screens/SendBeatScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { ShortenSectionScreen } from '../screens/ShortenSectionScreen';
 import { StepEditorScreen } from '../screens/StepEditorScreen';
@@ -88,6 +91,9 @@ export function RootNavigator() {
         <Stack.Screen name="DeleteBeat" component={DeleteBeatScreen} />
         <Stack.Screen name="DiscardDraft" component={DiscardDraftScreen} />
         <Stack.Screen name="UnsavedChanges" component={UnsavedChangesScreen} />
+        <Stack.Screen name="SendBeat" component={SendBeatScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Save" component={SaveScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Capture" component={CaptureScreen} />

@@ -1,5 +1,6 @@
 import { createAudioEngine } from '../audio/audioEngine';
 import { addDecodeTimeout } from '../audio/decodeTimeout';
+import { createBeatFileService } from '../beatFiles/beatFileService';
 import { createEntitlementService } from '../billing/entitlementService';
 import { createProAccess } from '../billing/proAccess';
 import type { Application } from '../context/ApplicationContext';
@@ -55,6 +56,11 @@ export function createApplication(baseServices: Services): Application {
     proAccess,
     settingsStore: settings.store,
   });
+  const beatFiles = createBeatFileService({
+    ...services,
+    library,
+    sampleStore,
+  });
   const exporter = createExportService({
     ...services,
     keepAwake: createKeepAwake(),
@@ -67,6 +73,7 @@ export function createApplication(baseServices: Services): Application {
   });
 
   return {
+    beatFiles,
     clock,
     editor,
     engine,

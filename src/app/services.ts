@@ -11,6 +11,7 @@ import type { Clock } from '../core/clock';
 import type { DocumentPicker } from '../core/documentPicker';
 import type { ReportError } from '../core/errorReporter';
 import type { FileSystem } from '../core/fileSystem';
+import type { IncomingFiles } from '../core/incomingFiles';
 import type { ShareSheet } from '../export/exportPlatform';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
 
@@ -24,6 +25,7 @@ export interface Services {
   documentPicker: DocumentPicker;
   fileSystem: FileSystem;
   haptics: Haptics;
+  incomingFiles: IncomingFiles;
   keepAwake: KeepAwake;
   lifecycle: AppLifecycle;
   reportError: ReportError;

@@ -77,8 +77,13 @@ export function isTrackLocked(
   return !isPro && listProSounds(beat, kind).length > 0;
 }
 
+/** How many more beats can be saved. */
+export function getFreeSlotCount(savedCount: number, isPro: boolean): number {
+  return isPro ? Infinity : Math.max(0, FREE_BEAT_LIMIT - savedCount);
+}
+
 export function canAddBeat(savedCount: number, isPro: boolean): boolean {
-  return isPro || savedCount < FREE_BEAT_LIMIT;
+  return getFreeSlotCount(savedCount, isPro) > 0;
 }
 
 /** What a lock protects: all but volume, mute and the way back to free sounds. */

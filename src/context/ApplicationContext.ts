@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 
 import type { AudioEngine } from '../audio/audioEngine';
+import type { BeatFileService } from '../beatFiles/beatFileService';
 import type { EntitlementService } from '../billing/entitlementService';
 import type { ProAccess } from '../billing/proAccess';
 import type { Clock } from '../core/clock';
@@ -14,6 +15,7 @@ import type { SettingsService } from '../settings/settingsService';
 
 /** The domain services of one app instance. They live outside React. */
 export interface Application {
+  beatFiles: BeatFileService;
   clock: Clock;
   editor: BeatEditor;
   engine: AudioEngine;

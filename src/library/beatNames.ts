@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from '../core/beat';
 import { isInvisibleText } from '../core/visibleText';
 
-const COPY_SUFFIX_PATTERN = / copy(?: \d+)?$/;
+const COPY_SUFFIX_PATTERN = / copy(?: (\d{1,9}))?$/;
 // Up to 15 digits, so that the next number is an exact integer.
 const DEFAULT_NAME_PATTERN = /^Beat (\d{1,15})$/;
 const LINE_BREAK_PATTERN = /[\t\n\v\f\r\u2028\u2029]+/g;
@@ -46,15 +46,19 @@ export function appendNameSuffix(name: string, suffix: string): string {
   return shortenedName + suffix;
 }
 
-/** The first of "<name> copy", "<name> copy 2", … that is not in `usedNames`. */
+/** The next of "<name> copy", "<name> copy 2", … that is not in `usedNames`. */
 export function getCopyName(
   name: string,
   usedNames: ReadonlySet<string>,
 ): string {
-  const baseName = name.replace(COPY_SUFFIX_PATTERN, '');
-  let copyName = appendNameSuffix(baseName, ' copy');
-  for (let copyNumber = 2; usedNames.has(copyName); copyNumber += 1) {
-    copyName = appendNameSuffix(baseName, ` copy ${copyNumber}`);
-  }
+  const match = COPY_SUFFIX_PATTERN.exec(name);
+  const baseName = name.slice(0, match?.index);
+  let copyNumber = match ? Number(match[1] ?? 1) : 0;
+  let copyName: string;
+  do {
+    copyNumber += 1;
+    const suffix = copyNumber === 1 ? ' copy' : ` copy ${copyNumber}`;
+    copyName = appendNameSuffix(baseName, suffix);
+  } while (usedNames.has(copyName));
   return copyName;
 }

@@ -24,6 +24,9 @@ export type RootRoutes = {
   RenameBeat: { beatId: string };
   DeleteBeat: { beatId: string };
   DiscardDraft: undefined;
+  SendBeat: { beatId: string };
+  Backup: undefined;
+  Import: { uri: string };
   /** Asks about the draft, then opens `nextBeatId` or, without it, a new beat. */
   UnsavedChanges: { nextBeatId?: string };
 

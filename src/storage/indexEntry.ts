@@ -53,18 +53,24 @@ export function createIndexEntry(beat: Beat): IndexEntry {
   };
 }
 
-/** Keeps what is readable in `value`, which is undefined when its read failed. */
+/** The name and the date of an invalid beat, as far as they are readable. */
+export function getUnreadableFields(invalidBeat: unknown) {
+  const fields = unreadableBeatFieldsSchema.safeParse(invalidBeat).data;
+  const name = getVisibleName(fields?.name ?? '');
+  return {
+    name: [...name].slice(0, MAX_NAME_LENGTH).join(''),
+    updatedAtMs: fields?.updatedAt ?? 0,
+  };
+}
+
+/** `value` is undefined when its read failed. */
 export function createUnreadableEntry(
   id: string,
   value: string | undefined,
 ): IndexEntry {
-  const fields = unreadableBeatFieldsSchema.safeParse(parseJson(value)).data;
   return {
     id,
-    name: [...getVisibleName(fields?.name ?? '')]
-      .slice(0, MAX_NAME_LENGTH)
-      .join(''),
-    updatedAtMs: fields?.updatedAt ?? 0,
+    ...getUnreadableFields(parseJson(value)),
     details: undefined,
     sampleIds:
       value === undefined

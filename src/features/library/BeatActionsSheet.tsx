@@ -27,7 +27,9 @@ export function BeatActionsSheet({
       ? 'Without your unsaved changes'
       : undefined;
 
-  function replaceSheet(name: 'RenameBeat' | 'Export' | 'DeleteBeat'): void {
+  function replaceSheet(
+    name: 'RenameBeat' | 'SendBeat' | 'Export' | 'DeleteBeat',
+  ): void {
     navigation.dispatch(StackActions.replace(name, { beatId }));
   }
 
@@ -59,6 +61,11 @@ export function BeatActionsSheet({
             onPress={duplicateBeat}
           />
           {failure && <FailureRow label="Not copied" failure={failure} />}
+          <ActionRow
+            title="Send beat"
+            detail={detail}
+            onPress={() => replaceSheet('SendBeat')}
+          />
           <ActionRow
             title="Export"
             aria-label={isPro ? undefined : 'Export, locked'}

@@ -16,6 +16,8 @@ import { BeatLimitRow } from './BeatLimitRow';
 import { BeatRow } from './BeatRow';
 import { DraftCard } from './DraftCard';
 import { EmptyLibrary } from './EmptyLibrary';
+import { FileActions } from './FileActions';
+import { useBeatPreview } from './useBeatPreview';
 import { useEditedDateFormatter } from './useEditedDateFormatter';
 import { useSaveStatus } from './useSaveStatus';
 
@@ -40,6 +42,7 @@ export function BeatList({ entries, query, onOpen }: BeatListProps) {
     state => state.hasSkippedDraft,
   );
   const hasDraft = useSaveStatus() === 'edited';
+  const { playingId, togglePreview } = useBeatPreview();
   const formatEditedDate = useEditedDateFormatter();
   const matches = useMemo(() => searchBeats(entries, query), [entries, query]);
   const isSearching = matches !== entries;
@@ -78,6 +81,15 @@ export function BeatList({ entries, query, onOpen }: BeatListProps) {
     </>
   );
 
+  const footer = (
+    <>
+      {!isLimitRowFirst && limitRow}
+      {!isSearching && (entries.length > 0 || hasDraft) && (
+        <FileActions canBackUp />
+      )}
+    </>
+  );
+
   function renderEmptyState() {
     if (isSearching) {
       return (
@@ -108,13 +120,15 @@ export function BeatList({ entries, query, onOpen }: BeatListProps) {
         <BeatRow
           entry={item}
           editedDate={formatEditedDate(item.updatedAtMs)}
+          isPlaying={item.id === playingId}
           onOpen={onOpen}
+          onTogglePlayback={togglePreview}
           onShowActions={showActions}
         />
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={renderEmptyState()}
-      ListFooterComponent={<>{!isLimitRowFirst && limitRow}</>}
+      ListFooterComponent={footer}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={RENDER_WINDOW_SIZE}
       keyboardDismissMode="on-drag"

@@ -2,27 +2,34 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BeatThumbnail } from '../../components/BeatThumbnail';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { EMPTY_SUMMARY } from '../../core/beatSummary';
 import type { IndexEntry } from '../../storage/indexEntry';
-import { HAIRLINE, SPACING, useColors } from '../../theme';
+import { HAIRLINE, TOUCH_TARGET, useColors } from '../../theme';
 import { FAILURE_TEXT, formatDetails } from './libraryText';
+import { ThumbnailHand } from './ThumbnailHand';
 
 export const BEAT_ROW_HEIGHT = 92;
+const PLAY_ICON_SIZE = 18;
 
 interface BeatRowProps {
   entry: IndexEntry;
   editedDate: string;
+  isPlaying: boolean;
   onOpen(beatId: string): void;
+  onTogglePlayback(beatId: string): void;
   onShowActions(entry: IndexEntry): void;
 }
 
 export const BeatRow = memo(function BeatRowView({
   entry,
   editedDate,
+  isPlaying,
   onOpen,
+  onTogglePlayback,
   onShowActions,
 }: BeatRowProps) {
   const colors = useColors();
@@ -38,13 +45,20 @@ export const BeatRow = memo(function BeatRowView({
         onPress={() => onOpen(id)}
         style={styles.content}
       >
-        <BeatThumbnail summary={details?.summary ?? EMPTY_SUMMARY} />
+        <View>
+          <BeatThumbnail summary={details?.summary ?? EMPTY_SUMMARY} />
+          {isPlaying && <ThumbnailHand />}
+        </View>
         <View style={styles.text}>
           <Text variant="heading" style={styles.name}>
             {name}
           </Text>
           {detailsText !== undefined && (
-            <Text variant="smallLabel" color="textSecondary">
+            <Text
+              variant="smallLabel"
+              color="textSecondary"
+              style={styles.details}
+            >
               {detailsText}
             </Text>
           )}
@@ -53,6 +67,19 @@ export const BeatRow = memo(function BeatRowView({
           </Text>
         </View>
       </Touchable>
+      {details && (
+        <Touchable
+          aria-label={`${isPlaying ? 'Stop' : 'Play'} ${name}`}
+          onPress={() => onTogglePlayback(id)}
+          style={styles.playButton}
+        >
+          <Icon
+            name={isPlaying ? 'stop' : 'play'}
+            size={PLAY_ICON_SIZE}
+            color={isPlaying ? 'foreground' : 'textSecondary'}
+          />
+        </Touchable>
+      )}
       <IconButton
         icon="more"
         label={`Actions for ${name}`}
@@ -75,12 +102,20 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: 12,
     paddingVertical: 12,
   },
   text: { flex: 1, gap: 2 },
   // A right-to-left name stays next to its thumbnail.
   name: { textAlign: 'left' },
-  // The icon sits on the page margin, and the target extends to its left.
-  actions: { alignItems: 'flex-end' },
+  // A song's details fit one line beside both buttons.
+  details: { letterSpacing: 0 },
+  playButton: {
+    width: TOUCH_TARGET,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  // Aligns the icon, rather than its touch target, with the page margin.
+  actions: { marginRight: -15 },
 });

@@ -14,7 +14,7 @@ import { useBeatSummary } from './useBeatSummary';
 import { useIsBeatSaved } from './useIsBeatSaved';
 
 // Together these align the text with that of the rows below.
-const THUMBNAIL_SIZE = 56;
+const THUMBNAIL_SIZE = 52;
 const INSET = 12;
 
 export function DraftCard() {

@@ -1,14 +1,17 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 
 import { MessageBlock } from '../../components/MessageBlock';
 import { STEPS_PER_BAR, STEPS_PER_QUARTER_NOTE } from '../../core/ticks';
 import { HAIRLINE, useColors, useWindowLayout } from '../../theme';
+import { FileActions } from './FileActions';
 
 const LOOP_RADIUS = 104;
 const RING_RADII = [46, 75, LOOP_RADIUS];
 const MAX_SIZE = 224;
 const HEIGHT_FRACTION = 0.27;
+/** On a small phone, which also has both buttons below. */
+const SHORT_HEIGHT_FRACTION = 0.18;
 
 const STEP_MARKERS = Array.from({ length: STEPS_PER_BAR }, (_, index) => {
   const angle = (2 * Math.PI * index) / STEPS_PER_BAR;
@@ -22,8 +25,10 @@ const STEP_MARKERS = Array.from({ length: STEPS_PER_BAR }, (_, index) => {
 /** A loop with no notes, and the playhead on its first step. */
 function EmptyLoop() {
   const { background, border, disabled, foreground } = useColors();
-  const { height } = useWindowLayout();
-  const size = Math.min(MAX_SIZE, height * HEIGHT_FRACTION);
+  const { height, isLandscape, isShort } = useWindowLayout();
+  const fraction =
+    isShort && !isLandscape ? SHORT_HEIGHT_FRACTION : HEIGHT_FRACTION;
+  const size = Math.min(MAX_SIZE, height * fraction);
   return (
     <Svg
       width={size}
@@ -53,15 +58,19 @@ function EmptyLoop() {
 
 export function EmptyLibrary() {
   return (
-    <MessageBlock
-      illustration={<EmptyLoop />}
-      title="No beats yet"
-      message="Tap out a rhythm and it loops straight away."
-      style={styles.block}
-    />
+    <View style={styles.container}>
+      <MessageBlock
+        illustration={<EmptyLoop />}
+        title="No beats yet"
+        message="Tap out a rhythm and it loops straight away."
+        style={styles.block}
+      />
+      <FileActions canBackUp={false} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  block: { flexGrow: 1, paddingHorizontal: 0, paddingTop: 0 },
+  container: { flexGrow: 1, justifyContent: 'center' },
+  block: { padding: 0 },
 });

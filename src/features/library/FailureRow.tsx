@@ -4,6 +4,21 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { FAILURE_TEXT } from './libraryText';
 import type { OperationFailure } from './useLibraryOperation';
 
+interface AlertRowProps {
+  label?: string;
+  title: string;
+  detail: string;
+}
+
+export function AlertRow({ label, title, detail }: AlertRowProps) {
+  useAnnouncement(`${title}. ${detail}`);
+  return (
+    <LabeledRow label={label}>
+      <RowText role="alert" variant="action" title={title} detail={detail} />
+    </LabeledRow>
+  );
+}
+
 interface FailureRowProps {
   /** What did not happen, such as "Not saved". */
   label?: string;
@@ -18,10 +33,5 @@ export function FailureRow({ label, failure, reassurance }: FailureRowProps) {
     reassurance === undefined || failure === 'unreadableBeat'
       ? advice
       : `${reassurance} ${advice}`;
-  useAnnouncement(`${title}. ${detail}`);
-  return (
-    <LabeledRow label={label}>
-      <RowText role="alert" variant="action" title={title} detail={detail} />
-    </LabeledRow>
-  );
+  return <AlertRow label={label} title={title} detail={detail} />;
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,24 +7,29 @@ import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
 import { useApplication } from '../../context/ApplicationContext';
 import { PAGE_MARGIN, SPACING, useWindowLayout } from '../../theme';
+import { useIncomingFiles } from '../beatFiles/useIncomingFiles';
 import { BeatList } from './BeatList';
 import { LibraryHeader } from './LibraryHeader';
 import { LibraryPlaceholder } from './LibraryPlaceholder';
 import { SearchField } from './SearchField';
 import { useDraftProtection } from './useDraftProtection';
 import { useOpenEditor } from './useOpenEditor';
+import { useSaveStatus } from './useSaveStatus';
 
 const MIN_SEARCHABLE_BEAT_COUNT = 12;
 const LANDSCAPE_MAX_WIDTH = 960;
 
 export function LibraryPage() {
   const { library } = useApplication();
+  const navigation = useNavigation();
   const { isLandscape } = useWindowLayout();
   const loadStatus = useStore(library.store, state => state.loadStatus);
   const entries = useStore(library.store, state => state.entries);
   const { openNewBeat, openSavedBeat } = useOpenEditor();
   const [query, setQuery] = useState('');
+  const hasDraft = useSaveStatus() === 'edited';
   useDraftProtection();
+  useIncomingFiles();
 
   const isLoaded = loadStatus === 'ready';
   const beatCount = isLoaded ? entries.length : 0;
@@ -38,14 +44,23 @@ export function LibraryPage() {
     openNewBeat();
   }
 
+  function startFromGroove(): void {
+    openNewBeat();
+    navigation.navigate('Grooves');
+  }
+
   // A beat started before the library has loaded could replace an unread draft.
-  const newBeatButton = (
-    <Button
-      label="New Beat"
-      disabled={!isLoaded}
-      onPress={startNewBeat}
-      style={styles.newBeatButton}
-    />
+  const buttons = (
+    <View style={styles.buttons}>
+      {isLoaded && beatCount === 0 && !hasDraft && (
+        <Button
+          label="Start from a groove"
+          variant="outlined"
+          onPress={startFromGroove}
+        />
+      )}
+      <Button label="New Beat" disabled={!isLoaded} onPress={startNewBeat} />
+    </View>
   );
 
   return (
@@ -55,7 +70,7 @@ export function LibraryPage() {
           <LibraryHeader beatCount={beatCount}>
             {isSearchable && <SearchField query={query} onChange={setQuery} />}
           </LibraryHeader>
-          {isLandscape && newBeatButton}
+          {isLandscape && buttons}
         </View>
         <View style={[styles.main, isLandscape && styles.landscapeMain]}>
           {isLoaded ? (
@@ -64,7 +79,7 @@ export function LibraryPage() {
             <LibraryPlaceholder hasFailed={loadStatus === 'failed'} />
           )}
         </View>
-        {!isLandscape && newBeatButton}
+        {!isLandscape && buttons}
       </View>
     </Page>
   );
@@ -76,5 +91,9 @@ const styles = StyleSheet.create({
   sidebar: { flex: 2, justifyContent: 'space-between' },
   main: { flex: 3 },
   landscapeMain: { paddingTop: SPACING.md },
-  newBeatButton: { marginHorizontal: PAGE_MARGIN, marginVertical: SPACING.md },
+  buttons: {
+    gap: 12,
+    marginHorizontal: PAGE_MARGIN,
+    marginVertical: SPACING.md,
+  },
 });

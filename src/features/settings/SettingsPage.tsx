@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { useApplication } from '../../context/ApplicationContext';
 import type { CountInBars } from '../../settings/settings';
 import { SPACING } from '../../theme';
+import { BackupRows } from '../beatFiles/BackupRows';
 import { PlanRows } from '../paywall/PlanRows';
 import { APP_VERSION } from './appVersion';
 import { LEGAL_DOCUMENT_IDS, LEGAL_DOCUMENTS } from './legalDocuments';
@@ -63,6 +64,7 @@ export function SettingsPage() {
           />
           <WriteFailureRow />
         </RowGroup>
+        <BackupRows />
         <PlanRows />
         {LEGAL_DOCUMENT_IDS.map((document, index) => (
           <ActionRow

@@ -214,7 +214,7 @@ describe('the draft', () => {
     await app.createDraft();
     await app.pressButton('Actions for Stairwell');
 
-    expect(screen.getAllByText('Without your unsaved changes')).toHaveLength(1);
+    expect(screen.getAllByText('Without your unsaved changes')).toHaveLength(2);
   });
 
   it('stays open when saving it fails', async () => {

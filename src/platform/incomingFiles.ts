@@ -1,0 +1,17 @@
+import { Linking } from 'react-native';
+
+import type { IncomingFiles } from '../core/incomingFiles';
+import { reportError } from './reportError';
+
+export const incomingFiles: IncomingFiles = {
+  subscribe(listener) {
+    Linking.getInitialURL().then(
+      url => url && listener(url),
+      cause => reportError('read the launch URL', cause),
+    );
+    const subscription = Linking.addEventListener('url', ({ url }) =>
+      listener(url),
+    );
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,5 @@
+import { BackupSheet } from '../features/beatFiles/SendSheet';
+
+export function BackupScreen() {
+  return <BackupSheet />;
+}
