@@ -20,10 +20,10 @@ import { HANDLE_WIDTH, PartRow } from './PartRow';
 import type { PartDrag } from './usePartDrag';
 
 const TRACK_HEADINGS: Record<TrackKind, string> = {
-  drums: 'Drum',
+  drums: 'Drums',
   bass: 'Bass',
-  synth: 'Syn',
-  epiano: 'EP',
+  synth: 'Synth',
+  epiano: 'Piano',
 };
 
 /** The song's parts, with a column of switches for each track that has notes. */
@@ -96,5 +96,9 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xs,
     borderBottomWidth: HAIRLINE,
   },
-  heading: { width: EDITOR_TOUCH_TARGET, textAlign: 'center' },
+  heading: {
+    width: EDITOR_TOUCH_TARGET,
+    textAlign: 'center',
+    letterSpacing: -0.2,
+  },
 });

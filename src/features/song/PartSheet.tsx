@@ -36,6 +36,7 @@ import {
   getSongSeconds,
 } from '../../core/song';
 import { createUndoGroup } from '../../editor/beatEditor';
+import { EDITOR_TOUCH_TARGET } from '../../theme';
 
 function NameField({ partIndex, name }: { partIndex: number; name?: string }) {
   const { editor } = useApplication();
@@ -107,6 +108,7 @@ export function PartSheet({ initialPartIndex }: { initialPartIndex: number }) {
       <LabeledRow label="Section">
         <OptionSelector
           label="Section"
+          size={EDITOR_TOUCH_TARGET}
           options={beat.sections.map(({ id }) => ({
             value: id,
             label: id,
