@@ -1,4 +1,8 @@
 import type { BarCount, Beat } from '../src/core/beat';
+import { applyGroove, type Groove } from '../src/core/grooves';
+import { LOFI } from '../src/core/grooves/styles/lofi';
+import { SYNTHWAVE } from '../src/core/grooves/styles/synthwave';
+import { makeSong } from '../src/core/makeSong';
 import { combineHash, convertHashToFraction } from '../src/core/random';
 import {
   type DrumVoiceId,
@@ -58,6 +62,10 @@ function createSampleBeat(
   });
 }
 
+function createSampleSong(ageHours: number, groove: Groove, fields: Partial<Beat>): Beat {
+  return makeSong(applyGroove(createSampleBeat(ageHours, { ...fields, steps: [] }), groove));
+}
+
 /** Three beats that use only free sounds, newest first: exactly the free limit. */
 export const FREE_SAMPLE_BEATS: Beat[] = [
   createSampleBeat(0, {
@@ -81,7 +89,7 @@ export const FREE_SAMPLE_BEATS: Beat[] = [
       ]),
     ],
   }),
-  createSampleBeat(20, {
+  makeSong(createSampleBeat(20, {
     id: 'kitchen-disco',
     name: 'Kitchen Disco',
     bpm: 122,
@@ -93,7 +101,7 @@ export const FREE_SAMPLE_BEATS: Beat[] = [
         hatPedal: 'x...x...x...x...',
       }),
     ],
-  }),
+  })),
   createSampleBeat(90, {
     id: 'stairwell',
     name: 'Stairwell',
@@ -140,38 +148,8 @@ export const LAPSED_PRO_BEAT: Beat = createSampleBeat(60, {
 export const PRO_SAMPLE_BEATS: Beat[] = [
   ...FREE_SAMPLE_BEATS,
   LAPSED_PRO_BEAT,
-  createSampleBeat(190, {
-    id: 'sunday-tape',
-    name: 'Sunday Tape',
-    bpm: 78,
-    swing: 55,
-    humanize: true,
-    kitId: 'lofi',
-    steps: [
-      createDrumSteps({
-        kick: 'x......x.x......',
-        snare: '....x.......x...',
-        hatClosed: 'x.x.x.xox.x.x.xo',
-      }),
-    ],
-  }),
-  createSampleBeat(520, {
-    id: 'low-orbit',
-    name: 'Low Orbit',
-    bpm: 104,
-    kitId: 'electro808',
-    steps: [
-      createDrumSteps({
-        kick: 'x..x....x..x....',
-        clap: '......x.......x.',
-        hatClosed: 'x.x.x...x.x.x...',
-      }),
-      createPitchedSteps('synth', [
-        [0, 60, 3],
-        [8, 63, 3],
-      ]),
-    ],
-  }),
+  createSampleSong(190, LOFI, { id: 'sunday-tape', name: 'Sunday Tape', humanize: true }),
+  createSampleSong(520, SYNTHWAVE, { id: 'low-orbit', name: 'Low Orbit' }),
 ];
 
 /** `beatCount` varied beats, newest first. The same `seed` gives the same beats. */

@@ -13,7 +13,6 @@ import {
 
 async function openStudio(page: Page): Promise<void> {
   await startNewBeat(page);
-  await tapButton(page, 'Got it');
   await expect(page.getByTestId('editor-status')).not.toHaveText('Loading');
 }
 

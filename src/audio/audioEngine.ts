@@ -65,6 +65,8 @@ export interface AudioEngine extends LiveNotes {
   startSongPreview(beat: Beat): void;
   /** Leaves the editor's own playback running. */
   stopPreview(): void;
+  /** Hands a running preview over to the editor's selected section, without a gap. */
+  continuePreviewInEditor(): void;
   setMetronomeOn(isMetronomeOn: boolean): void;
   setGuideClickOn(isGuideClickOn: boolean): void;
   setRepeatingPads: NoteRepeat['setPads'];
@@ -286,6 +288,7 @@ export function createAudioEngine(
         transport.stop();
       }
     },
+    continuePreviewInEditor: () => store.setState({ previewBeat: undefined }),
     setMetronomeOn: isMetronomeOn => store.setState({ isMetronomeOn }),
     setGuideClickOn: isGuideClickOn => store.setState({ isGuideClickOn }),
     setRepeatingPads: noteRepeat.setPads,

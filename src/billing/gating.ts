@@ -111,16 +111,13 @@ function isProSoundSelected(change: GatedChange, kind: TrackKind): boolean {
   return after.some(key => !before.includes(key)) && !revertsSwitchToFreeSound;
 }
 
-/** An empty row holds no work, so it can always be removed, and that can be undone. */
-function isEmptyRowRemoval(
-  { before, after, origin }: GatedChange,
-  kind: TrackKind,
-) {
+/** A track without notes holds no work, so it can be removed or replaced by a free one, and that can be undone. */
+function isEmptyTrackReplaced({ before, after, origin }: GatedChange, kind: TrackKind) {
+  const isFree = (beat: Beat) =>
+    findTrack(beat, kind) === undefined || !isTrackLocked(beat, kind, false);
   return (
-    !hasNotes(before, kind) &&
-    !hasNotes(after, kind) &&
-    (findTrack(after, kind) === undefined ||
-      (origin === 'history' && findTrack(before, kind) === undefined))
+    (!hasNotes(before, kind) && isFree(after)) ||
+    (origin === 'history' && !hasNotes(after, kind) && isFree(before))
   );
 }
 
@@ -135,7 +132,7 @@ function isLockedTrackChanged({ before, after }: GatedChange, kind: TrackKind) {
 export function isProRequired(change: GatedChange): boolean {
   return TRACK_KINDS.some(
     kind =>
-      !(isInstrumentId(kind) && isEmptyRowRemoval(change, kind)) &&
+      !isEmptyTrackReplaced(change, kind) &&
       (isProSoundSelected(change, kind) || isLockedTrackChanged(change, kind)),
   );
 }

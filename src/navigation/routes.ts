@@ -46,7 +46,8 @@ export type RootRoutes = {
   RowTools: { rowId: RowId };
   /** Asks before it shortens the section to `bars`. */
   ShortenSection: { sectionId: SectionId; bars: BarCount };
-  Grooves: undefined;
+  /** A beat with notes has one section replaced: `sectionId`, or else the selected one. */
+  Grooves: { sectionId: SectionId } | undefined;
   NoteEditor: { instrumentId: InstrumentId; index: number };
   StepEditor: { voice: DrumVoiceId; index: number };
   Channel: { kind: TrackKind };

@@ -1,5 +1,6 @@
 import { GroovesSheet } from '../features/grooves/GroovesSheet';
+import type { RootScreenProps } from '../navigation/routes';
 
-export function GroovesScreen() {
-  return <GroovesSheet />;
+export function GroovesScreen({ route }: RootScreenProps<'Grooves'>) {
+  return <GroovesSheet sectionId={route.params?.sectionId} />;
 }

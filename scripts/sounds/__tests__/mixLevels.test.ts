@@ -1,40 +1,39 @@
 import { measurePeak } from '../../../dev/testing/signal';
-import { createTestBeat } from '../../../dev/testing/testBeats';
+import { createTestBeat, putTestSteps } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
 import type { Beat } from '../../../src/core/beat';
-import { applyGroove, type Groove } from '../../../src/core/grooves';
+import { createGrooveSection } from '../../../src/core/grooves';
+import { clearTrack } from '../../../src/core/noteEdits';
+import { putSection, resizeSection } from '../../../src/core/sectionEdits';
 import { type InstrumentId, KIT_IDS } from '../../../src/core/soundIds';
-import { getLoopSeconds } from '../../../src/core/timeline';
-import { clearTrack, removeTrack } from '../../../src/core/trackEdits';
+import { removeTrack } from '../../../src/core/trackEdits';
 import { applyKWeighting } from '../dsp/loudness';
 import { convertGainToDb, convertMsToFrames, getMean } from '../dsp/signal';
 
-const REFERENCE_GROOVE: Groove = {
-  id: 'reference',
-  name: 'Reference',
-  bpm: 100,
-  swing: 0,
-  drums: {
-    hatOpen: '.... .... .... .... | .... .... .... ..x.',
-    hatClosed: 'x.o. x.o. x.o. x.o. | x.o. x.o. x.o. x...',
-    snare: '.... X... .... X... | .... X..g .... X...',
-    kick: 'X... .... X.x. .... | X... .... X.x. ....',
-  },
-  bassBars: [
-    'C2 - - - | . . . . | C2 - Eb2 - | . . . .',
-    'C2 - - - | . . . . | G1 - Bb1 - | . . . .',
-  ],
-};
+const EMPTY_BEAT = createTestBeat([], { bars: 2, bpm: 100 });
+const LOOP_MS = 4800;
+
+const REFERENCE_SECTION = resizeSection(
+  createGrooveSection('A', {
+    drums: {
+      hatOpen: '.... .... .... .... | .... .... .... ..x.',
+      hatClosed: 'x.o. x.o. x.o. x.o. | x.o. x.o. x.o. x...',
+      snare: '.... X... .... X... | .... X..g .... X...',
+      kick: 'X... .... X.x. .... | X... .... X.x. ....',
+    },
+    bass: ['C2:4 .:4 C2:2 Eb2:2 .:4', 'C2:4 .:4 G1:2 Bb1:2 .:4', '.:16', '.:16'],
+  }),
+  2,
+);
 
 /** Plays one loop through the live engine. Loudness is ungated BS.1770. */
 async function measureLoop(beat: Beat) {
-  const loopMs = getLoopSeconds(beat) * 1000;
   const testEditor = await openTestEditor({ beat });
   testEditor.engine.play();
-  testEditor.advanceTo(loopMs);
+  testEditor.advanceTo(LOOP_MS);
   const { left, right } = await testEditor.render();
   const [leftPower, rightPower] = [left, right].map(channel => {
-    const loop = channel.subarray(0, convertMsToFrames(loopMs));
+    const loop = channel.subarray(0, convertMsToFrames(LOOP_MS));
     return getMean(applyKWeighting(loop).map(value => value ** 2));
   });
   return {
@@ -45,15 +44,15 @@ async function measureLoop(beat: Beat) {
 
 const CHORD_NOTES = ['60', '63', '67', '70'];
 
-function createChordBeat(trackKind: InstrumentId): Beat {
+function addChords(beat: Beat, trackKind: InstrumentId): Beat {
   const steps = [0, 16].flatMap(index =>
     CHORD_NOTES.map(voice => ({ index, voice, trackKind, lengthInSteps: 12 })),
   );
-  return createTestBeat(steps, { bars: 2, bpm: REFERENCE_GROOVE.bpm });
+  return putTestSteps(beat, steps);
 }
 
 describe('the reference groove at default volumes', () => {
-  const referenceBeat = applyGroove(createTestBeat(), REFERENCE_GROOVE);
+  const referenceBeat = putSection(EMPTY_BEAT, REFERENCE_SECTION);
   const drumBeat = removeTrack(referenceBeat, 'bass');
   let kitLevels: Awaited<ReturnType<typeof measureLoop>>[];
 
@@ -75,9 +74,9 @@ describe('the reference groove at default volumes', () => {
   });
 
   it.each([
-    ['bass line', clearTrack(referenceBeat, 'drums')],
-    ['Synth chord', createChordBeat('synth')],
-    ['E-Piano chord', createChordBeat('epiano')],
+    ['bass line', clearTrack(referenceBeat, 'A', 'drums')],
+    ['Synth chord', addChords(EMPTY_BEAT, 'synth')],
+    ['E-Piano chord', addChords(EMPTY_BEAT, 'epiano')],
   ])('has its %s 0 to 4 dB below the Core drums', async (_, beat) => {
     const { loudnessLufs } = await measureLoop(beat);
     const differenceDb = kitLevels[0].loudnessLufs - loudnessLufs;
@@ -86,7 +85,7 @@ describe('the reference groove at default volumes', () => {
   });
 
   it('peaks below −2 dBFS with the bass line and a four-note chord', async () => {
-    const beat = applyGroove(createChordBeat('synth'), REFERENCE_GROOVE);
+    const beat = addChords(referenceBeat, 'synth');
     expect((await measureLoop(beat)).peakDb).toBeLessThan(-2);
   });
 });

@@ -1,31 +1,69 @@
-import type { Beat } from '../beat';
-import { updateNotes } from '../noteEdits';
-import { setSectionBars } from '../sectionEdits';
-import { DRUM_VOICE_IDS, type DrumVoiceId } from '../soundIds';
-import { parseBassLine, parseDrumRow } from './notation';
+import type { Beat, Section, SectionId, Track } from '../beat';
+import { replaceNotes } from '../noteEdits';
+import type { PitchedNote } from '../notes';
+import type { ScaleLock } from '../scales';
+import { DRUM_VOICE_IDS, type DrumVoiceId, INSTRUMENT_IDS, type KitId, type TrackKind } from '../soundIds';
+import { parseChords, parseDrumRow, parseLine } from './notation';
 
-/** A two-bar pattern, in the notation of notation.ts. */
-export interface Groove {
-  id: string;
-  name: string;
-  bpm: number;
-  swing: number;
+const BAR_COUNT = 4;
+
+type FourBars = readonly [string, string, string, string];
+
+/** A line, or one chord a bar with a rhythm. See notation.ts. */
+type PitchedPart = FourBars | { voicings: FourBars; rhythm: string };
+
+export interface GrooveSection {
   drums: Partial<Record<DrumVoiceId, string>>;
-  bassBars: [string, string];
+  bass: FourBars;
+  synth?: PitchedPart;
+  epiano?: PitchedPart;
 }
 
-/** Replaces the drum and bass steps, the tempo and the swing, and sets 2 bars. */
-export function applyGroove(beat: Beat, groove: Groove): Beat {
-  const drumSteps = DRUM_VOICE_IDS.flatMap(voice =>
-    parseDrumRow(voice, groove.drums[voice] ?? ''),
+export type GrooveMix = Partial<
+  Pick<Track, 'volume' | 'presetId' | 'pan' | 'tone' | 'reverb' | 'echo' | 'duck'>
+>;
+
+export interface Groove
+  extends Pick<Beat, 'bpm' | 'swing' | 'reverbSize' | 'echoTicks' | 'vinyl'> {
+  id: string;
+  name: string;
+  kitId: KitId;
+  scaleLock: ScaleLock;
+  /** Has an entry for each track that plays. */
+  mixes: Partial<Record<TrackKind, GrooveMix>>;
+  /** A verse, and a fuller hook. */
+  sections: readonly [GrooveSection, GrooveSection];
+}
+
+function parsePart(part: PitchedPart | undefined): PitchedNote[] {
+  if (part === undefined) {
+    return [];
+  }
+  return 'voicings' in part ? parseChords(part.voicings, part.rhythm) : parseLine(part);
+}
+
+export function createGrooveSection(id: SectionId, source: GrooveSection): Section {
+  const drumNotes = DRUM_VOICE_IDS.flatMap(voice => {
+    const row = source.drums[voice];
+    return row === undefined ? [] : parseDrumRow(voice, row, BAR_COUNT);
+  });
+  return INSTRUMENT_IDS.reduce(
+    (section, kind) => replaceNotes(section, kind, parsePart(source[kind])),
+    replaceNotes({ id, bars: BAR_COUNT, notes: {} }, 'drums', drumNotes),
   );
-  const bassSteps = parseBassLine(groove.bassBars.join(' '));
-  const { id } = beat.sections[0];
-  const retimed = {
-    ...setSectionBars(beat, id, 2),
-    bpm: groove.bpm,
-    swing: groove.swing,
+}
+
+/** The same drums, bass line and effects on Core Drums and the default Bass. */
+export function limitToFreeSounds(groove: Groove): Groove {
+  const keepFreeParts = ({ drums, bass }: GrooveSection) => ({ drums, bass });
+  const [verse, hook] = groove.sections;
+  return {
+    ...groove,
+    kitId: 'core',
+    mixes: {
+      drums: groove.mixes.drums,
+      bass: { ...groove.mixes.bass, presetId: undefined },
+    },
+    sections: [keepFreeParts(verse), keepFreeParts(hook)],
   };
-  const withDrums = updateNotes(retimed, id, 'drums', () => drumSteps);
-  return updateNotes(withDrums, id, 'bass', () => bassSteps);
 }

@@ -1,2 +1,3 @@
-export { applyGroove, type Groove } from './groove';
+export { createGrooveSection, type Groove, limitToFreeSounds } from './groove';
+export { applyGroove, replaceSectionWithGroove } from './grooveEdits';
 export { STARTER_GROOVES } from './starterGrooves';

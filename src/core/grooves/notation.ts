@@ -1,12 +1,12 @@
 import { note as parseNote } from '@tonaljs/pitch-note';
 
 import type { DrumNote, PitchedNote } from '../notes';
-import { getMidiNote, PITCH_CLASS_NAMES } from '../pitch';
 import type { DrumVoiceId } from '../soundIds';
-import { STEPS_PER_BAR, TICKS_PER_STEP } from '../ticks';
+import { STEPS_PER_BAR, TICKS_PER_BAR, TICKS_PER_STEP } from '../ticks';
 
 const REST = '.';
 const TIE = '-';
+const LINE_TOKEN_PATTERN = /^(~?)(\(?)([^:()]+)\)?(?::(\d+))?$/;
 
 type Dynamics = Pick<DrumNote, 'velocity' | 'ghost' | 'ratchetCount'>;
 
@@ -15,7 +15,7 @@ const NORMAL: Dynamics = { velocity: 100 };
 const SOFT: Dynamics = { velocity: 68 };
 const GHOST: Dynamics = { velocity: 100, ghost: true };
 
-const DRUM_SYMBOLS: Record<string, Dynamics> = {
+const ROW_SYMBOLS: Record<string, Dynamics> = {
   X: ACCENT,
   x: NORMAL,
   o: SOFT,
@@ -27,31 +27,53 @@ const DRUM_SYMBOLS: Record<string, Dynamics> = {
 
 /**
  * One character a step: `X` accent, `x` normal, `o` soft, `g` ghost, `2` to `4`
- * a roll of that many hits, `.` rest. Spaces and `|` are ignored.
+ * a roll of that many hits, `-` to hold, `.` rest. Spaces and `|` are ignored.
+ * The row repeats to fill `barCount` bars.
  */
-export function parseDrumRow(voice: DrumVoiceId, row: string): DrumNote[] {
-  return [...row.replace(/[ |]/g, '')].flatMap((symbol, index) => {
-    if (symbol === REST) {
+function parseRow(row: string, barCount: number) {
+  const symbols = row.replace(/[ |]/g, '');
+  const stepCount = barCount * STEPS_PER_BAR;
+  if (symbols.length % STEPS_PER_BAR !== 0 || stepCount % symbols.length !== 0) {
+    throw new Error(`Row "${row}" does not divide ${barCount} bars`);
+  }
+  const steps = [...symbols.repeat(stepCount / symbols.length)];
+  return steps.flatMap((symbol, index) => {
+    if (symbol === REST || symbol === TIE) {
       return [];
     }
-    const dynamics = DRUM_SYMBOLS[symbol];
+    const dynamics = ROW_SYMBOLS[symbol];
     if (dynamics === undefined) {
-      throw new Error(`Invalid symbol "${symbol}" at ${voice} step ${index}`);
+      throw new Error(`Invalid symbol "${symbol}" in row "${row}"`);
     }
-    return [{ tick: index * TICKS_PER_STEP, voice, ...dynamics }];
+    let length = 1;
+    while (steps[index + length] === TIE) {
+      length += 1;
+    }
+    return [{ tick: index * TICKS_PER_STEP, durationTicks: length * TICKS_PER_STEP, ...dynamics }];
   });
 }
 
-const LINE_TOKEN_PATTERN = /^(~?)(\(?)([^:()]+)\)?(?::(\d+))?$/;
-
+/** `names` is note names joined by `+`. */
 function parseNoteNames(names: string): number[] {
   return names.split('+').map(name => {
     const { midi } = parseNote(name);
-    if (midi === null || midi === undefined) {
+    if (typeof midi !== 'number') {
       throw new Error(`Invalid note name "${name}"`);
     }
     return midi;
   });
+}
+
+export function parseDrumRow(voice: DrumVoiceId, row: string, barCount: number): DrumNote[] {
+  return parseRow(row, barCount).map(hit => ({ ...hit, voice }));
+}
+
+/** Plays one of `voicings`, such as `C4+E4+G4`, in each bar, on the hits of the row `rhythm`. */
+export function parseChords(voicings: readonly string[], rhythm: string): PitchedNote[] {
+  const chords = voicings.map(parseNoteNames);
+  return parseRow(rhythm, chords.length).flatMap(hit =>
+    chords[Math.floor(hit.tick / TICKS_PER_BAR)]!.map(midiNote => ({ ...hit, midiNote })),
+  );
 }
 
 function parseBar(bar: string, barIndex: number): PitchedNote[] {
@@ -60,20 +82,16 @@ function parseBar(bar: string, barIndex: number): PitchedNote[] {
     const [, glideMark, ghostMark, names = token, length = '1'] =
       LINE_TOKEN_PATTERN.exec(token) ?? [];
     const fields = {
-      ...(ghostMark ? GHOST : NORMAL),
-      tick: (barIndex * STEPS_PER_BAR + stepCount) * TICKS_PER_STEP,
+      tick: barIndex * TICKS_PER_BAR + stepCount * TICKS_PER_STEP,
       durationTicks: Number(length) * TICKS_PER_STEP,
       glide: Boolean(glideMark),
+      ...(ghostMark ? GHOST : NORMAL),
     };
     stepCount += Number(length);
-    return names === REST
-      ? []
-      : parseNoteNames(names).map(midiNote => ({ ...fields, midiNote }));
+    return names === REST ? [] : parseNoteNames(names).map(midiNote => ({ ...fields, midiNote }));
   });
   if (stepCount !== STEPS_PER_BAR) {
-    throw new Error(
-      `Bar "${bar}" has ${stepCount} steps instead of ${STEPS_PER_BAR}`,
-    );
+    throw new Error(`Bar "${bar}" has ${stepCount} steps instead of ${STEPS_PER_BAR}`);
   }
   return notes;
 }
@@ -85,42 +103,4 @@ function parseBar(bar: string, barIndex: number): PitchedNote[] {
  */
 export function parseLine(bars: readonly string[]): PitchedNote[] {
   return bars.flatMap(parseBar);
-}
-
-function parseBassNote(token: string, index: number): PitchedNote {
-  const [, ghostMark, name = '', octave] =
-    /^(\(?)(\D+)(\d)\)?$/.exec(token) ?? [];
-  const pitchClass = PITCH_CLASS_NAMES.indexOf(name);
-  if (pitchClass < 0) {
-    throw new Error(`Invalid note "${token}" at bass step ${index}`);
-  }
-  const midiNote = getMidiNote(Number(octave), pitchClass);
-  return {
-    tick: index * TICKS_PER_STEP,
-    midiNote,
-    ...(ghostMark ? GHOST : NORMAL),
-  };
-}
-
-/**
- * One token a step: a note name such as `Bb1`, a ghost note in parentheses,
- * `-` to hold the note, `.` rest. Spaces and `|` separate tokens.
- */
-export function parseBassLine(line: string): PitchedNote[] {
-  const tokens = line.match(/[^ |]+/g) ?? [];
-  return tokens.flatMap((token, index) => {
-    if (token === REST || token === TIE) {
-      return [];
-    }
-    let lengthInSteps = 1;
-    while (tokens[index + lengthInSteps] === TIE) {
-      lengthInSteps += 1;
-    }
-    return [
-      {
-        ...parseBassNote(token, index),
-        durationTicks: lengthInSteps * TICKS_PER_STEP,
-      },
-    ];
-  });
 }

@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { BeatThumbnail } from '../../components/BeatThumbnail';
+import { BusyLine } from '../../components/BusyLine';
 import { Icon } from '../../components/Icon';
 import { LabeledRow, useLabelColumnWidth } from '../../components/LabeledRow';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { Touchable } from '../../components/Touchable';
 import type { BeatSummary } from '../../core/beatSummary';
-import type { Groove } from '../../core/grooves';
 import { SPACING, useColors } from '../../theme';
+import { spellAccidentals } from '../keys/keyNames';
 
 const ROW_HEIGHT = 56;
 const THUMBNAIL_SIZE = 48;
@@ -16,32 +17,36 @@ const THUMBNAIL_SIZE = 48;
 const THUMBNAIL_MARGIN = 22;
 
 interface GrooveRowProps {
-  groove: Groove;
+  name: string;
+  details: string[];
   summary: BeatSummary;
   isSelected: boolean;
   isPlaying: boolean;
+  isLoading: boolean;
   onPress(): void;
   /** Adds a Use button while the row is selected. */
   onUse?(): void;
 }
 
 export function GrooveRow({
-  groove: { name, bpm, swing },
+  name,
+  details,
   summary,
   isSelected,
   isPlaying,
+  isLoading,
   onPress,
   onUse,
 }: GrooveRowProps) {
   const colors = useColors();
   const left = useLabelColumnWidth() - THUMBNAIL_SIZE - THUMBNAIL_MARGIN;
-  const details = [`${bpm} BPM`, ...(swing > 0 ? [`swing ${swing}%`] : [])];
   return (
     <View style={styles.row}>
       <Touchable
         role="radio"
         aria-checked={isSelected}
-        aria-label={[name, ...details].join(', ')}
+        aria-busy={isLoading}
+        aria-label={[name, ...details.map(spellAccidentals)].join(', ')}
         accessibilityHint={isPlaying ? 'Stops playing' : 'Plays this groove'}
         onPress={onPress}
         style={[styles.row, isSelected && { backgroundColor: colors.surface }]}
@@ -60,6 +65,7 @@ export function GrooveRow({
               color={isSelected ? 'foreground' : 'textSecondary'}
             />
           </View>
+          {isLoading && <BusyLine />}
         </LabeledRow>
         <View style={[styles.thumbnail, { left }]}>
           <BeatThumbnail summary={summary} size={THUMBNAIL_SIZE} />

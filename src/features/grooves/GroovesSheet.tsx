@@ -8,33 +8,42 @@ import { Button } from '../../components/Button';
 import { ClosingRule } from '../../components/LabeledRow';
 import { SheetHeader } from '../../components/SheetHeader';
 import { useApplication } from '../../context/ApplicationContext';
-import { summarizeBeat } from '../../core/beatSummary';
-import { applyGroove, type Groove, STARTER_GROOVES } from '../../core/grooves';
+import type { SectionId } from '../../core/beat';
+import { formatScaleName } from '../../core/scales';
 import { useWindowLayout } from '../../theme';
+import { AudioFailureBanner } from '../editor/AudioFailureBanner';
+import { SheetCaption } from '../mixer/SheetCaption';
 import { GrooveRow } from './GrooveRow';
+import { type GrooveChoice, useGrooveChoices } from './useGrooveChoices';
 
-/** Plays each starter groove on the beat's own kit. Only Use edits the beat. */
-export function GroovesSheet() {
+/** Plays each starter groove as the beat would sound with it. Only Use edits the beat. */
+export function GroovesSheet(props: { sectionId?: SectionId }) {
   const { editor, engine } = useApplication();
   const navigation = useNavigation();
   // A phone in landscape has no fixed footer, so the selected row has the button.
   const { isCompact } = useWindowLayout();
-  const previewBeat = useStore(engine.store, state => state.previewBeat);
-  const [selectedGroove, setSelectedGroove] = useState<Groove>();
-  const [previews] = useState(() =>
-    STARTER_GROOVES.map(groove => {
-      const beat = applyGroove(editor.getBeat(), groove);
-      return { groove, beat, summary: summarizeBeat(beat) };
-    }),
-  );
+  const { choices, sectionId, isPro } = useGrooveChoices(props.sectionId);
+  const playingBeat = useStore(engine.store, state => state.previewBeat);
+  const isStarting = useStore(engine.transport.store, state => state.status === 'starting');
+  const [selectedId, setSelectedId] = useState<string>();
+  const selected = choices.find(({ groove }) => groove.id === selectedId);
 
   useEffect(() => engine.stopPreview, [engine]);
 
-  function applySelectedGroove() {
-    if (selectedGroove !== undefined) {
+  function togglePreview({ groove, previewBeat }: GrooveChoice) {
+    setSelectedId(groove.id);
+    if (previewBeat === playingBeat) {
       engine.stopPreview();
-      navigation.goBack();
-      editor.apply(beat => applyGroove(beat, selectedGroove));
+    } else {
+      engine.startPreview(previewBeat);
+    }
+  }
+
+  function applyChoice({ edit, previewBeat }: GrooveChoice) {
+    navigation.goBack();
+    if (editor.apply(edit)) {
+      editor.selectSection(previewBeat.sections[0].id);
+      engine.continuePreviewInEditor();
     }
   }
 
@@ -42,44 +51,44 @@ export function GroovesSheet() {
     <BottomSheet
       footer={
         !isCompact && (
-          <Button
-            label={
-              selectedGroove
-                ? `Use ${selectedGroove.name}`
-                : 'Tap a groove to hear it'
-            }
-            disabled={selectedGroove === undefined}
-            onPress={applySelectedGroove}
-          />
+          <>
+            <AudioFailureBanner />
+            <Button
+              label={selected ? `Use ${selected.groove.name}` : 'Tap a groove to hear it'}
+              disabled={selected === undefined}
+              onPress={() => selected && applyChoice(selected)}
+            />
+          </>
         )
       }
     >
       <SheetHeader
-        label="Sequencer"
-        title="Starter grooves"
-        detail="Drums and bass"
+        label={sectionId ? `Section ${sectionId}` : 'New beat'}
+        title={sectionId ? 'Replace with a groove' : 'Starter grooves'}
+        detail={sectionId ? 'Keeps your tempo' : 'A verse and a hook'}
       />
       <View role="radiogroup" aria-label="Starter grooves">
-        {previews.map(({ groove, beat, summary }) => (
-          <GrooveRow
-            key={groove.id}
-            groove={groove}
-            summary={summary}
-            isSelected={groove === selectedGroove}
-            isPlaying={beat === previewBeat}
-            onUse={isCompact ? applySelectedGroove : undefined}
-            onPress={() => {
-              setSelectedGroove(groove);
-              if (beat === previewBeat) {
-                engine.stopPreview();
-              } else {
-                engine.startPreview(beat);
-              }
-            }}
-          />
-        ))}
+        {choices.map(choice => {
+          const { groove, previewBeat, summary } = choice;
+          const isPlaying = previewBeat === playingBeat;
+          const scaleLock = previewBeat.scaleLock ?? groove.scaleLock;
+          return (
+            <GrooveRow
+              key={groove.id}
+              name={groove.name}
+              details={[`${previewBeat.bpm} BPM`, formatScaleName(scaleLock)]}
+              summary={summary}
+              isSelected={choice === selected}
+              isPlaying={isPlaying}
+              isLoading={isPlaying && isStarting}
+              onPress={() => togglePreview(choice)}
+              onUse={isCompact ? () => applyChoice(choice) : undefined}
+            />
+          );
+        })}
       </View>
       <ClosingRule />
+      {!isPro && <SheetCaption>With Pro, each groove also has its own kit, bass and chords.</SheetCaption>}
     </BottomSheet>
   );
 }

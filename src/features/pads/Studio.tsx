@@ -7,6 +7,7 @@ import { TempoButtons } from '../editor/TempoButtons';
 import { useAudioFailure } from '../editor/useAudioFailure';
 import { useHint } from '../editor/useHint';
 import { useIsLoadingSounds } from '../editor/useIsLoadingSounds';
+import { GroovesOffer, useIsGrooveOffered } from '../grooves/GroovesOffer';
 import { PadBar } from './PadBar';
 import { PadGrid } from './PadGrid';
 
@@ -31,6 +32,7 @@ function VelocityHint() {
 export function Studio() {
   const { isCompact } = useWindowLayout();
   const isLoading = useIsLoadingSounds();
+  const isGrooveOffered = useIsGrooveOffered();
   return (
     <View style={[styles.studio, isCompact && styles.compactStudio]}>
       <ScrollView
@@ -41,7 +43,7 @@ export function Studio() {
       >
         <RecordingBar isStacked />
         <PadBar />
-        <VelocityHint />
+        {isGrooveOffered ? <GroovesOffer style={styles.hint} /> : <VelocityHint />}
         {isCompact && (
           <View style={styles.tempoButtons}>
             <TempoButtons />

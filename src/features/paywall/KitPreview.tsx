@@ -12,7 +12,7 @@ import { KITS } from '../../sounds/catalog';
 import { SPACING } from '../../theme';
 import { PREVIEW_BEATS } from './previewBeats';
 
-const PREVIEW_LOOP_COUNT = 2;
+const PREVIEW_LOOP_COUNT = 1;
 const ICON_SIZE = 12;
 
 /** A kit's thumbnail. Tapping it plays a short groove in that kit, or stops it. */

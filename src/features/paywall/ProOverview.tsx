@@ -10,7 +10,7 @@ import { usePaywallMetrics } from './usePaywallMetrics';
 
 const BENEFITS = [
   { label: 'Kits', text: 'Electro 808, Lo-Fi and Trap' },
-  { label: 'Keys', text: 'Synth and E-Piano' },
+  { label: 'Keys', text: 'Synths, pianos, 808 bass' },
   { label: 'Beats', text: 'As many as you like' },
   { label: 'Export', text: 'WAV, stems, MIDI' },
 ];

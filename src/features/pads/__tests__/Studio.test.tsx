@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createTestBeat } from '../../../../dev/testing/testBeats';
 import { openNewBeat, pressButton } from '../../../app/__tests__/renderApp';
 
 // The Library's list and the navigator start timers that would fire outside act().
@@ -23,9 +24,12 @@ it('opens the Paywall for a locked kit and keeps the current one', async () => {
 
 it('shows the velocity hint until it is dismissed once', async () => {
   const app = await openNewBeat();
+  // An empty beat offers the grooves in its place.
+  const loadBeat = () => app.editor.load(createTestBeat([{ voice: 'kick' }]));
+  act(loadBeat);
   pressButton('Got it');
-  pressButton('Back');
-  pressButton('New Beat');
+  act(() => app.library.startNewBeat());
+  act(loadBeat);
   await act(app.waitUntilIdle);
   expect(screen.getByTestId('pad-kick')).toBeOnTheScreen();
   expect(screen.queryByText(/Tap high on a pad/)).not.toBeOnTheScreen();
