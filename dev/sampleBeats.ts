@@ -62,8 +62,14 @@ function createSampleBeat(
   });
 }
 
-function createSampleSong(ageHours: number, groove: Groove, fields: Partial<Beat>): Beat {
-  return makeSong(applyGroove(createSampleBeat(ageHours, { ...fields, steps: [] }), groove));
+function createSampleSong(
+  ageHours: number,
+  groove: Groove,
+  fields: Partial<Beat>,
+): Beat {
+  return makeSong(
+    applyGroove(createSampleBeat(ageHours, { ...fields, steps: [] }), groove),
+  );
 }
 
 /** Three beats that use only free sounds, newest first: exactly the free limit. */
@@ -89,19 +95,21 @@ export const FREE_SAMPLE_BEATS: Beat[] = [
       ]),
     ],
   }),
-  makeSong(createSampleBeat(20, {
-    id: 'kitchen-disco',
-    name: 'Kitchen Disco',
-    bpm: 122,
-    steps: [
-      createDrumSteps({
-        kick: 'x...x...x...x...',
-        snare: '....x.......x...',
-        hatOpen: '..x...x...x...x.',
-        hatPedal: 'x...x...x...x...',
-      }),
-    ],
-  })),
+  makeSong(
+    createSampleBeat(20, {
+      id: 'kitchen-disco',
+      name: 'Kitchen Disco',
+      bpm: 122,
+      steps: [
+        createDrumSteps({
+          kick: 'x...x...x...x...',
+          snare: '....x.......x...',
+          hatOpen: '..x...x...x...x.',
+          hatPedal: 'x...x...x...x...',
+        }),
+      ],
+    }),
+  ),
   createSampleBeat(90, {
     id: 'stairwell',
     name: 'Stairwell',
@@ -148,7 +156,11 @@ export const LAPSED_PRO_BEAT: Beat = createSampleBeat(60, {
 export const PRO_SAMPLE_BEATS: Beat[] = [
   ...FREE_SAMPLE_BEATS,
   LAPSED_PRO_BEAT,
-  createSampleSong(190, LOFI, { id: 'sunday-tape', name: 'Sunday Tape', humanize: true }),
+  createSampleSong(190, LOFI, {
+    id: 'sunday-tape',
+    name: 'Sunday Tape',
+    humanize: true,
+  }),
   createSampleSong(520, SYNTHWAVE, { id: 'low-orbit', name: 'Low Orbit' }),
 ];
 

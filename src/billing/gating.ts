@@ -112,7 +112,10 @@ function isProSoundSelected(change: GatedChange, kind: TrackKind): boolean {
 }
 
 /** A track without notes holds no work, so it can be removed or replaced by a free one, and that can be undone. */
-function isEmptyTrackReplaced({ before, after, origin }: GatedChange, kind: TrackKind) {
+function isEmptyTrackReplaced(
+  { before, after, origin }: GatedChange,
+  kind: TrackKind,
+) {
   const isFree = (beat: Beat) =>
     findTrack(beat, kind) === undefined || !isTrackLocked(beat, kind, false);
   return (

@@ -2,7 +2,13 @@ import type { Beat, Section, SectionId, Track } from '../beat';
 import { replaceNotes } from '../noteEdits';
 import type { PitchedNote } from '../notes';
 import type { ScaleLock } from '../scales';
-import { DRUM_VOICE_IDS, type DrumVoiceId, INSTRUMENT_IDS, type KitId, type TrackKind } from '../soundIds';
+import {
+  DRUM_VOICE_IDS,
+  type DrumVoiceId,
+  INSTRUMENT_IDS,
+  type KitId,
+  type TrackKind,
+} from '../soundIds';
 import { parseChords, parseDrumRow, parseLine } from './notation';
 
 const BAR_COUNT = 4;
@@ -20,11 +26,16 @@ export interface GrooveSection {
 }
 
 export type GrooveMix = Partial<
-  Pick<Track, 'volume' | 'presetId' | 'pan' | 'tone' | 'reverb' | 'echo' | 'duck'>
+  Pick<
+    Track,
+    'volume' | 'presetId' | 'pan' | 'tone' | 'reverb' | 'echo' | 'duck'
+  >
 >;
 
-export interface Groove
-  extends Pick<Beat, 'bpm' | 'swing' | 'reverbSize' | 'echoTicks' | 'vinyl'> {
+export interface Groove extends Pick<
+  Beat,
+  'bpm' | 'swing' | 'reverbSize' | 'echoTicks' | 'vinyl'
+> {
   id: string;
   name: string;
   kitId: KitId;
@@ -39,10 +50,15 @@ function parsePart(part: PitchedPart | undefined): PitchedNote[] {
   if (part === undefined) {
     return [];
   }
-  return 'voicings' in part ? parseChords(part.voicings, part.rhythm) : parseLine(part);
+  return 'voicings' in part
+    ? parseChords(part.voicings, part.rhythm)
+    : parseLine(part);
 }
 
-export function createGrooveSection(id: SectionId, source: GrooveSection): Section {
+export function createGrooveSection(
+  id: SectionId,
+  source: GrooveSection,
+): Section {
   const drumNotes = DRUM_VOICE_IDS.flatMap(voice => {
     const row = source.drums[voice];
     return row === undefined ? [] : parseDrumRow(voice, row, BAR_COUNT);

@@ -38,7 +38,15 @@ function applyMix(beat: Beat, kind: TrackKind, groove: Groove): Beat {
  */
 export function applyGroove(beat: Beat, groove: Groove): Beat {
   const { bpm, swing, kitId, scaleLock, reverbSize, echoTicks, vinyl } = groove;
-  let result = updateBeat(beat, { bpm, swing, kitId, scaleLock, reverbSize, echoTicks, vinyl });
+  let result = updateBeat(beat, {
+    bpm,
+    swing,
+    kitId,
+    scaleLock,
+    reverbSize,
+    echoTicks,
+    vinyl,
+  });
   for (const kind of TRACK_KINDS) {
     result =
       kind === 'drums' || groove.mixes[kind] !== undefined
@@ -46,7 +54,8 @@ export function applyGroove(beat: Beat, groove: Groove): Beat {
         : removeTrack(result, kind);
   }
   const firstId = beat.sections[0].id;
-  const secondId = beat.sections[1]?.id ?? SECTION_IDS.find(id => id !== firstId)!;
+  const secondId =
+    beat.sections[1]?.id ?? SECTION_IDS.find(id => id !== firstId)!;
   // Sections are in alphabetical order, and the verse comes first.
   return [firstId, secondId]
     .sort()
@@ -55,20 +64,31 @@ export function applyGroove(beat: Beat, groove: Groove): Beat {
 }
 
 function getMajorRoot(scaleLock: ScaleLock): number {
-  return scaleLock.root + (getMode(scaleLock) === 'minor' ? RELATIVE_MAJOR_SEMITONES : 0);
+  return (
+    scaleLock.root +
+    (getMode(scaleLock) === 'minor' ? RELATIVE_MAJOR_SEMITONES : 0)
+  );
 }
 
 /** Moves the notes to the key signature of `to`. */
-function transposeSection(section: Section, from: ScaleLock, to: ScaleLock): Section {
+function transposeSection(
+  section: Section,
+  from: ScaleLock,
+  to: ScaleLock,
+): Section {
   const interval = getMajorRoot(to) - getMajorRoot(from);
   const shift =
-    wrap(interval + MAX_SHIFT_DOWN_SEMITONES, SEMITONES_PER_OCTAVE) - MAX_SHIFT_DOWN_SEMITONES;
+    wrap(interval + MAX_SHIFT_DOWN_SEMITONES, SEMITONES_PER_OCTAVE) -
+    MAX_SHIFT_DOWN_SEMITONES;
   return INSTRUMENT_IDS.reduce(
     (result, kind) =>
       replaceNotes(
         result,
         kind,
-        getNotes(section, kind).map(note => ({ ...note, midiNote: note.midiNote + shift })),
+        getNotes(section, kind).map(note => ({
+          ...note,
+          midiNote: note.midiNote + shift,
+        })),
       ),
     section,
   );
@@ -78,14 +98,19 @@ function transposeSection(section: Section, from: ScaleLock, to: ScaleLock): Sec
  * Replaces one section with the groove's verse, in the beat's key if it has one.
  * The tempo and the existing tracks stay; a new track gets the groove's sound.
  */
-export function replaceSectionWithGroove(beat: Beat, sectionId: SectionId, groove: Groove): Beat {
+export function replaceSectionWithGroove(
+  beat: Beat,
+  sectionId: SectionId,
+  groove: Groove,
+): Beat {
   const section = transposeSection(
     createGrooveSection(sectionId, groove.sections[0]),
     groove.scaleLock,
     beat.scaleLock ?? groove.scaleLock,
   );
   const newKinds = TRACK_KINDS.filter(
-    kind => section.notes[kind] !== undefined && findTrack(beat, kind) === undefined,
+    kind =>
+      section.notes[kind] !== undefined && findTrack(beat, kind) === undefined,
   );
   return newKinds.reduce(
     (result, kind) => applyMix(result, kind, groove),

@@ -33,7 +33,10 @@ const ROW_SYMBOLS: Record<string, Dynamics> = {
 function parseRow(row: string, barCount: number) {
   const symbols = row.replace(/[ |]/g, '');
   const stepCount = barCount * STEPS_PER_BAR;
-  if (symbols.length % STEPS_PER_BAR !== 0 || stepCount % symbols.length !== 0) {
+  if (
+    symbols.length % STEPS_PER_BAR !== 0 ||
+    stepCount % symbols.length !== 0
+  ) {
     throw new Error(`Row "${row}" does not divide ${barCount} bars`);
   }
   const steps = [...symbols.repeat(stepCount / symbols.length)];
@@ -49,7 +52,13 @@ function parseRow(row: string, barCount: number) {
     while (steps[index + length] === TIE) {
       length += 1;
     }
-    return [{ tick: index * TICKS_PER_STEP, durationTicks: length * TICKS_PER_STEP, ...dynamics }];
+    return [
+      {
+        tick: index * TICKS_PER_STEP,
+        durationTicks: length * TICKS_PER_STEP,
+        ...dynamics,
+      },
+    ];
   });
 }
 
@@ -64,15 +73,25 @@ function parseNoteNames(names: string): number[] {
   });
 }
 
-export function parseDrumRow(voice: DrumVoiceId, row: string, barCount: number): DrumNote[] {
+export function parseDrumRow(
+  voice: DrumVoiceId,
+  row: string,
+  barCount: number,
+): DrumNote[] {
   return parseRow(row, barCount).map(hit => ({ ...hit, voice }));
 }
 
 /** Plays one of `voicings`, such as `C4+E4+G4`, in each bar, on the hits of the row `rhythm`. */
-export function parseChords(voicings: readonly string[], rhythm: string): PitchedNote[] {
+export function parseChords(
+  voicings: readonly string[],
+  rhythm: string,
+): PitchedNote[] {
   const chords = voicings.map(parseNoteNames);
   return parseRow(rhythm, chords.length).flatMap(hit =>
-    chords[Math.floor(hit.tick / TICKS_PER_BAR)]!.map(midiNote => ({ ...hit, midiNote })),
+    chords[Math.floor(hit.tick / TICKS_PER_BAR)]!.map(midiNote => ({
+      ...hit,
+      midiNote,
+    })),
   );
 }
 
@@ -88,10 +107,14 @@ function parseBar(bar: string, barIndex: number): PitchedNote[] {
       ...(ghostMark ? GHOST : NORMAL),
     };
     stepCount += Number(length);
-    return names === REST ? [] : parseNoteNames(names).map(midiNote => ({ ...fields, midiNote }));
+    return names === REST
+      ? []
+      : parseNoteNames(names).map(midiNote => ({ ...fields, midiNote }));
   });
   if (stepCount !== STEPS_PER_BAR) {
-    throw new Error(`Bar "${bar}" has ${stepCount} steps instead of ${STEPS_PER_BAR}`);
+    throw new Error(
+      `Bar "${bar}" has ${stepCount} steps instead of ${STEPS_PER_BAR}`,
+    );
   }
   return notes;
 }

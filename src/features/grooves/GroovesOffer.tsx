@@ -20,7 +20,10 @@ export function GroovesOffer({ style }: { style?: StyleProp<ViewStyle> }) {
     <Banner
       variant="subtle"
       message="Play the pads, or start from a groove."
-      action={{ label: 'Grooves', onPress: () => navigation.navigate('Grooves') }}
+      action={{
+        label: 'Grooves',
+        onPress: () => navigation.navigate('Grooves'),
+      }}
       isAnnounced={false}
       style={style}
     />

@@ -24,7 +24,10 @@ export function GroovesSheet(props: { sectionId?: SectionId }) {
   const { isCompact } = useWindowLayout();
   const { choices, sectionId, isPro } = useGrooveChoices(props.sectionId);
   const playingBeat = useStore(engine.store, state => state.previewBeat);
-  const isStarting = useStore(engine.transport.store, state => state.status === 'starting');
+  const isStarting = useStore(
+    engine.transport.store,
+    state => state.status === 'starting',
+  );
   const [selectedId, setSelectedId] = useState<string>();
   const selected = choices.find(({ groove }) => groove.id === selectedId);
 
@@ -54,7 +57,11 @@ export function GroovesSheet(props: { sectionId?: SectionId }) {
           <>
             <AudioFailureBanner />
             <Button
-              label={selected ? `Use ${selected.groove.name}` : 'Tap a groove to hear it'}
+              label={
+                selected
+                  ? `Use ${selected.groove.name}`
+                  : 'Tap a groove to hear it'
+              }
               disabled={selected === undefined}
               onPress={() => selected && applyChoice(selected)}
             />
@@ -88,7 +95,11 @@ export function GroovesSheet(props: { sectionId?: SectionId }) {
         })}
       </View>
       <ClosingRule />
-      {!isPro && <SheetCaption>With Pro, each groove also has its own kit, bass and chords.</SheetCaption>}
+      {!isPro && (
+        <SheetCaption>
+          With Pro, each groove also has its own kit, bass and chords.
+        </SheetCaption>
+      )}
     </BottomSheet>
   );
 }

@@ -1,7 +1,12 @@
 import { useMemo, useState } from 'react';
 
 import { useApplication } from '../../context/ApplicationContext';
-import { type Beat, findSection, hasNotes, type SectionId } from '../../core/beat';
+import {
+  type Beat,
+  findSection,
+  hasNotes,
+  type SectionId,
+} from '../../core/beat';
 import { type BeatSummary, summarizeSection } from '../../core/beatSummary';
 import {
   applyGroove,
@@ -20,13 +25,18 @@ export interface GrooveChoice {
   summary: BeatSummary;
 }
 
-function createChoice(beat: Beat, groove: Groove, sectionId?: SectionId): GrooveChoice {
+function createChoice(
+  beat: Beat,
+  groove: Groove,
+  sectionId?: SectionId,
+): GrooveChoice {
   const edit = (current: Beat) =>
     sectionId === undefined
       ? applyGroove(current, groove)
       : replaceSectionWithGroove(current, sectionId, groove);
   const edited = edit(beat);
-  const section = (sectionId && findSection(edited, sectionId)) ?? edited.sections[0];
+  const section =
+    (sectionId && findSection(edited, sectionId)) ?? edited.sections[0];
   return {
     groove,
     edit,
@@ -44,11 +54,17 @@ export function useGrooveChoices(requestedSectionId?: SectionId) {
   const isPro = useIsPro();
   // The choices stay as they are while the sheet closes over the edited beat.
   const [beat] = useState(editor.getBeat);
-  const sectionId = hasNotes(beat) ? (requestedSectionId ?? editor.getSection().id) : undefined;
+  const sectionId = hasNotes(beat)
+    ? (requestedSectionId ?? editor.getSection().id)
+    : undefined;
   const choices = useMemo(
     () =>
       STARTER_GROOVES.map(groove =>
-        createChoice(beat, isPro ? groove : limitToFreeSounds(groove), sectionId),
+        createChoice(
+          beat,
+          isPro ? groove : limitToFreeSounds(groove),
+          sectionId,
+        ),
       ),
     [beat, isPro, sectionId],
   );

@@ -43,7 +43,11 @@ export function Studio() {
       >
         <RecordingBar isStacked />
         <PadBar />
-        {isGrooveOffered ? <GroovesOffer style={styles.hint} /> : <VelocityHint />}
+        {isGrooveOffered ? (
+          <GroovesOffer style={styles.hint} />
+        ) : (
+          <VelocityHint />
+        )}
         {isCompact && (
           <View style={styles.tempoButtons}>
             <TempoButtons />

@@ -9,8 +9,16 @@ function createPreviewBeat(grooveId: string): Beat {
   if (groove === undefined) {
     throw new Error(`No starter groove has the id "${grooveId}".`);
   }
-  const emptyBeat = createBeat({ id: grooveId, name: groove.name, createdAt: '' });
-  return setSectionBars(deleteSection(applyGroove(emptyBeat, groove), 'A'), 'B', 2);
+  const emptyBeat = createBeat({
+    id: grooveId,
+    name: groove.name,
+    createdAt: '',
+  });
+  return setSectionBars(
+    deleteSection(applyGroove(emptyBeat, groove), 'A'),
+    'B',
+    2,
+  );
 }
 
 export const PREVIEW_BEATS: Record<KitId, Beat> = {

@@ -1,4 +1,8 @@
-import { addTestSection, createTestBeat, listTestSteps } from '../../../../dev/testing/testBeats';
+import {
+  addTestSection,
+  createTestBeat,
+  listTestSteps,
+} from '../../../../dev/testing/testBeats';
 import { type Beat, countNotes, getNotes } from '../../beat';
 import { parseBeat } from '../../parseBeat';
 import { isNoteInScale } from '../../scales';
@@ -29,7 +33,11 @@ const GROOVE: Groove = {
     synth: { presetId: 'bell' },
   },
   sections: [
-    { drums: { kick: 'x... .... .... ....' }, bass: ['C2:16', ...RESTS], synth: ['G4:16', ...RESTS] },
+    {
+      drums: { kick: 'x... .... .... ....' },
+      bass: ['C2:16', ...RESTS],
+      synth: ['G4:16', ...RESTS],
+    },
     { drums: { clap: 'x... .... .... ....' }, bass: ['Eb2:16', ...RESTS] },
   ],
 };
@@ -39,7 +47,9 @@ const listVoices = (beat: Beat, kind, sectionId) =>
 
 function listPitches(beat: Beat): number[] {
   return beat.sections.flatMap(section =>
-    INSTRUMENT_IDS.flatMap(kind => getNotes(section, kind).map(note => note.midiNote)),
+    INSTRUMENT_IDS.flatMap(kind =>
+      getNotes(section, kind).map(note => note.midiNote),
+    ),
   );
 }
 
@@ -51,23 +61,41 @@ describe('applyGroove', () => {
       kitId: 'trap',
       scaleLock: { root: 0, scale: 'minor' },
       reverbSize: 'hall',
-      tracks: [{ reverb: 10 }, { presetId: '808', duck: 20 }, { presetId: 'bell' }],
+      tracks: [
+        { reverb: 10 },
+        { presetId: '808', duck: 20 },
+        { presetId: 'bell' },
+      ],
     });
   });
 
   it('writes two sections of four bars', () => {
     const beat = applyGroove(EMPTY_BEAT, GROOVE);
-    expect(beat.sections).toMatchObject([{ id: 'A', bars: 4 }, { id: 'B', bars: 4 }]);
-    expect([listVoices(beat, 'bass', 'A'), listVoices(beat, 'bass', 'B')]).toEqual([['36'], ['39']]);
+    expect(beat.sections).toMatchObject([
+      { id: 'A', bars: 4 },
+      { id: 'B', bars: 4 },
+    ]);
+    expect([
+      listVoices(beat, 'bass', 'A'),
+      listVoices(beat, 'bass', 'B'),
+    ]).toEqual([['36'], ['39']]);
   });
 
   it('puts the verse first when section A was deleted', () => {
-    const beat = applyGroove({ ...EMPTY_BEAT, sections: [{ id: 'C', bars: 1, notes: {} }] }, GROOVE);
-    expect([listVoices(beat, 'bass', 'A'), listVoices(beat, 'bass', 'C')]).toEqual([['36'], ['39']]);
+    const beat = applyGroove(
+      { ...EMPTY_BEAT, sections: [{ id: 'C', bars: 1, notes: {} }] },
+      GROOVE,
+    );
+    expect([
+      listVoices(beat, 'bass', 'A'),
+      listVoices(beat, 'bass', 'C'),
+    ]).toEqual([['36'], ['39']]);
   });
 
   it("keeps the identity and the pads' mixes", () => {
-    expect(applyGroove(updateVoiceMix(EMPTY_BEAT, 'kick', { pan: 20 }), GROOVE)).toMatchObject({
+    expect(
+      applyGroove(updateVoiceMix(EMPTY_BEAT, 'kick', { pan: 20 }), GROOVE),
+    ).toMatchObject({
       id: 'test-beat',
       name: 'Test beat',
       tracks: [{ voiceMixes: { kick: { pan: 20 } } }, {}, {}],
@@ -84,8 +112,14 @@ it('keeps the drums, the bass line and the effects on free sounds', () => {
   const proBeat = applyGroove(EMPTY_BEAT, GROOVE);
   const beat = applyGroove(EMPTY_BEAT, limitToFreeSounds(GROOVE));
   expect(beat.kitId).toBe('core');
-  expect(beat.tracks).toEqual([proBeat.tracks[0], { ...proBeat.tracks[1], presetId: undefined }]);
-  expect(beat.sections[0].notes).toEqual({ ...proBeat.sections[0].notes, synth: undefined });
+  expect(beat.tracks).toEqual([
+    proBeat.tracks[0],
+    { ...proBeat.tracks[1], presetId: undefined },
+  ]);
+  expect(beat.sections[0].notes).toEqual({
+    ...proBeat.sections[0].notes,
+    synth: undefined,
+  });
 });
 
 describe('replaceSectionWithGroove', () => {
@@ -98,8 +132,17 @@ describe('replaceSectionWithGroove', () => {
   it('replaces every note of that section and no other', () => {
     const beat = replaceSectionWithGroove(BEAT, 'B', GROOVE);
     expect(beat.sections[0]).toBe(BEAT.sections[0]);
-    expect(Object.keys(beat.sections[1]!.notes)).toEqual(['drums', 'bass', 'synth']);
-    expect(listVoices(beat, 'drums', 'B')).toEqual(['kick', 'kick', 'kick', 'kick']);
+    expect(Object.keys(beat.sections[1]!.notes)).toEqual([
+      'drums',
+      'bass',
+      'synth',
+    ]);
+    expect(listVoices(beat, 'drums', 'B')).toEqual([
+      'kick',
+      'kick',
+      'kick',
+      'kick',
+    ]);
   });
 
   it("keeps the beat's tempo and sounds, and gives a new track the groove's", () => {
@@ -113,10 +156,17 @@ describe('replaceSectionWithGroove', () => {
   it.each([
     ['D minor', { root: 2, scale: 'minor' }, '38'],
     ['C major', { root: 0, scale: 'major' }, '33'],
-  ] as const)('moves C minor into a beat in %s', (_, scaleLock, expectedVoice) => {
-    const beat = replaceSectionWithGroove({ ...BEAT, scaleLock }, 'B', GROOVE);
-    expect(listVoices(beat, 'bass', 'B')).toEqual([expectedVoice]);
-  });
+  ] as const)(
+    'moves C minor into a beat in %s',
+    (_, scaleLock, expectedVoice) => {
+      const beat = replaceSectionWithGroove(
+        { ...BEAT, scaleLock },
+        'B',
+        GROOVE,
+      );
+      expect(listVoices(beat, 'bass', 'B')).toEqual([expectedVoice]);
+    },
+  );
 });
 
 it('offers twelve styles', () => {
@@ -133,13 +183,23 @@ describe.each(STARTER_GROOVES)('$name', groove => {
   it('gives a valid section in every key', () => {
     for (let root = 0; root < 12; root += 1) {
       const scaleLock = { root, scale: 'minor' } as const;
-      const pitches = listPitches(replaceSectionWithGroove({ ...EMPTY_BEAT, scaleLock }, 'A', groove));
-      expect(pitches.filter(pitch => pitch < 24 || pitch > 96 || !isNoteInScale(pitch, scaleLock))).toEqual([]);
+      const pitches = listPitches(
+        replaceSectionWithGroove({ ...EMPTY_BEAT, scaleLock }, 'A', groove),
+      );
+      expect(
+        pitches.filter(
+          pitch => pitch < 24 || pitch > 96 || !isNoteInScale(pitch, scaleLock),
+        ),
+      ).toEqual([]);
     }
   });
 
   it('stays in its scale', () => {
-    expect(listPitches(beat).filter(pitch => !isNoteInScale(pitch, groove.scaleLock))).toEqual([]);
+    expect(
+      listPitches(beat).filter(
+        pitch => !isNoteInScale(pitch, groove.scaleLock),
+      ),
+    ).toEqual([]);
   });
 
   it('has a hook with more notes than its verse', () => {
@@ -148,6 +208,8 @@ describe.each(STARTER_GROOVES)('$name', groove => {
   });
 
   it('has a mix for every track', () => {
-    expect(beat.tracks.map(track => track.kind)).toEqual(Object.keys(groove.mixes));
+    expect(beat.tracks.map(track => track.kind)).toEqual(
+      Object.keys(groove.mixes),
+    );
   });
 });

@@ -4,7 +4,9 @@ const EMPTY_HALF_BAR = '.... ....';
 
 describe('parseDrumRow', () => {
   it('reads accents, ghost notes and rolls, and skips separators', () => {
-    expect(parseDrumRow('snare', `X.xo | g..3 ${EMPTY_HALF_BAR}`, 1)).toMatchObject([
+    expect(
+      parseDrumRow('snare', `X.xo | g..3 ${EMPTY_HALF_BAR}`, 1),
+    ).toMatchObject([
       { tick: 0, voice: 'snare', velocity: 118 },
       { tick: 480, voice: 'snare', velocity: 100 },
       { tick: 720, voice: 'snare', velocity: 68 },
@@ -19,16 +21,22 @@ describe('parseDrumRow', () => {
   });
 
   it('names an invalid symbol', () => {
-    expect(() => parseDrumRow('kick', `x.?. .... ${EMPTY_HALF_BAR}`, 1)).toThrow('Invalid symbol "?"');
+    expect(() =>
+      parseDrumRow('kick', `x.?. .... ${EMPTY_HALF_BAR}`, 1),
+    ).toThrow('Invalid symbol "?"');
   });
 
   it('refuses a row with an incomplete bar', () => {
-    expect(() => parseDrumRow('kick', 'x...', 4)).toThrow('Row "x..." does not divide 4 bars');
+    expect(() => parseDrumRow('kick', 'x...', 4)).toThrow(
+      'Row "x..." does not divide 4 bars',
+    );
   });
 });
 
 it("plays each bar's chord on the rhythm, and holds it over ties", () => {
-  expect(parseChords(['C4+G4', 'D4'], `..x- -... ${EMPTY_HALF_BAR}`)).toMatchObject([
+  expect(
+    parseChords(['C4+G4', 'D4'], `..x- -... ${EMPTY_HALF_BAR}`),
+  ).toMatchObject([
     { tick: 480, midiNote: 60, durationTicks: 720 },
     { tick: 480, midiNote: 67, durationTicks: 720 },
     { tick: 4320, midiNote: 62, durationTicks: 720 },
@@ -51,6 +59,8 @@ describe('parseLine', () => {
   });
 
   it('refuses a bar that is not 16 steps long', () => {
-    expect(() => parseLine(['C2:15'])).toThrow('Bar "C2:15" has 15 steps instead of 16');
+    expect(() => parseLine(['C2:15'])).toThrow(
+      'Bar "C2:15" has 15 steps instead of 16',
+    );
   });
 });

@@ -1,8 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { measurePeak } from '../../../../dev/testing/signal';
-import { addTestSection, createTestBeat } from '../../../../dev/testing/testBeats';
-import { openEditorTab, pressButton, pressControl } from '../../../app/__tests__/renderApp';
+import {
+  addTestSection,
+  createTestBeat,
+} from '../../../../dev/testing/testBeats';
+import {
+  openEditorTab,
+  pressButton,
+  pressControl,
+} from '../../../app/__tests__/renderApp';
 import { hasNotes } from '../../../core/beat';
 import { addTrack } from '../../../core/trackEdits';
 
@@ -27,18 +34,24 @@ async function closeSheet(app, buttonName: string) {
 const getStatus = app => app.engine.transport.store.getState().status;
 
 const listDirectories = app =>
-  [...new Set(app.listVoices().map(voice => voice.sampleFile.split('/')[0]))].sort();
+  [
+    ...new Set(app.listVoices().map(voice => voice.sampleFile.split('/')[0])),
+  ].sort();
 
 describe('starter grooves', () => {
   it('are twelve, and none is chosen at first', async () => {
     await openEditorTab('Sequencer');
     pressButton('Starter grooves');
     expect(screen.getAllByRole('radio', { name: /BPM/ })).toHaveLength(12);
-    expect(screen.getByRole('button', { name: 'Tap a groove to hear it' })).toBeDisabled();
+    expect(
+      screen.getByRole('button', { name: 'Tap a groove to hear it' }),
+    ).toBeDisabled();
   });
 
   it('are offered only while the beat has no notes', async () => {
-    await openEditorTab('Sequencer', { beat: createTestBeat([{ voice: 'kick' }]) });
+    await openEditorTab('Sequencer', {
+      beat: createTestBeat([{ voice: 'kick' }]),
+    });
     expect(screen.queryByRole('button', { name: /grooves/i })).toBeNull();
   });
 
@@ -88,11 +101,18 @@ describe('starter grooves', () => {
 
   it.each([
     ['a free user', createTestBeat()],
-    ['a lapsed user with locked, empty tracks', addTrack(createTestBeat([], { kitId: 'trap' }), 'synth')],
+    [
+      'a lapsed user with locked, empty tracks',
+      addTrack(createTestBeat([], { kitId: 'trap' }), 'synth'),
+    ],
   ])('become the beat of %s, as one undo entry', async (_, beat) => {
     const app = await previewHouse({ beat, isPro: false });
     await closeSheet(app, 'Use House');
-    expect(app.editor.getBeat()).toMatchObject({ bpm: 124, kitId: 'core', sections: [{ bars: 4 }, { bars: 4 }] });
+    expect(app.editor.getBeat()).toMatchObject({
+      bpm: 124,
+      kitId: 'core',
+      sections: [{ bars: 4 }, { bars: 4 }],
+    });
     pressButton('Undo');
     await act(app.waitUntilIdle);
     expect(app.editor.getBeat()).toEqual(beat);
@@ -100,7 +120,9 @@ describe('starter grooves', () => {
 });
 
 it('replaces only the section whose sheet was opened, at the tempo of the beat', async () => {
-  const beat = addTestSection(createTestBeat([{ voice: 'kick' }]), 'B', [{ voice: 'snare' }]);
+  const beat = addTestSection(createTestBeat([{ voice: 'kick' }]), 'B', [
+    { voice: 'snare' },
+  ]);
   const app = await openEditorTab('Sequencer', { beat });
   act(() => app.editor.selectSection('B'));
   fireEvent.press(screen.getByTestId('section-B'));
@@ -108,6 +130,12 @@ it('replaces only the section whose sheet was opened, at the tempo of the beat',
   pressControl('radio', /^House, 120 BPM/);
   await act(app.waitUntilIdle);
   await closeSheet(app, 'Use House');
-  expect(app.editor.getBeat()).toMatchObject({ bpm: 120, sections: [beat.sections[0], { id: 'B', bars: 4 }] });
-  expect(app.engine.transport.store.getState()).toMatchObject({ status: 'playing', sectionId: 'B' });
+  expect(app.editor.getBeat()).toMatchObject({
+    bpm: 120,
+    sections: [beat.sections[0], { id: 'B', bars: 4 }],
+  });
+  expect(app.engine.transport.store.getState()).toMatchObject({
+    status: 'playing',
+    sectionId: 'B',
+  });
 });

@@ -1,7 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createTestBeat } from '../../../../dev/testing/testBeats';
-import { openEditorTab, pressButton, pressControl } from '../../../app/__tests__/renderApp';
+import {
+  openEditorTab,
+  pressButton,
+  pressControl,
+} from '../../../app/__tests__/renderApp';
 import { getPresetId } from '../../../core/beat';
 
 jest.useFakeTimers();
