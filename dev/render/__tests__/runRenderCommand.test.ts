@@ -64,10 +64,15 @@ describe('the render command', () => {
   );
 
   it('reads a beat in format 1', async () => {
-    const { sections: _, ...fields } = BEAT;
     const steps = [{ index: 31, voice: 'kick', velocity: 100, ghost: false }];
     const tracks = [{ ...BEAT.tracks[0], steps }];
-    writeInput({ ...fields, schemaVersion: 1, bars: 2, tracks });
+    writeInput({
+      ...BEAT,
+      sections: undefined,
+      schemaVersion: 1,
+      bars: 2,
+      tracks,
+    });
     await render('out.wav');
     expect(readOutput('out.wav')).toHaveLength(705644);
   });

@@ -1,3 +1,4 @@
+import { findMidiNote } from '../../../dev/testing/signal';
 import {
   addTestSection,
   addTestSong,
@@ -104,6 +105,18 @@ describe('a song', () => {
     );
     expect(errors).toHaveLength(512);
     expect(getPeak(errors)).toBeLessThanOrEqual(1);
+  });
+
+  it('glides from the last note of one part into the first of the next', async () => {
+    const beat = addTestSection(
+      createTestBeat([{ index: 8, voice: '36', lengthInSteps: 8 }]),
+      'B',
+      [{ voice: '43', lengthInSteps: 8, glide: true }],
+    );
+    const { left } = await exportWav(addTestSong(beat, 'AAB'), { source });
+    const samples = Float32Array.from(left);
+    expect(findMidiNote(samples, 3.5, 3.9, 34, 45)).toBe(36);
+    expect(findMidiNote(samples, 4.3, 4.7, 34, 45)).toBe(43);
   });
 
   it('renders a repeated section once', async () => {

@@ -129,7 +129,7 @@ export function changeTrack(
   return { ...beat, tracks };
 }
 
-/** A song of every sound and effect, whose parts ring into each other. */
+/** A song with every track and effect, whose parts ring into each other. */
 export function createEffectsSong(fields: Partial<Beat> = {}): Beat {
   const verse = createTestBeat(
     [
@@ -138,7 +138,7 @@ export function createEffectsSong(fields: Partial<Beat> = {}): Beat {
       { index: 12, voice: 'snare' },
       { index: 14, voice: 'hatOpen' },
       { index: 0, voice: '36', lengthInSteps: 4 },
-      { index: 4, voice: '43', lengthInSteps: 4, glide: true },
+      { index: 4, voice: '43', lengthInSteps: 4 },
       { index: 12, voice: '64', trackKind: 'epiano', lengthInSteps: 12 },
     ],
     { bpm: 150, swing: 20, masterVolume: 60, vinyl: 50, ...fields },
