@@ -36,7 +36,7 @@ export interface AudioNode {
 export interface AudioBufferSourceNode extends AudioNode {
   start(time?: number, offsetSeconds?: number): void;
   stop(time?: number): void;
-  /** On the phone, assigning it resets `loopEnd`. */
+  /** On the phone, assigning it resets `loopEnd` and shares the samples: do not write them afterwards. */
   buffer: AudioBuffer | null;
   loop: boolean;
   loopStart: number;
