@@ -1,12 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import {
+  dragTouch,
+  getPoint,
   longPress,
   openSavedBeat,
+  pinchTouch,
   type ScreenshotState,
   startNewBeat,
   switchTab,
   tapButton,
+  tapTargets,
   waitForSheetToClose,
 } from '../support';
 
@@ -21,8 +25,12 @@ async function openSequencer(page: Page, name: string): Promise<void> {
   await tapButton(page, 'Got it');
 }
 
+function selectRow(page: Page, rowId: string): Promise<void> {
+  return page.getByTestId(`row-label-${rowId}`).tap();
+}
+
 async function openCellEditor(page: Page, rowId: string, index: number) {
-  await page.getByTestId(`row-label-${rowId}`).tap();
+  await selectRow(page, rowId);
   await longPress(
     page,
     page.getByTestId(`step-button-${index}`),
@@ -30,14 +38,8 @@ async function openCellEditor(page: Page, rowId: string, index: number) {
   );
 }
 
-async function closeSheet(page: Page, buttonName = 'Done'): Promise<void> {
-  await tapButton(page, buttonName);
-  await waitForSheetToClose(page);
-}
-
-async function addRow(page: Page, name: string): Promise<void> {
-  await tapButton(page, 'Add row');
-  await page.getByRole('dialog').getByRole('button', { name }).tap();
+async function closeSheet(page: Page): Promise<void> {
+  await tapButton(page, 'Done');
   await waitForSheetToClose(page);
 }
 
@@ -56,6 +58,13 @@ async function addHatRolls(page: Page): Promise<void> {
   }
 }
 
+async function openPianoRoll(page: Page, rowId: string): Promise<void> {
+  await openSequencer(page, 'Cold Open');
+  await selectRow(page, rowId);
+}
+
+const PRO_LIBRARY = 'pro,sample-library';
+
 export const SCREENSHOTS: ScreenshotState[] = [
   { name: 'empty', setUp: openEmptySequencer },
   {
@@ -63,39 +72,80 @@ export const SCREENSHOTS: ScreenshotState[] = [
     scenario: 'save-limit',
     async setUp(page) {
       await openSequencer(page, 'Night Bus');
-      await page.getByTestId('row-label-snare').tap();
+      await selectRow(page, 'snare');
       await tapButton(page, 'Play');
     },
   },
   {
-    name: 'every-row',
-    scenario: 'pro,sample-library',
+    name: 'triplets',
+    scenario: PRO_LIBRARY,
     async setUp(page) {
       await openSequencer(page, 'Cold Open');
-      await addRow(page, 'Synth');
+      await tapButton(page, 'Increase length');
+      await selectRow(page, 'hatClosed');
+      await tapButton(page, 'Clear row');
+      await page.getByRole('checkbox', { name: 'Triplets' }).tap();
+      const getStep = (index: number) =>
+        page.getByTestId(`step-button-${index}`);
+      await dragTouch(page, getStep(2), getStep(5));
+      await dragTouch(page, getStep(8), getStep(11));
+    },
+  },
+  {
+    name: 'every-row',
+    scenario: PRO_LIBRARY,
+    async setUp(page) {
+      await openSequencer(page, 'Cold Open');
+      await tapButton(page, 'Increase length');
+      await tapButton(page, 'Increase length');
+      await tapButton(page, 'Add row');
+      await tapButton(page.getByRole('dialog'), /^Synth/);
+      await waitForSheetToClose(page);
       await page.getByTestId('step-button-4').tap();
-      await openCellEditor(page, 'synth', 13);
-      await page.getByTestId('note-key-63').tap();
-      for (let count = 0; count < 4; count += 1) {
-        await tapButton(page, 'Increase length');
-      }
-      await closeSheet(page);
+      await switchTab(page, 'Mixer');
+      await page.getByRole('switch', { name: 'Mute Bass' }).tap();
+      await switchTab(page, 'Sequencer');
+      await selectRow(page, 'drums');
       await addHatRolls(page);
       await closeSheet(page);
+      await tapButton(page, /more drums/);
+    },
+  },
+  {
+    name: 'piano-roll',
+    scenario: PRO_LIBRARY,
+    async setUp(page) {
+      await openPianoRoll(page, 'bass');
+      const roll = page.getByTestId('piano-roll');
+      await tapTargets(page, await getPoint(roll, 0.4, 0.2));
+      await page.getByRole('checkbox', { name: 'Glide' }).tap();
+    },
+  },
+  {
+    name: 'piano-roll-zoomed',
+    scenario: PRO_LIBRARY,
+    async setUp(page) {
+      await openPianoRoll(page, 'epiano');
+      await pinchTouch(page, page.getByTestId('piano-roll'), 240, 80);
     },
   },
   {
     name: 'locked-rows',
     scenario: 'pro-lapsed',
-    async setUp(page) {
-      await openSequencer(page, 'Cold Open');
-      await page.getByTestId('row-label-epiano').tap();
-    },
+    setUp: page => openSequencer(page, 'Cold Open'),
   },
   {
     name: 'screen-reader',
-    scenario: 'pro,sample-library,screen-reader',
+    scenario: `${PRO_LIBRARY},screen-reader`,
     setUp: page => openSequencer(page, 'Cold Open'),
+  },
+  {
+    name: 'screen-reader-notes',
+    scenario: `${PRO_LIBRARY},screen-reader`,
+    async setUp(page) {
+      await openPianoRoll(page, 'epiano');
+      await tapButton(page, 'Increase selected note');
+    },
   },
   {
     name: 'step-editor',
@@ -115,10 +165,36 @@ export const SCREENSHOTS: ScreenshotState[] = [
   },
   {
     name: 'chord-editor',
-    scenario: 'pro,sample-library',
+    scenario: PRO_LIBRARY,
     async setUp(page) {
       await openSequencer(page, 'Cold Open');
       await openCellEditor(page, 'epiano', 0);
+    },
+  },
+  {
+    name: 'drum-tools',
+    scenario: PRO_LIBRARY,
+    async setUp(page) {
+      await openSequencer(page, 'Cold Open');
+      await tapButton(page, 'Row tools');
+      await page.getByRole('radio', { name: 'Every 4 steps' }).tap();
+    },
+  },
+  {
+    name: 'note-tools',
+    scenario: PRO_LIBRARY,
+    async setUp(page) {
+      await openPianoRoll(page, 'bass');
+      await tapButton(page, 'Row tools');
+      await tapButton(page, 'Increase transpose');
+    },
+  },
+  {
+    name: 'locked-tools',
+    scenario: 'pro-lapsed',
+    async setUp(page) {
+      await openPianoRoll(page, 'epiano');
+      await tapButton(page, 'Row tools');
     },
   },
   {
@@ -129,19 +205,11 @@ export const SCREENSHOTS: ScreenshotState[] = [
     },
   },
   {
-    name: 'drop-bar',
+    name: 'shorten-section',
     scenario: 'save-limit',
     async setUp(page) {
       await openSequencer(page, 'Night Bus');
-      await page.getByRole('radio', { name: '1 bar' }).tap();
-    },
-  },
-  {
-    name: 'grooves',
-    async setUp(page) {
-      await openEmptySequencer(page);
-      await tapButton(page, 'Starter grooves');
-      await page.getByRole('radio', { name: 'Trap' }).tap();
+      await tapButton(page, 'Decrease length');
     },
   },
 ];

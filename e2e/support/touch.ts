@@ -100,6 +100,22 @@ export async function dragTouch(
   await touchUp(page);
 }
 
+/** Moves two fingers on a horizontal line through `center` from one distance apart to another. */
+export async function pinchTouch(
+  page: Page,
+  center: TouchTarget,
+  startDistance: number,
+  endDistance: number,
+): Promise<void> {
+  const { x, y } = await resolveTarget(center);
+  const getFingers = (distance: number) =>
+    [-1, 1].map(side => ({ x: x + (side * distance) / 2, y }));
+  await touchDown(page, ...getFingers(startDistance));
+  await touchMove(page, ...getFingers((startDistance + endDistance) / 2));
+  await touchMove(page, ...getFingers(endDistance));
+  await touchUp(page);
+}
+
 /** Holds `target` until `expectedElement` is visible. */
 export async function longPress(
   page: Page,

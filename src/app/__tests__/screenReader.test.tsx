@@ -50,8 +50,8 @@ async function addSteps(app: App) {
   await activate(app, 'button', /^Bass,/);
   sendAction('button', 'Bass, step 9, off', 'longpress');
   await activate(app, 'checkbox', 'E flat 2');
-  sendAction('adjustable', 'Length', 'increment');
   await activate(app, 'button', 'Done');
+  await activate(app, 'button', 'Lengthen note');
 }
 
 async function mixTracks(app: App) {

@@ -19,19 +19,27 @@ import { TICKS_PER_BAR } from '../../core/ticks';
 import {
   EDITOR_TOUCH_TARGET,
   HAIRLINE,
+  MAX_FONT_SCALE,
   useFontScale,
-  useWindowLayout,
 } from '../../theme';
 import { useSectionLength } from '../sections/useSectionLength';
 import { PlayheadMarker } from './Playhead';
 import { useSequencerState } from './useSequencerState';
 
-const TAB_WIDTH = EDITOR_TOUCH_TARGET;
 const UNDERLINE = { top: 36, width: 18, thickness: HAIRLINE };
-/** The "Bar" label at 100 % text size. */
+/** At 100 % text size. */
 const BAR_LABEL_WIDTH = 26;
-/** The length's buttons and value, and the screen's margins. */
-const LENGTH_WIDTH = 146;
+const LENGTH_LABEL_WIDTH = 50;
+/** The length's buttons and value, without the part that overhangs the margin. */
+const STEPPER_WIDTH = 90;
+
+/** When the tabs overflow, the last visible one is cut in half, which shows that they scroll. */
+function getTabWidth(viewportWidth: number, tabCount: number): number {
+  const fittingCount = viewportWidth / EDITOR_TOUCH_TARGET;
+  return fittingCount < 2 || fittingCount >= tabCount - 0.25
+    ? EDITOR_TOUCH_TARGET
+    : viewportWidth / (Math.floor(fittingCount - 0.5) + 0.5);
+}
 
 /** Chooses the shown bar. Another bar's tab is marked while that bar plays. */
 function BarTabs({ playheadTick }: { playheadTick: SharedValue<number> }) {
@@ -41,12 +49,13 @@ function BarTabs({ playheadTick }: { playheadTick: SharedValue<number> }) {
   const scrollRef = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
   const [{ width }, onLayout] = useElementSize();
-  const centerX = (barIndex + 0.5) * TAB_WIDTH;
+  const tabWidth = getTabWidth(width, bars);
+  const centerX = (barIndex + 0.5) * tabWidth;
 
   // A tab that is mostly visible stays in position, because a finger may be on it.
   useEffect(() => {
     const x = centerX - offsetRef.current;
-    if (width > 0 && (x < 0 || x > width)) {
+    if (width > 0 && (x < 1 || x > width - 1)) {
       scrollRef.current?.scrollTo({ x: Math.max(0, centerX - width / 2) });
     }
   }, [centerX, width]);
@@ -55,7 +64,7 @@ function BarTabs({ playheadTick }: { playheadTick: SharedValue<number> }) {
     const playingIndex = Math.floor(playheadTick.get() / TICKS_PER_BAR);
     return {
       opacity: playingIndex >= 0 && playingIndex !== barIndex ? 1 : 0,
-      transform: [{ translateX: Math.max(0, playingIndex) * TAB_WIDTH }],
+      transform: [{ translateX: Math.max(0, playingIndex) * tabWidth }],
     };
   });
 
@@ -78,7 +87,7 @@ function BarTabs({ playheadTick }: { playheadTick: SharedValue<number> }) {
             aria-label={`Bar ${index + 1}`}
             aria-selected={index === barIndex}
             onPress={() => sequencerStore.setState({ barIndex: index })}
-            style={styles.tab}
+            style={[styles.tab, { width: tabWidth }]}
           >
             <Text
               variant="action"
@@ -91,7 +100,7 @@ function BarTabs({ playheadTick }: { playheadTick: SharedValue<number> }) {
         <SlidingUnderline {...UNDERLINE} centerX={centerX} />
         <Animated.View
           testID="playing-bar-marker"
-          style={[styles.marker, markerStyle]}
+          style={[styles.marker, { width: tabWidth }, markerStyle]}
         >
           <PlayheadMarker />
         </Animated.View>
@@ -100,7 +109,8 @@ function BarTabs({ playheadTick }: { playheadTick: SharedValue<number> }) {
   );
 }
 
-function LengthStepper() {
+/** Without room beside it, the label goes below the value. */
+function LengthStepper({ isStacked }: { isStacked: boolean }) {
   const bars = useSection(section => section.bars);
   const { isLocked, changeLength } = useSectionLength();
 
@@ -117,8 +127,20 @@ function LengthStepper() {
   }
 
   const index = BAR_COUNTS.indexOf(bars);
+  const label = (
+    <Text
+      variant={isStacked ? 'smallLabel' : 'label'}
+      color="textSecondary"
+      aria-hidden
+      maxFontSizeMultiplier={isStacked ? 1 : MAX_FONT_SCALE}
+      style={isStacked && styles.stackedLabel}
+    >
+      Length
+    </Text>
+  );
   return (
     <View style={[styles.line, styles.length]}>
+      {!isStacked && label}
       {renderButton('Decrease', 'minus', BAR_COUNTS[index - 1])}
       <View
         accessible
@@ -133,14 +155,7 @@ function LengthStepper() {
           </Text>
           {isLocked && <Icon name="lock" size={10} color="textSecondary" />}
         </View>
-        <Text
-          variant="smallLabel"
-          color="textSecondary"
-          maxFontSizeMultiplier={1}
-          style={styles.lengthLabel}
-        >
-          Length
-        </Text>
+        {isStacked && label}
       </View>
       {renderButton('Increase', 'plus', BAR_COUNTS[index + 1])}
     </View>
@@ -150,18 +165,21 @@ function LengthStepper() {
 /** The section's bar pages and its length. The tabs scroll when they do not fit. */
 export function BarControls(props: { playheadTick: SharedValue<number> }) {
   const bars = useSection(section => section.bars);
-  const { width } = useWindowLayout();
-  const hasLabel =
-    width >= BAR_LABEL_WIDTH * useFontScale() + bars * TAB_WIDTH + LENGTH_WIDTH;
+  const fontScale = useFontScale();
+  const [{ width }, onLayout] = useElementSize();
+  const labelRoom =
+    (width - bars * EDITOR_TOUCH_TARGET - STEPPER_WIDTH) / fontScale;
   return (
-    <View style={[styles.line, styles.controls]}>
-      {hasLabel && (
+    <View onLayout={onLayout} style={[styles.line, styles.controls]}>
+      {labelRoom >= BAR_LABEL_WIDTH && (
         <Text variant="label" color="textSecondary" aria-hidden>
           Bar
         </Text>
       )}
       <BarTabs {...props} />
-      <LengthStepper />
+      <LengthStepper
+        isStacked={labelRoom < BAR_LABEL_WIDTH + LENGTH_LABEL_WIDTH}
+      />
     </View>
   );
 }
@@ -171,7 +189,6 @@ const styles = StyleSheet.create({
   controls: { flex: 1 },
   tabViewport: { flex: 1 },
   tab: {
-    width: TAB_WIDTH,
     height: EDITOR_TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
@@ -180,12 +197,11 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 3,
     left: 0,
-    width: TAB_WIDTH,
     alignItems: 'center',
     pointerEvents: 'none',
   },
   // Aligns the plus sign, rather than its touch target, with the margin.
   length: { marginRight: -14 },
-  lengthValue: { marginHorizontal: -2, alignItems: 'center' },
-  lengthLabel: { marginTop: -4 },
+  lengthValue: { minWidth: 16, alignItems: 'center' },
+  stackedLabel: { marginTop: -4, marginHorizontal: -10 },
 });

@@ -21,6 +21,7 @@ import {
   SPACING,
   useColors,
 } from '../../theme';
+import { PresetButton } from '../presets/PresetButton';
 import { RowStatus } from './grid/RowLabel';
 import { getMelodicRowIds } from './rows';
 import { useGridTicks, useRowName } from './useSequencerState';
@@ -29,12 +30,15 @@ interface RowProps {
   rowId: RowId;
 }
 
+export function useCanAddRow(): boolean {
+  return useBeat(beat => getMelodicRowIds(beat).length < INSTRUMENT_IDS.length);
+}
+
 /** `isAbbreviated` uses the shorter label of a one-line toolbar. */
 export function AddRowButton({ isAbbreviated }: { isAbbreviated?: boolean }) {
   const navigation = useNavigation();
-  const rowCount = useBeat(beat => getMelodicRowIds(beat).length);
   return (
-    rowCount < INSTRUMENT_IDS.length && (
+    useCanAddRow() && (
       <TextButton
         label={isAbbreviated ? '+ Row' : '+ Add row'}
         aria-label="Add row"
@@ -138,7 +142,11 @@ export function RowHeader({
         </Text>
         <RowStatus rowId={rowId} />
       </View>
-      {isDrumVoiceId(rowId) ? drumControl : null}
+      {isDrumVoiceId(rowId) ? (
+        drumControl
+      ) : (
+        <PresetButton instrumentId={rowId} variant="label" />
+      )}
       <View style={styles.buttons}>
         {children}
         <RowToolsButton rowId={rowId} />

@@ -19,29 +19,40 @@ import { BarControls } from './BarControls';
 import { StepButtons } from './grid/StepButtons';
 import { StepGrid, useLabelWidth } from './grid/StepGrid';
 import { PianoRollView } from './pianoRoll/PianoRollView';
-import { AddRowButton, ClearRowButton, RowHeader } from './RowHeader';
+import {
+  AddRowButton,
+  ClearRowButton,
+  RowHeader,
+  useCanAddRow,
+} from './RowHeader';
 import { TimingControls } from './TimingControls';
 import { Toolbar } from './Toolbar';
 import { type CellActions, useCellActions } from './useCellActions';
 import { useFollowEdits } from './useFollowEdits';
-import { useSequencerLayout } from './useSequencerLayout';
+import { type SequencerLayout, useSequencerLayout } from './useSequencerLayout';
 import { useSequencerState } from './useSequencerState';
 
 interface GridViewProps {
   rowId: RowId;
+  screenLayout: SequencerLayout;
   actions: CellActions;
   playheadTick: SharedValue<number>;
 }
 
-function GridView({ rowId, actions, playheadTick }: GridViewProps) {
-  const { isCompact, isShort, isNarrow, isScreenReaderEnabled } =
-    useSequencerLayout();
+function GridView({
+  rowId,
+  screenLayout,
+  actions,
+  playheadTick,
+}: GridViewProps) {
+  const { isCompact, isShort, isNarrow, isScreenReaderEnabled } = screenLayout;
   const indentWidth = useLabelWidth() - EDITOR_MARGIN;
   const hint = useHint('stepLongPress');
   const isEmpty = useSection(section => countNotes(section) === 0);
   const hasStepButtons = isScreenReaderEnabled || !isShort;
+  const hasFooter = useCanAddRow() && !isShort;
   const groovesButton = isEmpty ? (
-    <GroovesButton isAbbreviated={isShort} />
+    <GroovesButton isAbbreviated={!hasFooter} />
   ) : undefined;
 
   return (
@@ -51,7 +62,7 @@ function GridView({ rowId, actions, playheadTick }: GridViewProps) {
         playheadTick={playheadTick}
         hasStepTargets={!hasStepButtons}
         footer={
-          !isShort && (
+          hasFooter && (
             <Toolbar>
               <View style={[styles.addRow, { paddingLeft: indentWidth }]}>
                 <AddRowButton />
@@ -70,7 +81,7 @@ function GridView({ rowId, actions, playheadTick }: GridViewProps) {
       )}
       <RowHeader
         rowId={rowId}
-        drumControl={isShort ? groovesButton : undefined}
+        drumControl={hasFooter ? undefined : groovesButton}
       >
         {isCompact && <TimingControls />}
         {isShort && <AddRowButton isAbbreviated />}
@@ -88,10 +99,15 @@ function GridView({ rowId, actions, playheadTick }: GridViewProps) {
 
 export function Sequencer() {
   const { sequencerStore } = useApplication();
-  const { isCompact } = useSequencerLayout();
+  const screenLayout = useSequencerLayout();
+  const { isCompact } = screenLayout;
   const rowId = useSequencerState(state => state.rowId);
   const isPianoRollOpen = useSequencerState(state => state.isPianoRollOpen);
-  const props = { actions: useCellActions(), playheadTick: usePlayhead() };
+  const props = {
+    screenLayout,
+    actions: useCellActions(),
+    playheadTick: usePlayhead(),
+  };
   useFollowEdits();
   // Leaving the tab folds the drums that are still unused.
   const tabVisibility = useTabVisibility();

@@ -1,10 +1,13 @@
 import { type Beat, countNotes, getNotes, type Section } from '../../core/beat';
+import type { DrumNote } from '../../core/notes';
+import { startsInSpan } from '../../core/rowEdits';
 import {
   type DrumVoiceId,
   type InstrumentId,
   isInstrumentId,
 } from '../../core/soundIds';
 import type { SequencerState } from '../../editor/sequencerStore';
+import { getBarSpan } from './cellValues';
 
 /** The most used voices come first, so that they are visible without scrolling. */
 export const DRUM_ROW_IDS: readonly DrumVoiceId[] = [
@@ -51,4 +54,16 @@ export function listShownVoices(
   const rowIds = new Set([...(pinnedVoices ?? BASIC_VOICES), rowId]);
   getNotes(section, 'drums').forEach(note => rowIds.add(note.voice));
   return DRUM_ROW_IDS.filter(voice => rowIds.has(voice));
+}
+
+/** The drum hits of one bar. */
+export function groupHitsByVoice(section: Section, barIndex: number) {
+  const bar = getBarSpan(barIndex);
+  const hitsByVoice: Partial<Record<DrumVoiceId, DrumNote[]>> = {};
+  getNotes(section, 'drums').forEach(hit => {
+    if (startsInSpan(hit, bar)) {
+      (hitsByVoice[hit.voice] ??= []).push(hit);
+    }
+  });
+  return hitsByVoice;
 }

@@ -9,7 +9,11 @@ import { getSelectedSection } from '../../editor/beatEditor';
 import { getBarSpan } from './cellValues';
 
 /** An edit keeps the identity of the notes that it leaves unchanged. */
-function isBarChanged(before: Section, after: Section, barIndex: number) {
+export function isBarChanged(
+  before: Section,
+  after: Section,
+  barIndex: number,
+) {
   const bar = getBarSpan(barIndex);
   return TRACK_KINDS.some(kind => {
     const listBarNotes = (section: Section) =>

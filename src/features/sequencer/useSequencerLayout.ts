@@ -19,6 +19,8 @@ function useIsScreenReaderEnabled(): boolean {
   return isEnabled;
 }
 
+export type SequencerLayout = ReturnType<typeof useSequencerLayout>;
+
 /** What decides which of the Sequencer's controls are shown. */
 export function useSequencerLayout() {
   const { width, isShort, isCompact } = useWindowLayout();

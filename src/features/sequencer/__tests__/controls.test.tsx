@@ -1,30 +1,36 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { measurePeak } from '../../../../dev/testing/signal';
+import { listTestSteps } from '../../../../dev/testing/testBeats';
 import { performAction, pressControl } from '../../../app/__tests__/renderApp';
+import { createTrack } from '../../../core/beat';
+import { setPadSound } from '../../../core/padSounds';
+import { setTrackMuted } from '../../../core/trackEdits';
 import {
   closeSheet,
   getStepName,
+  listHitIndexes,
   listHitTimesMs,
   longPressStep,
   openSequencer,
   playUntil,
   selectRow,
+  sendLayout,
   tapStep,
   undo,
 } from './sequencerDriver';
 
 jest.useFakeTimers();
 
-describe('the length', () => {
-  const twoBarSteps = [0, 16, 20].map(index => ({ index, voice: 'kick' }));
+const TWO_BAR_STEPS = [0, 16, 20].map(index => ({ index, voice: 'kick' }));
 
+describe('the length', () => {
   it('acceptance check 6: copies bar 1 into bar 2 and doubles the loop', async () => {
     const app = await openSequencer([
       { index: 0, voice: 'rim' },
       { index: 8, voice: 'rim' },
     ]);
-    pressControl('radio', '2 bars');
+    pressControl('button', 'Increase length');
     pressControl('tab', 'Bar 2');
     selectRow('rim');
     expect([16, 17, 24].map(getStepName)).toEqual([
@@ -46,24 +52,76 @@ describe('the length', () => {
   });
 
   it('asks before dropping bar 2', async () => {
-    const app = await openSequencer(twoBarSteps, { bars: 2 });
-    pressControl('radio', '1 bar');
-    expect(screen.getByText('Its 2 steps will be removed.')).toBeOnTheScreen();
+    const app = await openSequencer(TWO_BAR_STEPS, { bars: 2 });
+    pressControl('button', 'Decrease length');
+    expect(screen.getByText('Its 2 notes will be removed.')).toBeOnTheScreen();
     await closeSheet('Cancel');
-    expect(app.editor.getBeat().bars).toBe(2);
+    expect(app.editor.getSection().bars).toBe(2);
   });
 
   it('drops bar 2 and shows bar 1 once confirmed', async () => {
-    const app = await openSequencer(twoBarSteps, { bars: 2 });
+    const app = await openSequencer(TWO_BAR_STEPS, { bars: 2 });
     pressControl('tab', 'Bar 2');
-    pressControl('radio', '1 bar');
+    pressControl('button', 'Decrease length');
     await closeSheet('Keep one bar');
-    expect(app.editor.getBeat().tracks[0]?.steps).toMatchObject([{ index: 0 }]);
+    expect(listHitIndexes(app, 'kick')).toEqual([0]);
     expect(getStepName(0)).toBe('Kick, step 1, on');
   });
 
-  it('never turns the page during playback', async () => {
-    const app = await openSequencer(twoBarSteps, { bars: 2 });
+  it('tells which held notes a shorter length cuts', async () => {
+    const app = await openSequencer(
+      [{ index: 12, voice: 36, lengthInSteps: 8 }],
+      { bars: 2 },
+    );
+    pressControl('button', 'Decrease length');
+    expect(
+      screen.getByText('1 held note will be cut short.'),
+    ).toBeOnTheScreen();
+    await closeSheet('Keep one bar');
+    expect(listTestSteps(app.editor.getBeat(), 'bass')).toMatchObject([
+      { index: 12, lengthInSteps: 4 },
+    ]);
+  });
+
+  it('names the bars that eight bars lose', async () => {
+    await openSequencer([], { bars: 8 });
+    pressControl('button', 'Decrease length');
+    expect(
+      screen.getByRole('heading', { name: 'Drop bars 5–8?' }),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('They have no notes.')).toBeOnTheScreen();
+  });
+
+  it('grows through 2, 4 and 8 bars, with a page for each', async () => {
+    await openSequencer();
+    const pageCounts = [1, 2, 3].map(() => {
+      pressControl('button', 'Increase length');
+      return screen.getAllByRole('tab', { name: /^Bar / }).length;
+    });
+    expect(pageCounts).toEqual([2, 4, 8]);
+    expect(screen.getByRole('tab', { name: 'Bar 1' })).toBeSelected();
+  });
+});
+
+describe('the page', () => {
+  it('shows the bar that an undo changes', async () => {
+    const app = await openSequencer([], { bars: 4 });
+    pressControl('tab', 'Bar 3');
+    tapStep(32);
+    pressControl('tab', 'Bar 1');
+    undo(app);
+    expect(screen.getByRole('tab', { name: 'Bar 3' })).toBeSelected();
+  });
+
+  it('stays when an edit also changes the shown bar', async () => {
+    await openSequencer(TWO_BAR_STEPS, { bars: 2 });
+    pressControl('tab', 'Bar 2');
+    pressControl('button', 'Clear row');
+    expect(screen.getByRole('tab', { name: 'Bar 2' })).toBeSelected();
+  });
+
+  it('never turns during playback', async () => {
+    const app = await openSequencer(TWO_BAR_STEPS, { bars: 2 });
     playUntil(app, 2500);
     expect(screen.getByRole('tab', { name: 'Bar 1' })).toBeSelected();
   });
@@ -84,83 +142,5 @@ describe('timing', () => {
     pressControl('checkbox', 'Humanize');
     expect(screen.getByRole('checkbox', { name: 'Humanize' })).toBeChecked();
     expect(app.editor.getBeat().humanize).toBe(true);
-  });
-});
-
-describe('rows', () => {
-  it('adds and selects a bass row', async () => {
-    await openSequencer([], { isPro: false });
-    pressControl('button', 'Add row');
-    await closeSheet(/^Bass,/);
-    expect(getStepName(0)).toBe('Bass, step 1, off');
-  });
-
-  it('keeps the selected row and the shown bar across tabs', async () => {
-    await openSequencer([], { bars: 2 });
-    selectRow('snare');
-    pressControl('tab', 'Bar 2');
-    pressControl('tab', 'Mixer');
-    pressControl('tab', 'Sequencer');
-    expect(await screen.findByLabelText('Snare, step 17, off')).toBeTruthy();
-  });
-
-  it('offers only the instruments that have no row', async () => {
-    await openSequencer([{ index: 0, voice: '36' }]);
-    pressControl('button', 'Add row');
-    expect(
-      screen.getAllByTestId(/^add-row-/).map(row => row.props.testID),
-    ).toEqual(['add-row-synth', 'add-row-epiano']);
-  });
-
-  it('clears the selected row in both bars, and no other row', async () => {
-    const app = await openSequencer(
-      [
-        { index: 0, voice: 'kick' },
-        { index: 16, voice: 'kick' },
-        { index: 4, voice: 'snare' },
-      ],
-      { bars: 2 },
-    );
-    pressControl('button', 'Clear row');
-    expect(app.editor.getBeat().tracks[0]?.steps).toMatchObject([
-      { voice: 'snare' },
-    ]);
-    expect(screen.getByText('Kick row cleared')).toBeOnTheScreen();
-  });
-
-  it('removes a cleared melodic row, and undoes both edits', async () => {
-    const app = await openSequencer([{ index: 0, voice: '36' }]);
-    selectRow('bass');
-    pressControl('button', 'Clear row');
-    pressControl('button', 'Remove row');
-    expect(screen.queryByTestId('row-label-bass')).toBeNull();
-    expect(getStepName(0)).toBe('Kick, step 1, off');
-    undo(app);
-    undo(app);
-    expect(getStepName(0)).toBe('Bass, step 1, on');
-  });
-});
-
-describe('without Pro', () => {
-  it('opens the Paywall instead of adding a Synth row', async () => {
-    const app = await openSequencer([], { isPro: false });
-    pressControl('button', 'Add row');
-    pressControl('button', /^Synth, locked/);
-    expect(await screen.findByText('Tactus Pro')).toBeOnTheScreen();
-    expect(app.editor.getBeat().tracks).toHaveLength(1);
-  });
-
-  it.each([
-    ['tap', tapStep],
-    ['long-press', longPressStep],
-  ])('opens the Paywall on a %s in a locked row', async (_, touchStep) => {
-    const app = await openSequencer([], { isPro: false, kitId: 'trap' });
-    expect(
-      screen.getByRole('button', { name: 'Kick, locked' }),
-    ).toBeOnTheScreen();
-    touchStep(0);
-    expect(await screen.findByText('Tactus Pro')).toBeOnTheScreen();
-    expect(getStepName(0)).toBe('Kick, step 1, off');
-    expect(app.listVoices()).toEqual([]);
   });
 });

@@ -1,16 +1,21 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import {
   createTestBeat,
+  listTestSteps,
   type TestStep,
 } from '../../../../dev/testing/testBeats';
 import type { TestEditor } from '../../../../dev/testing/testEditor';
 import { openEditorTab, pressControl } from '../../../app/__tests__/renderApp';
 import type { RowId } from '../../../core/rows';
 
-/** Gives the grid columns of 20, at the 200 % text size of Jest's window. */
-const GRID_LAYOUT = { x: 0, y: 0, width: 423, height: 400 };
+/** Gives the grid columns of 20 and the large buttons a width of 40, at the 200 % text size of Jest's window. */
+const GRID_SIZE = { width: 426, height: 400 };
+const BUTTONS_SIZE = { width: 320, height: 94 };
 const SHEET_CLOSE_MS = 500;
+
+export type Point = [x: number, y: number];
 
 export async function openSequencer(
   steps: TestStep[] = [],
@@ -21,13 +26,61 @@ export async function openSequencer(
 ) {
   const beat = createTestBeat(steps, fields);
   const app = await openEditorTab('Sequencer', { beat, isPro });
-  fireEvent(screen.getByTestId('step-grid'), 'layout', {
-    nativeEvent: { layout: GRID_LAYOUT },
-  });
+  sendLayout('step-grid', GRID_SIZE);
+  sendLayout('step-buttons', BUTTONS_SIZE);
   return app;
 }
 
-export function selectRow(rowId: RowId): void {
+export function sendLayout(
+  testID: string,
+  size: { width: number; height: number },
+): void {
+  fireEvent(screen.getByTestId(testID), 'layout', {
+    nativeEvent: { layout: { x: 0, y: 0, ...size } },
+  });
+}
+
+type TouchPhase = 'Down' | 'Move' | 'Up' | 'Cancel';
+
+/** gesture-handler's test utilities have no touch events, so this calls the gesture's callback. */
+export function sendTouch(
+  testID: string,
+  phase: TouchPhase,
+  [x, y]: Point,
+  id = 0,
+): void {
+  const { gesture } = screen
+    .UNSAFE_getAllByType(GestureDetector)
+    .find(detector => detector.props.children.props?.testID === testID)!.props;
+  const { config } = gesture.gestures?.[0] ?? gesture;
+  act(() => {
+    config[`onTouches${phase}`]({ changedTouches: [{ id, x, y }] });
+    // The worklet reaches the JS thread through a microtask, which Jest's fake timers hold.
+    jest.runAllTicks();
+  });
+}
+
+/** Puts a finger on the first point, moves it through the others and lifts it. */
+export function touchSurface(
+  testID: string,
+  ...[start, ...path]: [Point, ...Point[]]
+): void {
+  sendTouch(testID, 'Down', start);
+  for (const point of path) {
+    sendTouch(testID, 'Move', point);
+  }
+  sendTouch(testID, 'Up', path.at(-1) ?? start);
+}
+
+/** The step indexes of a drum's hits in section A, ascending. */
+export function listHitIndexes(app: TestEditor, voice: string): number[] {
+  return listTestSteps(app.editor.getBeat(), 'drums')
+    .filter(step => step.voice === voice)
+    .map(step => step.index)
+    .sort((a, b) => a - b);
+}
+
+export function selectRow(rowId: RowId | 'drums'): void {
   fireEvent.press(screen.getByTestId(`row-label-${rowId}`));
 }
 
@@ -39,11 +92,11 @@ export function getStepButton(index: number) {
 }
 
 export function getStepName(index: number): string {
-  return getStepButton(index).props.accessibilityLabel;
+  return getStepButton(index).props['aria-label'];
 }
 
 export function getStepDetails(index: number): string | undefined {
-  return getStepButton(index).props.accessibilityValue.text;
+  return getStepButton(index).props['aria-valuetext'];
 }
 
 export function tapStep(index: number): void {

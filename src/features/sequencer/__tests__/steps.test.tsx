@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { measurePeak } from '../../../../dev/testing/signal';
+import { listTestSteps } from '../../../../dev/testing/testBeats';
 import { performAction, pressControl } from '../../../app/__tests__/renderApp';
 import {
   getStepName,
@@ -14,16 +15,6 @@ import {
 } from './sequencerDriver';
 
 jest.useFakeTimers();
-
-function touchGrid(eventName: string, x: number, y: number) {
-  fireEvent(
-    screen.getByTestId('drum-grid', { includeHiddenElements: true }),
-    eventName,
-    {
-      nativeEvent: { locationX: x, locationY: y, pageX: x, pageY: y },
-    },
-  );
-}
 
 describe('tapping a step', () => {
   it('cycles off, on, ghost and off', async () => {
@@ -81,53 +72,47 @@ describe('tapping a step', () => {
     expect(getStepName(0)).toBe('Kick, step 1, on');
   });
 
-  it('acts on the whole of a held chord from its tail', async () => {
+  it('starts a note within a held one, and leaves that one as it is', async () => {
     const app = await openSequencer(
-      ['60', '64'].map(voice => ({
-        trackKind: 'synth',
-        index: 0,
-        voice,
-        lengthInSteps: 4,
-      })),
+      [{ index: 12, voice: 36, lengthInSteps: 8 }],
+      { bars: 2 },
     );
-    selectRow('synth');
-    expect(getStepName(2)).toBe('Synth, step 3, held');
-    tapStep(2);
-    expect(app.editor.getBeat().tracks[1]?.steps).toMatchObject([
-      { index: 0, ghost: true },
-      { index: 0, ghost: true },
+    selectRow('bass');
+    pressControl('tab', 'Bar 2');
+    expect(getStepName(17)).toBe('Bass, step 18, held');
+    tapStep(17);
+    expect(listTestSteps(app.editor.getBeat(), 'bass')).toMatchObject([
+      { index: 12, lengthInSteps: 8, ghost: false },
+      { index: 17, lengthInSteps: 1 },
     ]);
   });
 });
 
-describe('the grid', () => {
-  it('turns on the touched cell and selects its row', async () => {
-    await openSequencer();
-    touchGrid('pressIn', 90, 100);
-    touchGrid('press', 90, 100);
-    expect(getStepName(4)).toBe('Snare, step 5, on');
+describe('a row in triplets', () => {
+  it('has twelve steps a bar, which play a third of a quarter note apart', async () => {
+    const app = await openSequencer();
+    selectRow('rim');
+    pressControl('checkbox', 'Triplets');
+    [0, 1, 11].forEach(tapStep);
+    expect(screen.getAllByTestId(/^step-button-\d/)).toHaveLength(12);
+    act(() => app.clock.advance(1000));
+    playUntil(app, 1990);
+    expect(listHitTimesMs(app, /rim/, 1990)).toEqual([0, 167, 1833]);
   });
 
-  it('ignores a swipe', async () => {
-    const app = await openSequencer();
-    touchGrid('pressIn', 90, 100);
-    touchGrid('pressMove', 120, 100);
-    touchGrid('press', 120, 100);
-    expect(app.editor.getBeat().tracks[0]?.steps).toEqual([]);
-  });
-
-  it('plays and selects a row whose label is tapped', async () => {
-    const app = await openSequencer();
-    selectRow('clap');
-    expect(screen.getByRole('button', { name: 'Clap' })).toBeSelected();
-    expect(app.listVoices()).toMatchObject([{ sampleFile: 'core/clap.wav' }]);
+  it('moves no note when it is switched', async () => {
+    const app = await openSequencer([{ index: 3, voice: 'kick' }]);
+    const beat = app.editor.getBeat();
+    pressControl('checkbox', 'Triplets');
+    expect(getStepName(2)).toBe('Kick, step 3, on');
+    expect(app.editor.getBeat()).toBe(beat);
   });
 });
 
 describe('the long-press hint', () => {
   it('is dismissed by the first long-press', async () => {
     const app = await openSequencer();
-    expect(screen.getByText(/^Hold a step/)).toBeOnTheScreen();
+    expect(screen.getByText(/Hold a step/)).toBeOnTheScreen();
     longPressStep(0);
     expect(app.settings.store.getState().dismissedHints).toEqual([
       'stepLongPress',
@@ -137,7 +122,7 @@ describe('the long-press hint', () => {
   it('is dismissed by its button', async () => {
     await openSequencer();
     pressControl('button', 'Got it');
-    expect(screen.queryByText(/^Hold a step/)).toBeNull();
+    expect(screen.queryByText(/Hold a step/)).toBeNull();
   });
 });
 

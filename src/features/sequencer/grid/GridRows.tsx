@@ -7,12 +7,10 @@ import { useShallow } from 'zustand/react/shallow';
 import { useApplication } from '../../../context/ApplicationContext';
 import { useSection } from '../../../context/useSection';
 import { getNotes, getTickCount } from '../../../core/beat';
-import type { DrumNote } from '../../../core/notes';
-import { startsInSpan } from '../../../core/rowEdits';
 import { getRow, type RowId } from '../../../core/rows';
 import { isDrumVoiceId } from '../../../core/soundIds';
 import { getRowGridTicks } from '../../../editor/beatEditor';
-import { getBarSpan } from '../cellValues';
+import { groupHitsByVoice } from '../rows';
 import type { CellActions, StepPosition } from '../useCellActions';
 import { usePaints } from '../usePaints';
 import { useSequencerState } from '../useSequencerState';
@@ -32,17 +30,6 @@ interface RowsProps {
   geometry: GridGeometry;
 }
 
-function groupHitsByVoice(hits: readonly DrumNote[], barIndex: number) {
-  const bar = getBarSpan(barIndex);
-  const hitsByVoice: Partial<Record<RowId, DrumNote[]>> = {};
-  hits.forEach(hit => {
-    if (startsInSpan(hit, bar)) {
-      (hitsByVoice[hit.voice] ??= []).push(hit);
-    }
-  });
-  return hitsByVoice;
-}
-
 function GridCanvas({
   rowIds,
   geometry,
@@ -52,7 +39,7 @@ function GridCanvas({
   const section = useSection(selected => selected);
   const barIndex = useSequencerState(state => state.barIndex);
   const hitsByVoice = rowIds.some(isDrumVoiceId)
-    ? groupHitsByVoice(getNotes(section, 'drums'), barIndex)
+    ? groupHitsByVoice(section, barIndex)
     : {};
   const height = rowIds.length * geometry.rowHeight;
   return (

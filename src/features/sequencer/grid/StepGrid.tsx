@@ -108,7 +108,7 @@ export function StepGrid({ playheadTick, footer, ...props }: StepGridProps) {
   const { rowHeight, areMelodicRowsPinned } = layoutRows(
     size.height -
       MARKER_HEIGHT -
-      MELODIC_GAP -
+      (melodicRowIds.length > 0 ? MELODIC_GAP : 0) -
       (footer ? EDITOR_TOUCH_TARGET : 0),
     melodicRowIds.length,
     isWide ? EDITOR_TOUCH_TARGET : NARROW_ROW_HEIGHT,

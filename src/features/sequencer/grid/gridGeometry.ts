@@ -45,7 +45,7 @@ export function layoutRows(
   const rowHeight =
     height / (areAllRowsVisible ? rowCount : wholeRowCount + PARTIAL_ROW);
   return {
-    rowHeight: Math.max(MIN_ROW_HEIGHT, Math.floor(rowHeight)),
+    rowHeight: Math.max(MIN_ROW_HEIGHT, rowHeight),
     areMelodicRowsPinned,
   };
 }

@@ -12,7 +12,7 @@ import {
   TICKS_PER_QUARTER_NOTE,
   TICKS_PER_STEP,
 } from '../../../core/ticks';
-import { type ColorName, HAIRLINE } from '../../../theme';
+import type { ColorName } from '../../../theme';
 import { getSpanRect, type GridGeometry, type Rect } from './gridGeometry';
 
 // All lengths are in density-independent pixels, from the row's top left corner.
@@ -59,7 +59,7 @@ export function createCellShapes(
     const rect = getSpanRect(geometry, tick, tick + gridTicks);
     shapes.push({ ...rect, color: 'surface' });
     if (tick % TICKS_PER_QUARTER_NOTE === 0) {
-      shapes.push({ ...rect, width: HAIRLINE, color: 'disabled' });
+      shapes.push({ ...rect, width: 1, color: 'disabled' });
     }
   }
   return shapes;

@@ -10,11 +10,11 @@ import type { InstrumentId } from '../../../core/soundIds';
 import { EDITOR_MARGIN, EDITOR_TOUCH_TARGET, SPACING } from '../../../theme';
 import { StepButtons } from '../grid/StepButtons';
 import { useLabelWidth } from '../grid/StepGrid';
-import { AddRowButton, ClearRowButton, RowHeader } from '../RowHeader';
+import { ClearRowButton, RowHeader } from '../RowHeader';
 import { TimingControls } from '../TimingControls';
 import { Toolbar } from '../Toolbar';
 import type { CellActions } from '../useCellActions';
-import { useSequencerLayout } from '../useSequencerLayout';
+import type { SequencerLayout } from '../useSequencerLayout';
 import { NoteButtons, NotePicker, NoteValues } from './NoteControls';
 import { RollOverview } from './RollOverview';
 import { RollSurface } from './RollSurface';
@@ -27,6 +27,7 @@ const SIDE_PANEL_WIDTH = 292;
 
 interface PianoRollViewProps {
   instrumentId: InstrumentId;
+  screenLayout: SequencerLayout;
   actions: CellActions;
   playheadTick: SharedValue<number>;
 }
@@ -34,19 +35,19 @@ interface PianoRollViewProps {
 /** One instrument's notes. A screen reader gets its steps and a note picker for the canvas. */
 export function PianoRollView({
   instrumentId,
+  screenLayout,
   actions,
   playheadTick,
 }: PianoRollViewProps) {
   const { sequencerStore } = useApplication();
-  const { isShort, isCompact, isNarrow, isScreenReaderEnabled } =
-    useSequencerLayout();
+  const { isShort, isCompact, isNarrow, isScreenReaderEnabled } = screenLayout;
   const sectionId = useSection(section => section.id);
   const rollEditor = usePianoRoll(instrumentId);
   const { roll, selectedNote } = rollEditor;
   const [size, onLayout] = useElementSize();
   const rowLabelWidth = useLabelWidth();
   const labelWidth = isShort ? PITCH_LABEL_WIDTH : rowLabelWidth;
-  const width = size.width - labelWidth - EDITOR_MARGIN;
+  const width = Math.max(0, size.width - labelWidth - EDITOR_MARGIN);
   const { height } = size;
   const layout = useMemo(
     () => ({ ...roll, labelWidth, width, height }),
@@ -64,14 +65,13 @@ export function PianoRollView({
   );
   const header = (
     <RowHeader rowId={instrumentId} backButton={isShort && backButton}>
-      {!isCompact && <AddRowButton isAbbreviated />}
       {!isShort && !isNarrow && <ClearRowButton rowId={instrumentId} />}
     </RowHeader>
   );
 
   return (
     <View style={[styles.view, isCompact && styles.compactView]}>
-      {!isShort && width > 0 && (
+      {!isShort && (
         <RollOverview
           labelWidth={labelWidth}
           width={width}

@@ -16,6 +16,7 @@ import { GridRows } from '../grid/GridRows';
 import { LabelText } from '../grid/RowLabel';
 import { DrumSummaryPicture } from '../grid/RowPictures';
 import { BarPlayhead, MARKER_HEIGHT } from '../Playhead';
+import { AddRowButton } from '../RowHeader';
 import { getMelodicRowIds } from '../rows';
 import type { CellActions } from '../useCellActions';
 import { usePaints } from '../usePaints';
@@ -63,31 +64,37 @@ export function RollOverview({
     [labelWidth, width],
   );
   return (
-    <View style={styles.overview}>
-      <Touchable
-        aria-label="Drums"
-        accessibilityHint="Shows the drum rows"
-        testID="row-label-drums"
-        onPress={onShowDrums}
-        style={styles.drums}
-      >
-        <View style={{ width: labelWidth }}>
-          <LabelText name="Drums" hasChevron />
-        </View>
-        <DrumSummary geometry={geometry} />
-      </Touchable>
-      <GridRows
-        {...props}
-        rowIds={rowIds}
-        geometry={geometry}
-        testID="melodic-grid"
-      />
-      <BarPlayhead tick={playheadTick} left={labelWidth} width={width} />
-    </View>
+    <>
+      <View style={styles.overview}>
+        <Touchable
+          aria-label="Drums"
+          accessibilityHint="Shows the drum rows"
+          testID="row-label-drums"
+          onPress={onShowDrums}
+          style={styles.drums}
+        >
+          <View style={{ width: labelWidth }}>
+            <LabelText name="Drums" hasChevron />
+          </View>
+          <DrumSummary geometry={geometry} />
+        </Touchable>
+        <GridRows
+          {...props}
+          rowIds={rowIds}
+          geometry={geometry}
+          testID="melodic-grid"
+        />
+        <BarPlayhead tick={playheadTick} left={labelWidth} width={width} />
+      </View>
+      <View style={[styles.addRow, { marginLeft: labelWidth }]}>
+        <AddRowButton />
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  overview: { paddingTop: MARKER_HEIGHT, marginBottom: SPACING.xs },
+  overview: { paddingTop: MARKER_HEIGHT },
+  addRow: { minHeight: SPACING.sm, flexDirection: 'row' },
   drums: { flexDirection: 'row' },
 });

@@ -9,7 +9,7 @@ import { GLYPH_ADVANCE, useLabelFont } from '../../../components/useLabelFont';
 import { useBeat } from '../../../context/useBeat';
 import type { PitchedNote } from '../../../core/notes';
 import { formatNoteName } from '../../../core/pitch';
-import type { TickSpan } from '../../../core/rowEdits';
+import { startsInSpan, type TickSpan } from '../../../core/rowEdits';
 import { useIsDarkMode } from '../../../theme';
 import { Playhead } from '../Playhead';
 import { usePaints } from '../usePaints';
@@ -97,6 +97,11 @@ export function RollSurface({
         !rollEditor.changeNote(note, draggedNote)
       ) {
         drawRoll();
+      } else if (
+        draggedNote.tick !== note.tick &&
+        !startsInSpan(draggedNote, getViewport())
+      ) {
+        rollEditor.showNote(draggedNote);
       }
     },
     moveViewport(viewport: Viewport) {

@@ -26,6 +26,7 @@ const LABEL_MARGIN = 6;
 const HIDDEN_NOTE_HEIGHT = 2;
 const HANDLE_INSET = 6;
 const GLIDE_LENGTH = 14;
+const EMPTY_ROLL_TEXT = 'TAP TO ADD A NOTE';
 
 export interface RollScene {
   layout: RollLayout;
@@ -206,6 +207,20 @@ function addGlide(
   shapes.glides.push({ from: { x: to.x - GLIDE_LENGTH, y }, to });
 }
 
+function addInstruction(
+  shapes: RollShapes,
+  { layout, characterWidth }: RollScene,
+): void {
+  const width = EMPTY_ROLL_TEXT.length * characterWidth;
+  const x = layout.labelWidth + (layout.width - width) / 2;
+  const y = layout.height / 2;
+  shapes.rects.push({
+    ...expandRect({ x, y, width, height: 0 }, 12),
+    color: 'background',
+  });
+  shapes.texts.push({ text: EMPTY_ROLL_TEXT, x, y, color: 'textSecondary' });
+}
+
 export function createRollShapes(scene: RollScene): RollShapes {
   const { layout, viewport, selectedNote } = scene;
   const shapes: RollShapes = { labels: [], rects: [], glides: [], texts: [] };
@@ -223,5 +238,8 @@ export function createRollShapes(scene: RollScene): RollShapes {
     }
   });
   selectedRects.forEach(rect => addSelectedNote(shapes, scene, rect));
+  if (layout.notes.length === 0) {
+    addInstruction(shapes, scene);
+  }
   return shapes;
 }

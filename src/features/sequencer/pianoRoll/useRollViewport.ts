@@ -2,9 +2,8 @@ import { useLayoutEffect, useRef } from 'react';
 
 import { useApplication } from '../../../context/ApplicationContext';
 import { getDefaultPitch } from '../../../core/cellEdits';
-import { listNoteSegments } from '../../../core/heldNotes';
 import type { PitchedNote } from '../../../core/notes';
-import { startsInSpan } from '../../../core/rowEdits';
+import { getPitchRange, startsInSpan } from '../../../core/rowEdits';
 import { getBarIndex, getBarSpan } from '../cellValues';
 import { useSequencerState } from '../useSequencerState';
 import {
@@ -20,21 +19,26 @@ function getCenterBarIndex({ tick, tickCount }: Viewport): number {
   return getBarIndex(tick + tickCount / 2);
 }
 
-/** False when the visible ticks have notes, and all of them are above or below the visible rows. */
-function hasVisibleNote(layout: RollLayout, viewport: Viewport): boolean {
-  const segments = listNoteSegments(layout.notes, viewport, layout.tickCount);
-  return (
-    segments.length === 0 ||
-    segments.some(
-      ({ note }) =>
-        revealPitch(layout, viewport, note.midiNote).topRow === viewport.topRow,
-    )
+/** Scrolls to the pitches of the notes that an edit or an undo has put in the visible ticks. */
+function revealChangedNotes(
+  layout: RollLayout,
+  viewport: Viewport,
+  previousNotes: readonly PitchedNote[],
+): Viewport {
+  const unchangedNotes = new Set(previousNotes);
+  const range = getPitchRange(
+    layout.notes.filter(
+      note => startsInSpan(note, viewport) && !unchangedNotes.has(note),
+    ),
   );
+  return range
+    ? revealPitch(layout, revealPitch(layout, viewport, range.min), range.max)
+    : viewport;
 }
 
 /**
  * The visible part of the roll. It is a ref, so that scrolling causes no render.
- * It follows the shown bar, the selected note and a transposition.
+ * It follows the shown bar and the edited notes.
  */
 export function useRollViewport(
   layout: RollLayout,
@@ -54,48 +58,38 @@ export function useRollViewport(
 
   const viewportRef = useRef<Viewport>(undefined);
   viewportRef.current ??= centerNotes(getBarSpan(barIndex).tick);
-  const previousRef = useRef({ layout, barIndex, selectedNote });
+  const previousRef = useRef({ layout, barIndex });
 
   useLayoutEffect(() => {
     const previous = previousRef.current;
-    previousRef.current = { layout, barIndex, selectedNote };
+    previousRef.current = { layout, barIndex };
     let viewport = clampViewport(layout, viewportRef.current!);
-    const isNoteInView =
-      selectedNote !== undefined && startsInSpan(selectedNote, viewport);
-
+    // In a zoomed roll, an edit can change the bar of a note that is already in view.
+    const isNoteShown =
+      selectedNote !== undefined &&
+      getBarIndex(selectedNote.tick) === barIndex &&
+      startsInSpan(selectedNote, viewport);
     if (
       barIndex !== previous.barIndex &&
-      barIndex !== getCenterBarIndex(viewport)
+      barIndex !== getCenterBarIndex(viewport) &&
+      !isNoteShown
     ) {
-      // In a zoomed roll, an edit can change the bar of a note that stays in view.
-      const isFollowingNote =
-        isNoteInView && getBarIndex(selectedNote.tick) === barIndex;
-      viewport = isFollowingNote
-        ? viewport
-        : { ...viewport, tick: getBarSpan(barIndex).tick };
+      viewport = clampViewport(layout, {
+        ...viewport,
+        tick: getBarSpan(barIndex).tick,
+      });
     }
-    const hasOtherRows =
-      layout.pitches.length !== previous.layout.pitches.length;
-    const hasOtherNotes = layout.notes !== previous.layout.notes;
     if (
-      selectedNote !== undefined &&
-      selectedNote.midiNote !== previous.selectedNote?.midiNote
+      layout.pitches.length !== previous.layout.pitches.length ||
+      layout.height !== previous.layout.height
     ) {
-      viewport = revealPitch(layout, viewport, selectedNote.midiNote);
-    } else if (
-      hasOtherRows ||
-      layout.height !== previous.layout.height ||
-      (hasOtherNotes &&
-        !previous.selectedNote &&
-        !hasVisibleNote(layout, viewport))
-    ) {
-      viewport = {
-        ...centerNotes(viewport.tick),
-        tickCount: viewport.tickCount,
-        tick: viewport.tick,
-      };
+      const { topRow, rowHeight } = centerNotes(viewport.tick);
+      viewport = { ...viewport, topRow, rowHeight };
     }
-    viewportRef.current = clampViewport(layout, viewport);
+    if (layout.notes !== previous.layout.notes) {
+      viewport = revealChangedNotes(layout, viewport, previous.layout.notes);
+    }
+    viewportRef.current = viewport;
   });
 
   return {

@@ -46,7 +46,7 @@ export function NoteEditorSheet({
   instrumentId,
   index: initialIndex,
 }: RootRoutes['NoteEditor']) {
-  const { editor } = useApplication();
+  const { editor, sequencerStore } = useApplication();
   const { isShort } = useWindowLayout();
   const scaleLock = useBeat(beat => beat.scaleLock);
   const cellEditor = useCellEditor({ trackKind: instrumentId }, initialIndex);
@@ -83,6 +83,9 @@ export function NoteEditorSheet({
       beat => choosePitch(beat, cell, midiNote, previousNote),
       group,
     );
+    sequencerStore.setState({
+      notePosition: { tick: previousNote?.tick ?? cell.tick, midiNote },
+    });
     cellEditor.playCell(cell);
   }
 

@@ -1,51 +1,45 @@
 import fc from 'fast-check';
 
-import { findGridPosition, getCellRect, layoutRows } from '../gridGeometry';
+import { findColumn, getSpanRect, layoutRows } from '../gridGeometry';
 
-/** Columns of 20 and rows of 36, gaps included. */
-const GEOMETRY = { width: 318, rowHeight: 36 };
+/** Steps of 20 and rows of 36, gaps included. */
+const GEOMETRY = { labelWidth: 0, width: 318, rowHeight: 36 };
 
-describe('findGridPosition', () => {
+describe('findColumn', () => {
   it.each([
-    [0, 0, 0, 0],
-    [45, 80, 2, 2],
-    [317, 575, 15, 15],
-  ])('maps (%d, %d) to row %d, column %d', (x, y, rowIndex, column) => {
-    expect(findGridPosition(GEOMETRY, 16, { x, y })).toEqual({
-      rowIndex,
-      column,
-    });
-  });
+    [0, 240, 0],
+    [45, 240, 2],
+    [317, 240, 15],
+    [317, 320, 11],
+  ])(
+    'maps x = %d on a grid of %d ticks to column %d',
+    (x, gridTicks, column) => {
+      expect(findColumn(GEOMETRY, gridTicks, x)).toBe(column);
+    },
+  );
 
   it('splits a gap between the adjacent columns', () => {
-    expect(findGridPosition(GEOMETRY, 1, { x: 18.5, y: 5 })?.column).toBe(0);
-    expect(findGridPosition(GEOMETRY, 1, { x: 19.5, y: 5 })?.column).toBe(1);
+    expect([18.5, 19.5].map(x => findColumn(GEOMETRY, 240, x))).toEqual([0, 1]);
   });
 
-  it.each([
-    [-2, 5],
-    [320, 5],
-    [5, -1],
-    [5, 72],
-    [NaN, NaN],
-  ])('finds no cell at (%d, %d)', (x, y) => {
-    expect(findGridPosition(GEOMETRY, 2, { x, y })).toBeUndefined();
+  it.each([-2, 320, NaN])('finds no column at x = %d', x => {
+    expect(findColumn(GEOMETRY, 240, x)).toBeUndefined();
   });
 
-  it('finds a cell at both corners of its drawn area, at any size', () => {
-    const indexes = fc.integer({ min: 0, max: 15 });
+  it('finds a cell at both edges of its drawn area, at any width', () => {
     fc.assert(
       fc.property(
-        fc.record({
-          width: fc.double({ min: 200, max: 1200, noNaN: true }),
-          rowHeight: fc.double({ min: 28, max: 60, noNaN: true }),
-        }),
-        fc.record({ rowIndex: indexes, column: indexes }),
-        (geometry, position) => {
-          const { x, y, width, height } = getCellRect(geometry, position);
-          const farCorner = { x: x + width, y: y + height };
-          expect(findGridPosition(geometry, 16, { x, y })).toEqual(position);
-          expect(findGridPosition(geometry, 16, farCorner)).toEqual(position);
+        fc.double({ min: 200, max: 1200, noNaN: true }),
+        fc.integer({ min: 0, max: 15 }),
+        (rowWidth, column) => {
+          const geometry = { ...GEOMETRY, width: rowWidth };
+          const { x, width } = getSpanRect(
+            geometry,
+            column * 240,
+            (column + 1) * 240,
+          );
+          expect(findColumn(geometry, 240, x)).toBe(column);
+          expect(findColumn(geometry, 240, x + width)).toBe(column);
         },
       ),
       { seed: 1 },
@@ -53,14 +47,12 @@ describe('findGridPosition', () => {
   });
 });
 
-describe('getCellRect', () => {
-  it('covers the gaps within a held note', () => {
-    expect(getCellRect(GEOMETRY, { rowIndex: 1, column: 2 }, 3)).toEqual({
-      x: 40,
-      y: 37,
-      width: 58,
-      height: 33,
-    });
+it('covers the gaps within a span of three steps', () => {
+  expect(getSpanRect(GEOMETRY, 480, 1200)).toEqual({
+    x: 40,
+    y: 1,
+    width: 58,
+    height: 33,
   });
 });
 
