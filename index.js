@@ -9,6 +9,7 @@ import { App } from './src/app/App';
 import { systemClock } from './src/core/clock';
 import { randomIds } from './src/core/randomIds';
 import { audio } from './src/platform/audio';
+import { audioFileDecoder } from './src/platform/audioFileDecoder';
 import { audioSession } from './src/platform/audioSession';
 import { createPlatformBilling } from './src/platform/billing';
 import { codec } from './src/platform/codec';
@@ -18,6 +19,7 @@ import { haptics } from './src/platform/haptics';
 import { incomingFiles } from './src/platform/incomingFiles';
 import { keepAwake } from './src/platform/keepAwake';
 import { lifecycle } from './src/platform/lifecycle';
+import { microphone } from './src/platform/microphone';
 import { reportError } from './src/platform/reportError';
 import { share } from './src/platform/share';
 import { storage } from './src/platform/storage';
@@ -25,6 +27,7 @@ import { storage } from './src/platform/storage';
 const services = {
   ...randomIds,
   audio,
+  audioFileDecoder,
   audioSession,
   billing: createPlatformBilling(systemClock),
   clock: systemClock,
@@ -35,6 +38,7 @@ const services = {
   incomingFiles,
   keepAwake,
   lifecycle,
+  microphone,
   reportError,
   share,
   storage,

@@ -2,7 +2,7 @@ import type { AudioBuffer } from '../../src/audio/webAudio';
 import type { FileSystem } from '../../src/core/fileSystem';
 import {
   type AudioFileDecoder,
-  getDecodedAudio,
+  listChannels,
 } from '../../src/samples/audioFileDecoder';
 
 /** Web Audio cannot measure a file without decoding it; a low rate saves memory. */
@@ -22,6 +22,6 @@ export function createBytesDecoder(
     getDurationSeconds: async path =>
       (await decodeFile(path, MEASURING_SAMPLE_RATE)).duration,
     decodeFile: async (path, sampleRate) =>
-      getDecodedAudio(await decodeFile(path, sampleRate)),
+      listChannels(await decodeFile(path, sampleRate)),
   };
 }

@@ -39,6 +39,15 @@ class LiveAudioContext extends AudioContext {
   }
 }
 
+export function decodeBytes(
+  bytes: Uint8Array,
+  sampleRate: number,
+): Promise<AudioBuffer> {
+  return new OfflineAudioContext(1, 1, sampleRate).decodeAudioData(
+    bytes.slice().buffer,
+  );
+}
+
 export function createBrowserAudio(): {
   backend: AudioBackend;
   monitor: AudioMonitor;

@@ -1,4 +1,5 @@
 import type { Microphone } from '../../src/sampler/microphone';
+import { listChannels } from '../../src/samples/audioFileDecoder';
 
 const BUFFER_FRAME_COUNT = 2048;
 const CHANNEL_COUNT = 2;
@@ -38,10 +39,7 @@ export function createBrowserMicrophone(): Microphone {
         CHANNEL_COUNT,
       );
       processor.onaudioprocess = ({ inputBuffer }) =>
-        onAudio(
-          [inputBuffer.getChannelData(0), inputBuffer.getChannelData(1)],
-          inputBuffer.sampleRate,
-        );
+        onAudio(listChannels(inputBuffer), inputBuffer.sampleRate);
       context.createMediaStreamSource(stream).connect(processor);
       processor.connect(context.destination);
     },

@@ -4,6 +4,7 @@ import { createEventEmitter } from '../../src/core/eventEmitter';
 import { randomIds } from '../../src/core/randomIds';
 import { lifecycle } from '../../src/platform/lifecycle';
 import { reportError } from '../../src/platform/reportError';
+import { createBytesDecoder } from '../audio/bytesDecoder';
 import { enforcePhoneLimits } from '../audio/phoneLimits';
 import { createFakeCodec } from '../codec/codec.fake';
 import {
@@ -11,8 +12,9 @@ import {
   createFakeHaptics,
   createFakeKeepAwake,
 } from '../device.fake';
-import { createBrowserAudio } from './browserAudio';
+import { createBrowserAudio, decodeBytes } from './browserAudio';
 import { createBrowserDocumentPicker } from './browserDocumentPicker';
+import { createBrowserMicrophone } from './browserMicrophone';
 import { createDownloadShare } from './downloadShare';
 import { addAudioFaults, addStorageFaults } from './faults';
 import { createPreviewBilling } from './previewBilling';
@@ -37,6 +39,7 @@ export async function createPreviewServices(scenario: Scenario) {
     haptics: createFakeHaptics(),
     incomingFiles: createEventEmitter<string>(),
     keepAwake: createFakeKeepAwake(),
+    microphone: createBrowserMicrophone(),
   };
   if (faults.isStorageFull) {
     fakes.fileSystem.setCapacity(0);
@@ -47,6 +50,7 @@ export async function createPreviewServices(scenario: Scenario) {
     ...fakes,
     ...randomIds,
     audio: enforcePhoneLimits(addAudioFaults(backend, faults)),
+    audioFileDecoder: createBytesDecoder(fakes.fileSystem, decodeBytes),
     clock: systemClock,
     codec: createFakeCodec(fakes.fileSystem),
     documentPicker,

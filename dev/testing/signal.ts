@@ -84,3 +84,18 @@ export function findMidiNote(
   });
   return minNote + errors.indexOf(Math.min(...errors));
 }
+
+/** The frequency of a single tone, from its rising zero crossings. */
+export function measureFrequency(
+  samples: Float32Array,
+  fromSeconds: number,
+  toSeconds: number,
+): number {
+  const slice = sliceSeconds(samples, fromSeconds, toSeconds);
+  const crossings = [...slice.keys()].filter(
+    frame => frame > 0 && slice[frame - 1]! < 0 && slice[frame]! >= 0,
+  );
+  return (
+    ((crossings.length - 1) * SAMPLE_RATE) / (crossings.at(-1)! - crossings[0]!)
+  );
+}

@@ -1,6 +1,7 @@
 import type { Services } from '../../src/app/services';
 import type { AppLifecycleState } from '../../src/core/appLifecycle';
 import { createEventEmitter } from '../../src/core/eventEmitter';
+import { createBytesDecoder } from '../audio/bytesDecoder';
 import { createTestAudio } from '../audio/testAudio';
 import { testImplementation } from '../audio/testImplementation';
 import { createFakeBilling } from '../billing.fake';
@@ -14,6 +15,7 @@ import {
 import { createFakeDocumentPicker } from '../documentPicker.fake';
 import { createFakeErrorReporter } from '../errorReporter.fake';
 import { createFakeFileSystem } from '../fileSystem.fake';
+import { createFakeMicrophone } from '../microphone.fake';
 import { createFakeShare } from '../share.fake';
 import { createFakeStorage } from '../storage.fake';
 
@@ -26,6 +28,10 @@ export function createTestServices(audioImplementation = testImplementation) {
   let idCount = 0;
   const services = {
     audio: output.backend,
+    audioFileDecoder: createBytesDecoder(
+      fileSystem,
+      audioImplementation.decodeBytes,
+    ),
     audioSession: createFakeAudioSession(),
     billing: createFakeBilling({ clock }),
     clock,
@@ -36,6 +42,7 @@ export function createTestServices(audioImplementation = testImplementation) {
     incomingFiles: createEventEmitter<string>(),
     keepAwake: createFakeKeepAwake(),
     lifecycle: createEventEmitter<AppLifecycleState>(),
+    microphone: createFakeMicrophone(),
     reportError,
     share: createFakeShare(fileSystem),
     storage: createFakeStorage(),

@@ -26,6 +26,7 @@ import { LibraryScreen } from '../screens/LibraryScreen';
 import { MasterChannelScreen } from '../screens/MasterChannelScreen';
 import { NoteEditorScreen } from '../screens/NoteEditorScreen';
 import { PartScreen } from '../screens/PartScreen';
+import { PadScreen } from '../screens/PadScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { PresetScreen } from '../screens/PresetScreen';
 import { RenameBeatScreen } from '../screens/RenameBeatScreen';
@@ -111,6 +112,7 @@ export function RootNavigator() {
         <Stack.Screen name="Channel" component={ChannelScreen} />
         <Stack.Screen name="Preset" component={PresetScreen} />
         <Stack.Screen name="MasterChannel" component={MasterChannelScreen} />
+        <Stack.Screen name="Pad" component={PadScreen} />
         <Stack.Screen name="DrumMixer" component={DrumMixerScreen} />
       </Stack.Group>
     </Stack.Navigator>

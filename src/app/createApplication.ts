@@ -1,16 +1,19 @@
 import { createAudioEngine } from '../audio/audioEngine';
 import { addDecodeTimeout } from '../audio/decodeTimeout';
+import { addPadSampleReader } from '../audio/padSampleReader';
 import { createBeatFileService } from '../beatFiles/beatFileService';
 import { createEntitlementService } from '../billing/entitlementService';
 import { createProAccess } from '../billing/proAccess';
 import type { Application } from '../context/ApplicationContext';
 import { createBeat } from '../core/beat';
+import { listSampleIds } from '../core/padSounds';
 import { createBeatEditor } from '../editor/beatEditor';
 import { createSequencerStore } from '../editor/sequencerStore';
 import { createExportService } from '../export/exportService';
 import { getDefaultName } from '../library/beatNames';
 import { createLibraryService } from '../library/libraryService';
 import { createRecorder } from '../recording/recorder';
+import { createSampler } from '../sampler/sampler';
 import { createSampleStore } from '../samples/sampleStore';
 import { createSettingsService } from '../settings/settingsService';
 import type { Services } from './services';
@@ -27,8 +30,14 @@ export function preserveWork({
 }
 
 export function createApplication(baseServices: Services): Application {
-  const services = { ...baseServices, audio: addDecodeTimeout(baseServices) };
-  const { clock } = services;
+  const { clock } = baseServices;
+  const sampleStore = createSampleStore(baseServices);
+  const audio = addPadSampleReader(
+    addDecodeTimeout(baseServices),
+    sampleStore,
+    clock,
+  );
+  const services = { ...baseServices, audio };
   const createKeepAwake = shareKeepAwake(services.keepAwake);
   const settings = createSettingsService(services);
   const entitlement = createEntitlementService(services);
@@ -41,7 +50,6 @@ export function createApplication(baseServices: Services): Application {
     }),
     proAccess.isChangeAllowed,
   );
-  const sampleStore = createSampleStore(services);
   const engine = createAudioEngine({
     ...services,
     beatStore: editor.store,
@@ -65,7 +73,20 @@ export function createApplication(baseServices: Services): Application {
     ...services,
     keepAwake: createKeepAwake(),
   });
+  const sampler = createSampler({
+    ...services,
+    editor,
+    engine,
+    keepAwake: createKeepAwake(),
+    sampleStore,
+  });
 
+  // Undo can bring back any sample that the editor has held.
+  editor.store.subscribe(({ beat }) =>
+    sampleStore.retainSamples(listSampleIds(beat)),
+  );
+  // The new sample may be one that a pad was missing.
+  sampleStore.subscribeToAdditions(engine.reloadSounds);
   services.lifecycle.subscribe(state => {
     if (state === 'background') {
       preserveWork({ engine, library });
@@ -82,10 +103,23 @@ export function createApplication(baseServices: Services): Application {
     library,
     proAccess,
     recorder,
+    sampler,
     sampleStore,
     sequencerStore: createSequencerStore(editor),
     settings,
   };
+}
+
+async function loadLibrary({
+  library,
+  sampleStore,
+}: Application): Promise<void> {
+  await library.load();
+  const usedSampleIds = await library.listUsedSampleIds();
+  if (usedSampleIds !== undefined) {
+    // The next launch removes what this one could not.
+    await sampleStore.removeUnusedSamples(usedSampleIds).catch(() => undefined);
+  }
 }
 
 /** Reads what is stored. Each service reports its own failure in its store. */
@@ -95,7 +129,8 @@ export async function startApplication(
   await Promise.all([
     application.settings.load(),
     application.entitlement.start(),
-    application.library.load(),
+    loadLibrary(application),
+    application.sampler.removeTemporaryFiles(),
     application.exporter.removeExpiredFiles(),
   ]);
 }

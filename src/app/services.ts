@@ -13,11 +13,14 @@ import type { ReportError } from '../core/errorReporter';
 import type { FileSystem } from '../core/fileSystem';
 import type { IncomingFiles } from '../core/incomingFiles';
 import type { ShareSheet } from '../export/exportPlatform';
+import type { Microphone } from '../sampler/microphone';
+import type { AudioFileDecoder } from '../samples/audioFileDecoder';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
 
 /** Everything outside the app. index.js passes the phone's; dev/ and tests pass fakes. */
 export interface Services {
   audio: AudioBackend;
+  audioFileDecoder: AudioFileDecoder;
   audioSession: AudioSession;
   billing: Billing;
   clock: Clock;
@@ -28,6 +31,7 @@ export interface Services {
   incomingFiles: IncomingFiles;
   keepAwake: KeepAwake;
   lifecycle: AppLifecycle;
+  microphone: Microphone;
   reportError: ReportError;
   share: ShareSheet;
   storage: KeyValueStorage;

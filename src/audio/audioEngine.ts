@@ -27,7 +27,7 @@ import type { MeterChannel } from './mixer/liveMixer';
 import { createNoteRepeat, type NoteRepeat } from './noteRepeat';
 import type { OrderOptions } from './orderTracker';
 import type { PlaybackOptions } from './playback';
-import { createSampleCache } from './sampleCache';
+import { createSampleCache, type SampleReader } from './sampleCache';
 import { createSoundLoader, type SoundState } from './soundLoader';
 import { createTransport, type Transport } from './transport';
 
@@ -49,6 +49,8 @@ export interface AudioEngine extends LiveNotes {
   closeEditor(): void;
   /** Tries again after the context or the samples failed. */
   retry(): void;
+  /** Looks again for the user's samples that were missing. */
+  reloadSounds(): void;
   /** Loops the selected section. If the song is playing, leaves it at the next bar line. */
   play(countInBars?: number): void;
   /** Like `play`, but does not wait for instruments to decode, so that no pad hit goes unrecorded. */
@@ -81,7 +83,7 @@ export interface AudioEngine extends LiveNotes {
 }
 
 interface EngineDependencies {
-  audio: AudioBackend;
+  audio: AudioBackend & SampleReader;
   audioSession: AudioSession;
   haptics: Haptics;
   keepAwake: KeepAwake;
@@ -252,7 +254,9 @@ export function createAudioEngine(
     transport,
     getLatencyMs,
     refreshRoute: output.refreshRoute,
+    reloadSounds: sounds.retry,
     playNote: liveNotes.playNote,
+    playFrames: liveNotes.playFrames,
     playClick() {
       liveNotes.playClick();
       scheduleIdleSuspend();

@@ -1,9 +1,14 @@
 import type { Beat } from '../core/beat';
+import { convertVelocityToGain } from '../core/gain';
+import { DEFAULT_VELOCITY } from '../core/notes';
 import type { Sound } from '../core/sound';
+import type { DrumVoiceId } from '../core/soundIds';
 import type { AudioOutput, LiveGraph } from './audioOutput';
+import { getVoiceMix } from './mixLevels';
 import { createVoiceSpec, getGlideCents } from './soundBank';
 import type { SoundLoader } from './soundLoader';
-import type { Voice } from './voice';
+import { CUT_SECONDS, type Voice } from './voice';
+import { SAMPLE_RATE } from './webAudio';
 
 export interface LiveNote {
   release(): void;
@@ -24,6 +29,12 @@ export interface LiveNotes {
     durationSeconds?: number,
     delaySeconds?: number,
   ): LiveNote;
+  /** Plays mono `frames` as the pad `voice` would play a sample, with its mix and tuning. */
+  playFrames(
+    frames: Float32Array,
+    sampleRate: number,
+    voice: DrumVoiceId,
+  ): Pick<LiveNote, 'release'>;
   /** One metronome click, at the metronome's volume. */
   playClick(): void;
 }
@@ -107,6 +118,40 @@ export function createLiveNotes(
 
   return {
     playNote,
+    playFrames(frames, sampleRate, voice) {
+      const sound = { trackKind: 'drums', voice } as const;
+      let started: Voice | undefined;
+      let isReleased = false;
+      output.run(({ context, pool }) => {
+        if (isReleased || pool.getStartBudget() <= 0) {
+          return;
+        }
+        const buffer = context.createBuffer(1, frames.length, SAMPLE_RATE);
+        buffer.getChannelData(0).set(frames);
+        // The phone plays every buffer at the context's rate.
+        const semitones =
+          getVoiceMix(getBeat(), voice).tuneSemitones +
+          12 * Math.log2(sampleRate / SAMPLE_RATE);
+        const spec = {
+          buffer,
+          gain: convertVelocityToGain(DEFAULT_VELOCITY),
+          detuneCents: 100 * semitones,
+          timeSeconds: context.currentTime,
+          endTimeSeconds: Infinity,
+          releaseSeconds: CUT_SECONDS,
+        };
+        started = pool.start(spec, sound, 'live');
+        pool.chokeByLiveHit(started, sound, getBeat());
+      });
+      return {
+        release() {
+          isReleased = true;
+          if (started !== undefined) {
+            output.getRunningGraph()?.pool.release(started, sound);
+          }
+        },
+      };
+    },
     playClick() {
       output.run(({ context, pool, metronome }) => {
         if (pool.getStartBudget() > 0) {

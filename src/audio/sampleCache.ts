@@ -10,7 +10,7 @@ export type Samples = ReadonlyMap<string, AudioBuffer>;
 
 export interface SampleReader extends Pick<AudioBackend, 'decodeSample'> {
   /** The frames that `pad` plays, or undefined if its sample is missing. */
-  readPadSample?(pad: SamplePadSound): Promise<AudioBuffer | undefined>;
+  readPadSample(pad: SamplePadSound): Promise<AudioBuffer | undefined>;
 }
 
 export interface SampleCache {
@@ -38,7 +38,7 @@ export function createSampleCache(reader: SampleReader): SampleCache {
     try {
       buffer = await (typeof source === 'string'
         ? reader.decodeSample(source)
-        : reader.readPadSample?.(source));
+        : reader.readPadSample(source));
       return buffer;
     } catch (cause) {
       throw new Error(`Failed to decode sample "${key}"`, { cause });

@@ -11,12 +11,14 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
+  withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   HAIRLINE,
   MAX_CONTENT_WIDTH,
+  MOTION,
   PAGE_MARGIN,
   SPACING,
   useColors,
@@ -35,6 +37,8 @@ interface BottomSheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Full-width content that stays in view below the rest, in landscape too. */
   pinnedContent?: ReactNode;
+  /** Called for every way of closing. Returning true keeps the sheet open. */
+  onBack?(): boolean;
 }
 
 /**
@@ -45,13 +49,22 @@ export function BottomSheet({
   children,
   footer,
   pinnedContent,
+  onBack,
 }: BottomSheetProps) {
   const navigation = useNavigation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const window = useWindowLayout();
-  const { openFraction, isClosing } = useSheetTransition();
   const dragOffset = useSharedValue(0);
+  const { openFraction, isClosing } = useSheetTransition(
+    useStableCallback(() => {
+      const isKeptOpen = onBack?.() ?? false;
+      if (isKeptOpen) {
+        dragOffset.set(withTiming(0, MOTION.fast));
+      }
+      return isKeptOpen;
+    }),
+  );
   const [sheetSize, onSheetLayout] = useElementSize();
   const [viewportSize, onViewportLayout] = useElementSize();
   const [contentHeight, setContentHeight] = useState(0);

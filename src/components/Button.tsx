@@ -9,6 +9,7 @@ const BUTTON_HEIGHT = 52;
 
 const APPEARANCES = {
   primary: { fill: 'foreground', border: 'foreground', text: 'background' },
+  recording: { fill: 'recording', border: 'recording', text: 'background' },
   outlined: { fill: 'background', border: 'foreground', text: 'foreground' },
   plain: { fill: 'background', border: 'background', text: 'foreground' },
   // The label of a disabled button may say why it is disabled, so it stays legible.
@@ -17,7 +18,7 @@ const APPEARANCES = {
 
 interface ButtonProps extends TouchableProps {
   label: string;
-  variant?: 'primary' | 'outlined' | 'plain';
+  variant?: 'primary' | 'recording' | 'outlined' | 'plain';
   /** Keeps the label, shows a moving hairline and ignores presses. */
   isBusy?: boolean;
 }

@@ -20,6 +20,8 @@ export interface SheetHeaderProps {
   /** Defaults to the app's logo. */
   summary?: BeatSummary;
   closeLabel?: string;
+  /** Replaces navigating back. */
+  onClose?(): void;
 }
 
 /** The first row of a sheet or a page. Its close button navigates back. */
@@ -29,6 +31,7 @@ export function SheetHeader({
   detail,
   summary,
   closeLabel = 'Close',
+  onClose,
 }: SheetHeaderProps) {
   const navigation = useNavigation();
   const left = useLabelColumnWidth() - THUMBNAIL_SIZE - 12;
@@ -54,7 +57,7 @@ export function SheetHeader({
       </View>
       <TextButton
         label={closeLabel}
-        onPress={() => navigation.goBack()}
+        onPress={() => (onClose ?? navigation.goBack)()}
         style={styles.closeButton}
       />
     </View>

@@ -12,9 +12,9 @@ import { MOTION } from '../theme';
 
 /**
  * Animates the current route's sheet. `openFraction` rises to 1 on mount, and
- * a "go back" action waits for it to fall to 0.
+ * a "go back" action waits for it to fall to 0, unless `handleBack` returns true.
  */
-export function useSheetTransition() {
+export function useSheetTransition(handleBack: () => boolean) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const openFraction = useSharedValue(0);
@@ -26,10 +26,12 @@ export function useSheetTransition() {
         Keyboard.dismiss();
         if (event.data.action.type === 'GO_BACK') {
           event.preventDefault();
-          setStatus(previous => (previous === 'open' ? 'closing' : previous));
+          if (!handleBack()) {
+            setStatus(previous => (previous === 'open' ? 'closing' : previous));
+          }
         }
       }),
-    [navigation],
+    [navigation, handleBack],
   );
 
   useEffect(() => {

@@ -10,6 +10,7 @@ import type { SequencerStore } from '../editor/sequencerStore';
 import type { ExportService } from '../export/exportService';
 import type { LibraryService } from '../library/library';
 import type { Recorder } from '../recording/recorder';
+import type { Sampler } from '../sampler/sampler';
 import type { SampleStore } from '../samples/sampleStore';
 import type { SettingsService } from '../settings/settingsService';
 
@@ -24,6 +25,7 @@ export interface Application {
   library: LibraryService;
   proAccess: ProAccess;
   recorder: Recorder;
+  sampler: Sampler;
   sampleStore: SampleStore;
   sequencerStore: SequencerStore;
   settings: SettingsService;

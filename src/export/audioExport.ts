@@ -1,5 +1,5 @@
 import type { AudioBackend } from '../audio/audioPlatform';
-import { createSampleCache } from '../audio/sampleCache';
+import { createSampleCache, type SampleReader } from '../audio/sampleCache';
 import { loadBankForNotes } from '../audio/soundBank';
 import type { AudioCodec } from '../core/audioCodec';
 import type { FileSystem } from '../core/fileSystem';
@@ -32,7 +32,7 @@ const SILENCE_GAIN = convertDecibelsToGain(-60);
 const ENDING_MARGIN_FRAME_COUNT = convertSecondsToFrames(0.1);
 
 export interface AudioExportServices {
-  audio: AudioBackend;
+  audio: AudioBackend & SampleReader;
   codec: AudioCodec;
   fileSystem: FileSystem;
   task: Task;

@@ -53,6 +53,7 @@ export type RootRoutes = {
   Channel: { kind: TrackKind };
   Preset: { instrumentId: InstrumentId };
   MasterChannel: undefined;
+  Pad: { voice: DrumVoiceId };
   DrumMixer: undefined;
 
   Settings: undefined;

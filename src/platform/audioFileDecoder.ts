@@ -2,7 +2,7 @@ import { decodeAudioData, getAudioDuration } from 'react-native-audio-api';
 
 import {
   type AudioFileDecoder,
-  getDecodedAudio,
+  listChannels,
 } from '../samples/audioFileDecoder';
 import { encodeFileUrl } from './fileEncoding';
 
@@ -10,5 +10,5 @@ import { encodeFileUrl } from './fileEncoding';
 export const audioFileDecoder: AudioFileDecoder = {
   getDurationSeconds: path => getAudioDuration(encodeFileUrl(path)),
   decodeFile: async (path, sampleRate) =>
-    getDecodedAudio(await decodeAudioData(encodeFileUrl(path), sampleRate)),
+    listChannels(await decodeAudioData(encodeFileUrl(path), sampleRate)),
 };

@@ -2,6 +2,7 @@ import { Linking } from 'react-native';
 import { AudioManager, AudioRecorder } from 'react-native-audio-api';
 
 import type { Microphone } from '../sampler/microphone';
+import { listChannels } from '../samples/audioFileDecoder';
 import { audioSession } from './audioSession';
 
 /** About 43 ms, which is also the rate of the level meter. */
@@ -39,10 +40,8 @@ export const microphone: Microphone = {
           channelCount: CHANNEL_COUNT,
         },
         ({ buffer, numFrames }) => {
-          const channels = Array.from(
-            { length: buffer.numberOfChannels },
-            (_, channel) =>
-              buffer.getChannelData(channel).subarray(0, numFrames),
+          const channels = listChannels(buffer).map(samples =>
+            samples.subarray(0, numFrames),
           );
           onAudio(channels, sampleRate);
         },

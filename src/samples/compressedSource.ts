@@ -1,4 +1,5 @@
-import type { AudioFileDecoder, DecodedAudio } from './audioFileDecoder';
+import { findPeak } from '../core/math';
+import type { AudioFileDecoder } from './audioFileDecoder';
 import { type AudioSource, createMemorySource } from './audioSource';
 import type { CompressedHeader, GaplessInfo } from './formats/audioHeader';
 import { SampleError, type SampleFailure } from './sampleError';
@@ -23,7 +24,7 @@ async function measureDurationSeconds(
   if (formatName !== 'FLAC') {
     return decoder.getDurationSeconds(path);
   }
-  const { channels } = await decoder.decodeFile(path, MEASURING_SAMPLE_RATE);
+  const channels = await decoder.decodeFile(path, MEASURING_SAMPLE_RATE);
   return channels[0]!.length / MEASURING_SAMPLE_RATE;
 }
 
@@ -42,21 +43,25 @@ function selectDecodingRate(header: CompressedHeader, durationSeconds: number) {
 
 /**
  * The phone's decoder keeps an MP3's delay and padding, which would move the
- * even slices of a loop. A browser's removes them, and then nothing is left to do.
+ * even slices of a loop. It also plays the tag's packet, as exact zeros.
  */
-function removeGaps(samples: Float32Array, gapless: GaplessInfo): Float32Array {
-  const { delayFrameCount, frameCount } = gapless;
-  const excessFrameCount = samples.length - frameCount;
-  if (excessFrameCount < delayFrameCount) {
-    return samples;
+function removeGaps(
+  channels: Float32Array[],
+  { tagFrameCount, delayFrameCount, frameCount }: GaplessInfo,
+): Float32Array[] {
+  const excessFrameCount = channels[0]!.length - frameCount;
+  if (excessFrameCount <= 0) {
+    return channels;
   }
+  const hasTagFrames = channels.every(
+    samples => findPeak(samples, 0, tagFrameCount) === 0,
+  );
+  const startFrame = delayFrameCount + (hasTagFrames ? tagFrameCount : 0);
   // A much longer file has had other audio appended since it was encoded.
   const hasAppendedAudio =
-    excessFrameCount > delayFrameCount + MAX_PADDING_FRAME_COUNT;
-  return samples.subarray(
-    delayFrameCount,
-    hasAppendedAudio ? undefined : delayFrameCount + frameCount,
-  );
+    excessFrameCount > startFrame + MAX_PADDING_FRAME_COUNT;
+  const endFrame = hasAppendedAudio ? undefined : startFrame + frameCount;
+  return channels.map(samples => samples.subarray(startFrame, endFrame));
 }
 
 /** Checks the limits first, because the engine decodes a whole file into memory. */
@@ -86,13 +91,9 @@ export async function openCompressedSource(
     durationSeconds,
     Math.floor(MAX_DECODED_SAMPLE_COUNT / (sampleRate * channelCount)),
   );
-  const decoded: DecodedAudio = await decoder
-    .decodeFile(path, sampleRate)
-    .catch(refuseFile);
+  const channels = await decoder.decodeFile(path, sampleRate).catch(refuseFile);
   return createMemorySource(
-    decoded.channels.map(samples =>
-      gapless ? removeGaps(samples, gapless) : samples,
-    ),
-    decoded.sampleRate,
+    gapless ? removeGaps(channels, gapless) : channels,
+    sampleRate,
   );
 }

@@ -73,3 +73,22 @@ export async function downmix(
   }
   return mono;
 }
+
+/** `source` in mono, mixed block by block as it is read. For listening, at about one channel's level. */
+export function createMonoSource(source: AudioSource, task: Task): AudioSource {
+  if (source.channelCount === 1) {
+    return source;
+  }
+  return {
+    ...source,
+    channelCount: 1,
+    async readFrames(range) {
+      const sum = await downmix(source, range, task);
+      const frameCount = sum.length;
+      for (let frame = 0; frame < frameCount; frame += 1) {
+        sum[frame]! /= source.channelCount;
+      }
+      return [sum];
+    },
+  };
+}

@@ -7,8 +7,8 @@ const FRAMES_PER_HOP = 32;
 const ATTACK_HOP_COUNT = 6;
 /** 35 ms, so that a flam is one hit. */
 const MIN_GAP_HOP_COUNT = 48;
-/** Relative to the band's loudest attack, in energy: −50 dB. */
-const ENERGY_FLOOR_RATIO = 1e-5;
+/** Relative to the band's loudest attack, in energy: −40 dB. */
+const ENERGY_FLOOR_RATIO = 1e-4;
 
 export interface Hit {
   frame: number;

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { createEventEmitter } from '../core/eventEmitter';
 import { FILE_CHUNK_BYTES, type FileSystem } from '../core/fileSystem';
 import type { Task } from '../core/task';
 import { encodeWavHeader } from '../core/wavHeader';
@@ -27,6 +28,8 @@ export interface SampleStore {
    * unless it has the stored format and `sampleId` is its hash.
    */
   addFile(path: string, sampleId: string): Promise<void>;
+  /** Returns a function that removes the listener. */
+  subscribeToAdditions(listener: () => void): () => void;
   /** Exempts samples from removal until the app restarts. Adding one does so too. */
   retainSamples(sampleIds: Iterable<string>): void;
   /** Removes every file but the retained samples and those in `usedSampleIds`. */
@@ -61,6 +64,7 @@ export function createSampleStore({
   const retainedIds = new Set<string>();
   /** Guards `partialPath`, and orders additions and removals. */
   const mutex = new Mutex();
+  const additions = createEventEmitter<void>();
   const getPath = (sampleId: string) => `${directory}/${sampleId}.wav`;
 
   async function removeIfPresent(path: string): Promise<void> {
@@ -88,6 +92,7 @@ export function createSampleStore({
         if (!(await isIntact(sampleId))) {
           await removeIfPresent(getPath(sampleId));
           await fileSystem.moveFile(partialPath, getPath(sampleId));
+          additions.emit();
         }
         return sampleId;
       } finally {
@@ -99,6 +104,7 @@ export function createSampleStore({
 
   return {
     getPath,
+    subscribeToAdditions: additions.subscribe,
     hasSample(sampleId) {
       retainedIds.add(sampleId);
       return mutex.runExclusive(() => fileSystem.hasPath(getPath(sampleId)));

@@ -3,27 +3,45 @@ import { OptionSelector } from '../../components/OptionSelector';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { setKit } from '../../core/beatEdits';
-import { KIT_IDS } from '../../core/soundIds';
+import { KIT_IDS, type KitId } from '../../core/soundIds';
 import { KITS } from '../../sounds/catalog';
 import { EDITOR_TOUCH_TARGET } from '../../theme';
 import { useIsPro } from '../paywall/useIsPro';
 
-export function KitPicker() {
-  const { editor } = useApplication();
+interface KitSelectorProps {
+  label: string;
+  value: KitId;
+  onChange(kitId: KitId): void;
+  testIDPrefix: string;
+  size?: number;
+}
+
+export function KitSelector({ testIDPrefix, ...props }: KitSelectorProps) {
   const isPro = useIsPro();
-  const selectedKitId = useBeat(beat => beat.kitId);
   return (
     <OptionSelector
-      label="Kit"
+      {...props}
+      textVariant="smallLabel"
       options={KIT_IDS.map(kitId => ({
         value: kitId,
         label: KITS[kitId].shortName,
         accessibleName: KITS[kitId].name,
         isLocked: isKitLocked(kitId, isPro),
-        testID: `kit-${kitId}`,
+        testID: `${testIDPrefix}-${kitId}`,
       }))}
-      value={selectedKitId}
+    />
+  );
+}
+
+/** Selects the beat's kit. */
+export function KitPicker() {
+  const { editor } = useApplication();
+  return (
+    <KitSelector
+      label="Kit"
+      value={useBeat(beat => beat.kitId)}
       onChange={kitId => editor.apply(beat => setKit(beat, kitId))}
+      testIDPrefix="kit"
       size={EDITOR_TOUCH_TARGET}
     />
   );

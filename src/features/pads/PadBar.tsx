@@ -1,9 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Banner } from '../../components/Banner';
 import { Checkbox } from '../../components/Checkbox';
 import { OptionSelector } from '../../components/OptionSelector';
+import { TextButton } from '../../components/TextButton';
 import { useApplication } from '../../context/ApplicationContext';
-import { EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
+import { EDITOR_TOUCH_TARGET, SPACING, useWindowLayout } from '../../theme';
 import { useRecorderState } from '../editor/useRecorderState';
 import { KitPicker } from './KitPicker';
 
@@ -32,15 +34,44 @@ function RatePicker() {
   );
 }
 
-/** The row above the pads: the kits or, with Repeat on, its rates. */
-export function PadBar() {
+interface PadBarProps {
+  isChoosingPad: boolean;
+  onChoosingChange(isChoosingPad: boolean): void;
+}
+
+/** The row above the pads: the kits and Edit or, with Repeat on, its rates. */
+export function PadBar({ isChoosingPad, onChoosingChange }: PadBarProps) {
   const { recorder } = useApplication();
+  const { isCompact } = useWindowLayout();
   const isRepeatOn = useRecorderState('isRepeatOn');
+  if (isChoosingPad) {
+    return (
+      <Banner
+        message="Tap a pad to change its sound."
+        variant="subtle"
+        action={{ label: 'Cancel', onPress: () => onChoosingChange(false) }}
+        style={styles.prompt}
+      />
+    );
+  }
   return (
-    <View style={styles.row}>
-      <View style={styles.picker}>
+    <View style={[styles.row, isCompact && styles.wrappingRow]}>
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        style={isCompact && styles.fullLine}
+      >
         {isRepeatOn ? <RatePicker /> : <KitPicker />}
-      </View>
+      </ScrollView>
+      {!isRepeatOn && (
+        <TextButton
+          label="Edit"
+          aria-label="Edit a pad"
+          onPress={() => onChoosingChange(true)}
+          size={EDITOR_TOUCH_TARGET}
+        />
+      )}
       <Checkbox
         label="Repeat"
         isChecked={isRepeatOn}
@@ -52,6 +83,8 @@ export function PadBar() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
-  picker: { flex: 1 },
+  row: { flexDirection: 'row', columnGap: SPACING.sm },
+  wrappingRow: { flexWrap: 'wrap' },
+  fullLine: { width: '100%' },
+  prompt: { backgroundColor: 'transparent' },
 });

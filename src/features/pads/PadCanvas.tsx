@@ -1,17 +1,17 @@
-import { Canvas, Picture, Rect, useFont } from '@shopify/react-native-skia';
+import { Canvas, Picture, Rect } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import type { Size } from '../../components/useElementSize';
 import { VELOCITY_RANGE } from '../../core/notes';
-import type { KitId } from '../../core/soundIds';
-import { TYPOGRAPHY, useColors, useFontScale } from '../../theme';
+import { useColors } from '../../theme';
 import { createPadPicture } from './padArtwork';
+import type { PadFace } from './padFaces';
 import type { PadHighlight } from './padHighlights';
+import { PadLabels } from './PadLabels';
 import { getPadFrame, type PadFrame } from './padLayout';
 
-const LABEL_FONT = require('../../../assets/fonts/IBMPlexMono-Regular.ttf');
 const VELOCITY_BAR_WIDTH = 4;
 
 interface HighlightProps {
@@ -31,7 +31,7 @@ function Highlight({ frame, highlight, barColor }: HighlightProps) {
       height,
     };
   });
-  // The difference from white inverts the pad, its waveform and its label in either theme.
+  // The difference from white inverts the pad and its waveform in either theme.
   return (
     <>
       <Rect {...frame} color="white" blendMode="difference" opacity={opacity} />
@@ -42,30 +42,31 @@ function Highlight({ frame, highlight, barColor }: HighlightProps) {
 
 interface PadCanvasProps {
   gridSize: Size;
-  kitId: KitId;
-  highlights: readonly PadHighlight[];
+  faces: readonly PadFace[];
+  highlights?: readonly PadHighlight[];
 }
 
-export function PadCanvas({ gridSize, kitId, highlights }: PadCanvasProps) {
+export function PadCanvas({ gridSize, faces, highlights }: PadCanvasProps) {
   const colors = useColors();
-  const fontScale = useFontScale();
-  const font = useFont(LABEL_FONT, TYPOGRAPHY.smallLabel.fontSize * fontScale);
   const picture = useMemo(
-    () => createPadPicture({ gridSize, kitId, colors, font }),
-    [gridSize, kitId, colors, font],
+    () => createPadPicture(gridSize, faces, colors),
+    [gridSize, faces, colors],
   );
   return (
-    <Canvas style={styles.canvas}>
-      <Picture picture={picture} />
-      {highlights.map((highlight, padIndex) => (
-        <Highlight
-          key={padIndex}
-          frame={getPadFrame(gridSize, padIndex)}
-          highlight={highlight}
-          barColor={colors.textSecondary}
-        />
-      ))}
-    </Canvas>
+    <>
+      <Canvas style={styles.canvas}>
+        <Picture picture={picture} />
+        {highlights?.map((highlight, padIndex) => (
+          <Highlight
+            key={padIndex}
+            frame={getPadFrame(gridSize, padIndex)}
+            highlight={highlight}
+            barColor={colors.textSecondary}
+          />
+        ))}
+      </Canvas>
+      <PadLabels gridSize={gridSize} faces={faces} />
+    </>
   );
 }
 

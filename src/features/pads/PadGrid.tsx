@@ -6,17 +6,19 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { getActivationProps } from '../../components/activation';
 import { useElementSize } from '../../components/useElementSize';
 import { useApplication } from '../../context/ApplicationContext';
-import { useBeat } from '../../context/useBeat';
-import { KITS } from '../../sounds/catalog';
+import { useTabVisibility } from '../../context/TabVisibility';
 import { PadCanvas } from './PadCanvas';
+import { getPadName } from './padFaces';
 import { createPadHighlight, flashPad } from './padHighlights';
 import { getPadFrame, PAD_VOICES } from './padLayout';
+import { usePadFaces } from './usePadFaces';
 import { usePadTouches } from './usePadTouches';
 
 /** The 16 pads. Touches and playback change shared values only, and never render it. */
 export const PadGrid = memo(function PadGridView() {
   const { engine } = useApplication();
-  const kitId = useBeat(beat => beat.kitId);
+  const faces = usePadFaces();
+  const visibility = useTabVisibility();
   const [gridSize, onLayout] = useElementSize();
   const [highlights] = useState(() => PAD_VOICES.map(createPadHighlight));
   const { gesture, activatePad } = usePadTouches(gridSize, highlights);
@@ -24,7 +26,7 @@ export const PadGrid = memo(function PadGridView() {
   useEffect(
     () =>
       engine.transport.subscribeToTicks(({ notes }) => {
-        for (const note of notes) {
+        for (const note of visibility.getState() ? notes : []) {
           const highlight =
             note.trackKind === 'drums' &&
             highlights[PAD_VOICES.indexOf(note.voice)];
@@ -33,20 +35,20 @@ export const PadGrid = memo(function PadGridView() {
           }
         }
       }),
-    [engine, highlights],
+    [engine, highlights, visibility],
   );
 
   return (
     <GestureDetector gesture={gesture}>
       <View testID="drum-pads" onLayout={onLayout} style={styles.grid}>
-        <PadCanvas gridSize={gridSize} kitId={kitId} highlights={highlights} />
+        <PadCanvas gridSize={gridSize} faces={faces} highlights={highlights} />
         {PAD_VOICES.map((voice, padIndex) => {
           const { x, y, width, height } = getPadFrame(gridSize, padIndex);
           return (
             <View
               key={voice}
               {...getActivationProps(() => activatePad(voice))}
-              aria-label={KITS[kitId].voices[voice].label}
+              aria-label={getPadName(faces[padIndex]!)}
               testID={`pad-${voice}`}
               style={[styles.pad, { left: x, top: y, width, height }]}
             />

@@ -1,6 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Hint } from '../../components/Hint';
+import { useTabVisibility } from '../../context/TabVisibility';
+import { useBeat } from '../../context/useBeat';
+import type { DrumVoiceId } from '../../core/soundIds';
 import { EDITOR_MARGIN, SPACING, useWindowLayout } from '../../theme';
 import { RecordingBar } from '../editor/RecordingBar';
 import { TempoButtons } from '../editor/TempoButtons';
@@ -8,20 +13,33 @@ import { useAudioFailure } from '../editor/useAudioFailure';
 import { useHint } from '../editor/useHint';
 import { useIsLoadingSounds } from '../editor/useIsLoadingSounds';
 import { GroovesOffer, useIsGrooveOffered } from '../grooves/GroovesOffer';
+import { SilenceBanner } from '../mixer/SilenceBanner';
+import { useSilenceCause } from '../mixer/useSilenceCause';
 import { PadBar } from './PadBar';
+import { PadChooser } from './PadChooser';
 import { PadGrid } from './PadGrid';
 
 const SIDE_PANEL_WIDTH = 296;
 
-function VelocityHint() {
-  const { isVisible, dismiss } = useHint('padVelocity');
+/** At most one message above the pads. */
+function PadMessage() {
+  const hint = useHint('padVelocity');
   const hasSound = useAudioFailure() === undefined;
+  const isGrooveOffered = useIsGrooveOffered();
+  const isMasterSilent = useBeat(beat => beat.masterVolume === 0);
+  const silenceCause = useSilenceCause('drums');
+  if (silenceCause !== undefined || isMasterSilent) {
+    return <SilenceBanner kind="drums" style={styles.hint} />;
+  }
+  if (isGrooveOffered) {
+    return <GroovesOffer style={styles.hint} />;
+  }
   return (
-    isVisible &&
+    hint.isVisible &&
     hasSound && (
       <Hint
         message="Tap high on a pad for loud, low for soft."
-        onDismiss={dismiss}
+        onDismiss={hint.dismiss}
         style={styles.hint}
       />
     )
@@ -32,7 +50,19 @@ function VelocityHint() {
 export function Studio() {
   const { isCompact } = useWindowLayout();
   const isLoading = useIsLoadingSounds();
-  const isGrooveOffered = useIsGrooveOffered();
+  const navigation = useNavigation();
+  const visibility = useTabVisibility();
+  const [isChoosingPad, setIsChoosingPad] = useState(false);
+  useEffect(
+    () => visibility.subscribe(() => setIsChoosingPad(false)),
+    [visibility],
+  );
+
+  function editPad(voice: DrumVoiceId) {
+    setIsChoosingPad(false);
+    navigation.navigate('Pad', { voice });
+  }
+
   return (
     <View style={[styles.studio, isCompact && styles.compactStudio]}>
       <ScrollView
@@ -42,12 +72,11 @@ export function Studio() {
         contentContainerStyle={styles.controlsContent}
       >
         <RecordingBar isStacked />
-        <PadBar />
-        {isGrooveOffered ? (
-          <GroovesOffer style={styles.hint} />
-        ) : (
-          <VelocityHint />
-        )}
+        <PadBar
+          isChoosingPad={isChoosingPad}
+          onChoosingChange={setIsChoosingPad}
+        />
+        <PadMessage />
         {isCompact && (
           <View style={styles.tempoButtons}>
             <TempoButtons />
@@ -62,7 +91,13 @@ export function Studio() {
           isLoading && styles.loadingPads,
         ]}
       >
-        <PadGrid />
+        <View
+          aria-hidden={isChoosingPad}
+          style={[styles.grid, isChoosingPad && styles.coveredGrid]}
+        >
+          <PadGrid />
+        </View>
+        {isChoosingPad && <PadChooser onChoose={editPad} />}
       </View>
     </View>
   );
@@ -77,6 +112,8 @@ const styles = StyleSheet.create({
   tempoButtons: { marginTop: 'auto' },
   hint: { marginBottom: 6 },
   pads: { flex: 1, marginHorizontal: EDITOR_MARGIN },
+  grid: { flex: 1 },
+  coveredGrid: { pointerEvents: 'none' },
   loadingPads: { opacity: 0.4 },
   compactPads: { marginLeft: 0 },
 });

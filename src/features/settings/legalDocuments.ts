@@ -28,7 +28,14 @@ const PRIVACY: LegalDocument = {
       heading: 'No account, no tracking',
       paragraphs: [
         'There is nothing to sign in to. Tactus has no ads, no analytics and no server, and it makes no network requests of its own.',
-        'Recording captures your taps, not sound. Tactus never uses the microphone, and it doesn’t read your photos, contacts or location.',
+        'Tactus doesn’t read your photos, contacts or location.',
+      ],
+    },
+    {
+      heading: 'Microphone and files',
+      paragraphs: [
+        'Recording a beat captures your taps, not sound. Tactus asks for the microphone only when you record a sound onto a pad, and uses it only until you stop. It reads only the files that you pick.',
+        'Your sounds are processed and kept on this phone. They leave it only in what you export or send, and in your phone’s own backup. A sound that no beat uses is deleted at the next launch.',
       ],
     },
     {

@@ -10,6 +10,8 @@ export interface PcmLayout extends AudioDimensions {
 
 /** What remains of an MP3 without the frames that its encoder added. */
 export interface GaplessInfo {
+  /** The length of the first packet, which holds a tag instead of audio. */
+  tagFrameCount: number;
   delayFrameCount: number;
   frameCount: number;
 }

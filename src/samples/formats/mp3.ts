@@ -99,8 +99,8 @@ function readGaplessInfo(
   const padding = (gaps >>> 8) & 0xfff;
   const packetCount = view.getUint32(xingOffset + 8);
   return {
-    delayFrameCount:
-      packet.frameCount + encoderDelay + DECODER_DELAY_FRAME_COUNT,
+    tagFrameCount: packet.frameCount,
+    delayFrameCount: encoderDelay + DECODER_DELAY_FRAME_COUNT,
     frameCount: packetCount * packet.frameCount - encoderDelay - padding,
   };
 }

@@ -4,6 +4,11 @@
     <!-- For Metro in debug builds. src/release/AndroidManifest.xml removes it. -->
     <uses-permission android:name="android.permission.INTERNET" />
 
+    <!-- Requested only when the user records a sound onto a pad. -->
+    <uses-permission android:name="android.permission.RECORD_AUDIO" />
+    <!-- The permission would otherwise hide the app from devices without a microphone. -->
+    <uses-feature android:name="android.hardware.microphone" android:required="false" />
+
     <!-- react-native-fs requests these, but exports go to the app's own cache. -->
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />

@@ -1,0 +1,139 @@
+import { getVoiceMix } from '../../audio/mixLevels';
+import { ActionRow } from '../../components/ActionRow';
+import { Checkbox } from '../../components/Checkbox';
+import { ClosingRule, LabeledRow } from '../../components/LabeledRow';
+import { useApplication } from '../../context/ApplicationContext';
+import { useBeat } from '../../context/useBeat';
+import { getPadSound } from '../../core/beat';
+import {
+  isPadReplaced,
+  setPadSound,
+  updatePadSample,
+} from '../../core/padSounds';
+import { updateVoiceMix } from '../../core/trackEdits';
+import type { LoadedSample } from '../../samples/loadSample';
+import { KITS } from '../../sounds/catalog';
+import { getPadLabel } from '../../sounds/padLabel';
+import { getWaveformPeaks } from '../../sounds/waveformPeaks';
+import { VoiceMixRows } from '../mixer/VoiceMixRows';
+import { KitSoundPreview, LoadingPreview } from './PadPreview';
+import { MessageRow, PadHeader, type PadViewProps } from './PadSheetParts';
+import { SampleTrimmer } from './SampleTrimmer';
+import { SoundSourceRow } from './SoundSourceRow';
+import { useAudition } from './useAudition';
+
+export type PadTool = 'kits' | 'chop' | 'rename';
+
+interface PadOverviewProps extends PadViewProps {
+  /** Undefined for a kit's sound, and while a sample loads or is missing. */
+  sample: LoadedSample | undefined;
+  isMissing: boolean;
+  onOpenTool(tool: PadTool): void;
+}
+
+export function PadOverview({
+  voice,
+  sample,
+  isMissing,
+  onOpenTool,
+}: PadOverviewProps) {
+  const { editor } = useApplication();
+  const beat = useBeat(current => current);
+  const audition = useAudition(voice);
+  const sound = getPadSound(beat, voice);
+
+  function setReversed(reversed: boolean) {
+    const isApplied = editor.apply(edited =>
+      updatePadSample(edited, voice, { reversed }),
+    );
+    if (isApplied && sample) {
+      audition.play(sample.source, { ...sound, reversed });
+    }
+  }
+
+  function renderSound() {
+    if (sound.kind === 'kit') {
+      return (
+        <KitSoundPreview
+          voice={voice}
+          peaks={getWaveformPeaks(sound.kitId, sound.voice)}
+        />
+      );
+    }
+    if (isMissing) {
+      return (
+        <MessageRow
+          label="Missing"
+          title="Not on this phone"
+          detail="The pad is silent. Import a backup that has this sound, or choose another."
+        />
+      );
+    }
+    return sample ? (
+      <SampleTrimmer
+        key={sound.sampleId}
+        {...{ voice, sound, sample, audition }}
+      />
+    ) : (
+      <LoadingPreview />
+    );
+  }
+
+  return (
+    <>
+      <PadHeader
+        voice={voice}
+        title={getPadLabel(beat, voice)}
+        detail={sound.kind === 'kit' ? KITS[sound.kitId].name : undefined}
+        closeLabel="Done"
+      />
+      {renderSound()}
+      <SoundSourceRow voice={voice} onOpenKits={() => onOpenTool('kits')} />
+      {getVoiceMix(beat, voice).muted && (
+        <ActionRow
+          label="Muted"
+          title="Unmute this pad"
+          onPress={() =>
+            editor.apply(edited =>
+              updateVoiceMix(edited, voice, { muted: false }),
+            )
+          }
+        />
+      )}
+      <VoiceMixRows voice={voice} />
+      {sound.kind === 'sample' && !isMissing && (
+        <>
+          <LabeledRow label="Play">
+            <Checkbox
+              label="Reverse"
+              isChecked={sound.reversed ?? false}
+              onChange={setReversed}
+            />
+          </LabeledRow>
+          <ActionRow
+            title="Chop to pads"
+            icon="chevronRight"
+            disabled={!sample}
+            onPress={() => onOpenTool('chop')}
+          />
+          <ActionRow
+            title="Rename"
+            icon="chevronRight"
+            onPress={() => onOpenTool('rename')}
+          />
+        </>
+      )}
+      <ClosingRule />
+      {isPadReplaced(beat, voice) && (
+        <ActionRow
+          title="Use the kit’s sound"
+          isDestructive
+          onPress={() => {
+            audition.stop();
+            editor.apply(edited => setPadSound(edited, voice, undefined));
+          }}
+        />
+      )}
+    </>
+  );
+}

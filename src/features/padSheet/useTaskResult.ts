@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+
+import { useApplication } from '../../context/ApplicationContext';
+import { createTask, type Task } from '../../core/task';
+
+type TaskResult<Value> =
+  | { status: 'pending' | 'failed'; value?: undefined }
+  | { status: 'done'; value: Value };
+
+/** Runs `run` in time slices, and again when its identity changes. */
+export function useTaskResult<Value>(
+  run: (task: Task) => Promise<Value>,
+): TaskResult<Value> {
+  const { clock } = useApplication();
+  const [settled, setSettled] = useState<{
+    run: typeof run;
+    result: TaskResult<Value>;
+  }>();
+  useEffect(() => {
+    const controller = new AbortController();
+    function settle(result: TaskResult<Value>) {
+      if (!controller.signal.aborted) {
+        setSettled({ run, result });
+      }
+    }
+    run(createTask({ clock, signal: controller.signal })).then(
+      value => settle({ status: 'done', value }),
+      () => settle({ status: 'failed' }),
+    );
+    return () => controller.abort();
+  }, [clock, run]);
+  return settled?.run === run ? settled.result : { status: 'pending' };
+}
