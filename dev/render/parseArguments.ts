@@ -13,6 +13,8 @@ import {
 
 export const USAGE = `Usage: npm run render -- beat.json out.wav [options]
 
+The input is a beat JSON, or a .tactus file, whose first beat is rendered.
+
   --song                       Render the arrangement once, with its ending
   --section A…H                Render that section as a loop (default: the first)
   --loops 1|2|4                How often the section plays (default: 1)

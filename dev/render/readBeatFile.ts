@@ -1,25 +1,57 @@
 import { readFile } from 'node:fs/promises';
 
+import { openBeatFile } from '../../src/beatFiles/beatFileReader';
+import { storeSample } from '../../src/beatFiles/storeSample';
 import type { Beat } from '../../src/core/beat';
-import { parseBeat } from '../../src/core/parseBeat';
+import { systemClock } from '../../src/core/clock';
+import type { FileSystem } from '../../src/core/fileSystem';
+import { listSampleIds } from '../../src/core/padSounds';
+import { createTask } from '../../src/core/task';
+import type { BinaryFile } from '../../src/samples/formats/binaryFile';
+import type { SampleStore } from '../../src/samples/sampleStore';
 
-async function readJson(inputPath: string): Promise<unknown> {
-  try {
-    // Unlike `readFile(path, 'utf8')`, this drops a byte order mark and rejects bad bytes.
-    const decoder = new TextDecoder('utf-8', { fatal: true });
-    return JSON.parse(decoder.decode(await readFile(inputPath)));
-  } catch (cause) {
-    const { message } = cause as Error;
-    throw new Error(`Cannot read "${inputPath}" as JSON: ${message}`, {
-      cause,
-    });
-  }
+async function openInput(inputPath: string): Promise<BinaryFile> {
+  const contents = await readFile(inputPath);
+  return {
+    byteCount: contents.length,
+    async readView(offset, byteCount) {
+      const range = contents.subarray(offset, offset + byteCount);
+      return new DataView(range.buffer, range.byteOffset, range.length);
+    },
+  };
 }
 
-export async function readBeatFile(inputPath: string): Promise<Beat> {
-  const { beat, error } = parseBeat(await readJson(inputPath));
+/** Reads a beat JSON, or the first beat of a `.tactus` file, whose samples it adds to `sampleStore`. */
+export async function readBeatFile(
+  inputPath: string,
+  {
+    fileSystem,
+    sampleStore,
+  }: { fileSystem: FileSystem; sampleStore: SampleStore },
+): Promise<Beat> {
+  const task = createTask({ clock: systemClock });
+  const file = await openInput(inputPath)
+    .then(input => openBeatFile(input, task))
+    .catch((cause: Error) => {
+      throw new Error(`Cannot read "${inputPath}": ${cause.message}`, {
+        cause,
+      });
+    });
+  const { beat, error } = await file.beats[0]!.readBeat(task);
   if (error !== undefined) {
     throw new Error(`"${inputPath}" is not a valid beat:\n${error.message}`);
+  }
+  const temporaryPath = `${fileSystem.cacheDirectory}/sample`;
+  for (const sampleId of listSampleIds(beat)) {
+    const sample = file.samples.get(sampleId);
+    if (sample !== undefined) {
+      await storeSample(sample, {
+        fileSystem,
+        sampleStore,
+        temporaryPath,
+        task,
+      });
+    }
   }
   return beat;
 }

@@ -2,10 +2,12 @@ import { copyFile, mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { addPadSampleReader } from '../../src/audio/padSampleReader';
 import { systemClock } from '../../src/core/clock';
 import { type FileSystem, getBaseName } from '../../src/core/fileSystem';
 import { createTask } from '../../src/core/task';
 import { writeExportFiles } from '../../src/export/writeExportFiles';
+import { createSampleStore } from '../../src/samples/sampleStore';
 import { nodeAudio } from '../audio/nodeAudio';
 import { enforcePhoneLimits } from '../audio/phoneLimits';
 import { createFakeCodec } from '../codec/codec.fake';
@@ -23,13 +25,16 @@ async function renderFiles(
   options: RenderOptions,
   fileSystem: FileSystem,
 ): Promise<string[]> {
+  const sampleStore = createSampleStore({ fileSystem });
+  const audio = enforcePhoneLimits(ENGINES[options.engine]);
   const services = {
-    audio: enforcePhoneLimits(ENGINES[options.engine]),
+    audio: addPadSampleReader(audio, sampleStore, systemClock),
     codec: createFakeCodec(fileSystem),
     fileSystem,
+    sampleStore,
     task: createTask({ clock: systemClock }),
   };
-  const beat = await readBeatFile(inputPath);
+  const beat = await readBeatFile(inputPath, services);
   const directory = `${fileSystem.cacheDirectory}/export`;
   return writeExportFiles(createRequest(beat, options), directory, services);
 }

@@ -101,6 +101,32 @@ export const SCREENSHOTS: ScreenshotState[] = [
   },
   { name: 'draft', scenario: 'save-limit', setUp: createDraft },
   {
+    name: 'draft-discard',
+    scenario: 'save-limit',
+    async setUp(page) {
+      await createDraft(page);
+      await tapButton(page, 'Discard changes to Kitchen Disco');
+      await waitForText(page, 'The saved version stays.');
+    },
+  },
+  {
+    name: 'actions-with-draft',
+    scenario: 'save-limit',
+    async setUp(page) {
+      await createDraft(page);
+      await tapButton(page, 'Actions for Kitchen Disco');
+    },
+  },
+  {
+    name: 'save-existing',
+    scenario: 'save-limit',
+    async setUp(page) {
+      await tapButton(page, /^Kitchen Disco,/);
+      await tapButton(page, 'Save');
+      await waitForText(page, 'Save as a copy');
+    },
+  },
+  {
     name: 'unsaved-changes',
     scenario: 'save-limit',
     async setUp(page) {

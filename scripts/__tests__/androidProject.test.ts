@@ -37,6 +37,16 @@ function listRemovedPermissions(sourceSet: string): string[] {
     .map(element => element.getAttribute('android:name'));
 }
 
+function listAttributes(
+  parent: Document | Element,
+  tagName: string,
+  name: string,
+) {
+  return Array.from(parent.getElementsByTagName(tagName)).map(element =>
+    element.getAttribute(name),
+  );
+}
+
 describe('the Android app', () => {
   it('starts the component that index.js registers', () => {
     expect(
@@ -56,6 +66,30 @@ describe('the Android app', () => {
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.INTERNET',
     ]);
+  });
+
+  const manifest = parseXml(`${SOURCE_DIRECTORY}/main/AndroidManifest.xml`);
+
+  it.each([
+    ['cloud-backup', ['async-storage']],
+    ['device-transfer', ['async-storage', 'samples']],
+  ])('allows a %s of %j', (tagName, expectedPaths) => {
+    const rules = parseXml(
+      `${SOURCE_DIRECTORY}/main/res/xml/data_extraction_rules.xml`,
+    );
+
+    expect(
+      listAttributes(manifest, 'application', 'android:allowBackup'),
+    ).toEqual(['true']);
+    expect(
+      listAttributes(rules.getElementsByTagName(tagName)[0], 'include', 'path'),
+    ).toEqual(expectedPaths);
+  });
+
+  it('opens a file that a messenger gives a generic type', () => {
+    expect(listAttributes(manifest, 'data', 'android:mimeType')).toContain(
+      'application/octet-stream',
+    );
   });
 
   it('refers only to resources that it defines', () => {

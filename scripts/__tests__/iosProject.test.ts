@@ -103,6 +103,28 @@ describe('the iOS app', () => {
     ]);
   });
 
+  it('opens .tactus files, as copies that an import may move', () => {
+    const [type] = info.UTExportedTypeDeclarations;
+
+    expect(type.UTTypeTagSpecification['public.filename-extension']).toEqual([
+      'tactus',
+    ]);
+    expect(info.CFBundleDocumentTypes[0].LSItemContentTypes).toEqual([
+      type.UTTypeIdentifier,
+    ]);
+    expect(info.LSSupportsOpeningDocumentsInPlace).toBe(false);
+  });
+
+  it('includes the database that the app opens in backups', () => {
+    const [, name] = /createAsyncStorage\('(\w+)'\)/.exec(
+      readText('src/platform/storage.ts'),
+    );
+
+    expect(readText('ios/Tactus/SceneDelegate.swift')).toContain(
+      `async-storage/databases/${name}"`,
+    );
+  });
+
   it('declares no tracking and no collected data', () => {
     expect(
       parsePlist(readText('ios/Tactus/PrivacyInfo.xcprivacy')),

@@ -9,6 +9,7 @@ import {
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { createArchive, listArchiveEntries } from '../../testing/testBeatFiles';
 import {
   addTestSection,
   addTestSong,
@@ -43,6 +44,15 @@ beforeEach(() => {
 afterEach(() => rmSync(directory, { recursive: true }));
 
 describe('the render command', () => {
+  it('renders the first beat of a .tactus file as it renders that JSON', async () => {
+    const entries = listArchiveEntries([BEAT, createTestBeat([], { id: 'b' })]);
+    writeFileSync(path.join(directory, 'a.tactus'), createArchive(entries));
+    await runRenderCommand(['a.tactus', 'archive.wav'], directory);
+    await render('json.wav');
+
+    expect(readOutput('archive.wav').equals(readOutput('json.wav'))).toBe(true);
+  });
+
   it('writes a WAV of the requested loops, creating its directory', async () => {
     await render('new/out.wav', '--loops', '2');
     expect(readOutput('new/out.wav')).toHaveLength(705644);

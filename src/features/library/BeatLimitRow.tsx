@@ -17,7 +17,7 @@ export function BeatLimitRow({ savedCount }: { savedCount: number }) {
           <>
             <Text>Pro is no longer active</Text>
             <Text variant="caption" color="textSecondary">
-              {`Your ${savedCount} beats stay, and you can still play and edit them. Saving a new one needs Pro.`}
+              {`Your ${savedCount} beats stay, and still open and play. Saving a new one needs Pro.`}
             </Text>
           </>
         ) : (

@@ -41,7 +41,14 @@ const PRIVACY: LegalDocument = {
     {
       heading: 'What stays on your phone',
       paragraphs: [
-        'Your beats, your unsaved work, your settings and whether you have Pro are stored on this phone. Deleting the app deletes them, and Tactus keeps no backup.',
+        'Your beats, your sounds, your unsaved work, your settings and whether you have Pro are stored on this phone. Deleting the app deletes them from it.',
+      ],
+    },
+    {
+      heading: 'Backups',
+      paragraphs: [
+        'If your phone’s own backup is on, it includes these, in your iCloud or Google account or on your computer, and so does a transfer to a new phone. You control that in the phone’s settings. The makers of Tactus can’t see it.',
+        'Google’s cloud backup leaves out the sounds that you recorded or imported, and stops when your beats exceed 25 MB. Back up all, in Settings, makes one file with every beat and sound. It isn’t encrypted, and you choose where it goes.',
       ],
     },
     {
@@ -53,7 +60,7 @@ const PRIVACY: LegalDocument = {
     {
       heading: 'Exports',
       paragraphs: [
-        'An exported file goes only where you send it. Tactus removes its temporary copy at the first launch after a day has passed.',
+        'An export, a sent beat or a backup file goes only where you send it. Tactus removes its temporary copy at the first launch after a day has passed.',
       ],
     },
   ],
