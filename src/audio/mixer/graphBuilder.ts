@@ -1,4 +1,5 @@
 import {
+  type AudioBuffer,
   type AudioBufferSourceNode,
   type AudioNode,
   type AudioParam,
@@ -53,7 +54,7 @@ export interface GraphBuilder {
   ): BiquadFilterNode;
   /** Feeds silence to `gain`, which keeps it and every node after it running, until the result is called. */
   keepRunning(gain: GainNode): () => void;
-  /** A source of a copy of `channels`, not yet started. */
+  /** A source that has not started. `channels` is copied once, and must not change. */
   createSource(
     channels: readonly Float32Array[],
     destination: AudioNode,
@@ -81,11 +82,25 @@ export function createGraphBuilder(
   isLive: boolean,
 ): GraphBuilder {
   const writtenValues = new WeakMap<AudioParam, number>();
+  const buffers = new WeakMap<Float32Array, AudioBuffer>();
   const removers: (() => void)[] = [];
   const silence = context.createBufferSource();
   silence.buffer = context.createBuffer(MONO, BLOCK_FRAME_COUNT, SAMPLE_RATE);
   silence.loop = true;
   silence.start();
+
+  function getBuffer(channels: readonly Float32Array[]): AudioBuffer {
+    const key = channels[0]!;
+    let buffer = buffers.get(key);
+    if (buffer === undefined) {
+      buffer = context.createBuffer(channels.length, key.length, SAMPLE_RATE);
+      for (const [index, samples] of channels.entries()) {
+        buffer.getChannelData(index).set(samples);
+      }
+      buffers.set(key, buffer);
+    }
+    return buffer;
+  }
 
   return {
     context,
@@ -117,16 +132,8 @@ export function createGraphBuilder(
       return () => silence.disconnect(gain);
     },
     createSource(channels, destination) {
-      const buffer = context.createBuffer(
-        channels.length,
-        channels[0]!.length,
-        SAMPLE_RATE,
-      );
-      channels.forEach((samples, index) =>
-        buffer.getChannelData(index).set(samples),
-      );
       const source = context.createBufferSource();
-      source.buffer = buffer;
+      source.buffer = getBuffer(channels);
       source.connect(destination);
       return source;
     },

@@ -16,7 +16,7 @@ import { createSends, type Sends } from './sends';
 import { createTone } from './tone';
 
 /** The kicks have a channel of their own: the drums' tone and fader, without the sends. */
-export type ChannelId = TrackKind | 'kicks';
+type ChannelId = TrackKind | 'kicks';
 
 /**
  * voice → bus (volume, pan) → channel (tone, duck, fader) → master, with the
@@ -39,7 +39,7 @@ interface MixerPart {
   update(transition: Transition): void;
 }
 
-export function getChannelId(beat: Beat, sound: Sound): ChannelId {
+function getChannelId(beat: Beat, sound: Sound): ChannelId {
   return isKick(beat, sound) ? 'kicks' : sound.trackKind;
 }
 

@@ -20,19 +20,25 @@ const HISS_SMOOTHING = 0.25;
 const CRACKLE_COUNT = 260;
 const MIN_CRACKLE_AMPLITUDE = 0.022;
 const MAX_CRACKLE_AMPLITUDE = 0.16;
-const CRACKLE_FRAME_COUNT = 64;
+/** Each crackle is two periods of a sine that has died away by then. */
+const CRACKLE_PERIOD_RANGE = { min: 6, max: 28 };
 
 type StereoSamples = readonly [Float32Array, Float32Array];
 
 function createHiss(): Float32Array {
   const samples = new Float32Array(TURN_FRAME_COUNT);
+  // Local copies, which Hermes keeps in registers.
+  const { imul } = Math;
+  const { length } = samples;
+  const smoothing = HISS_SMOOTHING;
+  const scale = HISS_AMPLITUDE / 2 ** 31;
   let state = 1;
   let sample = 0;
   // An inline linear congruential generator: a call for each frame is slow on Hermes.
-  for (let frame = 0; frame < TURN_FRAME_COUNT; frame += 1) {
-    state = Math.imul(state + 1, 1664525);
-    sample += HISS_SMOOTHING * (state / 2 ** 31 - sample);
-    samples[frame] = sample * HISS_AMPLITUDE;
+  for (let frame = 0; frame < length; frame += 1) {
+    state = imul(state + 1, 1664525);
+    sample += smoothing * (state * scale - sample);
+    samples[frame] = sample;
   }
   return samples;
 }
@@ -41,15 +47,14 @@ function createHiss(): Float32Array {
 function addCrackle([left, right]: StereoSamples, crackleIndex: number): void {
   const getRandom = (key: number) =>
     convertHashToFraction(combineHash(combineHash(0, crackleIndex), key));
-  const startFrame = Math.floor(
-    getRandom(0) * (VINYL_FRAME_COUNT - CRACKLE_FRAME_COUNT),
-  );
+  const { min, max } = CRACKLE_PERIOD_RANGE;
+  const periodFrameCount = min + (max - min) * getRandom(2);
+  const startFrame = Math.floor(getRandom(0) * (VINYL_FRAME_COUNT - 2 * max));
   const amplitude =
     MIN_CRACKLE_AMPLITUDE *
     (MAX_CRACKLE_AMPLITUDE / MIN_CRACKLE_AMPLITUDE) ** (getRandom(1) ** 3);
-  const periodFrameCount = 6 + 22 * getRandom(2);
   const rightShare = 0.2 + 0.6 * getRandom(3);
-  for (let frame = 0; frame < CRACKLE_FRAME_COUNT; frame += 1) {
+  for (let frame = 0; frame < 2 * periodFrameCount; frame += 1) {
     const cycleCount = frame / periodFrameCount;
     const sample =
       4 *

@@ -2,12 +2,19 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { EFFECT_AMOUNT_RANGE } from '../../core/beat';
-import { HAIRLINE, SPACING, useColors, useWindowLayout } from '../../theme';
+import {
+  HAIRLINE,
+  SPACING,
+  useColors,
+  useFontScale,
+  useWindowLayout,
+} from '../../theme';
+import { NarrowLabel } from './NarrowLabel';
 
 const MAX_WIDTH = 96;
+const SEND_LABEL_WIDTH = 29;
 const LOCK_SIZE = 10;
 
 interface ChannelHeadProps extends PropsWithChildren {
@@ -41,14 +48,12 @@ export function ChannelHead({
         { borderColor: colors.border },
       ]}
     >
-      <Text
-        variant="smallLabel"
+      <NarrowLabel
         color={isDimmed ? 'textSecondary' : 'foreground'}
-        numberOfLines={1}
-        style={[styles.text, styles.name]}
+        style={styles.text}
       >
         {name}
-      </Text>
+      </NarrowLabel>
       {children}
       {isLocked && (
         <View style={[styles.lock, { backgroundColor: colors.background }]}>
@@ -61,26 +66,21 @@ export function ChannelHead({
 
 export function HeadText({ children }: PropsWithChildren) {
   return (
-    <Text
-      variant="smallLabel"
-      color="textSecondary"
-      numberOfLines={1}
-      maxFontSizeMultiplier={1}
-      style={styles.text}
-    >
+    <NarrowLabel color="textSecondary" style={styles.text}>
       {children}
-    </Text>
+    </NarrowLabel>
   );
 }
 
 export function SendBar({ label, amount }: { label: string; amount: number }) {
   const colors = useColors();
+  const labelWidth = SEND_LABEL_WIDTH * useFontScale();
   const percent = (100 * amount) / EFFECT_AMOUNT_RANGE.max;
   return (
     <View style={styles.send}>
-      <View style={styles.sendLabel}>
-        <HeadText>{label}</HeadText>
-      </View>
+      <NarrowLabel color="textSecondary" style={{ width: labelWidth }}>
+        {label}
+      </NarrowLabel>
       <View style={[styles.sendTrack, { backgroundColor: colors.divider }]}>
         <View
           style={[
@@ -101,8 +101,7 @@ const styles = StyleSheet.create({
     borderWidth: HAIRLINE,
   },
   tallHead: { gap: SPACING.xs, paddingVertical: SPACING.sm },
-  text: { letterSpacing: 0, textAlign: 'center' },
-  name: { marginHorizontal: -HAIRLINE },
+  text: { textAlign: 'center' },
   lock: {
     position: 'absolute',
     top: -LOCK_SIZE / 2 - 1,
@@ -114,7 +113,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,
   },
-  sendLabel: { width: 30, alignItems: 'flex-start' },
   sendTrack: { flex: 1, height: 3 },
   sendFill: { height: 3 },
 });

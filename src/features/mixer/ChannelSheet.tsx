@@ -101,8 +101,8 @@ export function ChannelSheet({ kind }: { kind: TrackKind }) {
       <ClosingRule />
       <SheetCaption>
         {kind === 'drums'
-          ? 'Kicks stay out of the reverb and the echo.'
-          : `Duck dips the ${name} on every kick.`}
+          ? 'Kicks get no reverb or echo.'
+          : `Duck dips the ${name.toLowerCase()} on every kick.`}
       </SheetCaption>
     </BottomSheet>
   );

@@ -20,7 +20,7 @@ export function Mixer() {
   );
 
   return (
-    <View style={styles.channels}>
+    <View style={[styles.channels, !isCompact && styles.tallChannels]}>
       {tracks.map((track, index) => (
         <Fragment key={track.kind}>
           {isCompact && index > 0 && rule}
@@ -51,6 +51,7 @@ export function Mixer() {
 
 const styles = StyleSheet.create({
   channels: { flex: 1, flexDirection: 'row' },
+  tallChannels: { marginTop: SPACING.xs },
   message: { flex: 2, justifyContent: 'center', gap: SPACING.sm },
   messageText: { textAlign: 'center', paddingHorizontal: SPACING.md },
   rule: { width: HAIRLINE, marginHorizontal: 2 },

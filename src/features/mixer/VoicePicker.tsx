@@ -1,14 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
 import { getVoiceMix } from '../../audio/mixLevels';
-import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useBeat } from '../../context/useBeat';
 import { DRUM_VOLUME_RANGE } from '../../core/beat';
 import type { DrumVoiceId } from '../../core/soundIds';
 import { getPadLabel } from '../../sounds/padLabel';
-import { PAGE_MARGIN, SPACING, TOUCH_TARGET, useColors } from '../../theme';
+import {
+  PAGE_MARGIN,
+  SPACING,
+  TOUCH_TARGET,
+  useColors,
+  useWindowLayout,
+} from '../../theme';
 import { PAD_VOICES } from '../pads/padLayout';
+import { NarrowLabel } from './NarrowLabel';
 
 const CELL_GAP = 4;
 
@@ -20,6 +26,7 @@ interface VoicePickerProps {
 /** The drums in the order of the pads, each with its volume as a bar. */
 export function VoicePicker({ selectedVoiceId, onSelect }: VoicePickerProps) {
   const colors = useColors();
+  const { isCompact } = useWindowLayout();
   const beat = useBeat(currentBeat => currentBeat);
 
   function renderVoice(voiceId: DrumVoiceId) {
@@ -36,17 +43,22 @@ export function VoicePicker({ selectedVoiceId, onSelect }: VoicePickerProps) {
         aria-label={muted ? `${label}, muted` : label}
         testID={`voice-${voiceId}`}
         onPress={() => onSelect(voiceId)}
-        style={styles.target}
+        style={[styles.target, isCompact && styles.compactTarget]}
       >
-        <View style={[styles.cell, { backgroundColor: fill }]}>
-          <Text
-            variant="smallLabel"
+        <View
+          style={[
+            styles.cell,
+            isCompact && styles.compactCell,
+            { backgroundColor: fill },
+          ]}
+        >
+          <NarrowLabel
             color={tint}
-            numberOfLines={1}
-            style={[styles.label, muted && styles.mutedLabel]}
+            numberOfLines={2}
+            style={muted && styles.mutedLabel}
           >
             {label}
-          </Text>
+          </NarrowLabel>
           <View
             style={[
               styles.volumeBar,
@@ -77,7 +89,8 @@ const styles = StyleSheet.create({
   },
   target: { width: '25%', minHeight: TOUCH_TARGET, padding: CELL_GAP / 2 },
   cell: { flexGrow: 1, justifyContent: 'space-between', gap: 2, padding: 6 },
-  label: { letterSpacing: 0 },
+  compactTarget: { width: '12.5%' },
+  compactCell: { paddingHorizontal: 2 },
   mutedLabel: { textDecorationLine: 'line-through' },
   volumeBar: { height: 2 },
 });
