@@ -28,7 +28,10 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--enable-unsafe-swiftshader'],
+      args: [
+        '--enable-unsafe-swiftshader',
+        '--use-fake-device-for-media-stream',
+      ],
     },
   },
   webServer: {
