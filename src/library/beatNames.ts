@@ -4,15 +4,16 @@ import { isInvisibleText } from '../core/visibleText';
 const COPY_SUFFIX_PATTERN = / copy(?: (\d{1,9}))?$/;
 // Up to 15 digits, so that the next number is an exact integer.
 const DEFAULT_NAME_PATTERN = /^Beat (\d{1,15})$/;
-const LINE_BREAK_PATTERN = /[\t\n\v\f\r\u2028\u2029]+/g;
+// eslint-disable-next-line no-control-regex
+const CONTROL_CHARACTER_PATTERN = /[\0-\x1f\u2028\u2029]+/g;
 // U+200D joins the parts of an emoji and must not end a shortened name.
 const TRAILING_SEPARATOR_PATTERN = /[\s\u200d]+$/;
 
 export type NameError = 'empty' | 'tooLong';
 
-/** Trims `input` and replaces pasted line breaks and tabs with a space. */
+/** Trims `input` and replaces pasted line breaks and other control characters with a space. */
 export function normalizeName(input: string): string {
-  return input.replace(LINE_BREAK_PATTERN, ' ').trim();
+  return input.replace(CONTROL_CHARACTER_PATTERN, ' ').trim();
 }
 
 /** The length of the normalized name in code points. */

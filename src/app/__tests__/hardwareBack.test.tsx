@@ -82,6 +82,8 @@ describe('Android Back', () => {
     ['BeatActions', [BEAT_ACTIONS], 'Duplicate', 'Beats'],
     ['RenameBeat', [BEAT_ACTIONS, ['button', 'Rename']], 'Name this beat', 'Beats'],
     ['DeleteBeat', [BEAT_ACTIONS, ['button', 'Delete']], /^Delete this beat/, 'Beats'],
+    ['SendBeat', [BEAT_ACTIONS, ['button', 'Send beat']], 'Ready', 'Beats'],
+    ['Backup', [SETTINGS, ['button', /^Back up all/]], 'Tactus backup', 'Haptics'],
     ['Export in the Library', [BEAT_ACTIONS, ['button', 'Export']], 'Stems', 'Beats'],
     ['Settings', [SETTINGS], 'Haptics', 'Beats'],
     ['LatencyCalibration', [SETTINGS, ['button', 'Calibrate latency']], 'Latency', 'Haptics'],

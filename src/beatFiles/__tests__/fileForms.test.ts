@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { FREE_SAMPLE_BEATS } from '../../../dev/sampleBeats';
 import { convertToFormat1 } from '../../../dev/testing/format1Beats';
 import {
@@ -83,6 +85,27 @@ describe('imports the same from an archive', () => {
   });
 });
 
+it('imports an archive with ZIP64 records, as `zip -fz` writes it', async () => {
+  const { listNames } = await importFile(
+    readFileSync(`${__dirname}/fixtures/zip64.zip`),
+  );
+
+  expect(listNames()).toEqual(['Beat 1']);
+});
+
+it.each(['2027-01-05 08:00:00Z', '2027-01-05T13:30:00+0530'])(
+  'reads the date %s',
+  async updatedAt => {
+    const { library } = await importFile(
+      encodeEntry({ ...NIGHT_BUS, updatedAt }),
+    );
+
+    expect(library.store.getState().entries[0].updatedAtMs).toBe(
+      Date.UTC(2027, 0, 5, 8),
+    );
+  },
+);
+
 describe('imports a bare JSON', () => {
   const beat = { ...NIGHT_BUS, name: 'Señal 🥁' };
 
@@ -103,6 +126,7 @@ describe('imports a bare JSON', () => {
 it.each([
   ['markup and a path', '<b>../a</b> %s', '<b>../a</b> %s'],
   ['a line break', 'Night\nBus', 'Night Bus'],
+  ['a NUL', 'Night Bus\0', 'Night Bus'],
   ['nothing visible', '\u3164', 'Untitled'],
 ])('takes a name with %s as text', async (_, name, expectedName) => {
   const { listNames } = await importFile(encodeEntry({ ...NIGHT_BUS, name }));

@@ -75,6 +75,14 @@ export function checkTrackKinds(
   );
 }
 
+/** Also takes a space for the `T` and an offset without its colon, as many programs write them. */
+const timestampSchema = z
+  .string()
+  .overwrite(text =>
+    text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .pipe(z.iso.datetime({ offset: true }));
+
 const voiceMixSchema = z.object({
   volume: createNumberSchema(DRUM_VOLUME_RANGE),
   muted: z.boolean(),
@@ -106,6 +114,6 @@ export const SHARED_BEAT_FIELDS = {
       scale: z.enum(SCALE_IDS),
     })
     .optional(),
-  createdAt: z.iso.datetime({ offset: true }),
-  updatedAt: z.iso.datetime({ offset: true }),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 };

@@ -71,3 +71,19 @@ it('plays music two taps after the first launch', async () => {
 
   expect(app.listStartTimesMs(/kick/)[0]).toBe(0);
 });
+
+it('plays a song after three more taps', async () => {
+  const app = await renderLibrary([]);
+  await app.pressButton('Start from a groove');
+  fireEvent.press(screen.getByRole('radio', { name: /^House/ }));
+  await app.pressButton('Use House');
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  fireEvent.press(screen.getByRole('tab', { name: 'Song' }));
+  await app.pressButton('Make a song');
+  act(() => app.clock.advance(2500));
+
+  expect(app.engine.transport.store.getState()).toMatchObject({
+    status: 'playing',
+    partIndex: 0,
+  });
+});
