@@ -99,3 +99,18 @@ export function measureFrequency(
     ((crossings.length - 1) * SAMPLE_RATE) / (crossings.at(-1)! - crossings[0]!)
   );
 }
+
+/** The energy of `actual` − `expected`, in decibels relative to `expected`. */
+export function measureErrorDb(
+  actual: Float32Array,
+  expected: Float32Array,
+): number {
+  let errorEnergy = 0;
+  let energy = 0;
+  const frameCount = Math.min(actual.length, expected.length);
+  for (let frame = 0; frame < frameCount; frame += 1) {
+    errorEnergy += (actual[frame]! - expected[frame]!) ** 2;
+    energy += expected[frame]! ** 2;
+  }
+  return 10 * Math.log10(errorEnergy / energy);
+}

@@ -157,7 +157,7 @@ export function createScheduler(pool: VoicePool): Scheduler {
       }
       const voice = pool.start(hit.spec, hit.note, 'sequenced');
       startedHits.set(hit.key, { hit, voice });
-      startBudget -= 1;
+      startBudget = pool.getStartBudget() - LIVE_START_RESERVE;
       pendingBudget -= 1;
       return false;
     });

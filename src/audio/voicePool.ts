@@ -139,7 +139,7 @@ export function createVoicePool(
   return {
     getStartBudget() {
       refresh();
-      return MAX_STARTS_PER_CALLBACK - startCount;
+      return MAX_STARTS_PER_CALLBACK - startCount - mixer.getStartCost();
     },
     countPendingVoices() {
       const nowSeconds = context.currentTime;
@@ -153,8 +153,7 @@ export function createVoicePool(
       limitPolyphony(spec.timeSeconds);
       const isDrum = sound?.trackKind === 'drums';
       entries.push({ voice, sound, isDrum, origin });
-      // A dip can be a source too.
-      startCount += cancelDip ? 2 : 1;
+      startCount += 1;
       return voice;
     },
     release(liveVoice, sound) {

@@ -1,10 +1,19 @@
-import { findOnsetsMs, measurePeak } from '../../../dev/testing/signal';
-import { addTestSong, createTestBeat } from '../../../dev/testing/testBeats';
+import {
+  findOnsetsMs,
+  measureErrorDb,
+  measurePeak,
+} from '../../../dev/testing/signal';
+import {
+  addTestSong,
+  createTestBeat,
+  fillRow,
+} from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
 import type { Beat } from '../../core/beat';
 import { setBpm, setMasterVolume, updateBeat } from '../../core/beatEdits';
-import { setTrackEffect } from '../../core/effects';
-import { updateVoiceMix } from '../../core/trackEdits';
+import { listTrackEffects, setTrackEffect } from '../../core/effects';
+import { DRUM_VOICE_IDS, TRACK_KINDS } from '../../core/soundIds';
+import { addTrack, updateVoiceMix } from '../../core/trackEdits';
 
 const RIM = { index: 0, voice: 'rim' };
 const SNARE = { index: 0, voice: 'snare' };
@@ -70,6 +79,34 @@ it('takes an effect out again on undo', async () => {
   app.editor.undo();
   app.advanceTo(2500);
   expect(findOnsetsMs((await app.render()).left)).toEqual([1000]);
+});
+
+it('loses no hit when every effect is built as a dense beat starts', async () => {
+  const steps = DRUM_VOICE_IDS.flatMap(voice => fillRow(voice));
+  const dry = TRACK_KINDS.reduce(
+    addTrack,
+    createTestBeat(steps, { masterVolume: 30 }),
+  );
+  const wet = TRACK_KINDS.reduce(
+    (beat, kind) =>
+      listTrackEffects(kind).reduce(
+        (result, effect) => setTrackEffect(result, kind, effect, 40),
+        beat,
+      ),
+    dry,
+  );
+  async function playAfter(delayMs: number) {
+    const app = await openTestEditor({ beat: dry });
+    app.clock.advance(100 - delayMs);
+    app.editor.apply(() => wet);
+    app.clock.advance(delayMs);
+    app.engine.play();
+    app.advanceTo(400);
+    return (await app.render()).left;
+  }
+  expect(measureErrorDb(await playAfter(0), await playAfter(50))).toBeLessThan(
+    -60,
+  );
 });
 
 describe('the tails', () => {

@@ -1,5 +1,6 @@
 import { webImplementation } from '../../../dev/audio/nodeAudio';
 import { nativeImplementation } from '../../../dev/engine/nativeAudio';
+import { measureErrorDb } from '../../../dev/testing/signal';
 import { createTestBeat, putTestSteps } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
 import { createTestServices } from '../../../dev/testing/testServices';
@@ -12,7 +13,6 @@ import {
 } from '../../core/soundIds';
 import { setPreset, updateTrack, updateVoiceMix } from '../../core/trackEdits';
 import { exportWav } from '../../export/__tests__/testExport';
-import { measureErrorDb } from '../mixer/__tests__/testMixer';
 
 /** An error of 0.1 dB in level or pan measures −39 dB. */
 const MAX_ERROR_DB = -45;
@@ -58,8 +58,17 @@ function createEffectsBeat(): Beat {
   const beat = putTestSteps(createKitBeat('core'), [
     { trackKind: 'synth', voice: 60, index: 0, lengthInSteps: 8 },
   ]);
-  const effects = { tone: -30, reverb: 30, echo: 20, duck: 60 };
-  return updateTrack(beat, 'synth', track => ({ ...track, ...effects }));
+  const effects = { pan: 40, tone: -30, reverb: 30, echo: 20, duck: 60 };
+  const drumEffects = { tone: 20, reverb: 25, echo: 15 };
+  return updateTrack(
+    updateTrack(
+      { ...beat, reverbSize: 'hall', echoTicks: 480 },
+      'drums',
+      track => ({ ...track, ...drumEffects }),
+    ),
+    'synth',
+    track => ({ ...track, ...effects }),
+  );
 }
 
 /** To cover a new feature, add a two-bar beat that uses it. */

@@ -19,6 +19,9 @@ export const BLOCK_FRAME_COUNT = 128;
 /** A flat passband. Web Audio takes the Q of a low-pass or high-pass in decibels. */
 const BUTTERWORTH_Q_DB = -3.01;
 
+/** Building this many nodes queues about as many calls as starting one voice. */
+const NODES_PER_VOICE = 4;
+
 /** Use `immediate` only while nothing sounds through the parameter's node. */
 export type Transition = 'smooth' | 'immediate';
 
@@ -70,6 +73,8 @@ export interface GraphBuilder {
   ): OptionalNodes<Nodes>;
   /** Call once the last smooth transition has ended. */
   removeUnusedNodes(): void;
+  /** What has been built since the last audio callback, as a number of voice starts. */
+  getStartCost(): number;
 }
 
 /** The phone truncates a delay to a frame, so the value must round up as a 32-bit float. */
@@ -84,10 +89,21 @@ export function createGraphBuilder(
   const writtenValues = new WeakMap<AudioParam, number>();
   const buffers = new WeakMap<Float32Array, AudioBuffer>();
   const removers: (() => void)[] = [];
+  let recent = { callbackTimeSeconds: 0, nodeCount: 0 };
   const silence = context.createBufferSource();
   silence.buffer = context.createBuffer(MONO, BLOCK_FRAME_COUNT, SAMPLE_RATE);
   silence.loop = true;
   silence.start();
+
+  /** Returns the total since the audio clock last moved. */
+  function countNodes(nodeCount: number): number {
+    const callbackTimeSeconds = context.currentTime;
+    if (callbackTimeSeconds !== recent.callbackTimeSeconds) {
+      recent = { callbackTimeSeconds, nodeCount: 0 };
+    }
+    recent.nodeCount += nodeCount;
+    return recent.nodeCount;
+  }
 
   function getBuffer(channels: readonly Float32Array[]): AudioBuffer {
     const key = channels[0]!;
@@ -106,12 +122,14 @@ export function createGraphBuilder(
     context,
     isLive,
     createGain(channelCount, gain, ...destinations) {
+      countNodes(1);
       const node = context.createExplicitGain(channelCount, gain);
       writtenValues.set(node.gain, gain);
       destinations.forEach(destination => node.connect(destination));
       return node;
     },
     createDelay(channelCount, frameCount, maxFrameCount = frameCount) {
+      countNodes(1);
       // The phone writes a whole block before it reads, which needs room of its own.
       return context.createExplicitDelay(
         channelCount,
@@ -120,6 +138,7 @@ export function createGraphBuilder(
       );
     },
     createFilter(type, frequencyHz, destination) {
+      countNodes(1);
       const node = context.createBiquadFilter();
       node.type = type;
       node.frequency.value = frequencyHz;
@@ -132,6 +151,7 @@ export function createGraphBuilder(
       return () => silence.disconnect(gain);
     },
     createSource(channels, destination) {
+      countNodes(NODES_PER_VOICE);
       const source = context.createBufferSource();
       source.buffer = getBuffer(channels);
       source.connect(destination);
@@ -167,6 +187,7 @@ export function createGraphBuilder(
         return nodes;
       };
     },
+    getStartCost: () => Math.floor(countNodes(0) / NODES_PER_VOICE),
     removeUnusedNodes() {
       removers.forEach(remove => remove());
     },

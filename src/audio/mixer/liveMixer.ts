@@ -45,6 +45,8 @@ export interface LiveMixer {
    * context would keep. The sends stay off until the next `applyMix`.
    */
   cutTails(): void;
+  /** The mixer's calls since the last audio callback, as a number of voice starts. */
+  getStartCost(): number;
   /** The channel's recent peak after its fader; 1 is full scale. */
   readPeak(channel: MeterChannel): number;
 }
@@ -107,6 +109,7 @@ export function createLiveMixer(context: BaseAudioContext): LiveMixer {
       mixer.sends.removeUnusedNodes();
       vinyl.removeUnusedNodes();
     },
+    getStartCost: builder.getStartCost,
     cutTails: mixer.sends.cutTails,
     readPeak(channel) {
       meters.get(channel)!.analyser.getFloatTimeDomainData(meterSamples);

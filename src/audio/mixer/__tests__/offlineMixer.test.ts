@@ -1,4 +1,4 @@
-import { measurePeak } from '../../../../dev/testing/signal';
+import { measureErrorDb, measurePeak } from '../../../../dev/testing/signal';
 import { getTailSeconds } from '../offlineMixer';
 import {
   CLICK,
@@ -7,7 +7,6 @@ import {
   createSine,
   FULL_MIX,
   FULL_MIX_HITS,
-  measureErrorDb,
   renderOffline,
   SYNTH,
 } from './testMixer';

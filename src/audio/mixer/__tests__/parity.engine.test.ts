@@ -1,10 +1,10 @@
 import { webImplementation } from '../../../../dev/audio/nodeAudio';
+import { measureErrorDb } from '../../../../dev/testing/signal';
 import type { Beat } from '../../../core/beat';
 import {
   createMix,
   FULL_MIX,
   FULL_MIX_HITS,
-  measureErrorDb,
   openLiveMixer,
   renderOffline,
 } from './testMixer';
