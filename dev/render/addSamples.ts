@@ -27,7 +27,7 @@ interface ImportServices extends AudioFileServices {
 }
 
 /** Of a long file, keeps the part that the app selects at first. Returns the sample's id. */
-export async function importSampleFile(
+async function importSampleFile(
   filePath: string,
   copyPath: string,
   services: ImportServices,

@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
 import { SECTION_IDS } from '../../src/core/beat';
+import { DRUM_VOICE_IDS } from '../../src/core/soundIds';
 import {
   EXPORT_FORMATS,
   EXPORT_LEVELS,
@@ -10,6 +11,7 @@ import {
   LOOP_COUNTS,
   STEM_SPLITS,
 } from '../../src/export/exportPlan';
+import type { SampleArgument } from './addSamples';
 
 export const USAGE = `Usage: npm run render -- beat.json out.wav [options]
 
@@ -21,6 +23,7 @@ The input is a beat JSON, or a .tactus file, whose first beat is rendered.
   --format wav|m4a|stems|midi  Default: by the output's extension, or wav
   --level mix|loud             For wav and m4a (default: mix)
   --split track|drum           For stems: one drum file, or one for each drum (default: track)
+  --sample <pad>=<file>        Import an audio file, at most its first 30 s, onto a pad such as kick; repeatable
   --seed <integer>             Decides humanize and chance (default: 1)
   --engine web|native          node-web-audio-api, or the phone's engine (default: web)`;
 
@@ -54,6 +57,19 @@ function getDefaultFormat(outputPath: string): ExportFormat {
   return /\.m4a$/i.test(outputPath) ? 'm4a' : 'wav';
 }
 
+function parseSample(text: string): SampleArgument {
+  const [, name = '', filePath] = /^([^=]*)=(.+)$/.exec(text) ?? [];
+  const voice = DRUM_VOICE_IDS.find(
+    id => id.toLowerCase() === name.trim().toLowerCase(),
+  );
+  if (voice === undefined || filePath === undefined) {
+    throw new Error(
+      `--sample "${text}": expected <pad>=<file>, where <pad> is one of ${DRUM_VOICE_IDS.join(', ')}`,
+    );
+  }
+  return { voice, filePath };
+}
+
 export function parseArguments(args: string[]) {
   const { values, positionals } = parseArgs({
     args,
@@ -63,6 +79,7 @@ export function parseArguments(args: string[]) {
       format: { type: 'string' },
       level: { type: 'string', default: 'mix' },
       loops: { type: 'string', default: '1' },
+      sample: { type: 'string', multiple: true, default: [] },
       section: { type: 'string' },
       seed: { type: 'string', default: '1' },
       song: { type: 'boolean', default: false },
@@ -89,5 +106,10 @@ export function parseArguments(args: string[]) {
   if (options.song && (options.section !== undefined || options.loops !== 1)) {
     throw new Error('--song cannot be combined with --section or --loops');
   }
-  return { inputPath, outputPath, options };
+  return {
+    inputPath,
+    outputPath,
+    options,
+    samples: values.sample.map(parseSample),
+  };
 }

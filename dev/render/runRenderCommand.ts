@@ -8,11 +8,14 @@ import { type FileSystem, getBaseName } from '../../src/core/fileSystem';
 import { createTask } from '../../src/core/task';
 import { writeExportFiles } from '../../src/export/writeExportFiles';
 import { createSampleStore } from '../../src/samples/sampleStore';
-import { nodeAudio } from '../audio/nodeAudio';
+import { createBytesDecoder } from '../audio/bytesDecoder';
+import { nodeAudio, webImplementation } from '../audio/nodeAudio';
 import { enforcePhoneLimits } from '../audio/phoneLimits';
 import { createFakeCodec } from '../codec/codec.fake';
 import { nativeAudio } from '../engine/nativeAudio';
+import { nativeDecoder } from '../engine/nativeDecoder';
 import { createNodeFileSystem } from '../nodeFileSystem';
+import { addSamples, type SampleArgument } from './addSamples';
 import { createRequest } from './createRequest';
 import { parseArguments, type RenderOptions } from './parseArguments';
 import { readBeatFile } from './readBeatFile';
@@ -22,6 +25,7 @@ const ENGINES = { web: nodeAudio, native: nativeAudio };
 /** Runs the app's export on `fileSystem`, and returns the paths of its files. */
 async function renderFiles(
   inputPath: string,
+  samples: SampleArgument[],
   options: RenderOptions,
   fileSystem: FileSystem,
 ): Promise<string[]> {
@@ -29,12 +33,20 @@ async function renderFiles(
   const audio = enforcePhoneLimits(ENGINES[options.engine]);
   const services = {
     audio: addPadSampleReader(audio, sampleStore, systemClock),
+    audioFileDecoder:
+      options.engine === 'native'
+        ? nativeDecoder
+        : createBytesDecoder(fileSystem, webImplementation.decodeBytes),
     codec: createFakeCodec(fileSystem),
     fileSystem,
     sampleStore,
     task: createTask({ clock: systemClock }),
   };
-  const beat = await readBeatFile(inputPath, services);
+  const beat = await addSamples(
+    await readBeatFile(inputPath, services),
+    samples,
+    services,
+  );
   const directory = `${fileSystem.cacheDirectory}/export`;
   return writeExportFiles(createRequest(beat, options), directory, services);
 }
@@ -44,10 +56,14 @@ export async function runRenderCommand(
   args: string[],
   workingDirectory: string,
 ): Promise<string[]> {
-  const { inputPath, outputPath, options } = parseArguments(args);
+  const { inputPath, outputPath, options, ...parsed } = parseArguments(args);
+  const samples = parsed.samples.map(({ voice, filePath }) => ({
+    voice,
+    filePath: path.resolve(workingDirectory, filePath),
+  }));
   const input = path.resolve(workingDirectory, inputPath);
   const output = path.resolve(workingDirectory, outputPath);
-  if (input === output) {
+  if (input === output || samples.some(({ filePath }) => filePath === output)) {
     throw new Error(`The output path "${outputPath}" is the input file`);
   }
 
@@ -56,7 +72,12 @@ export async function runRenderCommand(
   try {
     const fileSystem = createNodeFileSystem(temporaryDirectory);
     const writtenPaths: string[] = [];
-    for (const renderedPath of await renderFiles(input, options, fileSystem)) {
+    for (const renderedPath of await renderFiles(
+      input,
+      samples,
+      options,
+      fileSystem,
+    )) {
       const filePath =
         options.format === 'stems'
           ? path.join(output, getBaseName(renderedPath))

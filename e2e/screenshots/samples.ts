@@ -111,7 +111,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
   {
     name: 'rename',
     async setUp(page) {
-      await importLoop(page, 'Запись двери в подъезде, 第二回, take 12.wav');
+      await importLoop(page, 'Запись двери в подъезде, второй, take 12.wav');
       await tapButton(page, 'Rename');
     },
   },

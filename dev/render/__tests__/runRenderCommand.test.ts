@@ -10,11 +10,14 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { createArchive, listArchiveEntries } from '../../testing/testBeatFiles';
+import { measureFrequency } from '../../testing/signal';
+import { createSine, encodeWav } from '../../testing/testAudioFiles';
 import {
   addTestSection,
   addTestSong,
   createTestBeat,
 } from '../../testing/testBeats';
+import { readWav } from '../../../src/export/__tests__/testExport';
 import { runRenderCommand } from '../runRenderCommand';
 
 const BEAT = createTestBeat(
@@ -174,5 +177,48 @@ describe('the render command', () => {
     );
     expect(status).toBe(1);
     expect(stderr).toMatch(/is not a valid beat:\nswing: .*75\n$/);
+  });
+});
+
+describe('--sample', () => {
+  const writeTone = (name: string, frequency: number) =>
+    writeFileSync(
+      path.join(directory, name),
+      encodeWav([createSine(frequency, 9600, 48000)], { sampleRate: 48000 }),
+    );
+
+  it('plays each imported file on its pad', async () => {
+    writeInput(
+      createTestBeat([
+        { index: 0, voice: 'kick' },
+        { index: 4, voice: 'hatOpen' },
+      ]),
+    );
+    writeTone('a=1.wav', 200);
+    writeTone('b #2.wav', 800);
+    await render(
+      'out.wav',
+      '--sample',
+      'kick=a=1.wav',
+      '--sample',
+      'hatopen=b #2.wav',
+    );
+    const left = Float32Array.from(readWav(readOutput('out.wav')).left);
+
+    expect(measureFrequency(left, 0.01, 0.19)).toBeCloseTo(200, -1);
+    expect(measureFrequency(left, 0.51, 0.69)).toBeCloseTo(800, -1);
+  });
+
+  it.each([
+    ['kick=beat.json', /kick=".*beat.json": Not an audio file/],
+    ['kick=missing.wav', /kick=".*missing.wav": .*ENOENT/],
+    ['kick=out.wav', /is the input file/],
+    ['bongo=a.wav', /<pad> is one of kick, /],
+    ['kick', /expected <pad>=<file>/],
+  ])('refuses %s and writes nothing', async (argument, message) => {
+    await expect(render('out.wav', '--sample', argument)).rejects.toThrow(
+      message,
+    );
+    expect(readdirSync(directory)).toEqual(['beat.json']);
   });
 });

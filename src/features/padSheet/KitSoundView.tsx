@@ -1,7 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ClosingRule, LabeledRow } from '../../components/LabeledRow';
 import { useElementSize } from '../../components/useElementSize';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
@@ -11,7 +10,7 @@ import { setPadSound } from '../../core/padSounds';
 import type { DrumVoiceId } from '../../core/soundIds';
 import { createUndoGroup } from '../../editor/beatEditor';
 import { getPadLabel } from '../../sounds/padLabel';
-import { PAGE_MARGIN, SPACING } from '../../theme';
+import { PAGE_MARGIN } from '../../theme';
 import { useIsLoadingSounds } from '../editor/useIsLoadingSounds';
 import { KitSelector } from '../pads/KitPicker';
 import { PadButtons } from '../pads/PadButtons';
@@ -65,15 +64,14 @@ export function KitSoundView({ voice }: PadViewProps) {
         title={getPadLabel(beat, voice)}
         closeLabel="Done"
       />
-      <LabeledRow label="From">
+      <View style={styles.kits}>
         <KitSelector
           label="From kit"
           value={kitId}
           onChange={setKitId}
           testIDPrefix="source-kit"
         />
-      </LabeledRow>
-      <ClosingRule />
+      </View>
       <View onLayout={onLayout} style={styles.grid}>
         <PadCanvas gridSize={gridSize} faces={faces} />
         <PadButtons
@@ -94,9 +92,9 @@ export function KitSoundView({ voice }: PadViewProps) {
 }
 
 const styles = StyleSheet.create({
+  kits: { marginHorizontal: PAGE_MARGIN },
   grid: {
     height: GRID_HEIGHT,
-    marginTop: SPACING.md,
     marginHorizontal: PAGE_MARGIN,
   },
 });

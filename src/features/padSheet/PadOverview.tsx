@@ -1,10 +1,13 @@
+import { useEffect } from 'react';
+
 import { getVoiceMix } from '../../audio/mixLevels';
 import { ActionRow } from '../../components/ActionRow';
 import { Checkbox } from '../../components/Checkbox';
 import { ClosingRule, LabeledRow } from '../../components/LabeledRow';
+import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
-import { getPadSound } from '../../core/beat';
+import { getPadSound, type PadSound } from '../../core/beat';
 import {
   isPadReplaced,
   setPadSound,
@@ -39,6 +42,9 @@ export function PadOverview({
 }: PadOverviewProps) {
   const { editor } = useApplication();
   const beat = useBeat(current => current);
+  const toast = useToast();
+  // Its Undo must not reach another beat.
+  useEffect(() => toast.hide, [toast]);
   const audition = useAudition(voice);
   const sound = getPadSound(beat, voice);
 
@@ -48,6 +54,19 @@ export function PadOverview({
     );
     if (isApplied && sample) {
       audition.play(sample.source, { ...sound, reversed });
+    }
+  }
+
+  /** The sheet covers the editor's Undo, so the toast offers the way back. */
+  function restoreKitSound() {
+    const putSound = (next: PadSound | undefined) =>
+      editor.apply(edited => setPadSound(edited, voice, next));
+    audition.stop();
+    if (putSound(undefined)) {
+      toast.show(`${getPadLabel(beat, voice)} removed`, {
+        label: 'Undo',
+        onPress: () => putSound(sound),
+      });
     }
   }
 
@@ -128,10 +147,7 @@ export function PadOverview({
         <ActionRow
           title="Use the kit’s sound"
           isDestructive
-          onPress={() => {
-            audition.stop();
-            editor.apply(edited => setPadSound(edited, voice, undefined));
-          }}
+          onPress={restoreKitSound}
         />
       )}
     </>

@@ -7,6 +7,7 @@ import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { getPadSound } from '../../core/beat';
+import { isPadReplaced } from '../../core/padSounds';
 import type { Task } from '../../core/task';
 import type { SamplerState } from '../../sampler/samplerState';
 import { loadSample } from '../../samples/loadSample';
@@ -91,6 +92,7 @@ export function PadSheet({ voice }: PadViewProps) {
   const { sampler } = useApplication();
   const isSampling = useStore(sampler.store, isSamplerShown);
   const [tool, setTool] = useState<PadTool>();
+  const isReplaced = useBeat(beat => isPadReplaced(beat, voice));
   const isFinishedRef = useRef(false);
   useEffect(() => sampler.cancel, [sampler]);
 
@@ -135,7 +137,10 @@ export function PadSheet({ voice }: PadViewProps) {
           onChopped={closeSheet}
         />
       )}
-      <DoubleTapGuard key={`${isSampling} ${tool}`} />
+      {/* Each of these puts other controls under the finger. */}
+      <DoubleTapGuard
+        key={isSampling ? 'sampler' : (tool ?? String(isReplaced))}
+      />
     </BottomSheet>
   );
 }

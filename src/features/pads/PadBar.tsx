@@ -48,7 +48,6 @@ export function PadBar({ isChoosingPad, onChoosingChange }: PadBarProps) {
     return (
       <Banner
         message="Tap a pad to change its sound."
-        variant="subtle"
         action={{ label: 'Cancel', onPress: () => onChoosingChange(false) }}
         style={styles.prompt}
       />
@@ -86,5 +85,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', columnGap: SPACING.sm },
   wrappingRow: { flexWrap: 'wrap' },
   fullLine: { width: '100%' },
-  prompt: { backgroundColor: 'transparent' },
+  // Leaves a gap below, and keeps the height of the row that it replaces.
+  prompt: { top: -SPACING.xs },
 });

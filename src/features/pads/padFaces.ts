@@ -3,7 +3,6 @@ import { getSampleKey } from '../../audio/sampleCache';
 import type { SoundBank } from '../../audio/soundBank';
 import type { AudioBuffer } from '../../audio/webAudio';
 import { type Beat, getPadSound } from '../../core/beat';
-import { findPeak } from '../../core/math';
 import { isPadReplaced } from '../../core/padSounds';
 import type { DrumVoiceId, KitId } from '../../core/soundIds';
 import { KITS } from '../../sounds/catalog';
@@ -11,8 +10,8 @@ import { getWaveformPeaks } from '../../sounds/waveformPeaks';
 
 /** As many as a kit's sounds have. */
 const PEAK_COUNT = 24;
-/** A long sample is measured in windows of this length, one for each peak. */
-const MAX_WINDOW_FRAME_COUNT = 1024;
+/** A long sample is measured at about this many frames for each peak. */
+const PROBE_COUNT = 256;
 
 /** What a pad shows. */
 export interface PadFace {
@@ -29,12 +28,13 @@ const bufferPeaks = new WeakMap<AudioBuffer, readonly number[]>();
 
 function measureBuffer(buffer: AudioBuffer): number[] {
   const frames = buffer.getChannelData(0);
-  const step = frames.length / PEAK_COUNT;
-  const windowLength = Math.min(Math.floor(step), MAX_WINDOW_FRAME_COUNT);
-  const peaks = Array.from({ length: PEAK_COUNT }, (_, index) => {
-    const start = Math.floor(index * step);
-    return findPeak(frames, start, start + windowLength);
-  });
+  const frameCount = frames.length;
+  const stride = Math.ceil(frameCount / (PEAK_COUNT * PROBE_COUNT));
+  const peaks = new Array<number>(PEAK_COUNT).fill(0);
+  for (let frame = 0; frame < frameCount; frame += stride) {
+    const index = Math.floor((frame * PEAK_COUNT) / frameCount);
+    peaks[index] = Math.max(peaks[index]!, Math.abs(frames[frame]!));
+  }
   const highestPeak = Math.max(...peaks) || 1;
   return peaks.map(peak => peak / highestPeak);
 }
