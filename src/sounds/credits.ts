@@ -29,7 +29,7 @@ export const SOUND_CREDITS: readonly Credit[] = [
   {
     title: 'MuseScore General SoundFont',
     attribution:
-      'Bass, electric piano, drums and percussion. Fluid (R3) GM SoundFont copyright © 2000-2002, 2008 Frank Wen, © 2008 Toby Smithe. Mono version copyright © 2014-2017 Michael Cowgill. Temple Blocks copyright © 2002 Ethan Winer. Drumline Cymbals copyright © 2016 Michael Schorsch. Adaptation for MuseScore_General copyright © 2018-2021 S. Christian Collins. Debian packaging © 2018-2021 mirabilos.',
+      'Basses, pianos, drums and percussion. The grand piano is the public-domain Splendid Grand from the AKAI S5000. Fluid (R3) GM SoundFont copyright © 2000-2002, 2008 Frank Wen, © 2008 Toby Smithe. Mono version copyright © 2014-2017 Michael Cowgill. Temple Blocks copyright © 2002 Ethan Winer. Drumline Cymbals copyright © 2016 Michael Schorsch. Adaptation for MuseScore_General copyright © 2018-2021 S. Christian Collins. Debian packaging © 2018-2021 mirabilos.',
     licenseId: 'mit',
   },
 ];

@@ -54,6 +54,15 @@ function createPresetBeat(trackKind, presetId): Beat {
   );
 }
 
+function createSustainBeat(): Beat {
+  const steps = INSTRUMENT_IDS.map(trackKind => ({
+    trackKind,
+    voice: MIDI_NOTES[trackKind][0],
+    lengthInSteps: 30,
+  }));
+  return setPreset(createTestBeat(steps, BEAT_FIELDS), 'bass', '808');
+}
+
 function createEffectsBeat(): Beat {
   const beat = putTestSteps(createKitBeat('core'), [
     { trackKind: 'synth', voice: 60, index: 0, lengthInSteps: 8 },
@@ -80,6 +89,7 @@ const BEATS: [string, Beat][] = [
       createPresetBeat(kind, presetId),
     ]),
   ),
+  ['notes held past their loop points', createSustainBeat()],
   ['effects', createEffectsBeat()],
 ];
 

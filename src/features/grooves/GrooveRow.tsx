@@ -9,7 +9,6 @@ import { TextButton } from '../../components/TextButton';
 import { Touchable } from '../../components/Touchable';
 import type { BeatSummary } from '../../core/beatSummary';
 import { SPACING, useColors } from '../../theme';
-import { spellAccidentals } from '../keys/keyNames';
 
 const ROW_HEIGHT = 56;
 const THUMBNAIL_SIZE = 48;
@@ -46,7 +45,7 @@ export function GrooveRow({
         role="radio"
         aria-checked={isSelected}
         aria-busy={isLoading}
-        aria-label={[name, ...details.map(spellAccidentals)].join(', ')}
+        aria-label={[name, ...details].join(', ')}
         accessibilityHint={isPlaying ? 'Stops playing' : 'Plays this groove'}
         onPress={onPress}
         style={[styles.row, isSelected && { backgroundColor: colors.surface }]}

@@ -9,7 +9,6 @@ import { ClosingRule } from '../../components/LabeledRow';
 import { SheetHeader } from '../../components/SheetHeader';
 import { useApplication } from '../../context/ApplicationContext';
 import type { SectionId } from '../../core/beat';
-import { formatScaleName } from '../../core/scales';
 import { useWindowLayout } from '../../theme';
 import { AudioFailureBanner } from '../editor/AudioFailureBanner';
 import { SheetCaption } from '../mixer/SheetCaption';
@@ -72,18 +71,17 @@ export function GroovesSheet(props: { sectionId?: SectionId }) {
       <SheetHeader
         label={sectionId ? `Section ${sectionId}` : 'New beat'}
         title={sectionId ? 'Replace with a groove' : 'Starter grooves'}
-        detail={sectionId ? 'Keeps your tempo' : 'A verse and a hook'}
+        detail={sectionId ? 'In your tempo and key' : 'A verse and a hook'}
       />
       <View role="radiogroup" aria-label="Starter grooves">
         {choices.map(choice => {
           const { groove, previewBeat, summary } = choice;
           const isPlaying = previewBeat === playingBeat;
-          const scaleLock = previewBeat.scaleLock ?? groove.scaleLock;
           return (
             <GrooveRow
               key={groove.id}
               name={groove.name}
-              details={[`${previewBeat.bpm} BPM`, formatScaleName(scaleLock)]}
+              details={sectionId ? [`Made for ${groove.bpm} BPM`] : [`${groove.bpm} BPM`, groove.scaleLock.scale]}
               summary={summary}
               isSelected={choice === selected}
               isPlaying={isPlaying}

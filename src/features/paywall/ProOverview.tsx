@@ -12,7 +12,7 @@ const BENEFITS = [
   { label: 'Kits', text: 'Electro 808, Lo-Fi and Trap' },
   { label: 'Keys', text: 'Synths, pianos, 808 bass' },
   { label: 'Beats', text: 'As many as you like' },
-  { label: 'Export', text: 'WAV, stems, MIDI' },
+  { label: 'Export', text: 'WAV, M4A, stems, MIDI' },
 ];
 
 /** What Pro includes: the kits, which play when tapped, and the benefits. */

@@ -38,7 +38,7 @@ export const BOOM_BAP: Groove = {
     {
       drums: {
         crash:     'o... .... .... .... | .... .... .... .... | .... .... .... .... | .... .... .... ....',
-        ride:      'o.g. o.g. o.g. o.g.',
+        ride:      'o... g... o... g...',
         hatOpen:   '.... .... .... .... | .... ..o. .... ....',
         hatClosed: 'x.o. x.og x.o. x.og | x.o. x... x.o. x.og',
         snare:     '.... X... .g.. X..g | .... X..g .... X.gg',

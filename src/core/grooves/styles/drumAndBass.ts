@@ -39,7 +39,7 @@ export const DRUM_AND_BASS: Groove = {
     {
       drums: {
         crash:     'o... .... .... .... | .... .... .... .... | .... .... .... .... | .... .... .... ....',
-        ride:      'o.o. o.o. o.o. o.o.',
+        ride:      'o... o... o... o...',
         shaker:    'gogo gogo gogo gogo',
         hatClosed: 'o.x. o.xg o.x. o.xg',
         snareAlt:  '.g.. ...o .g.. ..g. | .g.. ...o .o.g ..o2',

@@ -127,7 +127,7 @@ it('replaces only the section whose sheet was opened, at the tempo of the beat',
   act(() => app.editor.selectSection('B'));
   fireEvent.press(screen.getByTestId('section-B'));
   pressButton('Replace with a groove');
-  pressControl('radio', /^House, 120 BPM/);
+  pressControl('radio', /^House/);
   await act(app.waitUntilIdle);
   await closeSheet(app, 'Use House');
   expect(app.editor.getBeat()).toMatchObject({
