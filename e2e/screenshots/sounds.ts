@@ -35,6 +35,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
     async setUp(page) {
       await openGrooves(page);
       await playGroove(page, 'Trap');
+      await page.getByRole('heading').last().scrollIntoViewIfNeeded();
     },
   },
   {

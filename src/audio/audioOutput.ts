@@ -145,6 +145,8 @@ export function createAudioOutput({
       store.setState({ status: 'failed' });
       return;
     }
+    // A key released while the system held the context would otherwise loop for good.
+    runningGraph.pool.cutAll();
     store.setState({ status: 'running' });
     refreshRoute();
     actions.forEach(action => action(runningGraph));

@@ -23,6 +23,7 @@ import {
   convertMsToFrames,
   convertNoteToHz,
   getHannGain,
+  getPeak,
   scaleSignal,
   type Signal,
 } from '../dsp/signal';
@@ -69,6 +70,13 @@ export async function renderNote(
 
 export function sliceMs(signal: Signal, fromMs: number, toMs: number): Signal {
   return signal.subarray(convertMsToFrames(fromMs), convertMsToFrames(toMs));
+}
+
+/** Whether `signal` starts at zero and reaches −30 dB of its peak within 1 ms. */
+export function hasImmediateAttack(signal: Signal): boolean {
+  return (
+    signal[0] === 0 && getPeak(sliceMs(signal, 0, 1)) > getPeak(signal) * 0.0316
+  );
 }
 
 function getMaxIndex(values: Float32Array): number {

@@ -2,6 +2,7 @@ import { nodeAudio } from '../../../dev/audio/nodeAudio';
 import { PRESETS } from '../../../src/sounds/catalog';
 import { convertMsToFrames, getPeak, type Signal } from '../dsp/signal';
 import {
+  hasImmediateAttack,
   measurePhoneSpeakerLossDb,
   measureTuningCents,
   sliceMs,
@@ -46,12 +47,7 @@ describe.each(Object.values(PRESETS))('every file of $name', preset => {
   });
 
   it('starts at zero and reaches −30 dB of its peak within 1 ms', () => {
-    const violations = listViolations(
-      signal =>
-        signal[0] === 0 &&
-        getPeak(sliceMs(signal, 0, 1)) > getPeak(signal) * 0.0316,
-    );
-    expect(violations).toEqual([]);
+    expect(listViolations(hasImmediateAttack)).toEqual([]);
   });
 
   it('peaks below −0.9 dBFS and lasts at most 3.4 s', () => {

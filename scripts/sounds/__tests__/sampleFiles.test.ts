@@ -4,10 +4,10 @@ import path from 'node:path';
 import { getMean, getPeak, type Signal } from '../dsp/signal';
 import { listSampleFiles } from '../sampleFiles';
 import {
+  hasImmediateAttack,
   readSample,
   readWave,
   SAMPLE_DIRECTORY,
-  sliceMs,
 } from './measurements';
 
 const SAMPLE_FILES = listSampleFiles();
@@ -70,12 +70,7 @@ describe('every drum sample', () => {
   });
 
   it('starts at zero and reaches −30 dB of its peak within 1 ms', () => {
-    const violations = listViolations(
-      signal =>
-        signal[0] === 0 &&
-        getPeak(sliceMs(signal, 0, 1)) > getPeak(signal) * 0.0316,
-    );
-    expect(violations).toEqual([]);
+    expect(listViolations(hasImmediateAttack)).toEqual([]);
   });
 
   it('peaks below −0.9 dBFS', () => {

@@ -73,6 +73,17 @@ describe('when the stream starts after resume() has resolved', () => {
   });
 });
 
+it('ends a key that was released while the system had stopped the context', async () => {
+  const app = await openEditor();
+  const note = app.engine.playNote({ trackKind: 'bass', midiNote: 36 }, 100);
+  app.advanceTo(300);
+  await app.contexts[0].suspend();
+  note.release();
+  app.engine.playNote(SNARE, 100);
+  await app.waitUntilIdle();
+  expect(app.listVoices(/finger/)[0].stopTimeMs).toBeLessThan(400);
+});
+
 describe('when the stream has died', () => {
   it('plays the next touch on a new context', async () => {
     const app = await openEditor();

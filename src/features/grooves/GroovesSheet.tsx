@@ -81,7 +81,11 @@ export function GroovesSheet(props: { sectionId?: SectionId }) {
             <GrooveRow
               key={groove.id}
               name={groove.name}
-              details={sectionId ? [`Made for ${groove.bpm} BPM`] : [`${groove.bpm} BPM`, groove.scaleLock.scale]}
+              details={
+                sectionId
+                  ? [`Made for ${groove.bpm} BPM`]
+                  : [`${groove.bpm} BPM`, groove.scaleLock.scale]
+              }
               summary={summary}
               isSelected={choice === selected}
               isPlaying={isPlaying}

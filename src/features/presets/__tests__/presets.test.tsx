@@ -42,6 +42,7 @@ describe('a locked preset', () => {
   it('opens the Paywall and leaves the beat unchanged', async () => {
     const app = await openSheet(false);
     pressControl('radio', '808, locked');
+    await act(app.waitUntilIdle);
     expect(app.proAccess.store.getState().paywallRequest).not.toBeNull();
     expect(app.editor.getBeat()).toEqual(BEAT);
   });
