@@ -12,6 +12,8 @@ const transformIgnorePatterns = [
   `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
 ];
 
+const testRunner = '<rootDir>/dev/testing/testRunner.js';
+
 module.exports = {
   // Tests that render audio take several seconds on a two-core machine.
   testTimeout: 60000,
@@ -22,6 +24,7 @@ module.exports = {
       testMatch: ['**/__tests__/**/*.test.ts'],
       transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       testPathIgnorePatterns: ['/node_modules/', '\\.engine\\.test\\.'],
+      testRunner,
       transformIgnorePatterns,
     },
     {
@@ -38,6 +41,7 @@ module.exports = {
         '@shopify/react-native-skia/jestSetup.js',
       ],
       setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpComponentTests.js'],
+      testRunner,
       transformIgnorePatterns,
     },
   ],

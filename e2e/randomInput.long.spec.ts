@@ -1,4 +1,4 @@
-import { beatSchema } from '../src/core/beatSchema';
+import { parseBeat } from '../src/core/parseBeat';
 import { combineHash, convertHashToFraction } from '../src/core/random';
 import {
   expect,
@@ -110,9 +110,7 @@ test('survives 2,000 random taps, drags and Back presses', async ({ page }) => {
     const values = await readStoredValues(page);
     const beatKeys = Object.keys(values).filter(key => key.startsWith('beat/'));
     for (const key of [...beatKeys, ...('draft' in values ? ['draft'] : [])]) {
-      expect(
-        beatSchema.safeParse(JSON.parse(values[key])).error,
-      ).toBeUndefined();
+      expect(parseBeat(JSON.parse(values[key])).error).toBeUndefined();
     }
     const listedKeys = JSON.parse(values.index).rows.map(
       ([id]) => `beat/${id}`,
