@@ -99,7 +99,10 @@ test('a drum’s tuning is saved and solo is not', async ({ page }) => {
   await tapButton(page, 'Done');
   await expect(page.getByRole('dialog')).toBeHidden();
   await tapButton(page, 'Save');
-  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).tap();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Save', exact: true })
+    .tap();
   await expect(page.getByText('Beat saved')).toBeVisible();
 
   await reloadApp(page);

@@ -12,8 +12,12 @@ import { openTestEditor } from '../../../dev/testing/testEditor';
 import type { Beat } from '../../core/beat';
 import { setBpm, setMasterVolume, updateBeat } from '../../core/beatEdits';
 import { listTrackEffects, setTrackEffect } from '../../core/effects';
-import { DRUM_VOICE_IDS, TRACK_KINDS } from '../../core/soundIds';
-import { addTrack, updateVoiceMix } from '../../core/trackEdits';
+import {
+  DRUM_VOICE_IDS,
+  INSTRUMENT_IDS,
+  TRACK_KINDS,
+} from '../../core/soundIds';
+import { updateVoiceMix } from '../../core/trackEdits';
 
 const RIM = { index: 0, voice: 'rim' };
 const SNARE = { index: 0, voice: 'snare' };
@@ -82,11 +86,15 @@ it('takes an effect out again on undo', async () => {
 });
 
 it('loses no hit when every effect is built as a dense beat starts', async () => {
-  const steps = DRUM_VOICE_IDS.flatMap(voice => fillRow(voice));
-  const dry = TRACK_KINDS.reduce(
-    addTrack,
-    createTestBeat(steps, { masterVolume: 30 }),
-  );
+  const steps = [
+    ...DRUM_VOICE_IDS.flatMap(voice => fillRow(voice)),
+    ...INSTRUMENT_IDS.flatMap(trackKind => fillRow('49', { trackKind })),
+  ];
+  const dry = createTestBeat(steps, {
+    masterVolume: 30,
+    reverbSize: 'hall',
+    vinyl: 50,
+  });
   const wet = TRACK_KINDS.reduce(
     (beat, kind) =>
       listTrackEffects(kind).reduce(
