@@ -5,42 +5,43 @@ import {
   dragTouch,
   expect,
   getButton,
+  getCellPoint,
   getPoint,
   longPress,
   openApp,
-  openSavedBeat,
+  openSequencer,
   readVoices,
+  recordCommits,
   reloadApp,
+  selectRow,
   startNewBeat,
   switchTab,
+  takeCommits,
   tapButton,
   tapTargets,
   test,
+  touchDown,
+  touchMove,
+  touchUp,
   waitForSheetToClose,
 } from './support';
 
 /** Inside a sharp, and left of the sharp that covers the center of a natural. */
 const NOTE_KEY_POSITION = { x: 12, y: 80 };
-
-async function openSequencer(page: Page, name: string): Promise<void> {
-  await openSavedBeat(page, name);
-  await switchTab(page, 'Sequencer');
-}
+const SCROLL_SETTLE_MS = 300;
 
 async function openEmptySequencer(page: Page): Promise<void> {
   await openApp(page);
-  await startNewBeat(page);
-  await switchTab(page, 'Sequencer');
+  await openSequencer(page);
 }
 
-/** The center of a drum cell of the grid. */
-async function getCellPoint(page: Page, rowId: string, column: number) {
-  const { y } = await getPoint(page.getByTestId(`row-label-${rowId}`));
-  const box = await page.getByTestId('drum-grid').boundingBox();
-  if (box === null) {
-    throw new Error('drum-grid is not visible.');
-  }
-  return { x: box.x + (box.width * (column + 0.5)) / 16, y };
+/** Counts the fingers that touch the page from now on. */
+async function countTouches(page: Page): Promise<() => Promise<number>> {
+  await page.evaluate(`
+    window.touchCount = 0;
+    addEventListener('pointerdown', () => { window.touchCount += 1; }, true);
+  `);
+  return () => page.evaluate<number>('window.touchCount');
 }
 
 /** The gray level on screen at `point`, from 0 to 255. */
@@ -72,7 +73,7 @@ test('acceptance check 5: a ghost step is dimmed, and stays ghost after saving, 
   await expect.poll(() => readBrightness(page, cell)).toBe(0xa6);
 
   await tapButton(page, 'Save');
-  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).tap();
+  await tapButton(page.getByRole('dialog'), 'Save');
   await expect(page.getByText('Beat saved')).toBeVisible();
   await reloadApp(page);
   await expect(page.getByTestId('beat-row')).toHaveCount(3);
@@ -86,7 +87,7 @@ test('acceptance check 6: bar 2 equals bar 1, and the playhead reaches it', asyn
 }) => {
   await openEmptySequencer(page);
   await page.getByTestId('step-button-4').tap();
-  await page.getByRole('radio', { name: '2 bars' }).tap();
+  await tapButton(page, 'Increase length');
   await page.getByRole('tab', { name: 'Bar 2' }).tap();
   await expect(getButton(page, 'Kick, step 21, on')).toBeVisible();
 
@@ -123,17 +124,23 @@ test('builds a two-bar beat with bass and chords without stopping the loop', asy
   await switchTab(page, 'Sequencer');
   await tapButton(page, 'Kick, step 1, off');
   await addNotes('Bass', 2, [39]);
-  await page.getByRole('radio', { name: '2 bars' }).tap();
+  await tapButton(page, 'Increase length');
   await page.getByRole('tab', { name: 'Bar 2' }).tap();
   await addNotes('E-Piano', 20, [60, 63, 70]);
 
   await switchTab(page, 'Mixer');
   await clearVoices(page);
-  await expect.poll(listPlayedFiles).toMatch(/kick.*bass.*(epiano.*){3}/);
+  await expect.poll(listPlayedFiles).toMatch(/kick.*finger.*(tine.*){3}/);
   await switchTab(page, 'Sequencer');
-  await expect(getButton(page, 'E-Piano, step 21, on')).toContainText('C+2');
-  await page.getByTestId('row-label-bass').tap();
-  await expect(getButton(page, 'Bass, step 19, on')).toContainText('Eb2');
+  await expect(getButton(page, 'E-Piano, step 21, on')).toHaveAttribute(
+    'aria-valuetext',
+    /^C4, E flat 4, B flat 4/,
+  );
+  await selectRow(page, 'bass');
+  await expect(getButton(page, 'Bass, step 19, on')).toHaveAttribute(
+    'aria-valuetext',
+    /^E flat 2/,
+  );
   await expect(getButton(page, 'Stop')).toBeVisible();
 });
 
@@ -147,10 +154,9 @@ test('the selected row is back in view after a visit to another tab', async ({
   await expect(page.getByTestId('row-label-cowbell')).toBeInViewport();
 });
 
-test('scrolling and swiping change no step', async ({ page }) => {
+test('scrolling changes no step', async ({ page }) => {
   await openEmptySequencer(page);
   const start = await getCellPoint(page, 'clap', 4);
-  await dragTouch(page, start, { x: start.x + 120, y: start.y });
   await dragTouch(page, start, { x: start.x, y: start.y - 150 });
   await expect(page.getByTestId('row-label-kick')).not.toBeInViewport();
   await expect(getButton(page, 'Undo')).toBeDisabled();
@@ -161,6 +167,8 @@ test('a long-press on an empty cell of the scrolled grid makes a roll', async ({
 }) => {
   await openEmptySequencer(page);
   const cell = await getCellPoint(page, 'shaker', 12);
+  // A touch during a scroll only stops it.
+  await page.waitForTimeout(SCROLL_SETTLE_MS);
   await longPress(page, cell, page.getByText('Shaker · step 13'));
   await clearVoices(page);
   await page.getByRole('radio', { name: '3 hits' }).tap();
@@ -180,28 +188,121 @@ test('a groove is heard and then used, in landscape', async ({ page }) => {
   await expect(page.getByTestId('row-label-bass')).toBeInViewport();
 });
 
+test('two overlapping thumb taps both register', async ({ page }) => {
+  await openEmptySequencer(page);
+  await tapTargets(
+    page,
+    await getCellPoint(page, 'snare', 4),
+    await getCellPoint(page, 'snare', 12),
+  );
+  await expect(getButton(page, 'Snare, step 5, on')).toBeVisible();
+  await expect(getButton(page, 'Snare, step 13, on')).toBeVisible();
+});
+
+test('sixteen hats take two touches on the large buttons, and one undo', async ({
+  page,
+}) => {
+  await openEmptySequencer(page);
+  await tapButton(page, 'Increase length');
+  await tapButton(page, 'Increase length');
+  const readTouchCount = await countTouches(page);
+  await selectRow(page, 'hatClosed');
+  await touchDown(page, page.getByTestId('step-button-0'));
+  for (const index of [3, 7, 15, 8]) {
+    await touchMove(page, page.getByTestId(`step-button-${index}`));
+  }
+  await touchUp(page);
+  const hats = page.getByRole('button', { name: /^Hat, step \d+, on$/ });
+  await expect(hats).toHaveCount(16);
+  expect(await readTouchCount()).toBe(2);
+  await tapButton(page, 'Undo');
+  await expect(hats).toHaveCount(0);
+});
+
+for (const [width, height] of [
+  [390, 844],
+  [360, 640],
+  [844, 390],
+] as const) {
+  test.describe(`at ${width}×${height}`, () => {
+    test.use({ viewport: { width, height } });
+
+    test('sixteen hats take one touch on the grid', async ({ page }) => {
+      await openEmptySequencer(page);
+      const start = await getCellPoint(page, 'hatClosed', 0);
+      const end = await getCellPoint(page, 'hatClosed', 15);
+      const readTouchCount = await countTouches(page);
+      await dragTouch(page, start, end);
+      await expect(
+        page.getByRole('button', { name: /^Hat, step \d+, on$/ }),
+      ).toHaveCount(16);
+      expect(await readTouchCount()).toBe(1);
+    });
+
+    test('a transposition takes three touches', async ({ page }) => {
+      await openApp(page, 'save-limit');
+      await openSequencer(page, 'Night Bus');
+      const readTouchCount = await countTouches(page);
+      await selectRow(page, 'bass');
+      await tapButton(page, 'Row tools');
+      await expect(
+        page.getByRole('heading', { name: 'Bass, Bb1–F2' }),
+      ).toBeVisible();
+      await tapButton(page, 'Increase transpose');
+      await expect(
+        page.getByRole('heading', { name: 'Bass, B1–F#2' }),
+      ).toBeVisible();
+      expect(await readTouchCount()).toBe(3);
+    });
+
+    test('dragging a note causes no React commit until it is dropped, and is one undo entry', async ({
+      page,
+    }) => {
+      await recordCommits(page);
+      await openEmptySequencer(page);
+      await tapButton(page, 'Add row');
+      await tapButton(page.getByRole('dialog'), /^Bass/);
+      await waitForSheetToClose(page);
+      const roll = page.getByTestId('piano-roll');
+      const start = await getPoint(roll, 0.3, 0.55);
+      await tapTargets(page, start);
+      await expect(getButton(page, 'Delete note')).toBeEnabled();
+      await tapButton(page, 'Lengthen note');
+      await tapButton(page, 'Lengthen note');
+      const startImage = await roll.screenshot();
+      await clearVoices(page);
+      await takeCommits(page);
+
+      await touchDown(page, start);
+      for (let offset = 5; offset <= 80; offset += 5) {
+        await touchMove(page, { x: start.x + offset, y: start.y - offset });
+      }
+      await expect.poll(() => roll.screenshot()).not.toEqual(startImage);
+      expect((await readVoices(page)).length).toBeGreaterThan(2);
+      expect(await takeCommits(page)).toEqual([]);
+      await touchUp(page);
+
+      await tapButton(page, 'Undo');
+      await tapTargets(page, start);
+      await expect.poll(() => roll.screenshot()).toEqual(startImage);
+    });
+  });
+}
+
 test('playback causes no React commit', async ({ page }) => {
-  // React reports every commit to this hook, in its production build too.
-  await page.addInitScript(`
-    window.commitCount = 0;
-    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
-      supportsFiber: true,
-      inject: () => 1,
-      onCommitFiberRoot: () => { window.commitCount += 1; },
-    };
-  `);
-  async function readCommitCountAfter(voiceCount: number) {
+  async function waitForVoices() {
+    await clearVoices(page);
     await expect
       .poll(async () => (await readVoices(page)).length, { timeout: 30_000 })
-      .toBeGreaterThan(voiceCount);
-    return page.evaluate<number>('window.commitCount');
+      .toBeGreaterThan(20);
   }
 
+  await recordCommits(page);
   await openApp(page, 'save-limit');
   await openSequencer(page, 'Stairwell');
   await tapButton(page, 'Play');
-  const commitCount = await readCommitCountAfter(20);
-  expect(commitCount).toBeGreaterThan(0);
-  await clearVoices(page);
-  expect(await readCommitCountAfter(20)).toBe(commitCount);
+  await waitForVoices();
+  expect(await takeCommits(page)).not.toEqual([]);
+  await waitForVoices();
+  expect(await takeCommits(page)).toEqual([]);
 });

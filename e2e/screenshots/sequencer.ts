@@ -4,29 +4,19 @@ import {
   dragTouch,
   getPoint,
   longPress,
-  openSavedBeat,
+  openSequencer,
   pinchTouch,
   type ScreenshotState,
-  startNewBeat,
+  selectRow,
   switchTab,
   tapButton,
   tapTargets,
   waitForSheetToClose,
 } from '../support';
 
-async function openEmptySequencer(page: Page): Promise<void> {
-  await startNewBeat(page);
-  await switchTab(page, 'Sequencer');
-}
-
-async function openSequencer(page: Page, name: string): Promise<void> {
-  await openSavedBeat(page, name);
-  await switchTab(page, 'Sequencer');
+async function openWithoutHint(page: Page, name: string): Promise<void> {
+  await openSequencer(page, name);
   await tapButton(page, 'Got it');
-}
-
-function selectRow(page: Page, rowId: string): Promise<void> {
-  return page.getByTestId(`row-label-${rowId}`).tap();
 }
 
 async function openCellEditor(page: Page, rowId: string, index: number) {
@@ -59,19 +49,19 @@ async function addHatRolls(page: Page): Promise<void> {
 }
 
 async function openPianoRoll(page: Page, rowId: string): Promise<void> {
-  await openSequencer(page, 'Cold Open');
+  await openWithoutHint(page, 'Cold Open');
   await selectRow(page, rowId);
 }
 
 const PRO_LIBRARY = 'pro,sample-library';
 
 export const SCREENSHOTS: ScreenshotState[] = [
-  { name: 'empty', setUp: openEmptySequencer },
+  { name: 'empty', setUp: page => openSequencer(page) },
   {
     name: 'playing',
     scenario: 'save-limit',
     async setUp(page) {
-      await openSequencer(page, 'Night Bus');
+      await openWithoutHint(page, 'Night Bus');
       await selectRow(page, 'snare');
       await tapButton(page, 'Play');
     },
@@ -80,7 +70,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
     name: 'triplets',
     scenario: PRO_LIBRARY,
     async setUp(page) {
-      await openSequencer(page, 'Cold Open');
+      await openWithoutHint(page, 'Cold Open');
       await tapButton(page, 'Increase length');
       await selectRow(page, 'hatClosed');
       await tapButton(page, 'Clear row');
@@ -95,7 +85,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
     name: 'every-row',
     scenario: PRO_LIBRARY,
     async setUp(page) {
-      await openSequencer(page, 'Cold Open');
+      await openWithoutHint(page, 'Cold Open');
       await tapButton(page, 'Increase length');
       await tapButton(page, 'Increase length');
       await tapButton(page, 'Add row');
@@ -122,6 +112,15 @@ export const SCREENSHOTS: ScreenshotState[] = [
     },
   },
   {
+    name: 'piano-roll-empty',
+    async setUp(page) {
+      await openSequencer(page);
+      await tapButton(page, 'Add row');
+      await tapButton(page.getByRole('dialog'), /^Bass/);
+      await waitForSheetToClose(page);
+    },
+  },
+  {
     name: 'piano-roll-zoomed',
     scenario: PRO_LIBRARY,
     async setUp(page) {
@@ -132,12 +131,12 @@ export const SCREENSHOTS: ScreenshotState[] = [
   {
     name: 'locked-rows',
     scenario: 'pro-lapsed',
-    setUp: page => openSequencer(page, 'Cold Open'),
+    setUp: page => openWithoutHint(page, 'Cold Open'),
   },
   {
     name: 'screen-reader',
     scenario: `${PRO_LIBRARY},screen-reader`,
-    setUp: page => openSequencer(page, 'Cold Open'),
+    setUp: page => openWithoutHint(page, 'Cold Open'),
   },
   {
     name: 'screen-reader-notes',
@@ -151,7 +150,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
     name: 'step-editor',
     scenario: 'save-limit',
     async setUp(page) {
-      await openSequencer(page, 'Night Bus');
+      await openWithoutHint(page, 'Night Bus');
       await addHatRolls(page);
     },
   },
@@ -159,7 +158,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
     name: 'note-editor',
     scenario: 'save-limit',
     async setUp(page) {
-      await openSequencer(page, 'Night Bus');
+      await openWithoutHint(page, 'Night Bus');
       await openCellEditor(page, 'bass', 10);
     },
   },
@@ -167,7 +166,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
     name: 'chord-editor',
     scenario: PRO_LIBRARY,
     async setUp(page) {
-      await openSequencer(page, 'Cold Open');
+      await openWithoutHint(page, 'Cold Open');
       await openCellEditor(page, 'epiano', 0);
     },
   },
@@ -175,7 +174,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
     name: 'drum-tools',
     scenario: PRO_LIBRARY,
     async setUp(page) {
-      await openSequencer(page, 'Cold Open');
+      await openWithoutHint(page, 'Cold Open');
       await tapButton(page, 'Row tools');
       await page.getByRole('radio', { name: 'Every 4 steps' }).tap();
     },
@@ -200,7 +199,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
   {
     name: 'add-row',
     async setUp(page) {
-      await openEmptySequencer(page);
+      await openSequencer(page);
       await tapButton(page, 'Add row');
     },
   },
@@ -208,7 +207,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
     name: 'shorten-section',
     scenario: 'save-limit',
     async setUp(page) {
-      await openSequencer(page, 'Night Bus');
+      await openWithoutHint(page, 'Night Bus');
       await tapButton(page, 'Decrease length');
     },
   },

@@ -1,8 +1,10 @@
 export { expect } from '@playwright/test';
 export * from './audio';
+export * from './commits';
 export * from './controls';
 export * from './downloads';
 export * from './fixtures';
 export * from './navigation';
 export * from './screenshotState';
+export * from './sequencer';
 export * from './touch';

@@ -53,14 +53,16 @@ export function listShownVoices(
   }
   const rowIds = new Set([...(pinnedVoices ?? BASIC_VOICES), rowId]);
   getNotes(section, 'drums').forEach(note => rowIds.add(note.voice));
-  return DRUM_ROW_IDS.filter(voice => rowIds.has(voice));
+  const voices = DRUM_ROW_IDS.filter(voice => rowIds.has(voice));
+  // An unchanged list keeps its identity, so that a step tap does not render the grid.
+  return voices.length === pinnedVoices?.length ? pinnedVoices : voices;
 }
 
-/** The drum hits of one bar. */
-export function groupHitsByVoice(section: Section, barIndex: number) {
+/** Those of `hits` that are in one bar. */
+export function groupHitsByVoice(hits: readonly DrumNote[], barIndex: number) {
   const bar = getBarSpan(barIndex);
   const hitsByVoice: Partial<Record<DrumVoiceId, DrumNote[]>> = {};
-  getNotes(section, 'drums').forEach(hit => {
+  hits.forEach(hit => {
     if (startsInSpan(hit, bar)) {
       (hitsByVoice[hit.voice] ??= []).push(hit);
     }

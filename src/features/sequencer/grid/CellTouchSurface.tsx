@@ -51,7 +51,7 @@ export function CellTouchSurface({
       gesture={gesture}
       touchAction={isInScrollView ? 'pan-y' : 'none'}
     >
-      <View testID={testID} collapsable={false}>
+      <View testID={testID} collapsable={false} tabIndex={-1}>
         {children}
         {pressedPositions.map((position, index) => {
           const { x: left, y: top, width, height } = getCellRect(position);

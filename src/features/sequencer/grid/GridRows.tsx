@@ -1,18 +1,13 @@
-import { Canvas } from '@shopify/react-native-skia';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useApplication } from '../../../context/ApplicationContext';
-import { useSection } from '../../../context/useSection';
-import { getNotes, getTickCount } from '../../../core/beat';
 import { getRow, type RowId } from '../../../core/rows';
-import { isDrumVoiceId } from '../../../core/soundIds';
+import { type InstrumentId, isDrumVoiceId } from '../../../core/soundIds';
 import { getRowGridTicks } from '../../../editor/beatEditor';
-import { groupHitsByVoice } from '../rows';
 import type { CellActions, StepPosition } from '../useCellActions';
-import { usePaints } from '../usePaints';
 import { useSequencerState } from '../useSequencerState';
 import { CellTouchSurface } from './CellTouchSurface';
 import {
@@ -21,53 +16,14 @@ import {
   type GridGeometry,
   type Point,
 } from './gridGeometry';
+import { ContourCanvas, DrumCanvas } from './RowCanvases';
 import { RowLabel, SilentRowCover } from './RowLabel';
-import { ContourPicture, DrumRowPicture } from './RowPictures';
 import { StepTargets } from './StepButtons';
 
-interface RowsProps {
+interface GridRowsProps {
+  /** Either drums or instruments. */
   rowIds: readonly RowId[];
   geometry: GridGeometry;
-}
-
-function GridCanvas({
-  rowIds,
-  geometry,
-  gridTicksByRow,
-}: RowsProps & { gridTicksByRow: number[] }) {
-  const paints = usePaints();
-  const section = useSection(selected => selected);
-  const barIndex = useSequencerState(state => state.barIndex);
-  const hitsByVoice = rowIds.some(isDrumVoiceId)
-    ? groupHitsByVoice(section, barIndex)
-    : {};
-  const height = rowIds.length * geometry.rowHeight;
-  return (
-    <Canvas style={{ width: geometry.width, height }}>
-      {rowIds.map((rowId, rowIndex) => {
-        const gridTicks = gridTicksByRow[rowIndex]!;
-        const props = { geometry, paints, rowIndex, gridTicks };
-        return isDrumVoiceId(rowId) ? (
-          <DrumRowPicture
-            key={rowId}
-            {...props}
-            hits={hitsByVoice[rowId] ?? []}
-          />
-        ) : (
-          <ContourPicture
-            key={rowId}
-            {...props}
-            notes={getNotes(section, rowId)}
-            barIndex={barIndex}
-            sectionTickCount={getTickCount(section)}
-          />
-        );
-      })}
-    </Canvas>
-  );
-}
-
-export interface GridRowsProps extends RowsProps {
   actions: CellActions;
   /** True without the large buttons, which otherwise give access to the selected row. */
   hasStepTargets: boolean;
@@ -115,6 +71,7 @@ export const GridRows = memo(function GridRowsView({
     return { ...rect, y: rect.y + rowIndex * rowHeight };
   }
 
+  const canvasProps = { geometry, gridTicksByRow };
   return (
     <View style={styles.rows}>
       <View>
@@ -134,11 +91,14 @@ export const GridRows = memo(function GridRowsView({
         isInScrollView={isScrolling !== undefined}
         testID={testID}
       >
-        <GridCanvas
-          rowIds={rowIds}
-          geometry={geometry}
-          gridTicksByRow={gridTicksByRow}
-        />
+        {rowIds.every(isDrumVoiceId) ? (
+          <DrumCanvas {...canvasProps} voices={rowIds} />
+        ) : (
+          <ContourCanvas
+            {...canvasProps}
+            instrumentIds={rowIds as InstrumentId[]}
+          />
+        )}
         {rowIds.map((rowId, rowIndex) => (
           <SilentRowCover
             key={rowId}

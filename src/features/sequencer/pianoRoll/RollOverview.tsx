@@ -1,45 +1,21 @@
-import { Canvas } from '@shopify/react-native-skia';
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Touchable } from '../../../components/Touchable';
 import { useBeat } from '../../../context/useBeat';
-import { useSection } from '../../../context/useSection';
-import { getNotes } from '../../../core/beat';
-import { startsInSpan } from '../../../core/rowEdits';
 import { SPACING } from '../../../theme';
-import { getBarSpan } from '../cellValues';
 import type { GridGeometry } from '../grid/gridGeometry';
 import { GridRows } from '../grid/GridRows';
+import { DrumSummaryCanvas } from '../grid/RowCanvases';
 import { LabelText } from '../grid/RowLabel';
-import { DrumSummaryPicture } from '../grid/RowPictures';
 import { BarPlayhead, MARKER_HEIGHT } from '../Playhead';
 import { AddRowButton } from '../RowHeader';
 import { getMelodicRowIds } from '../rows';
 import type { CellActions } from '../useCellActions';
-import { usePaints } from '../usePaints';
-import { useSequencerState } from '../useSequencerState';
 
 const ROW_HEIGHT = 32;
-
-const DrumSummary = memo(function DrumSummaryView({
-  geometry,
-}: {
-  geometry: GridGeometry;
-}) {
-  const paints = usePaints();
-  const bar = getBarSpan(useSequencerState(state => state.barIndex));
-  const hits = useSection(section => getNotes(section, 'drums')).filter(hit =>
-    startsInSpan(hit, bar),
-  );
-  return (
-    <Canvas style={{ width: geometry.width, height: geometry.rowHeight }}>
-      <DrumSummaryPicture geometry={geometry} paints={paints} hits={hits} />
-    </Canvas>
-  );
-});
 
 interface RollOverviewProps {
   labelWidth: number;
@@ -76,7 +52,7 @@ export function RollOverview({
           <View style={{ width: labelWidth }}>
             <LabelText name="Drums" hasChevron />
           </View>
-          <DrumSummary geometry={geometry} />
+          <DrumSummaryCanvas geometry={geometry} />
         </Touchable>
         <GridRows
           {...props}

@@ -21,6 +21,7 @@ import { SPACING } from '../../../theme';
 import { getBarSpan } from '../cellValues';
 import { useSequencerState } from '../useSequencerState';
 
+const BUTTON_WIDTH = 60;
 const ALL_ROWS = [...DRUM_VOICE_IDS, ...INSTRUMENT_IDS].map(getRow);
 
 /** Copies and pastes `scope`. The copy stays until the app closes, for any section or beat. */
@@ -103,6 +104,6 @@ export function ClipboardRow({
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
-  button: { alignItems: 'flex-start' },
+  buttons: { flexDirection: 'row', gap: SPACING.xs },
+  button: { minWidth: BUTTON_WIDTH, alignItems: 'flex-start' },
 });
