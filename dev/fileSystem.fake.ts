@@ -127,7 +127,12 @@ export function createFakeFileSystem(): FakeFileSystem {
     getFileSha256: async path => bytesToHex(sha256(getBytes(path))),
     async readFileRange(path, offset, byteCount) {
       assertUriSafe(path);
-      return getBytes(path).slice(offset, offset + byteCount);
+      // On Hermes 0.12, `getBytes` takes time in proportion to the file's size.
+      const file = getFile(path);
+      return file.storage.slice(
+        offset,
+        Math.min(offset + byteCount, file.byteCount),
+      );
     },
     appendFile: async (path, bytes) => appendFile(path, bytes),
     async moveFile(sourcePath, destinationPath) {

@@ -106,19 +106,24 @@ test('the metronome volume is heard as it is set, and settings last through a re
   await expect(slider).toHaveAttribute('aria-valuenow', '50');
 });
 
-test('dates follow a change of time zone', async ({ page }) => {
-  const session = await page.context().newCDPSession(page);
-  const setTimeZone = (timezoneId: string) =>
-    session.send('Emulation.setTimezoneOverride', { timezoneId });
-  await page.clock.setFixedTime('2027-01-10T09:00:00Z');
-  await setTimeZone('Europe/London');
-  await openApp(page, 'save-limit');
-  await expect(getButton(page, /^Night Bus,/)).toContainText('Today, 1:12');
+test.describe(() => {
+  // Playwright's own override would refuse a second one.
+  test.use({ timezoneId: '' });
 
-  await tapButton(page, 'Settings');
-  await setTimeZone('Asia/Tokyo');
-  await page.clock.setFixedTime('2027-01-10T09:01:00Z');
-  await tapButton(page, 'Close');
+  test('dates follow a change of time zone', async ({ page }) => {
+    const session = await page.context().newCDPSession(page);
+    const setTimeZone = (timezoneId: string) =>
+      session.send('Emulation.setTimezoneOverride', { timezoneId });
+    await page.clock.setFixedTime('2027-01-10T09:00:00Z');
+    await setTimeZone('Europe/London');
+    await openApp(page, 'save-limit');
+    await expect(getButton(page, /^Night Bus,/)).toContainText('Today, 1:12');
 
-  await expect(getButton(page, /^Night Bus,/)).toContainText('Today, 10:12');
+    await tapButton(page, 'Settings');
+    await setTimeZone('Asia/Tokyo');
+    await page.clock.setFixedTime('2027-01-10T09:01:00Z');
+    await tapButton(page, 'Close');
+
+    await expect(getButton(page, /^Night Bus,/)).toContainText('Today, 10:12');
+  });
 });
