@@ -56,3 +56,39 @@ test('a free user meets the Paywall, and buying continues to the export', async 
   expect(name).toBe('Stairwell.mid');
   expect(bytes.toString('latin1', 0, 4)).toBe('MThd');
 });
+
+test('the preview shares a real M4A file', async ({ page }) => {
+  await openApp(page, 'pro,sample-library');
+  await tapButton(page, /^Stairwell,/);
+  await tapButton(page, 'Export');
+  await page.getByRole('radio', { name: 'M4A' }).tap();
+  const { name, bytes } = await receiveFile(page);
+
+  expect(name).toBe('Stairwell.m4a');
+  expect(bytes.toString('latin1', 4, 8)).toBe('ftyp');
+  expect(bytes.length).toBeGreaterThan(20000);
+});
+
+for (const [viewport, fontScale] of [
+  [{ width: 360, height: 640 }, 1.3],
+  [{ width: 844, height: 390 }, 1],
+] as const) {
+  test(`the outcome and the button are in view at ${viewport.width}×${viewport.height}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await openApp(page, `pro,sample-library&fontScale=${fontScale}`);
+    await tapButton(page, /^Night Bus,/);
+    await tapButton(page, 'Export');
+    await page.evaluate(() => window.preview.fileSystem.setCapacity(0));
+    await page.getByRole('radio', { name: 'Stems' }).tap();
+    await tapButton(page, 'Export');
+
+    await expect(page.getByText('Free some space')).toBeInViewport({
+      ratio: 1,
+    });
+    await expect(
+      page.getByRole('button', { name: 'Try again' }),
+    ).toBeInViewport({ ratio: 1 });
+  });
+}

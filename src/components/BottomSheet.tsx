@@ -135,7 +135,18 @@ export function BottomSheet({
               {children}
               {!isFooterFixed && footerView}
             </ScrollView>
-            {pinnedContent}
+            {pinnedContent && (
+              <View
+                style={
+                  isScrollable && [
+                    styles.scrollEdge,
+                    { borderColor: colors.border },
+                  ]
+                }
+              >
+                {pinnedContent}
+              </View>
+            )}
             {isFooterFixed && footerView}
             {isScrollable && (
               <GestureDetector gesture={handleDrag}>
@@ -173,6 +184,7 @@ const styles = StyleSheet.create({
   },
   insetSheet: { borderLeftWidth: HAIRLINE, borderRightWidth: HAIRLINE },
   closingSheet: { pointerEvents: 'none' },
+  scrollEdge: { borderTopWidth: HAIRLINE },
   viewport: { flexGrow: 0 },
   content: { paddingTop: SPACING.sm },
   footer: {

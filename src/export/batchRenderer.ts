@@ -31,6 +31,8 @@ interface Render {
 export interface BatchRenderer {
   /** Resolves once `batch` is rendering. A recently used equal batch is not rendered again. */
   startRender(batch: Batch): Promise<Render>;
+  /** Frees the render of a batch that does not occur again. */
+  release(batch: Batch): void;
 }
 
 export function createBatchRenderer(
@@ -101,6 +103,9 @@ export function createBatchRenderer(
       renders.set(batch.key, render);
       evictOldRenders();
       return render;
+    },
+    release(batch) {
+      renders.delete(batch.key);
     },
   };
 }

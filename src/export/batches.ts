@@ -14,8 +14,11 @@ import { isInStem, type StemId } from './exportFiles';
 import { convertSecondsToFrames } from './exportPlan';
 import { listRepeatOffsets, type Score } from './score';
 
-/** The phone's graph queue holds 1,023 operations: four for a voice, and up to 400 for the mixer. */
-const MAX_VOICES_PER_BATCH = 128;
+/**
+ * The phone's graph queue holds 1,023 operations: four for a voice, and up to
+ * 400 for the mixer. Larger batches are no faster, as waiting voices cost time too.
+ */
+const MAX_VOICES_PER_BATCH = 64;
 
 /** Bounds a batch's memory, and the time that its voices idle before they start. */
 const MAX_ONSET_SPAN_FRAMES = 10 * SAMPLE_RATE;

@@ -1,7 +1,7 @@
 import { findPeak } from '../core/math';
 
 /** The most frames processed between two yields: about 2 ms a pass on Hermes. */
-const MAX_CHUNK_FRAME_COUNT = 16384;
+export const MAX_CHUNK_FRAME_COUNT = 16384;
 
 /** Levels are measured, and gains change, once a block: about every 5.8 ms. */
 export const BLOCKS_PER_CHUNK = 64;

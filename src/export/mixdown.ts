@@ -123,9 +123,15 @@ export async function streamMixdown(
     boundaries[0]!,
     boundaries[chunkCount]!,
   );
+  const lastIndexes = new Map(
+    batches.map(({ batch }, index) => [batch.key, index]),
+  );
   for (const [batchIndex, { batch, startFrame }] of batches.entries()) {
     await closeChunksBefore(startFrame);
     const buffer = await renderBatch(mixdown.renderer, batches, batchIndex);
+    if (lastIndexes.get(batch.key) === batchIndex) {
+      mixdown.renderer.release(batch);
+    }
     const sources = [buffer.getChannelData(0), buffer.getChannelData(1)];
     const endFrame = startFrame + batch.frameCount;
     for (

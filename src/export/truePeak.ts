@@ -3,6 +3,7 @@ import {
   BLOCKS_PER_CHUNK,
   type Chunk,
   getBlockStart,
+  MAX_CHUNK_FRAME_COUNT,
   measureBlockPeaks,
 } from './chunks';
 
@@ -68,17 +69,23 @@ function findTruePeak(
  */
 export function createTruePeakMeter(minPeak: number, task: Task) {
   const historyLength = 2 * FILTER_RADIUS;
-  const histories = [0, 1].map(() => new Float32Array(historyLength));
+  // The end of the previous chunk, then the current chunk.
+  const channels = [0, 1].map(
+    () => new Float32Array(historyLength + MAX_CHUNK_FRAME_COUNT),
+  );
+  let previousFrameCount = 0;
 
   return async (chunk: Chunk): Promise<Float32Array> => {
     const peaks = measureBlockPeaks(chunk);
-    const channels = chunk.channels.map((channel, index) => {
-      const samples = new Float32Array(historyLength + chunk.frameCount);
-      samples.set(histories[index]!);
-      samples.set(channel, historyLength);
-      histories[index] = channel.slice(-historyLength);
-      return samples;
+    channels.forEach((samples, index) => {
+      samples.copyWithin(
+        0,
+        previousFrameCount,
+        previousFrameCount + historyLength,
+      );
+      samples.set(chunk.channels[index]!, historyLength);
     });
+    previousFrameCount = chunk.frameCount;
     let previousPeak = Infinity;
     for (let block = 0; block < BLOCKS_PER_CHUNK; block += 1) {
       const samplePeak = peaks[block]!;

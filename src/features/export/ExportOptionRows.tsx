@@ -1,9 +1,7 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { LabeledRow } from '../../components/LabeledRow';
 import { type Option, OptionSelector } from '../../components/OptionSelector';
-import { RowText } from '../../components/RowText';
 import { useApplication } from '../../context/ApplicationContext';
 import type { Beat, SectionId } from '../../core/beat';
 import { formatCount } from '../../core/formatCount';
@@ -15,7 +13,8 @@ import {
   LOOP_COUNTS,
   type StemSplit,
 } from '../../export/exportPlan';
-import { describeFiles } from './exportText';
+import { useWindowLayout } from '../../theme';
+import { FileRow } from './FileRow';
 import { useExportJob, useExportPlan } from './useExportPlan';
 
 const FORMAT_OPTIONS: Option<ExportFormat>[] = [
@@ -94,7 +93,7 @@ export function ExportOptionRows({ beat, sectionIds }: ExportOptionRowsProps) {
   const sourceOptions = listSourceOptions(beat, sectionIds);
   useExportJob(sourceOptions[0]!.value);
   const plan = useExportPlan(beat);
-  const files = useMemo(() => describeFiles(plan), [plan]);
+  const { isShort } = useWindowLayout();
   return (
     <>
       {(hasSong(beat) || beat.sections.length > 1) && (
@@ -135,9 +134,7 @@ export function ExportOptionRows({ beat, sectionIds }: ExportOptionRowsProps) {
           onChange={loops => exporter.setOptions({ loops })}
         />
       )}
-      <LabeledRow label={plan.format === 'stems' ? 'Files' : 'File'}>
-        <RowText detailVariant="smallLabel" {...files} />
-      </LabeledRow>
+      {!isShort && <FileRow plan={plan} />}
     </>
   );
 }

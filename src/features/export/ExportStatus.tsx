@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useApplication } from '../../context/ApplicationContext';
 import type { ExportBlocker, ExportPlan } from '../../export/exportPlan';
+import { useWindowLayout } from '../../theme';
 import { useIsPro } from '../paywall/useIsPro';
 import {
   BLOCKER_TEXT,
@@ -16,6 +17,7 @@ import {
   STATUS_TEXT,
   type StatusText,
 } from './exportText';
+import { FileRow } from './FileRow';
 
 /** Fits a title and two lines of detail, so the sheet keeps its height between states. */
 const MIN_HEIGHT = 86;
@@ -40,6 +42,7 @@ interface ExportStatusProps {
 export function ExportStatus({ plan, blocker }: ExportStatusProps) {
   const job = useStore(useApplication().exporter.store, state => state.job);
   const isPro = useIsPro();
+  const { isShort } = useWindowLayout();
 
   switch (job.state) {
     case 'rendering':
@@ -61,6 +64,10 @@ export function ExportStatus({ plan, blocker }: ExportStatusProps) {
   }
   if (!isPro) {
     return <StatusRow {...STATUS_TEXT.locked} />;
+  }
+  // On a short screen the options scroll, and the file's size matters more than its description.
+  if (isShort) {
+    return <FileRow plan={plan} />;
   }
   return (
     <LabeledRow label="Contains">

@@ -120,7 +120,7 @@ export function describeFiles(plan: ExportPlan): {
   return {
     title:
       otherFiles.length > 0
-        ? `${file.name} and ${otherFiles.length} more`
+        ? `${file.name} and\u00a0${otherFiles.length}\u00a0more`
         : file.name,
     detail: `${duration} · ${size}`,
   };
