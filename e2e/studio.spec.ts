@@ -182,3 +182,21 @@ test('+ in the landscape tempo sheet steps from the typed tempo', async ({
   await tapButton(page, 'Increase tempo');
   await expect(field).toHaveValue('91');
 });
+
+test('in landscape, Keep what I played opens a sheet and returns to the editor', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(getButton(page, 'Tap tempo')).toHaveText('Tap tempo');
+  await tapButton(page, 'Play');
+  await expect(getButton(page, 'Stop')).toBeVisible();
+  await tapTargets(
+    page,
+    page.getByTestId('pad-kick'),
+    page.getByTestId('pad-clap'),
+  );
+  await tapButton(page, 'Keep what I played');
+  await tapButton(page, 'Keep it');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getButton(page, 'Undo')).toBeEnabled();
+});

@@ -48,10 +48,19 @@ export const SCREENSHOTS: ScreenshotState[] = [
     },
   },
   {
-    name: 'ninths-on-bass',
+    name: 'chord-roots',
+    async setUp(page) {
+      await openKeys(page);
+      await page.getByTestId('mode-chords').tap();
+    },
+  },
+  {
+    name: 'ninths',
+    scenario: 'pro',
     async setUp(page) {
       await selectScale(page);
       await tapButton(page, 'Done');
+      await page.getByTestId('instrument-synth').tap();
       await page.getByTestId('mode-chords').tap();
       await page.getByRole('radio', { name: 'Ninth' }).tap();
     },

@@ -34,8 +34,8 @@ export type RootRoutes = {
   Save: undefined;
   /** Without `beatId`, exports the beat in the editor. */
   Export: { beatId: string } | undefined;
-  /** Asks about an unrecorded performance, then leaves the editor. */
-  Capture: undefined;
+  /** Asks about an unrecorded performance. */
+  Capture: { leavesEditor: boolean };
   Tempo: undefined;
   /** These two act on the selected section. */
   Section: undefined;

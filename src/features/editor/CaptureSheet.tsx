@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   StackActions,
   useIsFocused,
   useNavigation,
@@ -8,6 +9,7 @@ import { useEffect } from 'react';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
+import type { RootRoutes } from '../../navigation/routes';
 import { useBeatSummary } from '../library/useBeatSummary';
 import { useIsAnyTrackLocked } from './useIsAnyTrackLocked';
 import { useRecorderState } from './useRecorderState';
@@ -22,15 +24,15 @@ export function useCaptureProtection(): void {
         const hasCapture = recorder.store.getState().capturedTracks.length > 0;
         if (hasCapture && event.data.action.type === 'GO_BACK') {
           event.preventDefault();
-          navigation.navigate('Capture');
+          navigation.navigate('Capture', { leavesEditor: true });
         }
       }),
     [navigation, recorder],
   );
 }
 
-/** Leaves the editor once the performance has been kept, possibly after a purchase, or discarded. */
-export function CaptureSheet() {
+/** Closes once the performance has been kept, possibly after a purchase, or discarded. */
+export function CaptureSheet({ leavesEditor }: RootRoutes['Capture']) {
   const { recorder } = useApplication();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -40,16 +42,18 @@ export function CaptureSheet() {
 
   useEffect(() => {
     if (isSettled && isFocused) {
-      navigation.dispatch(StackActions.popToTop());
+      navigation.dispatch(
+        leavesEditor ? StackActions.popToTop() : CommonActions.goBack(),
+      );
     }
-  }, [isSettled, isFocused, navigation]);
+  }, [isSettled, isFocused, leavesEditor, navigation]);
 
   return (
     <ConfirmationSheet
       label="Not recorded"
       title={useBeat(beat => beat.name)}
       summary={useBeatSummary()}
-      message="Add what you played to the beat before you leave?"
+      message={`Add what you played to the beat${leavesEditor ? ' before you leave' : ''}?`}
       note={
         isLocked ? 'It uses Pro sounds, so keeping it needs Pro.' : undefined
       }

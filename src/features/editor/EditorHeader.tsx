@@ -10,12 +10,11 @@ import {
   useWindowLayout,
 } from '../../theme';
 import { BeatTitle } from './BeatTitle';
-import { CaptureOffer } from './CaptureOffer';
+import { CaptureOfferSlot } from './CaptureOffer';
 import { EditorActions } from './EditorActions';
 import { EditorTabs, type EditorTabsProps } from './EditorTabs';
 import { TempoDisplay } from './TempoDisplay';
 import { TransportButtons } from './TransportButtons';
-import { useRecorderState } from './useRecorderState';
 
 // The one-row header needs these widths: its buttons, and its text at normal size.
 const ONE_ROW_BUTTON_WIDTH = 420;
@@ -26,7 +25,6 @@ export function EditorHeader(tabs: EditorTabsProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { width, isCompact, isShort } = useWindowLayout();
-  const isCaptureOffered = useRecorderState('isCaptureOffered');
   const fontScale = useFontScale();
   const isOneRow =
     isCompact &&
@@ -41,7 +39,9 @@ export function EditorHeader(tabs: EditorTabsProps) {
           size={EDITOR_TOUCH_TARGET}
           onPress={() => navigation.goBack()}
         />
-        {isCaptureOffered ? <CaptureOffer /> : <BeatTitle />}
+        <CaptureOfferSlot>
+          <BeatTitle />
+        </CaptureOfferSlot>
         {isOneRow && <EditorTabs {...tabs} isInline />}
         {isCompact && (
           <>

@@ -1,15 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import { HAIRLINE, SPACING, useColors, useFontScale } from '../../theme';
+import { clamp } from '../../core/math';
+import {
+  HAIRLINE,
+  SPACING,
+  TYPOGRAPHY,
+  useColors,
+  useFontScale,
+} from '../../theme';
 import type { ChordKey } from './chordKeys';
 import { listSoundingNames } from './keyNames';
 
 /** Half the gap between two pads. */
 export const CHORD_PAD_INSET = 3;
-/** A pad below either size, at normal text, takes the smaller name. */
-const MIN_REGULAR_HEIGHT = 72;
-const MIN_REGULAR_WIDTH_PER_CHARACTER = 22;
+/** The pad's padding and the numeral. */
+const NAME_MARGINS = 52;
+/** The average width of a character of a chord's name, as a ratio of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.58;
+/** At normal text size, a shorter pad leaves out its notes. */
+const MIN_TWO_LINE_HEIGHT = 58;
 
 export function ChordFace({
   chordKey,
@@ -21,9 +31,12 @@ export function ChordFace({
   const colors = useColors();
   const fontScale = useFontScale();
   const { chord, width, height } = chordKey;
-  const isSmall =
-    height < MIN_REGULAR_HEIGHT * fontScale ||
-    width < chord.name.length * MIN_REGULAR_WIDTH_PER_CHARACTER * fontScale;
+  const fittingSize =
+    (width - NAME_MARGINS) / (chord.name.length * CHARACTER_WIDTH_RATIO);
+  const fontSize = clamp(fittingSize / fontScale, {
+    min: TYPOGRAPHY.smallLabel.fontSize,
+    max: TYPOGRAPHY.title.fontSize,
+  });
   const detailColor = isActive ? 'background' : 'textSecondary';
   return (
     <View
@@ -37,26 +50,24 @@ export function ChordFace({
       ]}
     >
       <Text
-        variant={isSmall ? 'action' : 'title'}
+        variant="title"
         color={isActive ? 'background' : 'foreground'}
-        maxFontSizeMultiplier={isSmall ? 1 : undefined}
+        numberOfLines={1}
+        style={{ fontSize }}
       >
         {chord.name}
       </Text>
-      <Text
-        variant="smallLabel"
-        color={detailColor}
-        numberOfLines={1}
-        style={styles.notes}
-      >
-        {listSoundingNames(chordKey).join(' ')}
-      </Text>
-      <Text
-        variant="caption"
-        color={detailColor}
-        maxFontSizeMultiplier={1}
-        style={styles.numeral}
-      >
+      {height >= MIN_TWO_LINE_HEIGHT * fontScale && (
+        <Text
+          variant="smallLabel"
+          color={detailColor}
+          numberOfLines={1}
+          style={styles.notes}
+        >
+          {listSoundingNames(chordKey).join(' ')}
+        </Text>
+      )}
+      <Text variant="caption" color={detailColor} style={styles.numeral}>
         {chord.numeral}
       </Text>
     </View>

@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { OptionSelector } from '../../components/OptionSelector';
+import { Text } from '../../components/Text';
 import { useElementSize } from '../../components/useElementSize';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { DEFAULT_CHORD_SCALE, listScaleChords } from '../../core/chords';
 import { TRACK_PROPERTIES } from '../../core/sound';
 import { convertTicksToSeconds, TICKS_PER_BAR } from '../../core/ticks';
+import { INSTRUMENTS } from '../../sounds/catalog';
 import { EDITOR_TOUCH_TARGET, SPACING, useWindowLayout } from '../../theme';
 import { useRecorderState } from '../editor/useRecorderState';
 import { CHORD_PAD_INSET, ChordFace } from './ChordFace';
@@ -30,9 +32,11 @@ export function ChordPads() {
   const { editor, recorder } = useApplication();
   const { isLandscape } = useWindowLayout();
   const { lowestNote } = useKeyboardOctave();
-  const { isMonophonic } = TRACK_PROPERTIES[useKeyboardInstrument()];
+  const instrumentId = useKeyboardInstrument();
+  const { isMonophonic } = TRACK_PROPERTIES[instrumentId];
   const scaleLock = useBeat(beat => beat.scaleLock) ?? DEFAULT_CHORD_SCALE;
-  const chordSize = useRecorderState('chordSize');
+  const selectedSize = useRecorderState('chordSize');
+  const chordSize = isMonophonic ? 'triad' : selectedSize;
   const [size, onLayout] = useElementSize();
   const keys = useMemo(
     () =>
@@ -71,14 +75,24 @@ export function ChordPads() {
           ))}
         </View>
       </GestureDetector>
-      <OptionSelector
-        label="Chord size"
-        options={SIZE_OPTIONS}
-        value={chordSize}
-        onChange={value => recorder.setOptions({ chordSize: value })}
-        size={EDITOR_TOUCH_TARGET}
-        style={isLandscape && styles.sizeColumn}
-      />
+      {isMonophonic ? (
+        <Text
+          variant="caption"
+          color="textSecondary"
+          style={[styles.note, isLandscape && styles.noteColumn]}
+        >
+          {INSTRUMENTS[instrumentId].name} plays the root of each chord.
+        </Text>
+      ) : (
+        <OptionSelector
+          label="Chord size"
+          options={SIZE_OPTIONS}
+          value={chordSize}
+          onChange={value => recorder.setOptions({ chordSize: value })}
+          size={EDITOR_TOUCH_TARGET}
+          style={isLandscape && styles.sizeColumn}
+        />
+      )}
     </View>
   );
 }
@@ -87,6 +101,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', gap: SPACING.md },
   surface: { flex: 1, margin: -CHORD_PAD_INSET },
+  note: { paddingVertical: 13 },
+  noteColumn: { width: 72, alignSelf: 'center' },
   sizeColumn: {
     flexDirection: 'column',
     flexWrap: 'nowrap',
