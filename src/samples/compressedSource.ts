@@ -72,7 +72,7 @@ export async function openCompressedSource(
 ): Promise<AudioSource> {
   const { formatName, channelCount, gapless } = header;
   function refuseFile(cause: unknown): never {
-    // WAV and AIFF can hold many codecs, of which the engine reads a few.
+    // WAV can hold many codecs, of which the engine reads a few.
     const failure: SampleFailure = ['MP3', 'FLAC'].includes(formatName)
       ? { kind: 'damaged' }
       : { kind: 'unsupportedFormat', formatName };

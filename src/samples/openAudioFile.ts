@@ -1,9 +1,9 @@
 import type { AudioCodec } from '../core/audioCodec';
-import type { FileSystem } from '../core/fileSystem';
+import { FILE_CHUNK_BYTES, type FileSystem } from '../core/fileSystem';
 import type { AudioFileDecoder } from './audioFileDecoder';
 import type { AudioSource } from './audioSource';
 import { openCompressedSource } from './compressedSource';
-import { openBinaryFile } from './formats/binaryFile';
+import { type BinaryFile, getText, openBinaryFile } from './formats/binaryFile';
 import { createPcmSource } from './formats/pcmSource';
 import { readAudioHeader } from './formats/readAudioHeader';
 import { SampleError } from './sampleError';
@@ -14,10 +14,42 @@ import {
   assertSupportedFormat,
 } from './sourceChecks';
 
+const ID3V1_BYTE_COUNT = 128;
+/** 30 s at 320 kbit/s, with cover art. */
+const MAX_LOOP_BYTE_COUNT = 2e6;
+
 export interface AudioFileServices {
   audioFileDecoder: AudioFileDecoder;
   codec: Pick<AudioCodec, 'decodeM4a'>;
   fileSystem: FileSystem;
+}
+
+/**
+ * The engine drops an MP3's last packet when an ID3v1 tag follows it. That
+ * shortens a loop, so a short file is copied without the tag.
+ */
+async function removeId3v1Tag(
+  fileSystem: FileSystem,
+  path: string,
+  file: BinaryFile,
+): Promise<string> {
+  const endOffset = file.byteCount - ID3V1_BYTE_COUNT;
+  if (
+    endOffset <= 0 ||
+    endOffset > MAX_LOOP_BYTE_COUNT ||
+    getText(await file.readView(endOffset, 3), 0) !== 'TAG'
+  ) {
+    return path;
+  }
+  const copyPath = `${path}.untagged`;
+  for (let offset = 0; offset < endOffset; offset += FILE_CHUNK_BYTES) {
+    const byteCount = Math.min(FILE_CHUNK_BYTES, endOffset - offset);
+    await fileSystem.appendFile(
+      copyPath,
+      await fileSystem.readFileRange(path, offset, byteCount),
+    );
+  }
+  return copyPath;
 }
 
 async function openMp4Source(
@@ -58,7 +90,11 @@ async function openSource(
       assertSupportedFormat(header);
       return createPcmSource(file, header);
     case 'compressed':
-      return openCompressedSource(services.audioFileDecoder, path, header);
+      return openCompressedSource(
+        services.audioFileDecoder,
+        await removeId3v1Tag(services.fileSystem, path, file),
+        header,
+      );
     case 'mp4':
       assertSupportedDuration(header.durationSeconds);
       return openMp4Source(services, path);

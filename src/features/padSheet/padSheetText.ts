@@ -76,7 +76,7 @@ export function getFailureText(failure: SampleFailure): FailureText {
         detail: FORMAT_ADVICE,
       };
     case 'notAudio':
-      return { title: 'Not an audio file', detail: FORMAT_ADVICE };
+      return { title: 'Unknown kind of file', detail: FORMAT_ADVICE };
     case 'empty':
       return {
         title: 'The file is empty',

@@ -65,7 +65,7 @@ export function PadCanvas({ gridSize, faces, highlights }: PadCanvasProps) {
           />
         ))}
       </Canvas>
-      <PadLabels gridSize={gridSize} faces={faces} />
+      <PadLabels gridSize={gridSize} faces={faces} highlights={highlights} />
     </>
   );
 }

@@ -1,3 +1,5 @@
+import { WaveFile } from 'wavefile';
+
 import { measureFrequency } from '../../../dev/testing/signal';
 import {
   createLongMp3,
@@ -34,6 +36,12 @@ function createRf64(): Buffer {
     wav.subarray(12),
     Buffer.alloc(400, 0x7f),
   ]);
+}
+
+function createRifx(): Buffer {
+  const file = new WaveFile(encodeWav(STEREO));
+  file.toRIFX();
+  return Buffer.from(file.toBuffer());
 }
 
 /** An ID3v2 tag of 131,072 bytes that look like MP3 headers, as cover art can. */
@@ -79,6 +87,14 @@ it.each([
       bitsPerSample: 32,
       isFloat: true,
     }),
+  ],
+  ['big-endian WAV', createRifx()],
+  [
+    'MP3 with an ID3v1 tag',
+    Buffer.concat([
+      readEncodedSine('sine.mp3'),
+      Buffer.from('TAG'.padEnd(128)),
+    ]),
   ],
   ['FLAC', readEncodedSine('sine.flac')],
   ['MP3, without its delay and padding', readEncodedSine('sine.mp3')],

@@ -1,10 +1,11 @@
+import { parseMidi } from 'midi-file';
+
 import { createTestBeat } from '../../../dev/testing/testBeats';
 import { setKit } from '../../core/beatEdits';
 import { applyGroove, type Groove, STARTER_GROOVES } from '../../core/grooves';
-import { KIT_IDS, type KitId } from '../../core/soundIds';
+import { INSTRUMENT_IDS, KIT_IDS, type KitId } from '../../core/soundIds';
 import { removeTrack } from '../../core/trackEdits';
 import { exportFiles } from '../../export/__tests__/testExport';
-import { parseMidi } from 'midi-file';
 import { getFullRange } from '../audioSource';
 import { listHitMarkers } from '../chop';
 import { findHits } from '../hitDetection';
@@ -28,8 +29,12 @@ function listNoteFrames(bytes: Uint8Array, bpm: number): number[] {
 }
 
 async function chopGroove(groove: Groove, kitId: KitId) {
-  const grooveBeat = removeTrack(applyGroove(createTestBeat(), groove), 'bass');
-  const beat = setKit(grooveBeat, kitId);
+  const drums = INSTRUMENT_IDS.reduce(
+    removeTrack,
+    applyGroove(createTestBeat(), groove),
+  );
+  // Vinyl crackle is a stream of real transients that are not notes.
+  const beat = setKit({ ...drums, vinyl: undefined }, kitId);
   const [wav] = await exportFiles(beat);
   const [midi] = await exportFiles(beat, { format: 'midi' });
   const source = await openBytes(wav!.bytes);

@@ -12,6 +12,7 @@ import { putTestSteps, type TestStep } from '../../../dev/testing/testBeats';
 import type { TestEditor } from '../../../dev/testing/testEditor';
 import type { BeatEdit } from '../../core/beat';
 import { chopPad, listSampleIds, updatePadSample } from '../../core/padSounds';
+import { readWav } from '../../export/__tests__/testExport';
 import {
   importFile,
   openSampler,
@@ -41,6 +42,22 @@ async function playSteps(app: TestEditor, steps = KICK) {
   app.advanceTo(1000);
   return app.render();
 }
+
+async function exportSteps(app: TestEditor, steps = KICK) {
+  await app.exporter.startExport(putTestSteps(app.editor.getBeat(), steps));
+  const { left } = readWav(app.services.share.shares[0]![0]!.bytes);
+  return Float32Array.from(left, sample => sample / 32768);
+}
+
+it('exports the trimmed part of a sample', async () => {
+  const app = await openWithSample(THREE_TONES, beat =>
+    updatePadSample(beat, 'kick', { startFrame: 17640 }),
+  );
+  const left = await exportSteps(app);
+
+  expect(measureFrequency(left, 0.01, 0.19)).toBeCloseTo(1600, -1);
+  expect(measurePeak(left, 0.21)).toBe(0);
+});
 
 it('plays only the trimmed part, last tone first, when reversed', async () => {
   const app = await openWithSample(THREE_TONES, beat =>
@@ -134,6 +151,17 @@ describe('a missing sample', () => {
     await playSteps(app, [...KICK, { index: 4, voice: 'snare' }]);
 
     expect(app.listStartTimesMs()).toEqual([500]);
+  });
+
+  it('leaves the rest of the beat in an export', async () => {
+    const app = await openWithMissingSample();
+    const left = await exportSteps(app, [
+      ...KICK,
+      { index: 4, voice: 'snare' },
+    ]);
+
+    expect(measurePeak(left, 0.2, 0.49)).toBeLessThan(0.001);
+    expect(measurePeak(left, 0.5, 0.6)).toBeGreaterThan(0.05);
   });
 
   it('plays again once its file is imported', async () => {

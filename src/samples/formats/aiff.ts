@@ -1,3 +1,4 @@
+import { SampleError } from '../sampleError';
 import type { AudioHeader, PcmLayout } from './audioHeader';
 import { type BinaryFile, getText } from './binaryFile';
 import { findChunk } from './iffChunks';
@@ -40,8 +41,11 @@ export async function readAiffHeader(
     getText(start, 8) === 'AIFC' ? getText(common, 18).toLowerCase() : 'none',
   );
   if (encoding === undefined) {
-    const formatName = 'compressed AIFF';
-    return { kind: 'compressed', formatName, sampleRate, channelCount };
+    // The engine would accept some of these codecs, and distort them.
+    throw new SampleError({
+      kind: 'unsupportedFormat',
+      formatName: 'compressed AIFF',
+    });
   }
 
   const {
