@@ -19,7 +19,7 @@ export function GroovesOffer({ style }: { style?: StyleProp<ViewStyle> }) {
   return (
     <Banner
       variant="subtle"
-      message="Play the pads, or start from a groove."
+      message="Need a starting point?"
       action={{
         label: 'Grooves',
         onPress: () => navigation.navigate('Grooves'),
