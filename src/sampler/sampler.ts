@@ -3,31 +3,22 @@ import { createStore } from 'zustand/vanilla';
 
 import type { AudioEngine } from '../audio/audioEngine';
 import type { Clock } from '../core/clock';
-import type { DocumentPicker, PickedDocument } from '../core/documentPicker';
 import { hasFreeSpace } from '../core/fileSystem';
 import { setPadSound } from '../core/padSounds';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import type { DrumVoiceId } from '../core/soundIds';
 import type { BeatEditor } from '../editor/beatEditor';
-import {
-  type AudioSource,
-  type FrameRange,
-  getFullRange,
-} from '../samples/audioSource';
+import { getFullRange } from '../samples/audioSource';
 import { convertToSample } from '../samples/convertToSample';
-import {
-  type AudioFileServices,
-  openAudioFile,
-} from '../samples/openAudioFile';
 import { SampleError, type SampleFailure } from '../samples/sampleError';
-import {
-  MAX_SAMPLE_SECONDS,
-  MAX_SOURCE_BYTE_COUNT,
-} from '../samples/sampleLimits';
 import type { SampleStore } from '../samples/sampleStore';
-import { measureOverview } from '../samples/waveform';
+import {
+  importAudio,
+  type ImportServices,
+  removeImportFiles,
+} from './importAudio';
 import { recordAudio, type RecordingServices } from './recordAudio';
-import { getFileLabel, getRecordingLabel } from './sampleLabels';
+import { getRecordingLabel } from './sampleLabels';
 import { createSamplerJob, type SamplerJob } from './samplerJob';
 import type { SamplerState } from './samplerState';
 
@@ -45,27 +36,20 @@ export interface Sampler {
   removeTemporaryFiles(): Promise<void>;
 }
 
-interface SamplerDependencies extends AudioFileServices, RecordingServices {
+interface SamplerDependencies extends ImportServices, RecordingServices {
   clock: Clock;
-  documentPicker: DocumentPicker;
   editor: Pick<BeatEditor, 'apply' | 'getBeat'>;
   engine: Pick<AudioEngine, 'stop'>;
   sampleStore: SampleStore;
 }
 
 export function createSampler(dependencies: SamplerDependencies): Sampler {
-  const { documentPicker, editor, fileSystem, microphone } = dependencies;
+  const { editor, fileSystem, microphone } = dependencies;
   const store = createStore<SamplerState>(() => ({ status: 'idle' }));
   const setState = (state: SamplerState) => store.setState(state, true);
-  const temporaryDirectory = `${fileSystem.cacheDirectory}/sample-import`;
-  /** A cancelled job releases the microphone and its files before the next one starts. */
+  /** A cancelled job releases the microphone before the next one starts. */
   const mutex = new Mutex();
   let controller: AbortController | undefined;
-
-  async function removeTemporaryFiles(): Promise<void> {
-    // The directory is usually missing, and the system clears the cache too.
-    await fileSystem.removeDirectory(temporaryDirectory).catch(() => undefined);
-  }
 
   async function getFailure(error: unknown): Promise<SampleFailure> {
     const isRefusal = error instanceof SampleError;
@@ -103,75 +87,6 @@ export function createSampler(dependencies: SamplerDependencies): Sampler {
     }
   }
 
-  function convertWhole(job: SamplerJob, source: AudioSource, label: string) {
-    const task = job.startStage('converting', label);
-    return convertToSample(source, getFullRange(source.frameCount), task);
-  }
-
-  async function convertPart(
-    job: SamplerJob,
-    source: AudioSource,
-    label: string,
-  ) {
-    const waveform = await measureOverview(
-      source,
-      job.startStage('reading', label),
-    );
-    const state = { status: 'selectingPart', label, source, waveform } as const;
-    let silentRange: FrameRange | undefined;
-    for (;;) {
-      const range = await job.waitFor<FrameRange>(keepPart =>
-        job.publish({ ...state, silentRange, keepPart }),
-      );
-      try {
-        return await convertToSample(
-          source,
-          range,
-          job.startStage('converting', label),
-        );
-      } catch (error) {
-        if (!(
-          error instanceof SampleError && error.failure.kind === 'silent'
-        )) {
-          throw error;
-        }
-        silentRange = range;
-      }
-    }
-  }
-
-  async function openDocument({ uri, byteCount = 0 }: PickedDocument) {
-    if (byteCount > MAX_SOURCE_BYTE_COUNT) {
-      throw new SampleError({ kind: 'tooLarge' });
-    }
-    if (!(await hasFreeSpace(fileSystem, byteCount))) {
-      throw new SampleError({ kind: 'storageFull' });
-    }
-    const path = `${temporaryDirectory}/source`;
-    await removeTemporaryFiles();
-    await fileSystem.createDirectory(temporaryDirectory);
-    await documentPicker.copyDocument(uri, path);
-    return openAudioFile(dependencies, path);
-  }
-
-  async function importAudio(job: SamplerJob) {
-    const document = await documentPicker.pickDocument('audio');
-    if (document === undefined || job.signal.aborted) {
-      return undefined;
-    }
-    const label = getFileLabel(document.name);
-    job.startStage('reading', label);
-    try {
-      const source = await openDocument(document);
-      const isTooLong =
-        source.frameCount > MAX_SAMPLE_SECONDS * source.sampleRate;
-      const convert = isTooLong ? convertPart : convertWhole;
-      return { label, samples: await convert(job, source, label) };
-    } finally {
-      await removeTemporaryFiles();
-    }
-  }
-
   async function captureAudio(job: SamplerJob) {
     if (!(await microphone.requestPermission())) {
       throw new SampleError({ kind: 'permissionDenied' });
@@ -182,7 +97,14 @@ export function createSampler(dependencies: SamplerDependencies): Sampler {
     dependencies.engine.stop();
     const source = await recordAudio(dependencies, job);
     const label = getRecordingLabel(editor.getBeat());
-    return { label, samples: await convertWhole(job, source, label) };
+    return {
+      label,
+      samples: await convertToSample(
+        source,
+        getFullRange(source.frameCount),
+        job.startStage('converting', label),
+      ),
+    };
   }
 
   async function runJob(voice: DrumVoiceId, origin: 'microphone' | 'file') {
@@ -200,7 +122,9 @@ export function createSampler(dependencies: SamplerDependencies): Sampler {
     try {
       const result = await mutex.runExclusive(async () => {
         if (!job.signal.aborted) {
-          return origin === 'file' ? importAudio(job) : captureAudio(job);
+          return origin === 'file'
+            ? importAudio(dependencies, job)
+            : captureAudio(job);
         }
       });
       if (result !== undefined) {
@@ -229,6 +153,7 @@ export function createSampler(dependencies: SamplerDependencies): Sampler {
       setState({ status: 'idle' });
     },
     openPermissionSettings: microphone.openPermissionSettings,
-    removeTemporaryFiles: () => mutex.runExclusive(removeTemporaryFiles),
+    removeTemporaryFiles: () =>
+      mutex.runExclusive(() => removeImportFiles(fileSystem)),
   };
 }

@@ -10,7 +10,7 @@ import { setPadSound } from '../../core/padSounds';
 import type { DrumVoiceId } from '../../core/soundIds';
 import { createUndoGroup } from '../../editor/beatEditor';
 import { getPadLabel } from '../../sounds/padLabel';
-import { PAGE_MARGIN } from '../../theme';
+import { PAGE_MARGIN, useWindowLayout } from '../../theme';
 import { useIsLoadingSounds } from '../editor/useIsLoadingSounds';
 import { KitSelector } from '../pads/KitPicker';
 import { PadButtons } from '../pads/PadButtons';
@@ -20,6 +20,7 @@ import { PAD_VOICES } from '../pads/padLayout';
 import { PadHeader, type PadViewProps } from './PadSheetParts';
 
 const GRID_HEIGHT = 264;
+const COMPACT_GRID_HEIGHT = 200;
 
 /** Every sound of every kit. A tap puts one on the pad and plays it. */
 export function KitSoundView({ voice }: PadViewProps) {
@@ -29,6 +30,7 @@ export function KitSoundView({ voice }: PadViewProps) {
   const [kitId, setKitId] = useState(
     sound.kind === 'kit' ? sound.kitId : beat.kitId,
   );
+  const { isCompact } = useWindowLayout();
   const [gridSize, onLayout] = useElementSize();
   const faces = useMemo(
     () => PAD_VOICES.map(id => getKitFace(kitId, id)),
@@ -72,7 +74,10 @@ export function KitSoundView({ voice }: PadViewProps) {
           testIDPrefix="source-kit"
         />
       </View>
-      <View onLayout={onLayout} style={styles.grid}>
+      <View
+        onLayout={onLayout}
+        style={[styles.grid, isCompact && styles.compactGrid]}
+      >
         <PadCanvas gridSize={gridSize} faces={faces} />
         <PadButtons
           gridSize={gridSize}
@@ -92,6 +97,7 @@ export function KitSoundView({ voice }: PadViewProps) {
 }
 
 const styles = StyleSheet.create({
+  compactGrid: { height: COMPACT_GRID_HEIGHT },
   kits: { marginHorizontal: PAGE_MARGIN },
   grid: {
     height: GRID_HEIGHT,

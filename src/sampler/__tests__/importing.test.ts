@@ -108,12 +108,26 @@ it.each(['reading', 'converting', 'saving'])(
       }
     });
     await importFile(app, 'kick', createTone(200));
+    await app.waitUntilIdle();
 
     expect(app.sampler.store.getState()).toEqual({ status: 'idle' });
     expect(getPadLabel(app.editor.getBeat(), 'kick')).toBe('Kick');
     expect(app.services.fileSystem.listFiles()).toEqual([]);
   },
 );
+
+it('imports another file while a cancelled download hangs', async () => {
+  const app = await openSampler();
+  jest
+    .spyOn(app.services.documentPicker, 'copyDocument')
+    .mockReturnValueOnce(new Promise(() => {}));
+  void importFile(app, 'kick', createTone(200), 'Cloud.wav');
+  await app.waitUntilIdle();
+  app.sampler.cancel();
+  await importFile(app, 'kick', createTone(200), 'Local.wav');
+
+  expect(getPadLabel(app.editor.getBeat(), 'kick')).toBe('Local');
+});
 
 describe('a file longer than 30 s', () => {
   it('keeps the part that the user selects', async () => {

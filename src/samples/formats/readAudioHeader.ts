@@ -10,6 +10,8 @@ import { readWavHeader } from './wav';
 /** Holds several MP3 packets, after the zeros that some taggers leave. */
 const START_BYTE_COUNT = 16384;
 const ID3_HEADER_BYTE_COUNT = 10;
+/** Some taggers add a tag without removing the old one. */
+const MAX_ID3_TAG_COUNT = 8;
 
 /** Audio formats that no decoder here reads, by their first bytes. */
 const UNSUPPORTED_FORMATS: [signature: RegExp, formatName: string][] = [
@@ -24,9 +26,13 @@ const UNSUPPORTED_FORMATS: [signature: RegExp, formatName: string][] = [
 ];
 
 /** The first bytes after any ID3 tags, which cover art can make megabytes long. */
-async function readStart(file: BinaryFile, offset = 0): Promise<DataView> {
+async function readStart(
+  file: BinaryFile,
+  offset = 0,
+  tagCount = 0,
+): Promise<DataView> {
   const start = await file.readView(offset, START_BYTE_COUNT);
-  if (getText(start, 0, 3) !== 'ID3') {
+  if (getText(start, 0, 3) !== 'ID3' || tagCount === MAX_ID3_TAG_COUNT) {
     return start;
   }
   // The size has seven bits in each byte.
@@ -34,7 +40,11 @@ async function readStart(file: BinaryFile, offset = 0): Promise<DataView> {
     (size, index) => (size << 7) | (start.getUint8(index) & 0x7f),
     0,
   );
-  return readStart(file, offset + ID3_HEADER_BYTE_COUNT + tagByteCount);
+  return readStart(
+    file,
+    offset + ID3_HEADER_BYTE_COUNT + tagByteCount,
+    tagCount + 1,
+  );
 }
 
 async function parseHeader(file: BinaryFile): Promise<AudioHeader> {
