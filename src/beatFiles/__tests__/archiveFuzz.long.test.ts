@@ -12,7 +12,7 @@ import { launchInstallation } from './testInstallation';
 const TIMEOUT_MS = 120_000;
 const SAMPLE = createTestSample(200, 200);
 const BEATS = [
-  setKickSample(FREE_SAMPLE_BEATS[1], SAMPLE),
+  setKickSample(FREE_SAMPLE_BEATS[0], SAMPLE),
   FREE_SAMPLE_BEATS[2],
 ];
 const ENTRIES = listArchiveEntries(BEATS, [SAMPLE]);

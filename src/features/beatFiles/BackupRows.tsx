@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { ActionRow } from '../../components/ActionRow';
 import { RowGroup } from '../../components/LabeledRow';
 import { useApplication } from '../../context/ApplicationContext';
-import { useFilePicker } from './useFilePicker';
+import { useFilePicker } from '../library/useFilePicker';
 
 /** The beat file rows of Settings. */
 export function BackupRows() {

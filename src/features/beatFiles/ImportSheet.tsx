@@ -56,7 +56,7 @@ function formatTotals({
 
 /** Shows what a file would add, then adds it. Closing the sheet stops the import. */
 export function ImportSheet({ uri }: RootRoutes['Import']) {
-  const { beatFiles } = useApplication();
+  const { beatFiles, proAccess } = useApplication();
   const navigation = useNavigation();
   const toast = useToast();
   const isPro = useIsPro();
@@ -106,6 +106,14 @@ export function ImportSheet({ uri }: RootRoutes['Import']) {
       return <Button label="Import" isBusy />;
     }
     const { additions, samples } = selection;
+    if (additions.length + samples.length === 0 && plan?.additions.length) {
+      return (
+        <Button
+          label="Upgrade to import"
+          onPress={() => proAccess.requirePro(() => {})}
+        />
+      );
+    }
     const contents = formatContents(
       additions.length,
       additions.length > 0 ? 0 : samples.length,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TextButton } from '../../components/TextButton';
 import { SPACING } from '../../theme';
-import { useFilePicker } from '../beatFiles/useFilePicker';
+import { useFilePicker } from './useFilePicker';
 
 /** Import and backup, below the list. Settings has them too. */
 export function FileActions({ canBackUp }: { canBackUp: boolean }) {

@@ -7,12 +7,12 @@ import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
 import { useApplication } from '../../context/ApplicationContext';
 import { PAGE_MARGIN, SPACING, useWindowLayout } from '../../theme';
-import { useIncomingFiles } from '../beatFiles/useIncomingFiles';
 import { BeatList } from './BeatList';
 import { LibraryHeader } from './LibraryHeader';
 import { LibraryPlaceholder } from './LibraryPlaceholder';
 import { SearchField } from './SearchField';
 import { useDraftProtection } from './useDraftProtection';
+import { useIncomingFiles } from './useIncomingFiles';
 import { useOpenEditor } from './useOpenEditor';
 import { useSaveStatus } from './useSaveStatus';
 

@@ -1,12 +1,11 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useRef } from 'react';
 import { useStore } from 'zustand';
 
 import { useToast } from '../../components/Toast';
 import { useStableCallback } from '../../components/useStableCallback';
 import { useApplication } from '../../context/ApplicationContext';
-import { type Beat, hasNotes } from '../../core/beat';
-import { useAudioFailure } from '../editor/useAudioFailure';
+import { hasNotes } from '../../core/beat';
 import { useReadFailureReport } from './useReadFailureReport';
 
 /** Plays a saved beat without opening it, until the Library leaves the screen. */
@@ -15,28 +14,33 @@ export function useBeatPreview() {
   const navigation = useNavigation();
   const toast = useToast();
   const reportReadFailure = useReadFailureReport();
-  const audioFailure = useAudioFailure();
-  const [requestedBeat, setRequestedBeat] = useState<Beat>();
-  // Other screens preview beats too.
-  const playingId = useStore(engine.store, ({ previewBeat }) =>
-    previewBeat === requestedBeat ? previewBeat?.id : undefined,
-  );
+  const isRequestedRef = useRef(false);
+  const playingId = useStore(engine.store, state => state.previewBeat?.id);
 
   useFocusEffect(
-    useCallback(
-      () => () => {
-        setRequestedBeat(undefined);
+    useCallback(() => {
+      const showFailure = () =>
+        toast.show('Couldn’t play this beat. Try again.');
+      const subscriptions = [
+        engine.outputStore.subscribe(({ status }, previous) => {
+          if (status === 'failed' && previous.status !== 'failed') {
+            showFailure();
+          }
+        }),
+        // A failed load ends the preview, which resets the status at once.
+        engine.soundStore.subscribe((_, previous) => {
+          if (previous.status === 'failed' && isRequestedRef.current) {
+            showFailure();
+          }
+        }),
+      ];
+      return () => {
+        subscriptions.forEach(unsubscribe => unsubscribe());
+        isRequestedRef.current = false;
         engine.stopPreview();
-      },
-      [engine],
-    ),
+      };
+    }, [engine, toast]),
   );
-
-  useEffect(() => {
-    if (requestedBeat !== undefined && audioFailure !== undefined) {
-      toast.show('Couldn’t play this beat. Try again.');
-    }
-  }, [requestedBeat, audioFailure, toast]);
 
   async function togglePreview(beatId: string): Promise<void> {
     if (beatId === playingId) {
@@ -48,8 +52,8 @@ export function useBeatPreview() {
       if (!hasNotes(beat)) {
         toast.show('This beat has no notes yet');
       } else if (navigation.isFocused()) {
-        setRequestedBeat(beat);
         engine.startSongPreview(beat);
+        isRequestedRef.current = true;
       }
     } catch (error) {
       reportReadFailure(beatId, error);

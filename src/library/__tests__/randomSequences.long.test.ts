@@ -153,7 +153,10 @@ it(
     });
     await fc.assert(
       fc.asyncProperty(commandsArbitrary, async commands => {
-        let app = await launchWithBeats(FREE_SAMPLE_BEATS.slice(1));
+        let app = await launchWithBeats([
+          FREE_SAMPLE_BEATS[0],
+          FREE_SAMPLE_BEATS[2],
+        ]);
         for (const command of commands) {
           app = await runCommand(app, command);
         }

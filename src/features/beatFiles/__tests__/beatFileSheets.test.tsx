@@ -60,6 +60,14 @@ describe('Import', () => {
     expect(screen.getByRole('button', { name: 'Import 6 beats' })).toBeTruthy();
   });
 
+  it('offers the upgrade when no beat fits', async () => {
+    const app = await renderLibrary(FREE_SAMPLE_BEATS);
+    await pickFile(app, BACKUP);
+    await app.pressButton('Upgrade to import');
+
+    expect(screen.getByText('Tactus Pro')).toBeTruthy();
+  });
+
   it('names a damaged beat and its fault', async () => {
     const app = await renderLibrary([]);
     await pickFile(app, encodeEntry({ ...NIGHT_BUS, bpm: 900 }));
