@@ -144,6 +144,7 @@ async function groupNotes(
       group = undefined;
     }
     for (const note of pass.notes) {
+      await task.advance();
       const passFrame = pass.startFrame;
       const onsetFrame = passFrame + convertSecondsToFrames(note.timeSeconds);
       if (isDuckTrigger(beat, note)) {
@@ -162,7 +163,6 @@ async function groupNotes(
       }
       group.push({ note, passFrame, onsetFrame });
     }
-    await task.advance();
   }
   return { groups, kickFrames };
 }

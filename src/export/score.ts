@@ -116,8 +116,8 @@ export async function listDistinctNotes(
   for (const pass of score.passes) {
     for (const note of pass.notes) {
       notesByKey.set(`${getSoundKey(note)} ${Math.floor(note.velocity)}`, note);
+      await task.advance();
     }
-    await task.advance();
   }
   return [...notesByKey.values()];
 }

@@ -66,14 +66,17 @@ function createDuckEnvelope(
   const envelope = new Float32Array(
     startFrames.reduce((end, start) => Math.max(end, start + dipFrameCount), 1),
   );
+  let filledFrameCount = 0;
   for (const startFrame of startFrames) {
-    for (
-      let frame = Math.max(0, -startFrame);
-      frame < dipFrameCount;
-      frame += 1
-    ) {
-      envelope[startFrame + frame]! += dip[frame]!;
+    // Only an overlap needs adding. The rest is copied, which is far faster on Hermes.
+    const endFrame = startFrame + dipFrameCount;
+    const overlapEnd = Math.min(endFrame, filledFrameCount);
+    let frame = Math.max(0, startFrame);
+    for (; frame < overlapEnd; frame += 1) {
+      envelope[frame]! += dip[frame - startFrame]!;
     }
+    envelope.set(dip.subarray(frame - startFrame), frame);
+    filledFrameCount = Math.max(filledFrameCount, endFrame);
   }
   return envelope;
 }
