@@ -36,6 +36,15 @@ export const DRUM_VOICE_IDS = [
 ] as const;
 export type DrumVoiceId = (typeof DRUM_VOICE_IDS)[number];
 
+/** The voice of each pad, top row first. */
+// prettier-ignore
+export const PAD_VOICES: readonly DrumVoiceId[] = [
+  'tomLow', 'tomMid', 'tomHigh', 'crash',
+  'rim', 'cowbell', 'shaker', 'ride',
+  'snareAlt', 'clap', 'hatPedal', 'hatOpen',
+  'kick', 'kickAlt', 'snare', 'hatClosed',
+];
+
 export function isDrumVoiceId(voice: string): voice is DrumVoiceId {
   return (DRUM_VOICE_IDS as readonly string[]).includes(voice);
 }

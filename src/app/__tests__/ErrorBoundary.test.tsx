@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
+import * as playheadModule from '../../context/usePlayhead';
 import { setBpm } from '../../core/beatEdits';
-import * as playheadModule from '../../features/editor/usePlayhead';
 import { openNewBeat, pressButton } from './renderApp';
 
 async function failWhileEditing() {

@@ -10,11 +10,11 @@ import { ClosingRule } from '../../components/LabeledRow';
 import { SheetHeader } from '../../components/SheetHeader';
 import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
+import { useIsPro } from '../../context/useIsPro';
 import { formatCount } from '../../core/formatCount';
 import type { RootRoutes } from '../../navigation/routes';
 import { AlertRow } from '../library/FailureRow';
 import { formatDetails } from '../library/libraryText';
-import { useIsPro } from '../paywall/useIsPro';
 import {
   FILE_FAILURE_TEXT,
   formatContents,

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { useApplication } from '../../context/ApplicationContext';
+import { useAudioFailure } from '../../context/useAudioFailure';
 import { EDITOR_MARGIN, SPACING } from '../../theme';
-import { useAudioFailure } from './useAudioFailure';
 
 const FAILURE_MESSAGES = {
   output: 'Sound couldn’t start. Is a call or another app using it?',

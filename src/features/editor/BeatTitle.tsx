@@ -5,8 +5,8 @@ import { BusyLine } from '../../components/BusyLine';
 import { Text } from '../../components/Text';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
+import { useSaveStatus } from '../../context/useSaveStatus';
 import { useWindowLayout } from '../../theme';
-import { useSaveStatus } from '../library/useSaveStatus';
 import { useIsLoadingSounds } from './useIsLoadingSounds';
 
 const SAVE_STATUS_LABELS = { new: 'New', edited: 'Edited', saved: 'Saved' };

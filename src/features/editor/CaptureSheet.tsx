@@ -9,8 +9,8 @@ import { useEffect } from 'react';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
+import { useBeatSummary } from '../../context/useBeatSummary';
 import type { RootRoutes } from '../../navigation/routes';
-import { useBeatSummary } from '../library/useBeatSummary';
 import { useIsAnyTrackLocked } from './useIsAnyTrackLocked';
 import { useRecorderState } from './useRecorderState';
 

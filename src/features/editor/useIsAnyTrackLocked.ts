@@ -1,7 +1,7 @@
 import { isTrackLocked } from '../../billing/gating';
 import { useBeat } from '../../context/useBeat';
+import { useIsPro } from '../../context/useIsPro';
 import type { TrackKind } from '../../core/soundIds';
-import { useIsPro } from '../paywall/useIsPro';
 
 export function useIsAnyTrackLocked(kinds: readonly TrackKind[]): boolean {
   const isPro = useIsPro();

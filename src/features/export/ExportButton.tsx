@@ -5,9 +5,9 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { useApplication } from '../../context/ApplicationContext';
+import { useIsPro } from '../../context/useIsPro';
 import type { Beat } from '../../core/beat';
 import type { ExportBlocker } from '../../export/exportPlan';
-import { useIsPro } from '../paywall/useIsPro';
 import { BLOCKER_TEXT } from './exportText';
 
 interface ExportButtonProps {

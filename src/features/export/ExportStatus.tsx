@@ -7,9 +7,9 @@ import { RowText } from '../../components/RowText';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useApplication } from '../../context/ApplicationContext';
+import { useIsPro } from '../../context/useIsPro';
 import type { ExportBlocker, ExportPlan } from '../../export/exportPlan';
 import { useWindowLayout } from '../../theme';
-import { useIsPro } from '../paywall/useIsPro';
 import {
   BLOCKER_TEXT,
   describeContents,

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { useApplication } from '../../context/ApplicationContext';
+import { useIsPro } from '../../context/useIsPro';
 import {
   type Beat,
   findSection,
@@ -15,7 +16,6 @@ import {
   replaceSectionWithGroove,
   STARTER_GROOVES,
 } from '../../core/grooves';
-import { useIsPro } from '../paywall/useIsPro';
 
 export interface GrooveChoice {
   groove: Groove;

@@ -3,10 +3,10 @@ import { useEffect } from 'react';
 import { isInstrumentLocked } from '../../billing/gating';
 import { OptionSelector } from '../../components/OptionSelector';
 import { useApplication } from '../../context/ApplicationContext';
+import { useIsPro } from '../../context/useIsPro';
 import { INSTRUMENT_IDS, type InstrumentId } from '../../core/soundIds';
 import { INSTRUMENTS } from '../../sounds/catalog';
 import { EDITOR_TOUCH_TARGET } from '../../theme';
-import { useIsPro } from '../paywall/useIsPro';
 import { useKeyboardInstrument } from './useKeyboardInstrument';
 
 export function InstrumentPicker({

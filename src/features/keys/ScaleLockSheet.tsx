@@ -8,10 +8,10 @@ import { SheetHeader } from '../../components/SheetHeader';
 import { Text } from '../../components/Text';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
+import { useBeatSummary } from '../../context/useBeatSummary';
 import { setScaleLock } from '../../core/beatEdits';
 import { formatScaleName, SCALE_IDS, type ScaleLock } from '../../core/scales';
 import { SPACING } from '../../theme';
-import { useBeatSummary } from '../library/useBeatSummary';
 import { RootPicker } from './RootPicker';
 
 const SCALE_OPTIONS = SCALE_IDS.map(value => ({ value, label: value }));

@@ -8,10 +8,11 @@ import { MessageBlock } from '../../components/MessageBlock';
 import { Text } from '../../components/Text';
 import { useStableCallback } from '../../components/useStableCallback';
 import { useApplication } from '../../context/ApplicationContext';
+import { useIsPro } from '../../context/useIsPro';
+import { useSaveStatus } from '../../context/useSaveStatus';
 import { searchBeats } from '../../library/beatSearch';
 import { countReadableBeats, type IndexEntry } from '../../storage/indexEntry';
 import { HAIRLINE, PAGE_MARGIN, SPACING, useColors } from '../../theme';
-import { useIsPro } from '../paywall/useIsPro';
 import { BeatLimitRow } from './BeatLimitRow';
 import { BeatRow } from './BeatRow';
 import { DraftCard } from './DraftCard';
@@ -19,7 +20,6 @@ import { EmptyLibrary } from './EmptyLibrary';
 import { FileActions } from './FileActions';
 import { useBeatPreview } from './useBeatPreview';
 import { useEditedDateFormatter } from './useEditedDateFormatter';
-import { useSaveStatus } from './useSaveStatus';
 
 /** Fills the tallest phone. */
 const INITIAL_ROW_COUNT = 8;

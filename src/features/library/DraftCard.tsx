@@ -8,9 +8,9 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
+import { useBeatSummary } from '../../context/useBeatSummary';
 import { SPACING, useColors } from '../../theme';
 import { BEAT_ROW_HEIGHT } from './BeatRow';
-import { useBeatSummary } from './useBeatSummary';
 import { useIsBeatSaved } from './useIsBeatSaved';
 
 // Together these align the text with that of the rows below.

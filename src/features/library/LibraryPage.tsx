@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
 import { useApplication } from '../../context/ApplicationContext';
+import { useSaveStatus } from '../../context/useSaveStatus';
 import { PAGE_MARGIN, SPACING, useWindowLayout } from '../../theme';
 import { BeatList } from './BeatList';
 import { LibraryHeader } from './LibraryHeader';
@@ -14,7 +15,6 @@ import { SearchField } from './SearchField';
 import { useDraftProtection } from './useDraftProtection';
 import { useIncomingFiles } from './useIncomingFiles';
 import { useOpenEditor } from './useOpenEditor';
-import { useSaveStatus } from './useSaveStatus';
 
 const MIN_SEARCHABLE_BEAT_COUNT = 12;
 const LANDSCAPE_MAX_WIDTH = 960;

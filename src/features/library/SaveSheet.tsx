@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
+import { useBeatSummary } from '../../context/useBeatSummary';
 import { NameSheet, type NameAction } from './NameSheet';
-import { useBeatSummary } from './useBeatSummary';
 import { useIsBeatSaved } from './useIsBeatSaved';
 
 export function SaveSheet() {

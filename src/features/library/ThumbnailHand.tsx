@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { NO_POSITION, usePlayhead } from '../../context/usePlayhead';
 import { TICKS_PER_BAR } from '../../core/ticks';
 import { HAIRLINE, useColors } from '../../theme';
-import { NO_POSITION, usePlayhead } from '../editor/usePlayhead';
 
 /** A clock hand over a playing beat's thumbnail, which turns once in each bar. */
 export function ThumbnailHand() {

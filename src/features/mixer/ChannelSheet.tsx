@@ -16,6 +16,7 @@ import {
 } from '../../core/effects';
 import type { TrackKind } from '../../core/soundIds';
 import type { UndoGroup } from '../../editor/beatEditor';
+import { AUDITION_SOUNDS } from '../../sounds/auditionSounds';
 import { getTrackName } from '../../sounds/catalog';
 import { PresetSelector } from '../presets/PresetSelector';
 import {
@@ -25,9 +26,9 @@ import {
   formatTone,
 } from './effectText';
 import { MixSheetHeader } from './MixSheetHeader';
-import { SheetCaption } from './SheetCaption';
 import { MixSlider } from './MixSlider';
-import { AUDITION_SOUNDS, useAudition } from './useAudition';
+import { SheetCaption } from './SheetCaption';
+import { useAudition } from './useAudition';
 
 const EFFECT_ROWS = {
   pan: { label: 'Pan', formatValue: formatPan },

@@ -4,7 +4,7 @@ import { getVoiceMix } from '../../audio/mixLevels';
 import { Touchable } from '../../components/Touchable';
 import { useBeat } from '../../context/useBeat';
 import { DRUM_VOLUME_RANGE } from '../../core/beat';
-import type { DrumVoiceId } from '../../core/soundIds';
+import { type DrumVoiceId, PAD_VOICES } from '../../core/soundIds';
 import { getPadLabel } from '../../sounds/padLabel';
 import {
   PAGE_MARGIN,
@@ -13,7 +13,6 @@ import {
   useColors,
   useWindowLayout,
 } from '../../theme';
-import { PAD_VOICES } from '../pads/padLayout';
 import { NarrowLabel } from './NarrowLabel';
 
 const CELL_GAP = 4;

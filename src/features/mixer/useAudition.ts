@@ -4,19 +4,10 @@ import { useStableCallback } from '../../components/useStableCallback';
 import { useApplication } from '../../context/ApplicationContext';
 import { DEFAULT_VELOCITY } from '../../core/notes';
 import type { Sound } from '../../core/sound';
-import type { TrackKind } from '../../core/soundIds';
 import { throttle } from '../../core/throttle';
 
 const AUDITION_INTERVAL_MS = 250;
 const NOTE_SECONDS = 0.2;
-
-/** What a change plays when the beat does not. A kick would not reach the sends. */
-export const AUDITION_SOUNDS: Record<TrackKind, Sound> = {
-  drums: { trackKind: 'drums', voice: 'snare' },
-  bass: { trackKind: 'bass', midiNote: 36 },
-  synth: { trackKind: 'synth', midiNote: 60 },
-  epiano: { trackKind: 'epiano', midiNote: 60 },
-};
 
 /**
  * Returns a function that plays `sound` after a change of its mix, at a steady

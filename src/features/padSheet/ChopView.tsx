@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { useApplication } from '../../context/ApplicationContext';
 import type { SamplePadSound } from '../../core/beat';
 import { chopPad } from '../../core/padSounds';
+import { PAD_VOICES } from '../../core/soundIds';
 import type { Task } from '../../core/task';
 import {
   listEvenMarkers,
@@ -19,7 +20,6 @@ import {
 import { findHits } from '../../samples/hitDetection';
 import type { LoadedSample } from '../../samples/loadSample';
 import { getCutRange } from '../../samples/padFrames';
-import { PAD_VOICES } from '../pads/padLayout';
 import { createOrderedMove } from './markerMoves';
 import { PadHeader, type PadViewProps, ViewFooter } from './PadSheetParts';
 import { describeReplacedPads } from './padSheetText';

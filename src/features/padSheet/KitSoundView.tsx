@@ -7,7 +7,7 @@ import { useBeat } from '../../context/useBeat';
 import { getPadSound } from '../../core/beat';
 import { DEFAULT_VELOCITY } from '../../core/notes';
 import { setPadSound } from '../../core/padSounds';
-import type { DrumVoiceId } from '../../core/soundIds';
+import { type DrumVoiceId, PAD_VOICES } from '../../core/soundIds';
 import { createUndoGroup } from '../../editor/beatEditor';
 import { getPadLabel } from '../../sounds/padLabel';
 import { PAGE_MARGIN, useWindowLayout } from '../../theme';
@@ -16,7 +16,6 @@ import { KitSelector } from '../pads/KitPicker';
 import { PadButtons } from '../pads/PadButtons';
 import { PadCanvas } from '../pads/PadCanvas';
 import { getKitFace } from '../pads/padFaces';
-import { PAD_VOICES } from '../pads/padLayout';
 import { PadHeader, type PadViewProps } from './PadSheetParts';
 
 const GRID_HEIGHT = 264;

@@ -2,11 +2,11 @@ import { isKitLocked } from '../../billing/gating';
 import { OptionSelector } from '../../components/OptionSelector';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
+import { useIsPro } from '../../context/useIsPro';
 import { setKit } from '../../core/beatEdits';
 import { KIT_IDS, type KitId } from '../../core/soundIds';
 import { KITS } from '../../sounds/catalog';
 import { EDITOR_TOUCH_TARGET } from '../../theme';
-import { useIsPro } from '../paywall/useIsPro';
 
 interface KitSelectorProps {
   label: string;

@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import { Touchable } from '../../components/Touchable';
 import type { Size } from '../../components/useElementSize';
-import type { DrumVoiceId } from '../../core/soundIds';
+import { type DrumVoiceId, PAD_VOICES } from '../../core/soundIds';
 import { HAIRLINE, useColors } from '../../theme';
-import { getPadFrame, PAD_VOICES } from './padLayout';
+import { getPadFrame } from './padLayout';
 
 interface PadButtonsProps {
   gridSize: Size;

@@ -7,10 +7,11 @@ import { getActivationProps } from '../../components/activation';
 import { useElementSize } from '../../components/useElementSize';
 import { useApplication } from '../../context/ApplicationContext';
 import { useTabVisibility } from '../../context/TabVisibility';
+import { PAD_VOICES } from '../../core/soundIds';
 import { PadCanvas } from './PadCanvas';
 import { getPadName } from './padFaces';
 import { createPadHighlight, flashPad } from './padHighlights';
-import { getPadFrame, PAD_VOICES } from './padLayout';
+import { getPadFrame } from './padLayout';
 import { usePadFaces } from './usePadFaces';
 import { usePadTouches } from './usePadTouches';
 

@@ -4,12 +4,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Hint } from '../../components/Hint';
 import { useTabVisibility } from '../../context/TabVisibility';
+import { useAudioFailure } from '../../context/useAudioFailure';
 import { useBeat } from '../../context/useBeat';
 import type { DrumVoiceId } from '../../core/soundIds';
 import { EDITOR_MARGIN, SPACING, useWindowLayout } from '../../theme';
 import { RecordingBar } from '../editor/RecordingBar';
 import { TempoButtons } from '../editor/TempoButtons';
-import { useAudioFailure } from '../editor/useAudioFailure';
 import { useHint } from '../editor/useHint';
 import { useIsLoadingSounds } from '../editor/useIsLoadingSounds';
 import { GroovesOffer, useIsGrooveOffered } from '../grooves/GroovesOffer';

@@ -1,20 +1,10 @@
 import type { Size } from '../../components/useElementSize';
 import { clamp } from '../../core/math';
-import type { DrumVoiceId } from '../../core/soundIds';
 
 const COLUMN_COUNT = 4;
 const ROW_COUNT = 4;
 const PAD_GAP = 6;
 const PAD_VELOCITY_RANGE = { min: 40, max: 127 };
-
-/** The voice of each pad, top row first. */
-// prettier-ignore
-export const PAD_VOICES: readonly DrumVoiceId[] = [
-  'tomLow', 'tomMid', 'tomHigh', 'crash',
-  'rim', 'cowbell', 'shaker', 'ride',
-  'snareAlt', 'clap', 'hatPedal', 'hatOpen',
-  'kick', 'kickAlt', 'snare', 'hatClosed',
-];
 
 export interface PadFrame extends Size {
   x: number;

@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
+import { PAD_VOICES } from '../../core/soundIds';
 import { getPadFace, type PadFace } from './padFaces';
-import { PAD_VOICES } from './padLayout';
 
 /** In the order of `PAD_VOICES`. An edit that changes no face causes no render. */
 export function usePadFaces(): readonly PadFace[] {

@@ -4,7 +4,7 @@ import type { Size } from '../../components/useElementSize';
 import { useTouchSurface } from '../../components/useTouchSurface';
 import { useApplication } from '../../context/ApplicationContext';
 import { DEFAULT_VELOCITY } from '../../core/notes';
-import type { DrumVoiceId } from '../../core/soundIds';
+import { type DrumVoiceId, PAD_VOICES } from '../../core/soundIds';
 import {
   convertTicksToSeconds,
   TICKS_PER_QUARTER_NOTE,
@@ -12,7 +12,7 @@ import {
 import { usePerformanceTouch } from '../editor/usePerformanceTouch';
 import { useRecorderState } from '../editor/useRecorderState';
 import { holdPad, type PadHighlight, releasePad } from './padHighlights';
-import { getPadHit, getPadVelocity, PAD_VOICES } from './padLayout';
+import { getPadHit, getPadVelocity } from './padLayout';
 
 /** Each change schedules the coming repeats again, so a trembling finger must cause none. */
 const MIN_VELOCITY_CHANGE = 5;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { TextButton } from '../../components/TextButton';
-import { useIsPro } from './useIsPro';
+import { useIsPro } from '../../context/useIsPro';
 
 /** Opens the Paywall, which shows a Pro user their plan. */
 export function ProBadge() {

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
-import { useIsPro } from './useIsPro';
+import { useIsPro } from '../../context/useIsPro';
 
 /**
  * Returns the user to the action that opened the Paywall: closes the Paywall

@@ -5,9 +5,9 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { ClosingRule } from '../../components/LabeledRow';
 import { SheetHeader } from '../../components/SheetHeader';
 import { useApplication } from '../../context/ApplicationContext';
+import { useBeatSummary } from '../../context/useBeatSummary';
 import type { InstrumentId } from '../../core/soundIds';
 import { INSTRUMENTS } from '../../sounds/catalog';
-import { useBeatSummary } from '../library/useBeatSummary';
 import { PresetRow } from './PresetRow';
 import { usePresetChoice } from './usePresetChoice';
 

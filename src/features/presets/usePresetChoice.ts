@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { isPresetLocked } from '../../billing/gating';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
+import { useIsPro } from '../../context/useIsPro';
 import { getNotes, getPresetId } from '../../core/beat';
 import { DEFAULT_VELOCITY } from '../../core/notes';
 import {
@@ -11,9 +12,8 @@ import {
   type PresetId,
 } from '../../core/soundIds';
 import { setPreset } from '../../core/trackEdits';
+import { AUDITION_SOUNDS } from '../../sounds/auditionSounds';
 import { PRESETS } from '../../sounds/catalog';
-import { AUDITION_SOUNDS } from '../mixer/useAudition';
-import { useIsPro } from '../paywall/useIsPro';
 import { useIsPresetLoading } from './useIsPresetLoading';
 
 const AUDITION_SECONDS = 0.8;

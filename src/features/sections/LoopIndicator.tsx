@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { ProgressClip } from '../../components/ProgressClip';
 import { useElementSize } from '../../components/useElementSize';
 import { useApplication } from '../../context/ApplicationContext';
+import { usePlayhead } from '../../context/usePlayhead';
 import { useSection } from '../../context/useSection';
 import { getTickCount } from '../../core/beat';
 import {
@@ -17,7 +18,6 @@ import {
   TICKS_PER_STEP,
 } from '../../core/ticks';
 import { HAIRLINE, useColors } from '../../theme';
-import { usePlayhead } from '../editor/usePlayhead';
 
 const HEIGHT = 20;
 const PROGRESS_THICKNESS = 2;

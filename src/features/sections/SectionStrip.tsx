@@ -17,7 +17,7 @@ import { useBeat } from '../../context/useBeat';
 import { useSection } from '../../context/useSection';
 import { SECTION_IDS, type SectionId } from '../../core/beat';
 import { EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
-import { CountInDisplay } from '../editor/CountInDisplay';
+import { CountInDisplay } from './CountInDisplay';
 import { LoopIndicator } from './LoopIndicator';
 import { LETTER_INSET, SectionButton } from './SectionLetter';
 import { useAddSection } from './useAddSection';

@@ -2,13 +2,14 @@ import { useStore } from 'zustand';
 
 import { isTrackLocked } from '../../billing/gating';
 import { useApplication } from '../../context/ApplicationContext';
+import { useIsPro } from '../../context/useIsPro';
 import { TRACK_KINDS } from '../../core/soundIds';
 import { getSelectedSection } from '../../editor/beatEditor';
 
 /** A section with notes on a locked track cannot be resized, copied or deleted. */
 export function useSectionLock() {
-  const { editor, entitlement, proAccess } = useApplication();
-  const isPro = useStore(entitlement.store, state => state.isPro);
+  const { editor, proAccess } = useApplication();
+  const isPro = useIsPro();
   const isLocked = useStore(editor.store, state =>
     TRACK_KINDS.some(
       kind =>

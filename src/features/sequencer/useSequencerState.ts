@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { isTrackLocked } from '../../billing/gating';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
+import { useIsPro } from '../../context/useIsPro';
 import { getRow, type RowId } from '../../core/rows';
 import { isDrumVoiceId } from '../../core/soundIds';
 import { getRowGridTicks } from '../../editor/beatEditor';
@@ -10,7 +11,6 @@ import type { SequencerState } from '../../editor/sequencerStore';
 import { getTrackName } from '../../sounds/catalog';
 import { getPadLabel } from '../../sounds/padLabel';
 import { type SilenceCause, useSilenceCause } from '../mixer/useSilenceCause';
-import { useIsPro } from '../paywall/useIsPro';
 
 export function useSequencerState<Selection>(
   selector: (state: SequencerState) => Selection,

@@ -1,5 +1,4 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { isTrackLocked } from '../../billing/gating';
 import { Button } from '../../components/Button';
@@ -8,6 +7,7 @@ import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
+import { useIsPro } from '../../context/useIsPro';
 import { addPart } from '../../core/arrangementEdits';
 import { hasNotes } from '../../core/beat';
 import { makeSong } from '../../core/makeSong';
@@ -62,9 +62,9 @@ function SongIllustration() {
 }
 
 export function EmptySong() {
-  const { editor, engine, entitlement, proAccess } = useApplication();
+  const { editor, engine, proAccess } = useApplication();
   const { isCompact } = useWindowLayout();
-  const isPro = useStore(entitlement.store, state => state.isPro);
+  const isPro = useIsPro();
   const isEmpty = useBeat(beat => !hasNotes(beat));
   // A song's fills and hooks are new notes on those tracks.
   const isLocked = useBeat(beat =>

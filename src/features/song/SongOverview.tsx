@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { useElementSize } from '../../components/useElementSize';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
+import { usePlayhead } from '../../context/usePlayhead';
 import { formatCount } from '../../core/formatCount';
 import { formatDuration } from '../../core/formatDuration';
 import {
@@ -20,7 +21,6 @@ import {
 } from '../../core/song';
 import { TICKS_PER_BAR } from '../../core/ticks';
 import { EDITOR_TOUCH_TARGET, SPACING, useColors } from '../../theme';
-import { usePlayhead } from '../editor/usePlayhead';
 
 const BAR_HEIGHT = 13;
 const PART_GAP = 2;

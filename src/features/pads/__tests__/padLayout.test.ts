@@ -1,4 +1,5 @@
-import { getPadHit, PAD_VOICES } from '../padLayout';
+import { PAD_VOICES } from '../../../core/soundIds';
+import { getPadHit } from '../padLayout';
 
 /** Pads of 80 × 100 with gaps of 6. */
 const GRID_SIZE = { width: 338, height: 418 };

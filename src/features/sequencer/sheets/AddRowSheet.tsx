@@ -6,11 +6,11 @@ import { BottomSheet } from '../../../components/BottomSheet';
 import { ClosingRule } from '../../../components/LabeledRow';
 import { SheetHeader } from '../../../components/SheetHeader';
 import { useApplication } from '../../../context/ApplicationContext';
+import { useBeatSummary } from '../../../context/useBeatSummary';
 import { findTrack } from '../../../core/beat';
 import { INSTRUMENT_IDS, type InstrumentId } from '../../../core/soundIds';
 import { addTrack } from '../../../core/trackEdits';
 import { getTrackName } from '../../../sounds/catalog';
-import { useBeatSummary } from '../../library/useBeatSummary';
 import { useIsRowLocked } from '../useSequencerState';
 
 const DESCRIPTIONS: Record<InstrumentId, string> = {

@@ -7,6 +7,7 @@ import { ClosingRule } from '../../../components/LabeledRow';
 import { SheetHeader } from '../../../components/SheetHeader';
 import { useApplication } from '../../../context/ApplicationContext';
 import { useBeat } from '../../../context/useBeat';
+import { useBeatSummary } from '../../../context/useBeatSummary';
 import { choosePitch, getDefaultPitch } from '../../../core/cellEdits';
 import { formatCount } from '../../../core/formatCount';
 import { clamp } from '../../../core/math';
@@ -19,7 +20,6 @@ import type { UndoGroup } from '../../../editor/beatEditor';
 import type { RootRoutes } from '../../../navigation/routes';
 import { PAGE_MARGIN, SPACING, useWindowLayout } from '../../../theme';
 import { OctaveKeyboard } from '../../keys/OctaveKeyboard';
-import { useBeatSummary } from '../../library/useBeatSummary';
 import { formatNoteNames } from '../cellValues';
 import {
   IndexRow,

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
 import { useApplication } from '../../../context/ApplicationContext';
+import { useBeatSummary } from '../../../context/useBeatSummary';
 import { type BarCount, findSection, type Section } from '../../../core/beat';
 import { formatCount } from '../../../core/formatCount';
 import {
@@ -10,7 +11,6 @@ import {
   setSectionBars,
 } from '../../../core/sectionEdits';
 import type { RootRoutes } from '../../../navigation/routes';
-import { useBeatSummary } from '../../library/useBeatSummary';
 
 const CONFIRM_LABELS: Record<BarCount, string> = {
   1: 'Keep one bar',

@@ -6,11 +6,11 @@ import {
   OptionSelector,
 } from '../../../components/OptionSelector';
 import { SheetHeader } from '../../../components/SheetHeader';
+import { useBeatSummary } from '../../../context/useBeatSummary';
 import type { CellChanges } from '../../../core/cellEdits';
 import { formatCount } from '../../../core/formatCount';
 import { isDrumNote, PROBABILITY_RANGE } from '../../../core/notes';
 import type { RootRoutes } from '../../../navigation/routes';
-import { useBeatSummary } from '../../library/useBeatSummary';
 import { type CellValues, formatPercent } from '../cellValues';
 import {
   IndexRow,

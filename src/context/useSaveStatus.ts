@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import { useApplication } from '../../context/ApplicationContext';
-import type { SaveStatus } from '../../library/library';
+import type { SaveStatus } from '../library/library';
+import { useApplication } from './ApplicationContext';
 
 export function useSaveStatus(): SaveStatus {
   const { library } = useApplication();

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useApplication } from '../../context/ApplicationContext';
+import { useApplication } from './ApplicationContext';
 
 export function useIsPro(): boolean {
   const { entitlement } = useApplication();

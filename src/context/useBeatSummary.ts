@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 
-import { useBeat } from '../../context/useBeat';
-import { type BeatSummary, summarizeBeat } from '../../core/beatSummary';
+import { type BeatSummary, summarizeBeat } from '../core/beatSummary';
+import { useBeat } from './useBeat';
 
 /** The thumbnail data of the beat in the editor. */
 export function useBeatSummary(): BeatSummary {

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useApplication } from '../../context/ApplicationContext';
+import { useApplication } from './ApplicationContext';
 
 /** The part of the engine that has failed, if any. */
 export function useAudioFailure(): 'output' | 'sounds' | undefined {

@@ -10,9 +10,9 @@ import {
   getLoopPosition,
   getSongPosition,
   type PlayheadAnchor,
-} from '../../audio/playhead';
-import { useApplication } from '../../context/ApplicationContext';
-import { useTabVisibility } from '../../context/TabVisibility';
+} from '../audio/playhead';
+import { useApplication } from './ApplicationContext';
+import { useTabVisibility } from './TabVisibility';
 
 export const NO_POSITION = -1;
 
