@@ -38,6 +38,7 @@ module.exports = {
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: [
         'react-native-gesture-handler/jestSetup.js',
+        'react-native-gesture-handler/jest-setup/disableRootViewCheck.js',
         '@shopify/react-native-skia/jestSetup.js',
       ],
       setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpComponentTests.js'],

@@ -81,6 +81,21 @@ export async function tapTargets(
   await touchUp(page);
 }
 
+/** Puts one finger on `heldTarget` and taps `target` with another. The first stays down. */
+export async function tapWhileHolding(
+  page: Page,
+  heldTarget: TouchTarget,
+  target: TouchTarget,
+): Promise<void> {
+  const point = await resolveTarget(target);
+  await touchDown(page, heldTarget);
+  await touchDown(page, heldTarget, point);
+  await sessions.get(page)?.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [{ ...point, id: 1 }],
+  });
+}
+
 export async function dragTouch(
   page: Page,
   from: TouchTarget,

@@ -87,38 +87,44 @@ export function OptionSelector<Value extends string | number>({
     const name = option.accessibleName ?? option.label;
     const color = isSelected ? 'foreground' : 'textSecondary';
     return (
-      <Touchable
+      <View
         key={option.value}
-        role={role}
-        aria-label={option.isLocked ? `${name}, locked` : name}
-        aria-checked={role === 'radio' ? isSelected : undefined}
-        aria-selected={role === 'tab' ? isSelected : undefined}
-        testID={option.testID}
-        disabled={disabled}
-        onPress={() => onChange(option.value)}
         onLayout={({ nativeEvent: { layout } }) =>
           setFrames(previous => ({ ...previous, [option.value]: layout }))
         }
-        style={[
-          styles.option,
-          isStretched && styles.stretchedOption,
-          { minWidth: size, minHeight: size },
-        ]}
+        style={isStretched && styles.stretchedFrame}
       >
-        <Text
-          variant={textVariant}
-          color={disabled && !isSelected ? 'disabled' : color}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setTextWidths(previous => ({
-              ...previous,
-              [option.value]: layout.width,
-            }))
-          }
+        <Touchable
+          role={role}
+          aria-label={option.isLocked ? `${name}, locked` : name}
+          aria-checked={role === 'radio' ? isSelected : undefined}
+          aria-selected={role === 'tab' ? isSelected : undefined}
+          testID={option.testID}
+          disabled={disabled}
+          onPress={() => onChange(option.value)}
+          style={[
+            styles.option,
+            isStretched && styles.stretchedOption,
+            { minWidth: size, minHeight: size },
+          ]}
         >
-          {option.label}
-        </Text>
-        {option.isLocked && <Icon name="lock" size={LOCK_SIZE} color={color} />}
-      </Touchable>
+          <Text
+            variant={textVariant}
+            color={disabled && !isSelected ? 'disabled' : color}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setTextWidths(previous => ({
+                ...previous,
+                [option.value]: layout.width,
+              }))
+            }
+          >
+            {option.label}
+          </Text>
+          {option.isLocked && (
+            <Icon name="lock" size={LOCK_SIZE} color={color} />
+          )}
+        </Touchable>
+      </View>
     );
   }
 
@@ -143,10 +149,12 @@ const styles = StyleSheet.create({
     marginHorizontal: -OPTION_PADDING,
   },
   option: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs / 2,
     paddingHorizontal: OPTION_PADDING,
   },
-  stretchedOption: { flexGrow: 1, justifyContent: 'center' },
+  stretchedFrame: { flexGrow: 1 },
+  stretchedOption: { justifyContent: 'center' },
 });

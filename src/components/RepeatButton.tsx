@@ -21,43 +21,46 @@ export function RepeatButton({
   ...props
 }: RepeatButtonProps) {
   const { disabled } = props;
-  const groupRef = useRef(createUndoGroup());
-  const [isRepeating, setIsRepeating] = useState(false);
-  const applyStep = useStableCallback(() => onStep(groupRef.current));
-  const stopRepeating = useStableCallback(() => {
-    if (isRepeating) {
-      setIsRepeating(false);
+  /** Defined from the first step of a press to its end. */
+  const groupRef = useRef<UndoGroup>(undefined);
+  const [isHeld, setIsHeld] = useState(false);
+  const applyStep = useStableCallback(() => {
+    groupRef.current ??= createUndoGroup();
+    onStep(groupRef.current);
+  });
+  const endPress = useStableCallback(() => {
+    setIsHeld(false);
+    if (groupRef.current !== undefined) {
+      groupRef.current = undefined;
       onStepEnd?.();
     }
   });
 
   useEffect(() => {
     if (disabled) {
-      stopRepeating();
-    } else if (isRepeating) {
-      const timer = setInterval(applyStep, REPEAT_INTERVAL_MS);
-      return () => clearInterval(timer);
+      endPress();
+    } else if (isHeld) {
+      let timer = setTimeout(function repeatStep() {
+        timer = setTimeout(repeatStep, REPEAT_INTERVAL_MS);
+        applyStep();
+      }, REPEAT_DELAY_MS);
+      return () => clearTimeout(timer);
     }
-  }, [isRepeating, disabled, applyStep, stopRepeating]);
+  }, [isHeld, disabled, applyStep, endPress]);
 
-  function startPress() {
-    groupRef.current = createUndoGroup();
-    applyStep();
+  function handlePress() {
+    if (groupRef.current === undefined) {
+      applyStep();
+    }
+    endPress();
   }
 
   return (
     <IconButton
       {...props}
-      delayLongPress={REPEAT_DELAY_MS}
-      onPress={() => {
-        startPress();
-        onStepEnd?.();
-      }}
-      onLongPress={() => {
-        startPress();
-        setIsRepeating(true);
-      }}
-      onPressOut={stopRepeating}
+      onPressIn={() => setIsHeld(true)}
+      onPress={handlePress}
+      onPressOut={endPress}
     />
   );
 }

@@ -1,25 +1,67 @@
 import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
+  type GestureResponderEvent,
   StyleSheet,
-  type ViewStyle,
+  View,
+  type ViewProps,
 } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { PRESSED_OPACITY } from '../theme';
+import { type PressOptions, usePressGesture } from './usePressGesture';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
-  style?: StyleProp<ViewStyle>;
-}
+/** On a phone, `onLayout` would report a position relative to the gesture detector. */
+export type TouchableProps = PressOptions & Omit<ViewProps, 'onLayout'>;
 
-/** The base of every tappable control: a button that dims while pressed. */
-export function Touchable({ style, ...props }: TouchableProps) {
+/**
+ * The base of every tappable control: a button that dims while pressed. It uses
+ * a gesture, because Android sends a `Pressable` no touch while another finger
+ * is on a pad, a key or a fader.
+ */
+export function Touchable({
+  onPress,
+  onPressIn,
+  onPressOut,
+  disabled = false,
+  style,
+  ...props
+}: TouchableProps) {
+  const { gesture, isPressed } = usePressGesture({
+    onPress,
+    onPressIn,
+    onPressOut,
+    disabled,
+  });
+
+  function activate() {
+    if (!disabled) {
+      onPress?.();
+    }
+  }
+
+  const activationProps = {
+    // VoiceOver's double tap.
+    onAccessibilityTap: activate,
+    // TalkBack, Switch Access and keyboards send a click without a position.
+    onClick({ nativeEvent }: GestureResponderEvent) {
+      if (nativeEvent.pageX === undefined) {
+        activate();
+      }
+    },
+  };
+
   return (
-    <Pressable
-      role="button"
-      {...props}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
-    />
+    <GestureDetector gesture={gesture} touchAction="manipulation">
+      <View
+        accessible
+        role="button"
+        focusable={!disabled}
+        aria-disabled={disabled}
+        onStartShouldSetResponder={() => !disabled}
+        {...activationProps}
+        {...props}
+        style={[style, isPressed && styles.pressed]}
+      />
+    </GestureDetector>
   );
 }
 

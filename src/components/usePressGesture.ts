@@ -1,32 +1,48 @@
+import { useMemo, useState } from 'react';
 import { useTapGesture } from 'react-native-gesture-handler';
-import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
-import { PRESSED_OPACITY } from '../theme';
 import { useStableCallback } from './useStableCallback';
 
 /** A player may hold a button for several bars and release it on the beat. */
 const MAX_PRESS_DURATION_MS = 30_000;
 
-/** A tap gesture that calls `onPress`, and the style that dims its view meanwhile. */
-export function usePressGesture(onPress: () => void) {
-  const handlePress = useStableCallback(onPress);
-  const opacity = useSharedValue(1);
-  const pressedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  const gesture = useTapGesture({
-    maxDuration: MAX_PRESS_DURATION_MS,
-    onBegin: () => {
-      'worklet';
-      opacity.set(PRESSED_OPACITY);
-    },
-    onActivate: () => {
-      'worklet';
-      scheduleOnRN(handlePress);
-    },
-    onFinalize: () => {
-      'worklet';
-      opacity.set(1);
-    },
+export interface PressOptions {
+  onPress?(): void;
+  /** Called when the finger lands. A screen reader calls only `onPress`. */
+  onPressIn?(): void;
+  /** Called after `onPress`, and when the touch is cancelled. */
+  onPressOut?(): void;
+  disabled?: boolean;
+}
+
+/** A tap gesture whose callbacks run on the JS thread. */
+export function usePressGesture({
+  onPress,
+  onPressIn,
+  onPressOut,
+  disabled = false,
+}: PressOptions) {
+  const [isPressed, setIsPressed] = useState(false);
+  const onBegin = useStableCallback(() => {
+    setIsPressed(true);
+    onPressIn?.();
   });
-  return { gesture, pressedStyle };
+  const onActivate = useStableCallback(() => onPress?.());
+  const onFinalize = useStableCallback(() => {
+    setIsPressed(false);
+    onPressOut?.();
+  });
+  // Each new configuration object is sent to the native handler.
+  const config = useMemo(
+    () => ({
+      enabled: !disabled,
+      disableReanimated: true,
+      maxDuration: MAX_PRESS_DURATION_MS,
+      onBegin,
+      onActivate,
+      onFinalize,
+    }),
+    [disabled, onBegin, onActivate, onFinalize],
+  );
+  return { gesture: useTapGesture(config), isPressed: isPressed && !disabled };
 }

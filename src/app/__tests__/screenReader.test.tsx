@@ -23,12 +23,7 @@ function sendAction(role: string, name: string | RegExp, actionName: string) {
 /** A screen reader's double tap. It waits for the transition that follows. */
 async function activate(app: App, role: string, name: string | RegExp) {
   const element = screen.getByRole(role, { name });
-  // A Pressable gets a click; a view with a gesture needs its own handler.
-  fireEvent(
-    element,
-    element.props.onAccessibilityTap ? 'accessibilityTap' : 'click',
-    { nativeEvent: {} },
-  );
+  fireEvent(element, 'accessibilityTap');
   await act(async () => {
     do {
       await app.waitUntilIdle();

@@ -1,13 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { performAction } from '../../app/__tests__/renderApp';
 import type { UndoGroup } from '../../editor/beatEditor';
 import { Button } from '../Button';
-import { GestureButton } from '../GestureButton';
 import { Slider } from '../Slider';
 import { Stepper } from '../Stepper';
+import { Touchable } from '../Touchable';
 
 function renderControl(
   Control: typeof Slider | typeof Stepper,
@@ -31,8 +30,15 @@ function renderControl(
       />
     );
   }
-  render(<Owner />, { wrapper: GestureHandlerRootView });
+  render(<Owner />);
   return { groups, onChangeEnd };
+}
+
+function holdButton(name: string) {
+  const button = screen.getByRole('button', { name });
+  fireEvent(button, 'pressIn');
+  act(() => jest.advanceTimersByTime(350));
+  return button;
 }
 
 function advanceRepeats(repeatCount: number) {
@@ -61,9 +67,9 @@ describe('Slider', () => {
 describe('Stepper', () => {
   it('repeats while held, in one undo group, and stops on release', () => {
     const { groups, onChangeEnd } = renderControl(Stepper, 10);
-    const button = screen.getByRole('button', { name: 'Increase volume' });
-    fireEvent(button, 'longPress');
+    const button = holdButton('Increase volume');
     advanceRepeats(3);
+    fireEvent.press(button);
     fireEvent(button, 'pressOut');
     advanceRepeats(3);
 
@@ -74,10 +80,7 @@ describe('Stepper', () => {
 
   it('does not resume repeating after a hold reached the limit', () => {
     renderControl(Stepper, 98);
-    fireEvent(
-      screen.getByRole('button', { name: 'Increase volume' }),
-      'longPress',
-    );
+    holdButton('Increase volume');
     advanceRepeats(3);
     fireEvent.press(screen.getByRole('button', { name: 'Decrease volume' }));
     advanceRepeats(3);
@@ -94,16 +97,32 @@ describe('Button', () => {
   });
 });
 
-describe('GestureButton', () => {
+describe('Touchable', () => {
+  function renderTouchable(disabled = false) {
+    const onPress = jest.fn();
+    render(<Touchable aria-label="Play" {...{ onPress, disabled }} />);
+    return { onPress, button: screen.getByRole('button', { name: 'Play' }) };
+  }
+
   it.each([
-    ['TalkBack', 'accessibilityAction'],
+    ['TalkBack', 'click'],
     ['VoiceOver', 'accessibilityTap'],
   ])('is pressed by a %s double tap', (_, eventName) => {
-    const onPress = jest.fn();
-    render(<GestureButton aria-label="Play" onPress={onPress} />, {
-      wrapper: GestureHandlerRootView,
-    });
-    fireEvent(screen.getByRole('button', { name: 'Play' }), eventName);
+    const { onPress, button } = renderTouchable();
+    fireEvent(button, eventName, { nativeEvent: {} });
     expect(onPress).toHaveBeenCalledTimes(1);
+  });
+
+  it('leaves the click of a pointer to its gesture', () => {
+    const { onPress, button } = renderTouchable();
+    fireEvent(button, 'click', { nativeEvent: { pageX: 10, pageY: 10 } });
+    expect(onPress).not.toHaveBeenCalled();
+  });
+
+  it('ignores a screen reader while disabled', () => {
+    const { onPress, button } = renderTouchable(true);
+    button.props.onAccessibilityTap();
+    expect(button).toBeDisabled();
+    expect(onPress).not.toHaveBeenCalled();
   });
 });

@@ -1,17 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-} from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { getAdjustableProps } from '../../components/adjustable';
 import { Text } from '../../components/Text';
-import { usePressGesture } from '../../components/usePressGesture';
+import { Touchable } from '../../components/Touchable';
 import { useStableCallback } from '../../components/useStableCallback';
 import { createUndoGroup } from '../../editor/beatEditor';
 import { EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
@@ -44,25 +39,30 @@ export function TempoDisplay({ variant }: { variant: 'display' | 'title' }) {
       scheduleOnRN(updateDrag, translationX - translationY);
     },
   });
-  const { gesture: tap, pressedStyle } = usePressGesture(openTempoSheet);
-  const gesture = useCompetingGestures(pan, tap);
 
   return (
-    <GestureDetector gesture={gesture}>
-      <Animated.View
-        {...getAdjustableProps(tempo, 1, openTempoSheet)}
-        accessibilityHint="Double tap to type a tempo"
-        style={[styles.target, pressedStyle]}
-      >
-        <View style={styles.row}>
-          <Text variant={variant} maxFontSizeMultiplier={1} testID="bpm-value">
-            {tempo.value}
-          </Text>
-          <Text variant="smallLabel" color="textSecondary">
-            BPM
-          </Text>
-        </View>
-      </Animated.View>
+    <GestureDetector gesture={pan}>
+      <View>
+        <Touchable
+          {...getAdjustableProps(tempo, 1, openTempoSheet)}
+          accessibilityHint="Double tap to type a tempo"
+          onPress={openTempoSheet}
+          style={styles.target}
+        >
+          <View style={styles.row}>
+            <Text
+              variant={variant}
+              maxFontSizeMultiplier={1}
+              testID="bpm-value"
+            >
+              {tempo.value}
+            </Text>
+            <Text variant="smallLabel" color="textSecondary">
+              BPM
+            </Text>
+          </View>
+        </Touchable>
+      </View>
     </GestureDetector>
   );
 }

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { BusyLine } from '../../components/BusyLine';
-import { GestureButton } from '../../components/GestureButton';
 import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
 import { useApplication } from '../../context/ApplicationContext';
 import type { EditorTab } from '../../navigation/routes';
 import { HAIRLINE, useColors } from '../../theme';
@@ -41,15 +41,15 @@ export function TransportButtons({
   const play = () => (activeTab === 'Song' ? engine.playSong() : engine.play());
   return (
     <View style={styles.row}>
-      <GestureButton
+      <Touchable
         aria-label={isStopped ? 'Play' : 'Stop'}
         onPress={() => (isStopped ? play() : engine.stop())}
         style={[size, styles.button, playColors]}
       >
         <Icon name={isStopped ? 'play' : 'stop'} color="background" />
         {status === 'starting' && <BusyLine color="background" />}
-      </GestureButton>
-      <GestureButton
+      </Touchable>
+      <Touchable
         aria-label={isRecordLocked ? 'Record, locked' : 'Record'}
         aria-selected={isRecording}
         onPress={() =>
@@ -63,7 +63,7 @@ export function TransportButtons({
             <Icon name="lock" size={12} color="textSecondary" />
           </View>
         )}
-      </GestureButton>
+      </Touchable>
     </View>
   );
 }

@@ -49,8 +49,6 @@ export function OctaveKeyboard({
             aria-label={getKeyAccessibleName(midiNote, scaleLock)}
             testID={`note-key-${midiNote}`}
             onPress={() => onSelect(note)}
-            // Otherwise VoiceOver taps the key's center, which is next to a sharp.
-            onAccessibilityTap={() => onSelect(note)}
             style={getKeyStyle(frame)}
           >
             <KeyFace

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { GestureButton } from '../../components/GestureButton';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { EDITOR_TOUCH_TARGET, HAIRLINE, useColors } from '../../theme';
 
 interface ChannelToggleProps {
@@ -20,7 +20,7 @@ export function ChannelToggle({
 }: ChannelToggleProps) {
   const colors = useColors();
   return (
-    <GestureButton
+    <Touchable
       role="switch"
       aria-label={accessibleName}
       aria-checked={isOn}
@@ -36,7 +36,7 @@ export function ChannelToggle({
       <Text variant="smallLabel" color={isOn ? 'background' : 'textSecondary'}>
         {label}
       </Text>
-    </GestureButton>
+    </Touchable>
   );
 }
 

@@ -62,7 +62,7 @@ describe('without a song', () => {
 
   it('Play loops the section', async () => {
     const app = await openSongTab(BEAT);
-    performAction('Play', 'activate');
+    pressControl('button', 'Play');
     act(() => app.advanceTo(2500));
     expect(app.listStartTimesMs()).toEqual([0, 2000]);
   });
@@ -76,7 +76,7 @@ describe('with the song A B A', () => {
 
   it('starts the parts at 0, 2 and 6 s although the tab changes at 1 and 3 s', async () => {
     const app = await openSongTab(SONG);
-    performAction('Play', 'activate');
+    pressControl('button', 'Play');
     act(() => app.advanceTo(1000));
     pressControl('tab', 'Pads');
     act(() => app.advanceTo(3000));
@@ -111,7 +111,7 @@ describe('with the song A B A', () => {
 
   it('goes to the pads on Record', async () => {
     await openSongTab(SONG);
-    performAction('Record', 'activate');
+    pressControl('button', 'Record');
     expect(screen.getByRole('tab', { name: 'Pads' })).toBeSelected();
   });
 
