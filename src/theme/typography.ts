@@ -7,6 +7,9 @@ const FONTS = {
   mono: 'IBMPlexMono-Regular',
 };
 
+/** The advance of the labels' monospace font, in ems. */
+export const GLYPH_ADVANCE = 0.6;
+
 /** The largest system text scale for text in a fixed layout. */
 export const MAX_FONT_SCALE = 1.3;
 /** The largest system text scale for sentences, which wrap. */

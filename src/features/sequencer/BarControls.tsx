@@ -20,6 +20,7 @@ import {
   EDITOR_TOUCH_TARGET,
   HAIRLINE,
   MAX_FONT_SCALE,
+  useColors,
   useFontScale,
 } from '../../theme';
 import { useSectionLength } from '../sections/useSectionLength';
@@ -46,6 +47,7 @@ function BarTabs({ playheadTick }: { playheadTick: SharedValue<number> }) {
   const { sequencerStore } = useApplication();
   const bars = useSection(section => section.bars);
   const barIndex = useSequencerState(state => state.barIndex);
+  const borderColor = useColors().border;
   const scrollRef = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
   const [{ width }, onLayout] = useElementSize();
@@ -77,7 +79,10 @@ function BarTabs({ playheadTick }: { playheadTick: SharedValue<number> }) {
       onScroll={event =>
         (offsetRef.current = event.nativeEvent.contentOffset.x)
       }
-      style={styles.tabViewport}
+      style={[
+        styles.tabViewport,
+        tabWidth !== EDITOR_TOUCH_TARGET && [styles.cutEdge, { borderColor }],
+      ]}
     >
       <View role="tablist" aria-label="Bar" style={styles.line}>
         {Array.from({ length: bars }, (_, index) => (
@@ -170,7 +175,14 @@ export function BarControls(props: { playheadTick: SharedValue<number> }) {
   const labelRoom =
     (width - bars * EDITOR_TOUCH_TARGET - STEPPER_WIDTH) / fontScale;
   return (
-    <View onLayout={onLayout} style={[styles.line, styles.controls]}>
+    <View
+      onLayout={onLayout}
+      style={[
+        styles.line,
+        styles.controls,
+        { flexBasis: bars * EDITOR_TOUCH_TARGET },
+      ]}
+    >
       {labelRoom >= BAR_LABEL_WIDTH && (
         <Text variant="label" color="textSecondary" aria-hidden>
           Bar
@@ -186,8 +198,9 @@ export function BarControls(props: { playheadTick: SharedValue<number> }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
-  controls: { flex: 1 },
+  controls: { flexGrow: 1, flexShrink: 1 },
   tabViewport: { flex: 1 },
+  cutEdge: { borderRightWidth: HAIRLINE },
   tab: {
     height: EDITOR_TOUCH_TARGET,
     alignItems: 'center',
@@ -202,6 +215,11 @@ const styles = StyleSheet.create({
   },
   // Aligns the plus sign, rather than its touch target, with the margin.
   length: { marginRight: -14 },
-  lengthValue: { minWidth: 16, alignItems: 'center' },
+  lengthValue: {
+    minWidth: 16,
+    height: EDITOR_TOUCH_TARGET,
+    justifyContent: 'center',
+    alignItems: 'center',
+  },
   stackedLabel: { marginTop: -4, marginHorizontal: -10 },
 });

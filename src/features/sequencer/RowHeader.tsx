@@ -175,8 +175,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: SPACING.sm,
+    gap: SPACING.md,
   },
   // Aligns the dots, rather than their touch target, with the margin.
-  toolsButton: { marginRight: -SPACING.sm },
+  toolsButton: { marginLeft: -SPACING.md, marginRight: -SPACING.sm },
 });

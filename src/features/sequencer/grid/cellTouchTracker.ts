@@ -4,7 +4,7 @@ import type { CellActions, PaintStroke, StepPosition } from '../useCellActions';
 import { MAX_TAP_DISTANCE, type TouchTracker } from '../useTouchTracker';
 import type { Point } from './gridGeometry';
 
-export const LONG_PRESS_DELAY_MS = 350;
+const LONG_PRESS_DELAY_MS = 350;
 /** Shorter than the narrowest cell, so that a fast drag skips none. */
 const PAINT_SAMPLE_DISTANCE = 6;
 
@@ -46,7 +46,7 @@ export function createCellTouchTracker({
     onPressChange(presses.map(finger => finger.startPosition));
   }
 
-  function removeFinger({ id }: SurfaceTouch): Finger | undefined {
+  function removeFinger({ id }: Pick<SurfaceTouch, 'id'>): Finger | undefined {
     const finger = fingers.get(id);
     if (finger !== undefined) {
       finger.cancelLongPress();
@@ -107,7 +107,7 @@ export function createCellTouchTracker({
         point: touch,
         position,
         cancelLongPress: clock.setTimer(() => {
-          removeFinger(touch);
+          [...fingers.keys()].forEach(id => removeFinger({ id }));
           actions.openEditor(position);
         }, LONG_PRESS_DELAY_MS),
       });

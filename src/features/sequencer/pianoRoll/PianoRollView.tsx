@@ -5,7 +5,6 @@ import type { SharedValue } from 'react-native-reanimated';
 import { IconButton } from '../../../components/IconButton';
 import { useElementSize } from '../../../components/useElementSize';
 import { useApplication } from '../../../context/ApplicationContext';
-import { useSection } from '../../../context/useSection';
 import type { InstrumentId } from '../../../core/soundIds';
 import { EDITOR_MARGIN, EDITOR_TOUCH_TARGET, SPACING } from '../../../theme';
 import { StepButtons } from '../grid/StepButtons';
@@ -20,8 +19,6 @@ import { RollOverview } from './RollOverview';
 import { RollSurface } from './RollSurface';
 import { usePianoRoll } from './usePianoRoll';
 
-/** Fits a pitch's name, when no overview sets the first column. */
-const PITCH_LABEL_WIDTH = 46;
 /** Fits the note's buttons in one line, beside the roll in landscape. */
 const SIDE_PANEL_WIDTH = 292;
 
@@ -41,12 +38,10 @@ export function PianoRollView({
 }: PianoRollViewProps) {
   const { sequencerStore } = useApplication();
   const { isShort, isCompact, isNarrow, isScreenReaderEnabled } = screenLayout;
-  const sectionId = useSection(section => section.id);
   const rollEditor = usePianoRoll(instrumentId);
   const { roll, selectedNote } = rollEditor;
   const [size, onLayout] = useElementSize();
-  const rowLabelWidth = useLabelWidth();
-  const labelWidth = isShort ? PITCH_LABEL_WIDTH : rowLabelWidth;
+  const labelWidth = useLabelWidth();
   const width = Math.max(0, size.width - labelWidth - EDITOR_MARGIN);
   const { height } = size;
   const layout = useMemo(
@@ -93,7 +88,7 @@ export function PianoRollView({
         ) : (
           width > 0 && (
             <RollSurface
-              key={`${sectionId} ${instrumentId}`}
+              key={rollEditor.rollKey}
               layout={layout}
               rollEditor={rollEditor}
               playheadTick={playheadTick}

@@ -6,7 +6,6 @@ import { useShallow } from 'zustand/react/shallow';
 import { Touchable } from '../../../components/Touchable';
 import { useBeat } from '../../../context/useBeat';
 import { SPACING } from '../../../theme';
-import type { GridGeometry } from '../grid/gridGeometry';
 import { GridRows } from '../grid/GridRows';
 import { DrumSummaryCanvas } from '../grid/RowCanvases';
 import { LabelText } from '../grid/RowLabel';
@@ -26,7 +25,10 @@ interface RollOverviewProps {
   onShowDrums(): void;
 }
 
-/** The rows above the piano roll: the drums folded to one, then each instrument. */
+/**
+ * The rows above the piano roll: the drums folded to one, then each instrument.
+ * Only labels switch views, and every view has labels there, so a second tap edits nothing.
+ */
 export function RollOverview({
   labelWidth,
   width,
@@ -42,18 +44,18 @@ export function RollOverview({
   return (
     <>
       <View style={styles.overview}>
-        <Touchable
-          aria-label="Drums"
-          accessibilityHint="Shows the drum rows"
-          testID="row-label-drums"
-          onPress={onShowDrums}
-          style={styles.drums}
-        >
-          <View style={{ width: labelWidth }}>
+        <View style={styles.drums}>
+          <Touchable
+            aria-label="Drums"
+            accessibilityHint="Shows the drum rows"
+            testID="row-label-drums"
+            onPress={onShowDrums}
+            style={{ width: labelWidth }}
+          >
             <LabelText name="Drums" hasChevron />
-          </View>
+          </Touchable>
           <DrumSummaryCanvas geometry={geometry} />
-        </Touchable>
+        </View>
         <GridRows
           {...props}
           rowIds={rowIds}

@@ -1,16 +1,25 @@
-import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
+import {
+  Canvas,
+  createPicture,
+  Picture,
+  useFont,
+} from '@shopify/react-native-skia';
 import isEqual from 'fast-deep-equal';
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-import { GLYPH_ADVANCE, useLabelFont } from '../../../components/useLabelFont';
 import { useBeat } from '../../../context/useBeat';
 import type { PitchedNote } from '../../../core/notes';
 import { formatNoteName } from '../../../core/pitch';
 import { startsInSpan, type TickSpan } from '../../../core/rowEdits';
-import { useIsDarkMode } from '../../../theme';
+import {
+  GLYPH_ADVANCE,
+  TYPOGRAPHY,
+  useFontScale,
+  useIsDarkMode,
+} from '../../../theme';
 import { Playhead } from '../Playhead';
 import { usePaints } from '../usePaints';
 import { useTouchTracker } from '../useTouchTracker';
@@ -22,6 +31,8 @@ import {
 } from './rollTouchTracker';
 import type { PianoRollEditor } from './usePianoRoll';
 import { useRollViewport } from './useRollViewport';
+
+const LABEL_FONT = require('../../../../assets/fonts/IBMPlexMono-Regular.ttf');
 
 interface RollSurfaceProps {
   layout: RollLayout;
@@ -37,7 +48,8 @@ export function RollSurface({
 }: RollSurfaceProps) {
   const { selectedNote } = rollEditor;
   const paints = usePaints();
-  const font = useLabelFont();
+  const fontSize = TYPOGRAPHY.smallLabel.fontSize * useFontScale();
+  const font = useFont(LABEL_FONT, fontSize);
   const isDarkMode = useIsDarkMode();
   const scaleLock = useBeat(beat => beat.scaleLock);
   const pitchNames = useMemo(
@@ -66,7 +78,7 @@ export function RollSurface({
       selectedNote: drag?.draggedNote ?? selectedNote,
       scaleLock,
       pitchNames,
-      characterWidth: (font?.getSize() ?? 0) * GLYPH_ADVANCE,
+      characterWidth: fontSize * GLYPH_ADVANCE,
       isDarkMode,
     };
     picture.set(createRollPicture(scene, paints, font));
@@ -127,6 +139,7 @@ export function RollSurface({
         testID="piano-roll"
         aria-hidden
         collapsable={false}
+        tabIndex={-1}
         style={styles.surface}
       >
         <Canvas style={styles.surface}>

@@ -31,6 +31,9 @@ export function createRollPicture(
 ): SkPicture {
   const { labels, rects, glides, texts } = createRollShapes(scene);
   const { labelWidth, width, height } = scene.layout;
+  // Text is positioned by the font's nominal advance, which hinting would round.
+  font?.setLinearMetrics(true);
+  font?.setSubpixel(true);
   return createPicture(canvas => {
     function drawText({ text, x, y, color }: RollText): void {
       if (font !== null) {

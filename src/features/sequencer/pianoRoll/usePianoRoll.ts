@@ -20,15 +20,21 @@ import { getBarIndex } from '../cellValues';
 import { useAudition } from '../useAudition';
 import { useGridTicks, useSequencerState } from '../useSequencerState';
 
-/** A pitch outside the scale keeps its row once it has had a note, so that no row moves. */
-function useRowPitches(notes: readonly PitchedNote[]): number[] {
+const NO_PITCHES: ReadonlySet<number> = new Set();
+
+/** A pitch outside the scale keeps its row until `rollKey` changes, so that no row moves. */
+function useRowPitches(
+  rollKey: string,
+  notes: readonly PitchedNote[],
+): number[] {
   const scaleLock = useBeat(beat => beat.scaleLock);
-  const [usedPitches, setUsedPitches] = useState(() => new Set<number>());
+  const [used, setUsed] = useState({ rollKey, pitches: NO_PITCHES });
+  const usedPitches = used.rollKey === rollKey ? used.pitches : NO_PITCHES;
   const addedPitches = scaleLock
     ? notes.map(note => note.midiNote).filter(pitch => !usedPitches.has(pitch))
     : [];
   if (addedPitches.length > 0) {
-    setUsedPitches(new Set([...usedPitches, ...addedPitches]));
+    setUsed({ rollKey, pitches: new Set([...usedPitches, ...addedPitches]) });
   }
   return useMemo(
     () => listRowPitches(scaleLock, usedPitches),
@@ -44,7 +50,8 @@ export function usePianoRoll(instrumentId: InstrumentId) {
   const notes = useSection(section => getNotes(section, instrumentId));
   const tickCount = useSection(getTickCount);
   const gridTicks = useGridTicks(instrumentId);
-  const pitches = useRowPitches(notes);
+  const rollKey = `${sectionId} ${instrumentId}`;
+  const pitches = useRowPitches(rollKey, notes);
   const roll = useMemo<PianoRoll>(
     () => ({ instrumentId, notes, tickCount, gridTicks, pitches }),
     [instrumentId, notes, tickCount, gridTicks, pitches],
@@ -80,6 +87,7 @@ export function usePianoRoll(instrumentId: InstrumentId) {
 
   return {
     roll,
+    rollKey,
     selectedNote,
     playNote,
     changeNote,

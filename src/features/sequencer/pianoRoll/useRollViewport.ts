@@ -19,16 +19,24 @@ function getCenterBarIndex({ tick, tickCount }: Viewport): number {
   return getBarIndex(tick + tickCount / 2);
 }
 
-/** Scrolls to the pitches of the notes that an edit or an undo has put in the visible ticks. */
-function revealChangedNotes(
+function containsBar(viewport: Viewport, barIndex: number): boolean {
+  const bar = getBarSpan(barIndex);
+  return (
+    viewport.tick <= bar.tick &&
+    viewport.tick + viewport.tickCount >= bar.tick + bar.tickCount
+  );
+}
+
+/** Scrolls to the pitches of the notes in the visible ticks, apart from `ignoredNotes`. */
+function revealNotes(
   layout: RollLayout,
   viewport: Viewport,
-  previousNotes: readonly PitchedNote[],
+  ignoredNotes: readonly PitchedNote[] = [],
 ): Viewport {
-  const unchangedNotes = new Set(previousNotes);
+  const ignored = new Set(ignoredNotes);
   const range = getPitchRange(
     layout.notes.filter(
-      note => startsInSpan(note, viewport) && !unchangedNotes.has(note),
+      note => startsInSpan(note, viewport) && !ignored.has(note),
     ),
   );
   return range
@@ -49,11 +57,8 @@ export function useRollViewport(
 
   function centerNotes(tick: number): Viewport {
     const { beat, sectionId } = editor.store.getState();
-    return createViewport(
-      layout,
-      tick,
-      getDefaultPitch(beat, sectionId, layout.instrumentId),
-    );
+    const pitch = getDefaultPitch(beat, sectionId, layout.instrumentId);
+    return revealNotes(layout, createViewport(layout, tick, pitch));
   }
 
   const viewportRef = useRef<Viewport>(undefined);
@@ -74,10 +79,11 @@ export function useRollViewport(
       barIndex !== getCenterBarIndex(viewport) &&
       !isNoteShown
     ) {
-      viewport = clampViewport(layout, {
-        ...viewport,
-        tick: getBarSpan(barIndex).tick,
-      });
+      const { tick } = getBarSpan(barIndex);
+      viewport = revealNotes(
+        layout,
+        clampViewport(layout, { ...viewport, tick }),
+      );
     }
     if (
       layout.pitches.length !== previous.layout.pitches.length ||
@@ -87,7 +93,7 @@ export function useRollViewport(
       viewport = { ...viewport, topRow, rowHeight };
     }
     if (layout.notes !== previous.layout.notes) {
-      viewport = revealChangedNotes(layout, viewport, previous.layout.notes);
+      viewport = revealNotes(layout, viewport, previous.layout.notes);
     }
     viewportRef.current = viewport;
   });
@@ -97,11 +103,13 @@ export function useRollViewport(
     setViewport(viewport: Viewport): void {
       viewportRef.current = clampViewport(layout, viewport);
     },
-    /** Ends a scroll or a pinch, and shows the bar at the center in the rest of the screen. */
+    /** Ends a scroll or a pinch, and turns to the bar at its center once the shown one is cut. */
     settleViewport(): void {
       const viewport = clampViewport(layout, snapToBar(viewportRef.current!));
       viewportRef.current = viewport;
-      sequencerStore.setState({ barIndex: getCenterBarIndex(viewport) });
+      if (!containsBar(viewport, barIndex)) {
+        sequencerStore.setState({ barIndex: getCenterBarIndex(viewport) });
+      }
     },
   };
 }

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionRow } from '../../../components/ActionRow';
 import { BottomSheet } from '../../../components/BottomSheet';
@@ -54,6 +54,7 @@ export function NoteEditorSheet({
   const { midiNotes } = values;
   const [lowestNote] = midiNotes;
   const { isMonophonic } = TRACK_PROPERTIES[instrumentId];
+  const isEmpty = notes.length === 0;
   const isHeld = onsetIndex !== index;
   /** When a cell's only key is exchanged for another, the new note takes this one's values. */
   const previousNoteRef = useRef<Note>(undefined);
@@ -126,11 +127,11 @@ export function NoteEditorSheet({
         onChange={changeOctave}
       />
       {!isMonophonic && (
-        <>
+        <View aria-hidden={isEmpty} style={isEmpty && styles.disabledRows}>
           <StepperRow
             label="Length"
             value={values.lengthInSteps}
-            range={{ min: 1, max: notes.length > 0 ? cellEditor.stepCount : 1 }}
+            range={{ min: 1, max: cellEditor.stepCount }}
             formatValue={stepCount => formatCount(stepCount, 'step')}
             onChange={(stepCount, group) =>
               cellEditor.changeCell(
@@ -141,13 +142,13 @@ export function NoteEditorSheet({
             onChangeEnd={() => cellEditor.playCell()}
           />
           <VelocityRow cellEditor={cellEditor} />
-        </>
+        </View>
       )}
       <ClosingRule />
       <ActionRow
         isDestructive
         title={midiNotes.length > 1 ? 'Remove chord' : 'Remove note'}
-        disabled={notes.length === 0}
+        disabled={isEmpty}
         onPress={cellEditor.removeCell}
       />
     </BottomSheet>
@@ -155,5 +156,7 @@ export function NoteEditorSheet({
 }
 
 const styles = StyleSheet.create({
+  // They keep their space, so that the keys stay in position when the first note is added.
+  disabledRows: { opacity: 0.35, pointerEvents: 'none' },
   keyboard: { marginHorizontal: PAGE_MARGIN, marginVertical: SPACING.sm },
 });

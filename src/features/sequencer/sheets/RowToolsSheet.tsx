@@ -7,13 +7,11 @@ import { ClosingRule } from '../../../components/LabeledRow';
 import { SheetHeader } from '../../../components/SheetHeader';
 import { useToast } from '../../../components/Toast';
 import { useApplication } from '../../../context/ApplicationContext';
-import { useBeat } from '../../../context/useBeat';
 import { useBeatSummary } from '../../../context/useBeatSummary';
 import { useSection } from '../../../context/useSection';
-import { getNotes, hasNotes } from '../../../core/beat';
+import { hasNotes } from '../../../core/beat';
+import { MIDI_NOTE_RANGE } from '../../../core/notes';
 import { formatNoteName } from '../../../core/pitch';
-import { getPitchRange } from '../../../core/rowEdits';
-import type { RowId } from '../../../core/rows';
 import { type InstrumentId, isDrumVoiceId } from '../../../core/soundIds';
 import { removeTrack } from '../../../core/trackEdits';
 import type { RootRoutes } from '../../../navigation/routes';
@@ -22,21 +20,8 @@ import { useIsRowLocked, useRowName } from '../useSequencerState';
 import { ClipboardRow } from './ClipboardRow';
 import { FillRow, GridRow, ShiftRow, TransposeRows } from './RowEditRows';
 
-/** An instrument's lowest and highest note, which show where a transposition has taken it. */
-function usePitchRangeText(rowId: RowId): string | undefined {
-  const scaleLock = useBeat(beat => beat.scaleLock);
-  return useSection(section => {
-    if (isDrumVoiceId(rowId)) {
-      return undefined;
-    }
-    const range = getPitchRange(getNotes(section, rowId));
-    const pitches = range ? [...new Set([range.min, range.max])] : [];
-    return (
-      pitches.map(pitch => formatNoteName(pitch, scaleLock)).join('–') ||
-      undefined
-    );
-  });
-}
+/** Says why Transpose and Octave stop. */
+const PITCH_LIMITS = `Plays ${formatNoteName(MIDI_NOTE_RANGE.min)} to ${formatNoteName(MIDI_NOTE_RANGE.max)}`;
 
 function RemoveRowAction({ instrumentId }: { instrumentId: InstrumentId }) {
   const { editor } = useApplication();
@@ -63,9 +48,6 @@ export function RowToolsSheet({ rowId }: RootRoutes['RowTools']) {
   const isLocked = useIsRowLocked(rowId);
   const { isEmpty, clearNotes } = useClearRow(rowId);
   const isDrum = isDrumVoiceId(rowId);
-  const title = [useRowName(rowId), usePitchRangeText(rowId)]
-    .filter(Boolean)
-    .join(', ');
   // Read once, so that Remove row never takes the position of a pressed Clear row.
   const [wasUnused] = useState(
     () => !isDrum && !hasNotes(editor.getBeat(), rowId),
@@ -80,7 +62,8 @@ export function RowToolsSheet({ rowId }: RootRoutes['RowTools']) {
     <BottomSheet>
       <SheetHeader
         label={`Section ${sectionId}`}
-        title={title}
+        title={useRowName(rowId)}
+        detail={isDrum || isLocked ? undefined : PITCH_LIMITS}
         summary={useBeatSummary()}
         closeLabel="Done"
       />
@@ -88,7 +71,7 @@ export function RowToolsSheet({ rowId }: RootRoutes['RowTools']) {
         <ActionRow
           label="Pro"
           title="Unlock this row"
-          detail="It plays as it is. Editing it needs Pro."
+          detail="Editing it needs Pro."
           icon="lock"
           onPress={() => proAccess.requirePro()}
         />

@@ -11,6 +11,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../../app/__tests__/renderApp';
+import { transposeRow } from '../../../../core/rowEdits';
 import {
   openSequencer,
   playUntil,
@@ -142,6 +143,13 @@ describe('a drag', () => {
     touchSurface(ROLL, getPoint(14), getPoint(2));
     expect(screen.getByRole('tab', { name: 'Bar 2' })).toBeSelected();
   });
+});
+
+it('scrolls to the notes that a transposition has moved out of view', async () => {
+  const app = await openBassRoll();
+  act(() => void app.editor.apply(beat => transposeRow(beat, 'A', 'bass', 12)));
+  touchSurface(ROLL, getPoint(0, 4));
+  expect(app.listNotes()).toMatchObject([{ voice: '48' }, { voice: '48' }]);
 });
 
 it('zooms out to two bars with a pinch, which adds no note', async () => {
