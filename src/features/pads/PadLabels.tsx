@@ -4,7 +4,12 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Text } from '../../components/Text';
 import type { Size } from '../../components/useElementSize';
-import { type ColorName, GLYPH_ADVANCE, TYPOGRAPHY, useFontScale } from '../../theme';
+import {
+  type ColorName,
+  GLYPH_ADVANCE,
+  TYPOGRAPHY,
+  useFontScale,
+} from '../../theme';
 import { getPadInset } from './padArtwork';
 import type { PadFace } from './padFaces';
 import type { PadHighlight } from './padHighlights';
