@@ -39,6 +39,8 @@ interface OptionSelectorProps<Value> {
   role?: 'radio' | 'tab';
   /** Spreads the options over one row and underlines along its bottom edge. */
   isStretched?: boolean;
+  /** The space on each side of an option's text. */
+  optionPadding?: number;
   textVariant?: 'label' | 'smallLabel';
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -48,6 +50,7 @@ function getUnderline(
   frame: LayoutRectangle,
   textWidth: number,
   isStretched: boolean,
+  optionPadding: number,
 ) {
   return isStretched
     ? {
@@ -57,7 +60,7 @@ function getUnderline(
         thickness: EDGE_UNDERLINE_THICKNESS,
       }
     : {
-        centerX: frame.x + OPTION_PADDING + textWidth / 2,
+        centerX: frame.x + optionPadding + textWidth / 2,
         top: frame.y + frame.height / 2 + UNDERLINE_OFFSET,
         width: textWidth,
         thickness: HAIRLINE,
@@ -73,6 +76,7 @@ export function OptionSelector<Value extends string | number>({
   size = TOUCH_TARGET,
   role = 'radio',
   isStretched = false,
+  optionPadding = OPTION_PADDING,
   textVariant = 'label',
   disabled = false,
   style,
@@ -105,7 +109,11 @@ export function OptionSelector<Value extends string | number>({
           style={[
             styles.option,
             isStretched && styles.stretchedOption,
-            { minWidth: size, minHeight: size },
+            {
+              minWidth: size,
+              minHeight: size,
+              paddingHorizontal: optionPadding,
+            },
           ]}
         >
           <Text
@@ -132,11 +140,20 @@ export function OptionSelector<Value extends string | number>({
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={[styles.row, !isStretched && styles.wrappingRow, style]}
+      style={[
+        styles.row,
+        !isStretched && [
+          styles.wrappingRow,
+          { marginHorizontal: -optionPadding },
+        ],
+        style,
+      ]}
     >
       {options.map(renderOption)}
       {frame !== undefined && textWidth !== undefined && (
-        <SlidingUnderline {...getUnderline(frame, textWidth, isStretched)} />
+        <SlidingUnderline
+          {...getUnderline(frame, textWidth, isStretched, optionPadding)}
+        />
       )}
     </View>
   );
@@ -146,14 +163,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   wrappingRow: {
     flexWrap: 'wrap',
-    marginHorizontal: -OPTION_PADDING,
   },
   option: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs / 2,
-    paddingHorizontal: OPTION_PADDING,
   },
   stretchedFrame: { flexGrow: 1 },
   stretchedOption: { justifyContent: 'center' },

@@ -8,12 +8,16 @@ import { KIT_IDS, type KitId } from '../../core/soundIds';
 import { KITS } from '../../sounds/catalog';
 import { EDITOR_TOUCH_TARGET } from '../../theme';
 
+/** Lets the four kits, Edit and Repeat share one row at a width of 360. */
+const KIT_PADDING = 6;
+
 interface KitSelectorProps {
   label: string;
   value: KitId;
   onChange(kitId: KitId): void;
   testIDPrefix: string;
   size?: number;
+  optionPadding?: number;
 }
 
 export function KitSelector({ testIDPrefix, ...props }: KitSelectorProps) {
@@ -43,6 +47,7 @@ export function KitPicker() {
       onChange={kitId => editor.apply(beat => setKit(beat, kitId))}
       testIDPrefix="kit"
       size={EDITOR_TOUCH_TARGET}
+      optionPadding={KIT_PADDING}
     />
   );
 }

@@ -1,11 +1,11 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Checkbox } from '../../components/Checkbox';
 import { OptionSelector } from '../../components/OptionSelector';
 import { TextButton } from '../../components/TextButton';
 import { useApplication } from '../../context/ApplicationContext';
-import { EDITOR_TOUCH_TARGET, SPACING, useWindowLayout } from '../../theme';
+import { EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
 import { useRecorderState } from '../editor/useRecorderState';
 import { KitPicker } from './KitPicker';
 
@@ -42,7 +42,6 @@ interface PadBarProps {
 /** The row above the pads: the kits and Edit or, with Repeat on, its rates. */
 export function PadBar({ isChoosingPad, onChoosingChange }: PadBarProps) {
   const { recorder } = useApplication();
-  const { isCompact } = useWindowLayout();
   const isRepeatOn = useRecorderState('isRepeatOn');
   if (isChoosingPad) {
     return (
@@ -54,37 +53,33 @@ export function PadBar({ isChoosingPad, onChoosingChange }: PadBarProps) {
     );
   }
   return (
-    <View style={[styles.row, isCompact && styles.wrappingRow]}>
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        style={isCompact && styles.fullLine}
-      >
+    <View style={styles.row}>
+      <View style={styles.picker}>
         {isRepeatOn ? <RatePicker /> : <KitPicker />}
-      </ScrollView>
-      {!isRepeatOn && (
-        <TextButton
-          label="Edit"
-          aria-label="Edit a pad"
-          onPress={() => onChoosingChange(true)}
+      </View>
+      <View style={styles.buttons}>
+        {!isRepeatOn && (
+          <TextButton
+            label="Edit"
+            aria-label="Edit a pad"
+            onPress={() => onChoosingChange(true)}
+            size={EDITOR_TOUCH_TARGET}
+          />
+        )}
+        <Checkbox
+          label="Repeat"
+          isChecked={isRepeatOn}
+          onChange={isChecked => recorder.setOptions({ isRepeatOn: isChecked })}
           size={EDITOR_TOUCH_TARGET}
         />
-      )}
-      <Checkbox
-        label="Repeat"
-        isChecked={isRepeatOn}
-        onChange={isChecked => recorder.setOptions({ isRepeatOn: isChecked })}
-        size={EDITOR_TOUCH_TARGET}
-      />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', columnGap: SPACING.sm },
-  wrappingRow: { flexWrap: 'wrap' },
-  fullLine: { width: '100%' },
-  // Leaves a gap below, and keeps the height of the row that it replaces.
-  prompt: { top: -SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  picker: { flexShrink: 1 },
+  buttons: { flexDirection: 'row', gap: SPACING.sm, marginLeft: 'auto' },
+  prompt: { marginBottom: 6 },
 });
