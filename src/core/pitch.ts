@@ -12,7 +12,7 @@ import {
 } from './scales';
 
 /** The spelling without a scale. The bundled fonts lack the sharp and flat signs. */
-export const PITCH_CLASS_NAMES = 'C C# D Eb E F F# G Ab A Bb B'.split(' ');
+const PITCH_CLASS_NAMES = 'C C# D Eb E F F# G Ab A Bb B'.split(' ');
 const SHARP_NAMES = 'C C# D D# E F F# G G# A A# B'.split(' ');
 const FLAT_NAMES = 'C Db D Eb E F Gb G Ab A Bb B'.split(' ');
 
