@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import type { CDPSession, Locator, Page } from '@playwright/test';
 
 const DRAG_MOVE_COUNT = 8;
@@ -15,12 +17,18 @@ type TouchTarget = Locator | Point;
 // Chromium tracks active touches per session, so each page keeps one.
 const sessions = new WeakMap<Page, CDPSession>();
 
+/** `locator.tap()` waits for the tap guard by itself; a touch by position does not. */
+export function waitForTapGuard(page: Page): Promise<void> {
+  return page.getByTestId('tap-guard').first().waitFor({ state: 'detached' });
+}
+
 /** `xRatio` and `yRatio` run from 0 (left, top) to 1 (right, bottom). */
 export async function getPoint(
   locator: Locator,
   xRatio = 0.5,
   yRatio = 0.5,
 ): Promise<Point> {
+  await waitForTapGuard(locator.page());
   // Also waits until the element has stopped moving.
   await locator.scrollIntoViewIfNeeded();
   const box = await locator.boundingBox();
@@ -79,6 +87,17 @@ export async function tapTargets(
 ): Promise<void> {
   await touchDown(page, ...targets);
   await touchUp(page);
+}
+
+/** Taps each point in turn, `intervalMs` apart, whatever appears under it. */
+export async function tapInSequence(
+  page: Page,
+  points: Point[],
+  intervalMs: number,
+): Promise<void> {
+  for (const point of points) {
+    await Promise.all([tapTargets(page, point), setTimeout(intervalMs)]);
+  }
 }
 
 /** Puts one finger on `heldTarget` and taps `target` with another. The first stays down. */

@@ -7,7 +7,9 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
+import { createTapGuard } from '../components/tapGuard';
 import { ToastProvider } from '../components/Toast';
+import { TapGuardContext } from '../components/useTapGuard';
 import {
   type Application,
   ApplicationContext,
@@ -29,6 +31,10 @@ export function AppRoot({ application }: { application: Application }) {
     }),
     [isDark, background],
   );
+  const tapGuard = useMemo(
+    () => createTapGuard(application.clock),
+    [application],
+  );
 
   return (
     <GestureHandlerRootView
@@ -44,7 +50,9 @@ export function AppRoot({ application }: { application: Application }) {
                   theme={theme}
                   documentTitle={{ enabled: false }}
                 >
-                  <RootNavigator />
+                  <TapGuardContext value={tapGuard}>
+                    <RootNavigator />
+                  </TapGuardContext>
                 </NavigationContainer>
               </ToastProvider>
             </ApplicationContext>

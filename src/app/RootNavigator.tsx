@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/native-stack';
 import type { PropsWithChildren } from 'react';
 
+import { TapGuardLayer } from '../components/TapGuardLayer';
 import { ToastOutlet } from '../components/Toast';
 import { usePaywallRequests } from '../features/paywall/usePaywallRequests';
 import type { RootRoutes } from '../navigation/routes';
@@ -58,12 +59,16 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: 'transparent' },
 };
 
-function renderScreenLayout({ children }: PropsWithChildren) {
+function renderScreenLayout({
+  children,
+  options,
+}: PropsWithChildren<{ options: NativeStackNavigationOptions }>) {
+  const isSheet = options.presentation === SHEET_OPTIONS.presentation;
   return (
-    <>
+    <TapGuardLayer>
       {children}
-      <ToastOutlet />
-    </>
+      <ToastOutlet edge={isSheet ? 'top' : 'bottom'} />
+    </TapGuardLayer>
   );
 }
 

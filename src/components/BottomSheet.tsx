@@ -24,18 +24,19 @@ import {
   useColors,
   useWindowLayout,
 } from '../theme';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { useElementSize } from './useElementSize';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useSheetDrag } from './useSheetDrag';
 import { useSheetTransition } from './useSheetTransition';
 import { useStableCallback } from './useStableCallback';
+import { useTapGuardOnChange } from './useTapGuard';
 
 const BACKDROP_OPACITY = 0.78;
 
 interface BottomSheetProps extends PropsWithChildren {
   /** Buttons below the content, inside the page margins. */
   footer?: ReactNode;
-  /** Full-width content that stays in view below the rest, in landscape too. */
+  /** Full-width content that never scrolls out of view, such as an outcome. */
   pinnedContent?: ReactNode;
   /** Called for every way of closing. Returning true keeps the sheet open. */
   onBack?(): boolean;
@@ -65,6 +66,7 @@ export function BottomSheet({
       return isKeptOpen;
     }),
   );
+  useTapGuardOnChange(isClosing);
   const [sheetSize, onSheetLayout] = useElementSize();
   const [viewportSize, onViewportLayout] = useElementSize();
   const [contentHeight, setContentHeight] = useState(0);
@@ -87,9 +89,14 @@ export function BottomSheet({
 
   const paddingBottom = Math.max(insets.bottom + SPACING.xs, SPACING.md);
   const fill = { backgroundColor: colors.background };
-  const footerView = footer && <View style={styles.footer}>{footer}</View>;
+  const footerView = footer && (
+    <View style={[styles.footer, window.isCompact && styles.compactFooter]}>
+      {footer}
+    </View>
+  );
   // Above the keyboard in landscape, a fixed footer would leave no room for the content.
-  const isFooterFixed = !window.isCompact;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isFooterFixed = !(window.isCompact && isKeyboardVisible);
 
   return (
     <View style={styles.screen} onAccessibilityEscape={closeSheet}>
@@ -163,7 +170,6 @@ export function BottomSheet({
           </Animated.View>
         </GestureDetector>
       </KeyboardAvoidingView>
-      <DoubleTapGuard />
     </View>
   );
 }
@@ -192,6 +198,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.lg,
     paddingHorizontal: PAGE_MARGIN,
   },
+  compactFooter: { paddingTop: SPACING.sm },
   handleTarget: {
     position: 'absolute',
     top: 0,

@@ -1,7 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 
+import { SPACING } from '../theme';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
+import { ButtonGroup } from './ButtonGroup';
 import { ClosingRule, LabeledRow } from './LabeledRow';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { Text } from './Text';
@@ -18,7 +21,10 @@ interface ConfirmationSheetProps extends SheetHeaderProps, PropsWithChildren {
   alternative?: { label: string; onPress(): void };
 }
 
-/** Asks before an action. `children` are further rows, such as an error. */
+/**
+ * Asks before an action. `children` are rows that stay in view, such as an error.
+ * Cancel is last, under the finger that pressed a bottom button or a sheet's last row.
+ */
 export function ConfirmationSheet({
   message,
   note,
@@ -29,23 +35,35 @@ export function ConfirmationSheet({
   children,
   ...header
 }: ConfirmationSheetProps) {
+  const navigation = useNavigation();
   return (
     <BottomSheet
+      pinnedContent={
+        <>
+          {children}
+          <ClosingRule />
+        </>
+      }
       footer={
         <>
-          <Button label={confirmLabel} onPress={onConfirm} isBusy={isBusy} />
-          {alternative && <Button variant="plain" {...alternative} />}
+          <ButtonGroup>
+            <Button label={confirmLabel} onPress={onConfirm} isBusy={isBusy} />
+            {alternative && <Button variant="outlined" {...alternative} />}
+          </ButtonGroup>
+          <Button
+            variant="plain"
+            label="Cancel"
+            onPress={() => navigation.goBack()}
+          />
         </>
       }
     >
-      <SheetHeader closeLabel="Cancel" {...header} />
+      <SheetHeader hasCloseButton={false} {...header} />
       <LabeledRow height={0}>
         <Text>{message}</Text>
         {note !== undefined && <Text color="textSecondary">{note}</Text>}
       </LabeledRow>
-      {children}
-      <LabeledRow height={24} />
-      <ClosingRule />
+      <LabeledRow height={SPACING.md} />
     </BottomSheet>
   );
 }

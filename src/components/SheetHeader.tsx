@@ -20,6 +20,7 @@ export interface SheetHeaderProps {
   /** Defaults to the app's logo. */
   summary?: BeatSummary;
   closeLabel?: string;
+  hasCloseButton?: boolean;
   /** Replaces navigating back. */
   onClose?(): void;
 }
@@ -31,6 +32,7 @@ export function SheetHeader({
   detail,
   summary,
   closeLabel = 'Close',
+  hasCloseButton = true,
   onClose,
 }: SheetHeaderProps) {
   const navigation = useNavigation();
@@ -55,11 +57,13 @@ export function SheetHeader({
       <View style={[styles.thumbnail, { left }]}>
         <BeatThumbnail summary={summary} size={THUMBNAIL_SIZE} />
       </View>
-      <TextButton
-        label={closeLabel}
-        onPress={() => (onClose ?? navigation.goBack)()}
-        style={styles.closeButton}
-      />
+      {hasCloseButton && (
+        <TextButton
+          label={closeLabel}
+          onPress={() => (onClose ?? navigation.goBack)()}
+          style={styles.closeButton}
+        />
+      )}
     </View>
   );
 }

@@ -22,7 +22,7 @@ import { Banner, type BannerAction } from './Banner';
 
 const DURATION_MS = 3500;
 const ACTION_DURATION_MS = 8000;
-/** Clears the primary button at the bottom of a page or a sheet. */
+/** Clears the primary button at the bottom of a page. */
 const BOTTOM_OFFSET = 80;
 
 interface Toast {
@@ -75,11 +75,16 @@ export function useToast(): ToastController {
   return controller;
 }
 
+interface ToastOutletProps {
+  /** A sheet's controls are at the bottom, so its toast goes to the top. */
+  edge: 'top' | 'bottom';
+}
+
 /**
  * Draws the toast over the focused route. Every route has an outlet, because
  * iOS presents sheets above any view outside the navigator.
  */
-export function ToastOutlet() {
+export function ToastOutlet({ edge }: ToastOutletProps) {
   const toast = useContext(ToastContext);
   const { hide } = useToast();
   const colors = useColors();
@@ -90,6 +95,10 @@ export function ToastOutlet() {
     return null;
   }
 
+  const position =
+    edge === 'top'
+      ? { top: insets.top + SPACING.sm }
+      : { bottom: insets.bottom + bottomOffset };
   const { message, action } = toast;
   function runAction() {
     hide();
@@ -97,7 +106,7 @@ export function ToastOutlet() {
   }
 
   return (
-    <View style={[styles.outlet, { bottom: insets.bottom + bottomOffset }]}>
+    <View style={[styles.outlet, position]}>
       <Banner
         message={message}
         isAnnounced={false}

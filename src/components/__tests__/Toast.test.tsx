@@ -19,7 +19,7 @@ function Providers({ children }: PropsWithChildren) {
       <NavigationContainer>
         <ToastProvider>
           {children}
-          <ToastOutlet />
+          <ToastOutlet edge="bottom" />
         </ToastProvider>
       </NavigationContainer>
     </SafeAreaInsetsContext>

@@ -2,6 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 
 import { useStableCallback } from '../../components/useStableCallback';
+import { useTapGuard } from '../../components/useTapGuard';
 import { useApplication } from '../../context/ApplicationContext';
 import type { CancelTimer } from '../../core/clock';
 
@@ -23,6 +24,7 @@ export function usePerformanceTouch<Target>({
 }: PerformanceTouchOptions<Target>) {
   const { clock, engine, recorder } = useApplication();
   const navigation = useNavigation();
+  const tapGuard = useTapGuard();
   const cancelReleaseRef = useRef<CancelTimer>(undefined);
 
   const releaseAll = useStableCallback(() => {
@@ -46,6 +48,7 @@ export function usePerformanceTouch<Target>({
     (...args) => {
       if (navigation.isFocused()) {
         press(...args);
+        tapGuard.recordHit();
       }
     },
   );

@@ -1,9 +1,8 @@
 import type { ComponentProps } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
-import { DoubleTapGuard } from '../../components/DoubleTapGuard';
+import { useTapGuardOnChange } from '../../components/useTapGuard';
 import { useApplication } from '../../context/ApplicationContext';
 import { useIsPro } from '../../context/useIsPro';
 import type { Beat } from '../../core/beat';
@@ -20,6 +19,7 @@ export function ExportButton({ beat, blocker }: ExportButtonProps) {
   const { exporter, proAccess } = useApplication();
   const state = useStore(exporter.store, ({ job }) => job.state);
   const isPro = useIsPro();
+  useTapGuardOnChange(state);
 
   function getButtonProps(): ComponentProps<typeof Button> {
     if (state === 'rendering') {
@@ -42,11 +42,5 @@ export function ExportButton({ beat, blocker }: ExportButtonProps) {
     };
   }
 
-  return (
-    <View>
-      <Button {...getButtonProps()} />
-      {/* Cancel replaces Export under the finger. */}
-      {state === 'rendering' && <DoubleTapGuard />}
-    </View>
-  );
+  return <Button {...getButtonProps()} />;
 }

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
+import { ButtonGroup } from '../../components/ButtonGroup';
 import { ClosingRule, LabeledRow } from '../../components/LabeledRow';
 import {
   SheetHeader,
@@ -96,11 +97,23 @@ export function NameSheet({
 
   return (
     <BottomSheet
+      pinnedContent={
+        failure && (
+          <>
+            <FailureRow
+              label={failureLabel}
+              failure={failure}
+              reassurance={reassurance}
+            />
+            <ClosingRule />
+          </>
+        )
+      }
       footer={
-        <>
+        <ButtonGroup>
           {secondaryAction && renderButton(secondaryAction, 'outlined')}
           {renderButton(action, 'primary')}
-        </>
+        </ButtonGroup>
       }
     >
       <SheetHeader {...header} />
@@ -128,16 +141,6 @@ export function NameSheet({
           </Text>
         )}
       </LabeledRow>
-      {failure && (
-        <>
-          <FailureRow
-            label={failureLabel}
-            failure={failure}
-            reassurance={reassurance}
-          />
-          <ClosingRule />
-        </>
-      )}
     </BottomSheet>
   );
 }

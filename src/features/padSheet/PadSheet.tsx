@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { BottomSheet } from '../../components/BottomSheet';
-import { DoubleTapGuard } from '../../components/DoubleTapGuard';
+import { useTapGuardOnChange } from '../../components/useTapGuard';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { getPadSound } from '../../core/beat';
@@ -93,6 +93,8 @@ export function PadSheet({ voice }: PadViewProps) {
   const isSampling = useStore(sampler.store, isSamplerShown);
   const [tool, setTool] = useState<PadTool>();
   const isReplaced = useBeat(beat => isPadReplaced(beat, voice));
+  // Each of these puts other controls under the finger.
+  useTapGuardOnChange(isSampling ? 'sampler' : (tool ?? isReplaced));
   const isFinishedRef = useRef(false);
   useEffect(() => sampler.cancel, [sampler]);
 
@@ -137,10 +139,6 @@ export function PadSheet({ voice }: PadViewProps) {
           onChopped={closeSheet}
         />
       )}
-      {/* Each of these puts other controls under the finger. */}
-      <DoubleTapGuard
-        key={isSampling ? 'sampler' : (tool ?? String(isReplaced))}
-      />
     </BottomSheet>
   );
 }
