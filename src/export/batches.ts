@@ -132,7 +132,7 @@ function createVoiceBatch(
 
 /** A pass that is not random starts and ends a group, so that its repeats give equal batches. */
 async function groupNotes(
-  { beat, score }: BatchSource,
+  { beat, bank, score }: BatchSource,
   stemId: StemId | undefined,
   task: Task,
 ) {
@@ -147,7 +147,7 @@ async function groupNotes(
       await task.advance();
       const passFrame = pass.startFrame;
       const onsetFrame = passFrame + convertSecondsToFrames(note.timeSeconds);
-      if (isDuckTrigger(beat, note)) {
+      if (isDuckTrigger(beat, note) && createVoiceSpec(bank, beat, note)) {
         kickFrames.push(onsetFrame);
       }
       if (!isInStem(note, stemId)) {

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
 import type { Beat } from '../../core/beat';
 import type { ExportPlan, ExportSource } from '../../export/exportPlan';
+import { STATUS_TEXT } from './exportText';
 
 /** What the sheet would export now. */
 export function useExportPlan(beat: Beat): ExportPlan {
@@ -17,6 +19,7 @@ export function useExportPlan(beat: Beat): ExportPlan {
 export function useExportJob(initialSource: ExportSource): void {
   const { exporter } = useApplication();
   const navigation = useNavigation();
+  const toast = useToast();
   const [source] = useState(initialSource);
 
   useLayoutEffect(() => {
@@ -26,7 +29,13 @@ export function useExportJob(initialSource: ExportSource): void {
 
   // A render must not finish and open the share sheet while this sheet slides away.
   useEffect(
-    () => navigation.addListener('beforeRemove', exporter.cancelExport),
-    [exporter, navigation],
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (exporter.store.getState().job.state === 'rendering') {
+          exporter.cancelExport();
+          toast.show(STATUS_TEXT.cancelled.title);
+        }
+      }),
+    [exporter, navigation, toast],
   );
 }

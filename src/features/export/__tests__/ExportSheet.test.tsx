@@ -131,10 +131,13 @@ describe('the Export sheet', () => {
     expect(listSharedNames(app)).toEqual([]);
   });
 
-  it('cancels the render as soon as it starts to close', async () => {
+  it('cancels the render as soon as it starts to close, and says so', async () => {
     const app = await openSheet();
     pressControl('Export');
     await runExport(app, 'Close');
+    act(() => jest.advanceTimersByTime(1000));
+    expect(screen.queryByText('Format')).toBeNull();
+    expect(screen.getByText('Export cancelled')).toBeTruthy();
     expect(listSharedNames(app)).toEqual([]);
     expect(app.services.fileSystem.listFiles()).toEqual([]);
   });
