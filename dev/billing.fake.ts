@@ -25,36 +25,71 @@ export const FAKE_PRICES: Record<Plan, string> = {
 };
 
 type BillingCall = Exclude<keyof Billing, 'onEntitlementChange'>;
-export const ERROR_CODES = {
+const ERROR_CODES = {
   cancel: 'cancelled',
   refuse: 'refused',
   pending: 'pending',
   unreachable: 'unavailable',
+  unverified: 'unverified',
 } as const;
 
-type FakeFailure = keyof typeof ERROR_CODES;
-type FakeResult = FakeFailure | 'success' | 'slow';
+/** A `silent` call never replies. */
+export type FakeResult =
+  keyof typeof ERROR_CODES | 'success' | 'slow' | 'silent';
 
 /** What happens at the store, outside the app. */
 export interface FakeStoreControls {
   /** Applies to one call. */
-  setNextResult(call: BillingCall, result: FakeFailure): void;
+  setNextResult(call: BillingCall, result: FakeResult): void;
   /** Applies to every call, and suppresses change events. */
   setReachable(isReachable: boolean): void;
   /** Gives the store account `plan`, as a purchase on another phone does. */
   grantPlan(plan: Plan): void;
   approvePendingPurchase(): void;
+  /** Neither store reports it. */
+  declinePendingPurchase(): void;
   renewSubscription(): void;
+  /** Turns off the renewal. The plan stays until its expiry. */
+  cancelSubscription(): void;
+  /** Pauses the subscription, or puts it on hold. */
+  suspendSubscription(): void;
   expireSubscription(): void;
   refundPurchases(): void;
 }
 
 export interface FakeBilling extends Billing, FakeStoreControls {
-  setNextResult(call: BillingCall, result: FakeResult): void;
   getCallCount(call: BillingCall): number;
 }
 
+/** The store's own time: it starts at the phone's, and ignores later changes of that clock. */
+export function createStoreTime(clock: Clock): () => number {
+  const offsetMs = clock.getTimeMs() - clock.getMonotonicTimeMs();
+  return () => clock.getMonotonicTimeMs() + offsetMs;
+}
+
+/** Resolves when a call with `result` replies. */
+export async function waitForReply(
+  result: FakeResult,
+  clock: Clock,
+): Promise<void> {
+  if (result === 'slow') {
+    await new Promise<void>(resolve =>
+      clock.setTimer(resolve, SLOW_REPLY_DELAY_MS),
+    );
+  } else if (result === 'silent') {
+    await new Promise(() => {});
+  }
+}
+
+export function getErrorCode(result: FakeResult) {
+  return result === 'success' || result === 'slow' || result === 'silent'
+    ? undefined
+    : ERROR_CODES[result];
+}
+
+/** Like the App Store it does not list a pending purchase, and like Play it lists a suspended one. */
 export function createFakeBilling({ clock }: { clock: Clock }): FakeBilling {
+  const getStoreTimeMs = createStoreTime(clock);
   const changes = createEventEmitter<void>();
   const nextResults = new Map<BillingCall, FakeResult>();
   const calls: BillingCall[] = [];
@@ -65,14 +100,19 @@ export function createFakeBilling({ clock }: { clock: Clock }): FakeBilling {
   /** Replaces the owned product of the same kind, as a plan change does. */
   function addEntitlement(
     productId: ProductId,
-    startTimeMs = clock.getTimeMs(),
+    startTimeMs = getStoreTimeMs(),
   ): StoreEntitlement {
     const plan = getPlan(productId);
     const expiresAt =
       plan === 'lifetime'
         ? null
         : new Date(startTimeMs + PERIODS_MS[plan]).toISOString();
-    const entitlement = { productId, expiresAt };
+    const entitlement: StoreEntitlement = {
+      productId,
+      status: 'active',
+      expiresAt,
+      willRenew: plan !== 'lifetime',
+    };
     const kind = getProductKind(productId);
     owned = owned.filter(other => getProductKind(other.productId) !== kind);
     owned.push(entitlement);
@@ -80,7 +120,15 @@ export function createFakeBilling({ clock }: { clock: Clock }): FakeBilling {
   }
 
   function listEntitlements(): StoreEntitlement[] {
-    return owned.filter(item => getExpiryTimeMs(item) > clock.getTimeMs());
+    return owned.filter(
+      item => getExpiryTimeMs(item.expiresAt) > getStoreTimeMs(),
+    );
+  }
+
+  function updateSubscription(changes: Partial<StoreEntitlement>): void {
+    owned = owned.map(item =>
+      item.expiresAt === null ? item : { ...item, ...changes },
+    );
   }
 
   function emitChange(): void {
@@ -99,15 +147,12 @@ export function createFakeBilling({ clock }: { clock: Clock }): FakeBilling {
       : 'unreachable';
     nextResults.delete(call);
     calls.push(call);
-    if (result !== 'success' && result !== 'slow') {
-      throw new BillingError(ERROR_CODES[result], `${call}: ${result}`);
+    const code = getErrorCode(result);
+    if (code !== undefined) {
+      throw new BillingError(code, `${call}: ${result}`);
     }
     const value = computeValue();
-    if (result === 'slow') {
-      await new Promise<void>(resolve =>
-        clock.setTimer(resolve, SLOW_REPLY_DELAY_MS),
-      );
-    }
+    await waitForReply(result, clock);
     return value;
   }
 
@@ -124,7 +169,12 @@ export function createFakeBilling({ clock }: { clock: Clock }): FakeBilling {
       if (nextResults.get('purchase') === 'pending') {
         pendingProductId = productId;
       }
-      return reply('purchase', () => addEntitlement(productId));
+      return reply('purchase', () => {
+        if (owned.some(({ status }) => status === 'suspended')) {
+          throw new BillingError('suspended', 'A subscription is suspended');
+        }
+        return addEntitlement(productId);
+      });
     },
     getEntitlements: () => reply('getEntitlements', listEntitlements),
     restore: () => reply('restore', listEntitlements),
@@ -155,7 +205,18 @@ export function createFakeBilling({ clock }: { clock: Clock }): FakeBilling {
       if (subscription === undefined) {
         throw new Error('renewSubscription: no subscription is owned');
       }
-      addEntitlement(subscription.productId, getExpiryTimeMs(subscription));
+      addEntitlement(
+        subscription.productId,
+        getExpiryTimeMs(subscription.expiresAt),
+      );
+      emitChange();
+    },
+    declinePendingPurchase() {
+      pendingProductId = undefined;
+    },
+    cancelSubscription: () => updateSubscription({ willRenew: false }),
+    suspendSubscription() {
+      updateSubscription({ status: 'suspended' });
       emitChange();
     },
     expireSubscription() {

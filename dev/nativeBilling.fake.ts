@@ -10,10 +10,13 @@ import type { Clock } from '../src/core/clock';
 import { createEventEmitter } from '../src/core/eventEmitter';
 import type { NativePurchase, Spec } from '../src/platform/specs/NativeBilling';
 import {
-  ERROR_CODES,
+  createStoreTime,
   FAKE_PRICES,
+  type FakeResult,
   type FakeStoreControls,
+  getErrorCode,
   PERIODS_MS,
+  waitForReply,
 } from './billing.fake';
 
 export type StoreName = 'App Store' | 'Google Play';
@@ -34,7 +37,8 @@ export function createFakeNativeBilling(
 ): FakeNativeBilling {
   const isPlay = storeName === 'Google Play';
   const changes = createEventEmitter<void>();
-  const nextErrorCodes = new Map<string, string>();
+  const getStoreTimeMs = createStoreTime(clock);
+  const nextResults = new Map<string, FakeResult>();
   let records: NativePurchase[] = [];
   let tokenCount = 0;
   let isReachable = true;
@@ -52,7 +56,8 @@ export function createFakeNativeBilling(
       state,
       isVerified: true,
       isAcknowledged: !isPlay,
-      expirationTimeMs: getExpirationTimeMs(productId, clock.getTimeMs()),
+      willRenew: productId !== PRODUCT_IDS.lifetime,
+      expirationTimeMs: getExpirationTimeMs(productId, getStoreTimeMs()),
     };
     records.push(record);
     return record;
@@ -66,8 +71,8 @@ export function createFakeNativeBilling(
     return records.filter(
       record =>
         (record.gracePeriodEndTimeMs ?? record.expirationTimeMs ?? Infinity) >
-          clock.getTimeMs() &&
-        (isPlay || record.state !== 'pending'),
+          getStoreTimeMs() &&
+        (isPlay || record.state === 'purchased'),
     );
   }
 
@@ -75,12 +80,16 @@ export function createFakeNativeBilling(
     return isPlay ? { ...record, expirationTimeMs: undefined } : { ...record };
   }
 
-  function throwIfFailing(call: string): void {
-    const code = isReachable ? nextErrorCodes.get(call) : 'unavailable';
-    nextErrorCodes.delete(call);
+  async function receiveCall(call: string): Promise<void> {
+    const result = isReachable
+      ? (nextResults.get(call) ?? 'success')
+      : 'unreachable';
+    nextResults.delete(call);
+    const code = getErrorCode(result);
     if (code !== undefined) {
       throw createNativeError(code);
     }
+    await waitForReply(result, clock);
   }
 
   function setRecords(changed: NativePurchase[]): void {
@@ -97,7 +106,7 @@ export function createFakeNativeBilling(
     onPurchasesChange: listener =>
       ({ remove: changes.subscribe(listener) }) as EventSubscription,
     async getProducts(productIds) {
-      throwIfFailing('getProducts');
+      await receiveCall('getProducts');
       // Neither store promises to keep the requested order.
       return PLANS.map(plan => ({
         id: PRODUCT_IDS[plan],
@@ -107,14 +116,20 @@ export function createFakeNativeBilling(
         .reverse();
     },
     async purchase(productId, _replacedProductId, replacedToken) {
-      if (nextErrorCodes.get('purchase') === 'pending') {
-        const record = addRecord(productId, 'pending');
-        if (isPlay) {
-          nextErrorCodes.delete('purchase');
-          return serializeRecord(record);
+      const result = nextResults.get('purchase');
+      if (result === 'pending' || result === 'unverified') {
+        nextResults.delete('purchase');
+        const record = addRecord(
+          productId,
+          result === 'pending' ? 'pending' : 'purchased',
+        );
+        record.isVerified = result !== 'unverified';
+        if (result === 'pending' && !isPlay) {
+          throw createNativeError('pending');
         }
+        return serializeRecord(record);
       }
-      throwIfFailing('purchase');
+      await receiveCall('purchase');
       const owned = listCurrentRecords().find(
         record => record.productId === productId,
       );
@@ -130,21 +145,23 @@ export function createFakeNativeBilling(
       return serializeRecord(purchased);
     },
     async getPurchases() {
-      throwIfFailing('getEntitlements');
+      await receiveCall('getEntitlements');
       return listCurrentRecords().map(serializeRecord);
     },
     async acknowledgePurchase(token) {
-      throwIfFailing('acknowledgePurchase');
+      if (!isReachable) {
+        throw createNativeError('unavailable');
+      }
       records = records.map(record =>
         record.token === token ? { ...record, isAcknowledged: true } : record,
       );
     },
-    syncPurchases: async () => throwIfFailing('restore'),
-    showManageSubscriptions: async () => throwIfFailing('manageSubscription'),
+    syncPurchases: () => receiveCall('restore'),
+    showManageSubscriptions: () => receiveCall('manageSubscription'),
 
     getRecords: () => records,
     setNextResult(call, result) {
-      nextErrorCodes.set(call, ERROR_CODES[result]);
+      nextResults.set(call, result);
     },
     setReachable(value) {
       isReachable = value;
@@ -163,6 +180,18 @@ export function createFakeNativeBilling(
             record.expirationTimeMs &&
             getExpirationTimeMs(record.productId, record.expirationTimeMs),
         })),
+      ),
+    declinePendingPurchase() {
+      records = records.filter(record => record.state !== 'pending');
+    },
+    cancelSubscription() {
+      records = records.map(record => ({ ...record, willRenew: false }));
+    },
+    suspendSubscription: () =>
+      setRecords(
+        records.map(record =>
+          isSubscription(record) ? { ...record, state: 'suspended' } : record,
+        ),
       ),
     expireSubscription: () =>
       setRecords(records.filter(record => !isSubscription(record))),

@@ -1,7 +1,8 @@
 import { getPlan, PRODUCT_IDS } from '../../src/billing/billing';
 import {
-  selectEntitlement,
-  toStoreEntitlements,
+  FREE_ENTITLEMENT,
+  parseCachedEntitlement,
+  removeExpired,
 } from '../../src/billing/entitlement';
 import type { Clock } from '../../src/core/clock';
 import {
@@ -31,12 +32,17 @@ async function seedEntitlement(
   const timeMs = clock.getTimeMs();
   const expiryTimeMs =
     timeMs + DAYS_UNTIL_EXPIRY[subscription ?? 'expired'] * DAY_MS;
-  await writeEntitlement(storage, {
+  const subscribed = {
+    ...FREE_ENTITLEMENT,
     isPro: true,
     productId: PRODUCT_IDS.yearly,
     expiresAt: new Date(expiryTimeMs).toISOString(),
     lastCheckedAt: new Date(timeMs - 2 * DAY_MS).toISOString(),
-  });
+  };
+  await writeEntitlement(
+    storage,
+    subscription === undefined ? FREE_ENTITLEMENT : subscribed,
+  );
   await (subscription === undefined
     ? storage.removeItem(SUBSCRIPTION_KEY)
     : storage.setItem(SUBSCRIPTION_KEY, subscription));
@@ -51,8 +57,8 @@ export async function createPreviewBilling(
   await seedEntitlement(storage, clock, scenario.subscription);
   const billing = createFakeBilling({ clock });
   const cached = await readEntitlement(storage).catch(() => null);
-  const owned = selectEntitlement(
-    cached ? toStoreEntitlements(cached) : [],
+  const owned = removeExpired(
+    cached ? parseCachedEntitlement(cached) : FREE_ENTITLEMENT,
     clock.getTimeMs(),
   );
   if (owned.productId !== null) {

@@ -92,6 +92,13 @@ describe('the Android app', () => {
     );
   });
 
+  it('keeps Play’s purchase sheet open when the launcher brings the app back', () => {
+    expect(listAttributes(manifest, 'activity', 'android:launchMode')).toEqual([
+      'singleTop',
+      '',
+    ]);
+  });
+
   it('refers only to resources that it defines', () => {
     const definedNames = listFiles(`${SOURCE_DIRECTORY}/main/res`).flatMap(
       listResourceNames,

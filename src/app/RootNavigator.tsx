@@ -7,6 +7,7 @@ import type { PropsWithChildren } from 'react';
 import { TapGuardLayer } from '../components/TapGuardLayer';
 import { ToastOutlet } from '../components/Toast';
 import { usePaywallRequests } from '../features/paywall/usePaywallRequests';
+import { usePurchaseToasts } from '../features/paywall/usePurchaseToasts';
 import type { RootRoutes } from '../navigation/routes';
 import { AddRowScreen } from '../screens/AddRowScreen';
 import { BackupScreen } from '../screens/BackupScreen';
@@ -74,6 +75,7 @@ function renderScreenLayout({
 
 export function RootNavigator() {
   usePaywallRequests();
+  usePurchaseToasts();
   return (
     <Stack.Navigator
       screenOptions={SCREEN_OPTIONS}

@@ -18,11 +18,18 @@ export interface Product {
   price: string;
 }
 
-/** A product that the store account currently owns. */
+/** A product that the store account currently holds. */
 export interface StoreEntitlement {
   productId: ProductId;
+  /**
+   * Only `active` grants Pro. Play also lists a purchase that awaits payment, and
+   * as `suspended` a subscription that is paused or on hold.
+   */
+  status: 'active' | 'pending' | 'suspended';
   /** ISO 8601, or null for Lifetime. An estimate on Android: never display it. */
   expiresAt: string | null;
+  /** False for Lifetime and for a cancelled subscription. */
+  willRenew: boolean;
 }
 
 export const BILLING_ERROR_CODES = [
@@ -30,6 +37,8 @@ export const BILLING_ERROR_CODES = [
   'unavailable',
   'refused',
   'pending',
+  'suspended',
+  'unverified',
 ] as const;
 export type BillingErrorCode = (typeof BILLING_ERROR_CODES)[number];
 
@@ -47,9 +56,12 @@ export class BillingError extends Error {
 export interface Billing {
   /** The products on sale, in `PLANS` order. Never empty. */
   getProducts(): Promise<Product[]>;
-  /** After a `pending` rejection, approval arrives through `onEntitlementChange`. */
+  /**
+   * After a `pending` rejection, approval arrives through `onEntitlementChange`.
+   * Rejects with `suspended`, and charges nothing, while a subscription is suspended.
+   */
   purchase(productId: ProductId): Promise<StoreEntitlement>;
-  /** Shows no UI. */
+  /** Shows no UI. Rejects with `unverified` when no owned product passes verification. */
   getEntitlements(): Promise<StoreEntitlement[]>;
   /** May prompt for the store password, so only a user action calls it. */
   restore(): Promise<StoreEntitlement[]>;

@@ -1,183 +1,137 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { AppLifecycle } from '../core/appLifecycle';
-import type { CancelTimer, Clock } from '../core/clock';
 import type { ReadonlyStore } from '../core/readonlyStore';
+import { rejectAfterTimeout } from '../core/timeout';
+import { getBillingErrorCode, type Product, type ProductId } from './billing';
 import {
-  readEntitlement,
-  writeEntitlement,
-} from '../storage/entitlementRepository';
-import type { KeyValueStorage } from '../storage/keyValueStorage';
-import {
-  type Billing,
-  BillingError,
-  type BillingErrorCode,
-  getBillingErrorCode,
-  type Product,
-  type ProductId,
-  type StoreEntitlement,
-} from './billing';
-import {
+  addPendingPurchase,
+  applyListing,
+  applyPurchase,
   type Entitlement,
-  FREE_ENTITLEMENT,
-  getExpiryTimeMs,
-  selectEntitlement,
-  toStoreEntitlements,
 } from './entitlement';
+import {
+  createEntitlementTracker,
+  type EntitlementDependencies,
+} from './entitlementTracker';
+import { getRestoreNotice, type PurchaseNotice } from './purchaseNotice';
 
-const PRODUCTS_TIMEOUT_MS = 8000;
-/** `setTimeout` fires at once for a longer delay. About 24.8 days. */
-const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
+/** A purchase has no timeout: the user may stay on the store's sheet for any time. */
+const TIMEOUTS_MS = { getProducts: 8000, restore: 30000 };
 
-export type StoreRequest = 'purchase' | 'restore';
+export type StoreRequest =
+  { kind: 'purchase'; productId: ProductId } | { kind: 'restore' };
 
-export type StoreOutcome =
-  | 'purchased'
-  | 'restored'
-  | 'notFound'
-  /** Another request was in progress, so the store was not called. */
-  | 'busy'
-  | BillingErrorCode;
+/** After `busy` the store was not called, because another request was in progress. */
+type RequestOutcome = PurchaseNotice | 'busy';
 
-interface EntitlementState extends Entitlement {
+interface CheckoutState {
   activeRequest: StoreRequest | null;
+  /** Set until `clearNotice`, so that it waits for a screen to show it. */
+  notice: PurchaseNotice | null;
 }
 
 export interface EntitlementService {
-  store: ReadonlyStore<EntitlementState>;
+  store: ReadonlyStore<Entitlement>;
+  checkoutStore: ReadonlyStore<CheckoutState>;
   /** Resolves once the cache is read. The store check continues in the background. */
   start(): Promise<void>;
   /** Rejects when the store fails or does not reply within 8 s. */
   getProducts(): Promise<Product[]>;
-  purchase(productId: ProductId): Promise<StoreOutcome>;
-  restore(): Promise<StoreOutcome>;
+  purchase(productId: ProductId): Promise<RequestOutcome>;
+  restore(): Promise<RequestOutcome>;
   manageSubscription(): Promise<void>;
+  clearNotice(): void;
 }
 
-interface Dependencies {
-  billing: Billing;
-  storage: KeyValueStorage;
-  clock: Clock;
-  lifecycle: AppLifecycle;
-}
-
-export function createEntitlementService({
-  billing,
-  storage,
-  clock,
-  lifecycle,
-}: Dependencies): EntitlementService {
-  const store = createStore<EntitlementState>(() => ({
-    ...FREE_ENTITLEMENT,
+export function createEntitlementService(
+  dependencies: EntitlementDependencies,
+): EntitlementService {
+  const { billing, clock, reportError } = dependencies;
+  const checkoutStore = createStore<CheckoutState>(() => ({
     activeRequest: null,
+    notice: null,
   }));
-  let cancelExpiryTimer: CancelTimer | undefined;
-  // A slow check must not overwrite a purchase or a check that started later.
-  let latestSequenceNumber = 0;
-  let appliedSequenceNumber = 0;
-
-  function setEntitlement(candidates: StoreEntitlement[]): Entitlement {
-    const timeMs = clock.getTimeMs();
-    const entitlement = selectEntitlement(candidates, timeMs);
-    cancelExpiryTimer?.();
-    if (entitlement.expiresAt !== null) {
-      const remainingMs = getExpiryTimeMs(entitlement) - timeMs;
-      const delayMs = Math.min(remainingMs, MAX_TIMER_DELAY_MS);
-      cancelExpiryTimer = clock.setTimer(refreshEntitlement, delayMs);
-    }
-    store.setState(entitlement);
-    return entitlement;
-  }
-
-  function applyStoreReply(
-    candidates: StoreEntitlement[],
-    sequenceNumber = ++latestSequenceNumber,
-  ): void {
-    if (sequenceNumber < appliedSequenceNumber) {
-      return;
-    }
-    appliedSequenceNumber = sequenceNumber;
-    const entitlement = setEntitlement(candidates);
-    const lastCheckedAt = new Date(clock.getTimeMs()).toISOString();
-    // After a failed write the state in memory holds, and the next check rewrites it.
-    writeEntitlement(storage, { ...entitlement, lastCheckedAt }).catch(
-      () => {},
+  const { store, start, checkStore, updateEntitlement, applyStoreReply } =
+    createEntitlementTracker(dependencies, notice =>
+      checkoutStore.setState({ notice }),
     );
+
+  function addTimeout<Reply>(
+    operation: keyof typeof TIMEOUTS_MS,
+    reply: Promise<Reply>,
+  ): Promise<Reply> {
+    const timeoutMs = TIMEOUTS_MS[operation];
+    return rejectAfterTimeout(reply, { clock, timeoutMs, operation });
   }
 
-  /** Applies the expiry, which needs no network, and then checks the store. */
-  function refreshEntitlement(): void {
-    setEntitlement(toStoreEntitlements(store.getState()));
-    const sequenceNumber = ++latestSequenceNumber;
-    billing.getEntitlements().then(
-      candidates => applyStoreReply(candidates, sequenceNumber),
-      // A failed check leaves the cached entitlement in force.
-      () => {},
-    );
-  }
-
-  async function start(): Promise<void> {
-    // The store check replaces a cache that is unreadable.
-    const cached = await readEntitlement(storage).catch(() => null);
-    setEntitlement(toStoreEntitlements(cached ?? FREE_ENTITLEMENT));
-    billing.onEntitlementChange(refreshEntitlement);
-    lifecycle.subscribe(state => {
-      if (state === 'foreground') {
-        refreshEntitlement();
-      }
-    });
-    refreshEntitlement();
-  }
-
-  function getProducts(): Promise<Product[]> {
-    return new Promise((resolve, reject) => {
-      const cancelTimeout = clock.setTimer(() => {
-        const message = `getProducts timed out after ${PRODUCTS_TIMEOUT_MS} ms`;
-        reject(new BillingError('unavailable', message));
-      }, PRODUCTS_TIMEOUT_MS);
-      billing.getProducts().then(resolve, reject).finally(cancelTimeout);
-    });
-  }
-
-  /** Has no timeout: the user may stay on the store's sheet for any time. */
   async function runRequest(
     request: StoreRequest,
-    callStore: () => Promise<StoreOutcome>,
-  ): Promise<StoreOutcome> {
-    if (store.getState().activeRequest !== null) {
+    callStore: () => Promise<PurchaseNotice>,
+  ): Promise<RequestOutcome> {
+    if (checkoutStore.getState().activeRequest !== null) {
       return 'busy';
     }
-    store.setState({ activeRequest: request });
-    const outcome = await callStore().catch(getBillingErrorCode);
-    store.setState({ activeRequest: null });
-    return outcome;
+    checkoutStore.setState({ activeRequest: request });
+    const notice = await callStore();
+    checkoutStore.setState({ activeRequest: null, notice });
+    return notice;
   }
 
-  function purchase(productId: ProductId): Promise<StoreOutcome> {
-    return runRequest('purchase', async () => {
-      const purchased = await billing.purchase(productId);
-      // A new subscription replaces the previous one, but never Lifetime.
-      const lifetime = toStoreEntitlements(store.getState()).filter(
-        ({ expiresAt }) => expiresAt === null,
+  async function requestPurchase(id: ProductId): Promise<PurchaseNotice> {
+    // Both plans would be charged if the pending one were approved later.
+    if ((store.getState().pendingProductId ?? id) !== id) {
+      return 'pending';
+    }
+    try {
+      const purchased = await billing.purchase(id);
+      applyStoreReply((previous, timeMs) =>
+        applyPurchase(previous, purchased, timeMs),
       );
-      applyStoreReply([...lifetime, purchased]);
-      return store.getState().isPro ? 'purchased' : 'refused';
-    });
+      return 'purchased';
+    } catch (cause) {
+      reportError(`purchase ${id}`, cause);
+      const code = getBillingErrorCode(cause);
+      if (code === 'pending') {
+        updateEntitlement((previous, timeMs) =>
+          addPendingPurchase(previous, id, timeMs),
+        );
+      }
+      if (code === 'pending' || code === 'suspended') {
+        void checkStore();
+      }
+      return code;
+    }
   }
 
-  function restore(): Promise<StoreOutcome> {
-    return runRequest('restore', async () => {
-      applyStoreReply(await billing.restore());
-      return store.getState().isPro ? 'restored' : 'notFound';
-    });
+  async function requestRestore(): Promise<PurchaseNotice> {
+    const reply = billing.restore();
+    try {
+      const listing = await addTimeout('restore', reply);
+      applyStoreReply((previous, timeMs) =>
+        applyListing(previous, listing, timeMs),
+      );
+      return getRestoreNotice(store.getState());
+    } catch (cause) {
+      reportError('restore the purchases', cause);
+      // A reply after the timeout may be stale, so it only starts a check.
+      reply.then(checkStore, () => {});
+      const code = getBillingErrorCode(cause);
+      return code === 'cancelled' ? 'restoreCancelled' : code;
+    }
   }
 
   return {
     store,
+    checkoutStore,
     start,
-    getProducts,
-    purchase,
-    restore,
-    manageSubscription: () => billing.manageSubscription(),
+    getProducts: () => addTimeout('getProducts', billing.getProducts()),
+    purchase: productId =>
+      runRequest({ kind: 'purchase', productId }, () =>
+        requestPurchase(productId),
+      ),
+    restore: () => runRequest({ kind: 'restore' }, requestRestore),
+    // iOS shows the page inside the app, and reports no cancellation made on it.
+    manageSubscription: () => billing.manageSubscription().then(checkStore),
+    clearNotice: () => checkoutStore.setState({ notice: null }),
   };
 }

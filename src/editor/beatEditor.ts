@@ -138,7 +138,8 @@ export function createBeatEditor(
       exceededLimits.emit(limit);
       return false;
     }
-    const retry = () => apply(edit, group);
+    // The edit was meant for this version of this beat only.
+    const retry = () => getBeat() === before && apply(edit, group);
     if (!isChangeAllowed({ before, after, origin: 'edit' }, retry)) {
       return false;
     }

@@ -18,13 +18,38 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 /** Play reports no expiry time, so a listed subscription is valid for one period plus three days. */
 const ESTIMATED_VALIDITY_MS = { weekly: 10 * DAY_MS, yearly: 368 * DAY_MS };
 
-type GrantedPurchase = NativePurchase & { productId: ProductId };
+type KnownPurchase = NativePurchase & { productId: ProductId };
 
-function isGranted(purchase: NativePurchase): purchase is GrantedPurchase {
-  return (
-    isProductId(purchase.productId) &&
-    purchase.state === 'purchased' &&
-    purchase.isVerified
+function isKnown(purchase: NativePurchase): purchase is KnownPurchase {
+  return isProductId(purchase.productId);
+}
+
+function isGranted({ state, isVerified }: KnownPurchase): boolean {
+  return state === 'purchased' && isVerified;
+}
+
+function isUnverified({ state, isVerified }: KnownPurchase): boolean {
+  return state === 'purchased' && !isVerified;
+}
+
+function getStatus({ state }: KnownPurchase): StoreEntitlement['status'] {
+  if (state === 'purchased') {
+    return 'active';
+  }
+  return state === 'suspended' ? 'suspended' : 'pending';
+}
+
+/** Play bills both subscriptions unless the new one names the old one. */
+function findReplacedSubscription(
+  purchases: KnownPurchase[],
+  productId: ProductId,
+): KnownPurchase | undefined {
+  return purchases.find(
+    owned =>
+      owned.state === 'purchased' &&
+      owned.productId !== productId &&
+      getProductKind(owned.productId) === 'subscription' &&
+      getProductKind(productId) === 'subscription',
   );
 }
 
@@ -39,7 +64,7 @@ function throwBillingError(error: unknown): never {
 
 /** Decides what the native module's replies mean, the same way for both stores. */
 export function createBillingAdapter(native: Spec, clock: Clock): Billing {
-  function getExpiresAt(purchase: GrantedPurchase): string | null {
+  function getExpiresAt(purchase: KnownPurchase): string | null {
     const plan = getPlan(purchase.productId);
     if (plan === 'lifetime') {
       return null;
@@ -52,13 +77,18 @@ export function createBillingAdapter(native: Spec, clock: Clock): Billing {
     return new Date(timeMs).toISOString();
   }
 
-  function acceptPurchase(purchase: GrantedPurchase): StoreEntitlement {
-    if (!purchase.isAcknowledged) {
+  function acceptPurchase(purchase: KnownPurchase): StoreEntitlement {
+    if (isGranted(purchase) && !purchase.isAcknowledged) {
       // Play refunds a purchase that is unacknowledged after three days. Every
       // check passes through here, so the next one retries a failure.
       native.acknowledgePurchase(purchase.token).catch(() => {});
     }
-    return { productId: purchase.productId, expiresAt: getExpiresAt(purchase) };
+    return {
+      productId: purchase.productId,
+      status: getStatus(purchase),
+      expiresAt: getExpiresAt(purchase),
+      willRenew: purchase.willRenew,
+    };
   }
 
   async function getProducts(): Promise<Product[]> {
@@ -75,30 +105,32 @@ export function createBillingAdapter(native: Spec, clock: Clock): Billing {
     return products;
   }
 
+  async function listPurchases(): Promise<KnownPurchase[]> {
+    return (await native.getPurchases()).filter(isKnown);
+  }
+
   async function getEntitlements(): Promise<StoreEntitlement[]> {
-    return (await native.getPurchases()).filter(isGranted).map(acceptPurchase);
-  }
-
-  /** Play bills both subscriptions unless the new one names the old one. */
-  async function findReplacedSubscription(
-    productId: ProductId,
-  ): Promise<GrantedPurchase | undefined> {
-    if (getProductKind(productId) !== 'subscription') {
-      return undefined;
-    }
-    return (await native.getPurchases())
-      .filter(isGranted)
-      .find(
-        owned =>
-          owned.productId !== productId &&
-          getProductKind(owned.productId) === 'subscription',
+    const purchases = await listPurchases();
+    // An empty list would read as a refund, and end the cached plan.
+    if (purchases.some(isUnverified) && !purchases.some(isGranted)) {
+      throw new BillingError(
+        'unverified',
+        'No owned product has a valid signature',
       );
+    }
+    return purchases.filter(owned => !isUnverified(owned)).map(acceptPurchase);
   }
 
+  /** Returns a suspended subscription instead of buying, since it would bill again beside the new plan. */
   async function requestPurchase(
     productId: ProductId,
   ): Promise<NativePurchase | undefined> {
-    const replaced = await findReplacedSubscription(productId);
+    const purchases = await listPurchases();
+    const suspended = purchases.find(({ state }) => state === 'suspended');
+    if (suspended !== undefined) {
+      return suspended;
+    }
+    const replaced = findReplacedSubscription(purchases, productId);
     try {
       return await native.purchase(
         productId,
@@ -109,8 +141,9 @@ export function createBillingAdapter(native: Spec, clock: Clock): Billing {
       if (!hasErrorCode(error, 'alreadyOwned')) {
         throw error;
       }
-      const purchases = await native.getPurchases();
-      return purchases.find(owned => owned.productId === productId);
+      return (await listPurchases()).find(
+        owned => owned.productId === productId,
+      );
     }
   }
 
@@ -118,13 +151,20 @@ export function createBillingAdapter(native: Spec, clock: Clock): Billing {
     productId: ProductId,
   ): Promise<StoreEntitlement> {
     const result = await requestPurchase(productId);
-    if (result !== undefined && isGranted(result)) {
-      return acceptPurchase(result);
+    if (result === undefined || !isKnown(result)) {
+      throw new BillingError(
+        'refused',
+        `The store did not return ${productId}`,
+      );
     }
-    throw new BillingError(
-      result?.state === 'pending' ? 'pending' : 'refused',
-      `${productId} was not granted: state=${result?.state}, isVerified=${result?.isVerified}`,
-    );
+    const status = getStatus(result);
+    if (!isGranted(result)) {
+      throw new BillingError(
+        status === 'active' ? 'unverified' : status,
+        `${productId} was not granted: state=${result.state}, isVerified=${result.isVerified}`,
+      );
+    }
+    return acceptPurchase(result);
   }
 
   return {

@@ -152,7 +152,7 @@ export function createNoteWriter({
     }));
     const lastNote = notes.at(-1);
     if (store.getState().capturedTracks.some(isLocked)) {
-      proAccess.requirePro(keepCapture);
+      proAccess.requirePro({ kind: 'lockedTrack' }, keepCapture);
     } else if (
       lastNote &&
       editor.apply(beat => notes.reduce(addPerformedNote, beat))

@@ -4,13 +4,18 @@ import type { KeyValueStorage } from './keyValueStorage';
 
 const ENTITLEMENT_KEY = 'entitlement';
 
+/** The fields with a default are absent from format 1. */
 const entitlementSchema = z.object({
   isPro: z.boolean(),
   productId: z.string().nullable(),
   /** Null for Lifetime and without Pro. */
   expiresAt: z.iso.datetime().nullable(),
-  /** The time of the store's last successful reply. */
-  lastCheckedAt: z.iso.datetime(),
+  renewingProductId: z.string().nullable().default(null),
+  suspendedProductId: z.string().nullable().default(null),
+  pendingProductId: z.string().nullable().default(null),
+  pendingExpiresAt: z.iso.datetime().nullable().default(null),
+  /** The time of the store's last successful reply, if there was one. */
+  lastCheckedAt: z.iso.datetime().nullable(),
 });
 
 export type CachedEntitlement = z.infer<typeof entitlementSchema>;

@@ -10,6 +10,7 @@ import {
 import type { Clock } from '../../core/clock';
 import { createBillingAdapter } from '../../platform/billingAdapter';
 import { type Billing, BillingError, PRODUCT_IDS } from '../billing';
+import { flushPromises } from './entitlementFixture';
 
 const DAY_MS = 86_400_000;
 const { weekly, yearly, lifetime } = PRODUCT_IDS;
@@ -39,7 +40,9 @@ describe.each([
     const listener = jest.fn();
     const unsubscribe = billing.onEntitlementChange(listener);
     const getOwnedIds = async () =>
-      (await billing.getEntitlements()).map(owned => owned.productId);
+      (await billing.getEntitlements())
+        .filter(owned => owned.status === 'active')
+        .map(owned => owned.productId);
     return { clock, billing, store, listener, unsubscribe, getOwnedIds };
   }
 
@@ -57,7 +60,12 @@ describe.each([
 
   it('grants Lifetime without an expiry', async () => {
     const { billing } = setUp();
-    const expected = { productId: lifetime, expiresAt: null };
+    const expected = {
+      productId: lifetime,
+      status: 'active',
+      expiresAt: null,
+      willRenew: false,
+    };
 
     expect(await billing.purchase(lifetime)).toEqual(expected);
     expect(await billing.getEntitlements()).toEqual([expected]);
@@ -101,6 +109,72 @@ describe.each([
 
     expect(listener).toHaveBeenCalledTimes(1);
     expect(await getOwnedIds()).toEqual([lifetime]);
+  });
+
+  it('lists nothing after a pending purchase is declined', async () => {
+    const { billing, store } = setUp();
+    store.setNextResult('purchase', 'pending');
+    await billing.purchase(lifetime).catch(() => {});
+
+    store.declinePendingPurchase();
+
+    expect(await billing.getEntitlements()).toEqual([]);
+  });
+
+  it('does not report a failed verification as a refusal', async () => {
+    const { billing, store } = setUp();
+    store.setNextResult('purchase', 'unverified');
+
+    await expect(billing.purchase(yearly)).rejects.toMatchObject({
+      code: 'unverified',
+    });
+  });
+
+  it('resolves a purchase that takes 10 s', async () => {
+    const { billing, clock, store } = setUp();
+    const onResolve = jest.fn();
+    store.setNextResult('purchase', 'slow');
+    void billing.purchase(yearly).then(onResolve);
+    await flushPromises();
+    expect(onResolve).not.toHaveBeenCalled();
+
+    clock.advance(10_000);
+    await flushPromises();
+
+    expect(onResolve.mock.calls).toMatchObject([[{ productId: yearly }]]);
+  });
+
+  it('sells while a restore has not replied', async () => {
+    const { billing, store } = setUp();
+    store.setNextResult('restore', 'silent');
+    void billing.restore();
+
+    expect((await billing.purchase(yearly)).status).toBe('active');
+  });
+
+  it.each([8, -8])(
+    'lists a subscription by the store’s time with the clock off by %d days',
+    async dayCount => {
+      const { billing, clock, getOwnedIds } = setUp();
+      clock.jumpWallClock(dayCount * DAY_MS);
+      await billing.purchase(weekly);
+      expect(await getOwnedIds()).toEqual([weekly]);
+
+      clock.advance(7 * DAY_MS);
+
+      expect(await getOwnedIds()).toEqual([]);
+    },
+  );
+
+  it('says whether a subscription will renew', async () => {
+    const { billing, store } = setUp();
+    expect((await billing.purchase(weekly)).willRenew).toBe(true);
+
+    store.cancelSubscription();
+
+    expect(await billing.getEntitlements()).toMatchObject([
+      { status: 'active', willRenew: false },
+    ]);
   });
 
   it('resolves the purchase of an owned product without a second copy', async () => {
@@ -169,18 +243,19 @@ describe.each([
     expect(await getOwnedIds()).toEqual([weekly]);
   });
 
-  it.each(['expireSubscription', 'refundPurchases'] as const)(
-    'reports %s and omits the purchase',
-    async event => {
-      const { billing, store, listener, getOwnedIds } = setUp();
-      await billing.purchase(yearly);
+  it.each([
+    'expireSubscription',
+    'suspendSubscription',
+    'refundPurchases',
+  ] as const)('reports %s and no longer grants the purchase', async event => {
+    const { billing, store, listener, getOwnedIds } = setUp();
+    await billing.purchase(yearly);
 
-      store[event]();
+    store[event]();
 
-      expect(listener).toHaveBeenCalledTimes(1);
-      expect(await getOwnedIds()).toEqual([]);
-    },
-  );
+    expect(listener).toHaveBeenCalledTimes(1);
+    expect(await getOwnedIds()).toEqual([]);
+  });
 
   it('does not call a removed listener', () => {
     const { store, listener, unsubscribe } = setUp();
@@ -208,3 +283,33 @@ describe.each([
     await expect(billing[call]()).resolves.not.toBeInstanceOf(Error);
   });
 });
+
+describe.each([
+  ['the fake', createFake],
+  ['the adapter on Google Play', createAdapterFactory('Google Play')],
+])(
+  'Billing contract for a suspended subscription: %s',
+  (_name, createBilling) => {
+    function setUp() {
+      const { billing, store } = createBilling(createFakeClock());
+      store.grantPlan('weekly');
+      store.suspendSubscription();
+      return billing;
+    }
+
+    it('lists it', async () => {
+      expect(await setUp().getEntitlements()).toMatchObject([
+        { productId: weekly, status: 'suspended' },
+      ]);
+    });
+
+    it.each([weekly, yearly, lifetime])('does not sell %s', async productId => {
+      const billing = setUp();
+
+      await expect(billing.purchase(productId)).rejects.toMatchObject({
+        code: 'suspended',
+      });
+      expect(await billing.getEntitlements()).toHaveLength(1);
+    });
+  },
+);

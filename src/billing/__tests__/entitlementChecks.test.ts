@@ -3,8 +3,11 @@ import {
   createEntitlementFixture,
   DAY_MS,
   flushPromises,
+  launchWithPlan,
+  relaunchOffline,
 } from './entitlementFixture';
 
+/** As format 1 stored it. */
 const CACHED_WEEKLY = {
   isPro: true,
   productId: 'com.tactus.app.pro.weekly',
@@ -19,13 +22,6 @@ async function launchOffline(cached: object) {
   return fixture;
 }
 
-async function launchWithPlan(plan: keyof typeof PRODUCT_IDS) {
-  const fixture = createEntitlementFixture();
-  fixture.billing.grantPlan(plan);
-  await fixture.launch();
-  return fixture;
-}
-
 describe('launch', () => {
   it('starts free on a fresh install and records the check', async () => {
     const { launch, readCache } = createEntitlementFixture();
@@ -36,6 +32,10 @@ describe('launch', () => {
       isPro: false,
       productId: null,
       expiresAt: null,
+      renewingProductId: null,
+      suspendedProductId: null,
+      pendingProductId: null,
+      pendingExpiresAt: null,
       lastCheckedAt: '2027-01-10T00:00:00.000Z',
     });
   });
@@ -124,6 +124,7 @@ describe('offline', () => {
     clock.stall(3 * DAY_MS);
 
     lifecycle.emit('foreground');
+    await flushPromises();
 
     expect(isPro()).toBe(false);
   });
@@ -226,5 +227,100 @@ describe('changes at the store', () => {
     await advanceTime(10_000);
 
     expect(isPro()).toBe(false);
+  });
+});
+
+describe('a renewal', () => {
+  it('never interrupts Pro while its check is slow', async () => {
+    const { billing, entitlement, advanceTime, getNotice } =
+      await launchWithPlan('weekly');
+    billing.setReachable(false);
+    billing.renewSubscription();
+    billing.setReachable(true);
+    billing.setNextResult('getEntitlements', 'slow');
+    const proStates: boolean[] = [];
+    entitlement.store.subscribe(({ isPro }) => proStates.push(isPro));
+
+    await advanceTime(7 * DAY_MS);
+    await advanceTime(10_000);
+
+    expect(proStates).toEqual([true]);
+    expect(getNotice()).toBeNull();
+  });
+
+  it('ends Pro 30 s after the expiry when its check never replies', async () => {
+    const { billing, isPro, advanceTime } = await launchWithPlan('weekly');
+    billing.setNextResult('getEntitlements', 'silent');
+
+    await advanceTime(7 * DAY_MS + 29_999);
+    expect(isPro()).toBe(true);
+
+    await advanceTime(1);
+    expect(isPro()).toBe(false);
+  });
+});
+
+describe('a wrong clock', () => {
+  it.each([8, -8])(
+    'keeps a listed plan when it is off by %d days',
+    async dayCount => {
+      const { clock, lifecycle, isPro } = await launchWithPlan('weekly');
+      clock.jumpWallClock(dayCount * DAY_MS);
+
+      lifecycle.emit('foreground');
+      await flushPromises();
+
+      expect(isPro()).toBe(true);
+    },
+  );
+
+  it('ends a plan that the store no longer lists when it is behind', async () => {
+    const { clock, isPro, advanceTime } = await launchWithPlan('weekly');
+    clock.jumpWallClock(-30 * DAY_MS);
+
+    await advanceTime(7 * DAY_MS);
+
+    expect(isPro()).toBe(false);
+  });
+
+  it('does not revive an expired plan offline when it is set back', async () => {
+    const fixture = await launchOffline(CACHED_WEEKLY);
+    await fixture.advanceTime(3 * DAY_MS);
+
+    fixture.clock.jumpWallClock(-3 * DAY_MS);
+
+    expect((await relaunchOffline(fixture)).isPro()).toBe(false);
+  });
+
+  it('keeps the cached plan when the purchases fail verification', async () => {
+    const { billing, launch, isPro } = createEntitlementFixture(
+      JSON.stringify(CACHED_WEEKLY),
+    );
+    billing.setNextResult('getEntitlements', 'unverified');
+
+    await launch();
+
+    expect(isPro()).toBe(true);
+  });
+});
+
+describe('the end of Pro', () => {
+  it('is announced at one launch only', async () => {
+    const fixture = await launchOffline({
+      ...CACHED_WEEKLY,
+      expiresAt: '2027-01-09T00:00:00.000Z',
+    });
+
+    expect(fixture.getNotice()).toBe('lapsed');
+    expect((await relaunchOffline(fixture)).getNotice()).toBeNull();
+  });
+
+  it('is announced as a suspension when the subscription is on hold', async () => {
+    const { billing, isPro, getNotice } = await launchWithPlan('weekly');
+
+    billing.suspendSubscription();
+    await flushPromises();
+
+    expect([isPro(), getNotice()]).toEqual([false, 'suspended']);
   });
 });

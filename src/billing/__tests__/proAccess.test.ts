@@ -15,7 +15,7 @@ it('runs the action at once with Pro', async () => {
   const { proAccess, action, buyPro } = setUp();
   await buyPro();
 
-  proAccess.requirePro(action);
+  proAccess.requirePro({ kind: 'export' }, action);
 
   expect(action).toHaveBeenCalledTimes(1);
   expect(proAccess.store.getState().paywallRequest).toBeNull();
@@ -23,7 +23,7 @@ it('runs the action at once with Pro', async () => {
 
 it('runs the action after the purchase, once the Paywall has closed', async () => {
   const { proAccess, action, buyPro } = setUp();
-  proAccess.requirePro(action);
+  proAccess.requirePro({ kind: 'export' }, action);
 
   await buyPro();
   expect(action).not.toHaveBeenCalled();
@@ -34,7 +34,7 @@ it('runs the action after the purchase, once the Paywall has closed', async () =
 
 it('never runs the action of a Paywall that closed without a purchase', async () => {
   const { proAccess, action, buyPro } = setUp();
-  proAccess.requirePro(action);
+  proAccess.requirePro({ kind: 'export' }, action);
   proAccess.settlePaywallRequest();
 
   await buyPro();
@@ -49,8 +49,8 @@ it('opens one Paywall for repeated requests and keeps the first action', async (
   const listener = jest.fn();
   proAccess.store.subscribe(listener);
 
-  proAccess.requirePro(action);
-  proAccess.requirePro(laterAction);
+  proAccess.requirePro({ kind: 'export' }, action);
+  proAccess.requirePro({ kind: 'export' }, laterAction);
   expect(listener).toHaveBeenCalledTimes(1);
 
   await buyPro();

@@ -55,7 +55,7 @@ export function ImportPlanRows({ plan, selection }: ImportPlanRowsProps) {
           title={`${formatCount(lockedCount, 'beat')}, left out`}
           detail={`Without Pro you keep ${FREE_BEAT_LIMIT} beats. Upgrade, or delete one to make room.`}
           icon="chevronRight"
-          onPress={() => proAccess.requirePro(() => {})}
+          onPress={() => proAccess.requirePro({ kind: 'import' }, () => {})}
         />
       )}
       {damagedBeats.length > 0 && (

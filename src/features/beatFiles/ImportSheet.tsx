@@ -110,7 +110,7 @@ export function ImportSheet({ uri }: RootRoutes['Import']) {
       return (
         <Button
           label="Upgrade to import"
-          onPress={() => proAccess.requirePro(() => {})}
+          onPress={() => proAccess.requirePro({ kind: 'import' }, () => {})}
         />
       );
     }

@@ -20,7 +20,7 @@ export function EditorActions() {
     const openSheet = () => navigation.navigate('Export');
     // An empty beat goes to the sheet, which says why it cannot be exported.
     if (hasNotes(editor.getBeat())) {
-      proAccess.requirePro(openSheet);
+      proAccess.requirePro({ kind: 'export' }, openSheet);
     } else {
       openSheet();
     }

@@ -53,7 +53,9 @@ export function TransportButtons({
         aria-label={isRecordLocked ? 'Record, locked' : 'Record'}
         aria-selected={isRecording}
         onPress={() =>
-          isRecordLocked ? proAccess.requirePro() : recorder.toggleRecording()
+          isRecordLocked
+            ? proAccess.requirePro({ kind: 'lockedTrack' })
+            : recorder.toggleRecording()
         }
         style={[size, styles.button, recordColors]}
       >

@@ -38,7 +38,10 @@ export function ExportButton({ beat, blocker }: ExportButtonProps) {
     const exportLabel = state === 'failed' ? 'Try again' : 'Export';
     return {
       label: isPro ? exportLabel : 'Export with Pro',
-      onPress: () => proAccess.requirePro(() => exporter.startExport(beat)),
+      onPress: () =>
+        proAccess.requirePro({ kind: 'export' }, () =>
+          exporter.startExport(beat),
+        ),
     };
   }
 

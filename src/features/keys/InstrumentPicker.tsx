@@ -28,7 +28,10 @@ export function InstrumentPicker({
   function selectInstrument(instrumentId: InstrumentId) {
     const applySelection = () => engine.setKeyboardInstrument(instrumentId);
     if (isInstrumentLocked(instrumentId, isPro)) {
-      proAccess.requirePro(applySelection);
+      proAccess.requirePro(
+        { kind: 'instrument', instrumentId },
+        applySelection,
+      );
     } else {
       applySelection();
     }

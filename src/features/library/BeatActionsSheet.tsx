@@ -70,7 +70,11 @@ export function BeatActionsSheet({
             title="Export"
             aria-label={isPro ? undefined : 'Export, locked'}
             icon={isPro ? undefined : 'lock'}
-            onPress={() => proAccess.requirePro(() => replaceSheet('Export'))}
+            onPress={() =>
+              proAccess.requirePro({ kind: 'export' }, () =>
+                replaceSheet('Export'),
+              )
+            }
           />
         </>
       )}

@@ -11,7 +11,10 @@ import { SPACING } from '../../theme';
 export function BeatLimitRow({ savedCount }: { savedCount: number }) {
   const { proAccess } = useApplication();
   return (
-    <Touchable onPress={() => proAccess.requirePro()} style={styles.row}>
+    <Touchable
+      onPress={() => proAccess.requirePro({ kind: 'beatLimit' })}
+      style={styles.row}
+    >
       <View style={styles.text}>
         {savedCount > FREE_BEAT_LIMIT ? (
           <>

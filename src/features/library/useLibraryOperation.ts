@@ -51,7 +51,10 @@ export function useLibraryOperation(): LibraryOperation {
       setIsBusy(false);
       const newFailure = getLibraryFailure(error);
       if (newFailure === 'beatLimit') {
-        proAccess.requirePro(() => void run(operation, onSuccess));
+        proAccess.requirePro(
+          { kind: 'beatLimit' },
+          () => void run(operation, onSuccess),
+        );
       } else if (isClosingRef.current) {
         toast.show(FAILURE_TEXT[newFailure].title);
       } else {

@@ -49,7 +49,9 @@ export const TrackChannel = memo(function TrackChannelView({
           isLocked={isLocked}
           isDimmed={isDimmed}
           onPress={() =>
-            isLocked ? proAccess.requirePro(openSheet) : openSheet()
+            isLocked
+              ? proAccess.requirePro({ kind: 'lockedTrack' }, openSheet)
+              : openSheet()
           }
         >
           <SendBar label="Rev" amount={reverb} />

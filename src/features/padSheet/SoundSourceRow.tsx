@@ -40,7 +40,7 @@ export function SoundSourceRow({ voice, onOpenKits }: SoundSourceRowProps) {
   /** Asks for Pro first, so that no recording is made only to be refused. */
   function startWhenUnlocked(start: typeof sampler.recordSample) {
     if (isTrackLocked(editor.getBeat(), 'drums', proAccess.isPro())) {
-      proAccess.requirePro();
+      proAccess.requirePro({ kind: 'lockedTrack' });
     } else {
       void start(voice);
     }

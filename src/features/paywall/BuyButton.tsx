@@ -23,16 +23,16 @@ export function BuyButton({ product, checkout }: BuyButtonProps) {
       <Button
         label={isOwned ? 'Your current plan' : 'Buy'}
         disabled={
-          product === undefined || isOwned || activeRequest === 'restore'
+          product === undefined || isOwned || activeRequest?.kind === 'restore'
         }
-        isBusy={activeRequest === 'purchase'}
+        isBusy={activeRequest?.kind === 'purchase'}
         onPress={product && (() => checkout.purchase(product.id))}
       />
       {message !== undefined && <Banner variant="subtle" message={message} />}
       <Text variant="caption" color="textSecondary" style={styles.terms}>
         {product === undefined
           ? 'Pro is optional. Playing and recording stay free.'
-          : formatTerms(product, currentPlan)}
+          : formatTerms(product, checkout)}
       </Text>
     </View>
   );

@@ -17,18 +17,23 @@ export function Paywall() {
   const checkout = useCheckout();
   const [products, reloadProducts] = useProducts();
   const [chosenPlan, setChosenPlan] = useState(
-    checkout.initialPlan ?? DEFAULT_PLAN,
+    checkout.purchasingPlan ?? checkout.initialPlan ?? DEFAULT_PLAN,
   );
   useDeferredAction();
 
+  const selectedPlan = checkout.purchasingPlan ?? chosenPlan;
   // The store may not sell every plan in every country.
   const product = Array.isArray(products)
-    ? (products.find(({ id }) => getPlan(id) === chosenPlan) ?? products[0])
+    ? (products.find(({ id }) => getPlan(id) === selectedPlan) ?? products[0])
     : undefined;
-  const hasOffer = !checkout.isComplete && checkout.currentPlan !== 'lifetime';
+  const hasOffer =
+    !checkout.isComplete &&
+    checkout.currentPlan !== 'lifetime' &&
+    checkout.suspendedPlan === null;
 
   return (
     <PaywallLayout
+      outcomeKey={hasOffer ? checkout.message : 'status'}
       overview={<ProOverview isPro={checkout.currentPlan !== null} />}
       offer={
         hasOffer ? (
@@ -36,7 +41,7 @@ export function Paywall() {
             <PlanList
               products={products}
               checkout={checkout}
-              selectedPlan={product ? getPlan(product.id) : chosenPlan}
+              selectedPlan={product ? getPlan(product.id) : selectedPlan}
               onSelect={setChosenPlan}
               onRetry={reloadProducts}
             />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Page } from '../../components/Page';
@@ -18,16 +18,40 @@ interface PaywallLayoutProps {
   overview: ReactNode;
   offer: ReactNode;
   links: ReactNode;
+  /** Identifies the outcome at the end of `offer`, which is scrolled into view. */
+  outcomeKey: string | undefined;
 }
 
 /** One column, or two on a phone in landscape. */
-export function PaywallLayout({ overview, offer, links }: PaywallLayoutProps) {
+export function PaywallLayout({
+  overview,
+  offer,
+  links,
+  outcomeKey,
+}: PaywallLayoutProps) {
   const { isCompact: hasTwoColumns } = useWindowLayout();
   const { gap } = usePaywallMetrics();
   const offerBlock = <View style={[styles.margins, { gap }]}>{offer}</View>;
 
+  const offerScrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  function revealOutcome() {
+    if (outcomeKey !== undefined) {
+      offerScrollRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+  // A new outcome need not change the content's size.
+  useEffect(revealOutcome, [outcomeKey, hasTwoColumns]);
+  const offerScrollProps = {
+    ref: offerScrollRef,
+    onContentSizeChange: revealOutcome,
+  };
+
   const mainColumn = (
-    <ScrollView style={styles.column} contentContainerStyle={styles.content}>
+    <ScrollView
+      {...(!hasTwoColumns && offerScrollProps)}
+      style={styles.column}
+      contentContainerStyle={styles.content}
+    >
       <View style={{ gap, paddingTop: gap - SPACING.sm }}>
         {overview}
         {!hasTwoColumns && offerBlock}
@@ -42,7 +66,9 @@ export function PaywallLayout({ overview, offer, links }: PaywallLayoutProps) {
       <View style={styles.columns}>
         {mainColumn}
         {hasTwoColumns && (
-          <ScrollView style={styles.column}>{offerBlock}</ScrollView>
+          <ScrollView {...offerScrollProps} style={styles.column}>
+            {offerBlock}
+          </ScrollView>
         )}
       </View>
     </Page>

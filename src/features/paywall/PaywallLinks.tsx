@@ -17,8 +17,8 @@ export function PaywallLinks({ checkout, canRestore }: PaywallLinksProps) {
       {canRestore && (
         <TextButton
           label="Restore"
-          isBusy={checkout.activeRequest === 'restore'}
-          disabled={checkout.activeRequest === 'purchase'}
+          isBusy={checkout.activeRequest?.kind === 'restore'}
+          disabled={checkout.activeRequest?.kind === 'purchase'}
           onPress={checkout.restore}
           style={styles.restore}
         />

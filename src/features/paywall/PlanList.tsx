@@ -56,7 +56,10 @@ export function PlanList({
           price={price}
           isSelected={plan === selectedPlan}
           isCurrent={plan === checkout.currentPlan}
-          disabled={checkout.activeRequest === 'purchase'}
+          disabled={
+            checkout.activeRequest?.kind === 'purchase' ||
+            (checkout.pendingPlan ?? plan) !== plan
+          }
           onSelect={() => onSelect(plan)}
         />
       ))}

@@ -4,39 +4,46 @@ import { useStore } from 'zustand';
 import { FREE_BEAT_LIMIT } from '../../billing/gating';
 import { ActionRow } from '../../components/ActionRow';
 import { RowGroup } from '../../components/LabeledRow';
-import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
-import { getOutcomeMessage } from './planText';
-import { useCurrentPlan } from './useCurrentPlan';
+import { getCancelReminder } from './planText';
+import { type AccountPlans, useAccountPlans } from './useAccountPlans';
 import { useManageSubscription } from './useManageSubscription';
 
 const FREE_PLAN_DETAIL = `Core kit, Bass and ${FREE_BEAT_LIMIT} beats`;
+
+function getPlanDetail({
+  currentPlan,
+  suspendedPlan,
+  pendingPlan,
+}: AccountPlans): string {
+  if (suspendedPlan !== null) {
+    return `Your ${suspendedPlan} plan is paused or on hold`;
+  }
+  if (pendingPlan !== null) {
+    return `Your ${pendingPlan} plan is waiting for approval`;
+  }
+  return currentPlan === null ? FREE_PLAN_DETAIL : 'All sounds and export';
+}
 
 /** The purchase rows of Settings. */
 export function PlanRows() {
   const { entitlement } = useApplication();
   const navigation = useNavigation();
-  const toast = useToast();
-  const plan = useCurrentPlan();
+  const plans = useAccountPlans();
   const manageSubscription = useManageSubscription();
   const isBusy = useStore(
-    entitlement.store,
+    entitlement.checkoutStore,
     state => state.activeRequest !== null,
   );
-
-  async function restorePurchases() {
-    const message = getOutcomeMessage('restore', await entitlement.restore());
-    if (message !== undefined) {
-      toast.show(message);
-    }
-  }
 
   return (
     <RowGroup>
       <ActionRow
         label="Plan"
-        title={plan === null ? 'Free' : `Pro, ${plan}`}
-        detail={plan === null ? FREE_PLAN_DETAIL : 'All sounds and export'}
+        title={
+          plans.currentPlan === null ? 'Free' : `Pro, ${plans.currentPlan}`
+        }
+        detail={getCancelReminder(plans) ?? getPlanDetail(plans)}
         icon="chevronRight"
         onPress={() => navigation.navigate('Paywall')}
       />
@@ -44,7 +51,7 @@ export function PlanRows() {
         label="Purchases"
         title="Restore purchases"
         isBusy={isBusy}
-        onPress={restorePurchases}
+        onPress={() => void entitlement.restore()}
       />
       {/* Shown on every plan: a subscription can be on hold, or outlast a Lifetime purchase. */}
       <ActionRow title="Manage subscription" onPress={manageSubscription} />

@@ -1,11 +1,16 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { LabeledRow } from '../../components/LabeledRow';
 import { Text } from '../../components/Text';
+import { useApplication } from '../../context/ApplicationContext';
 import { KIT_IDS } from '../../core/soundIds';
+import { countReadableBeats } from '../../storage/indexEntry';
 import { PAGE_MARGIN, SPACING, useFontScale } from '../../theme';
 import { AudioFailureBanner } from '../editor/AudioFailureBanner';
 import { KitPreview } from './KitPreview';
+import { getReasonText } from './reasonText';
 import { usePaywallMetrics } from './usePaywallMetrics';
 
 const BENEFITS = [
@@ -15,8 +20,16 @@ const BENEFITS = [
   { label: 'Export', text: 'WAV, M4A, stems, MIDI' },
 ];
 
-/** What Pro includes: the kits, which play when tapped, and the benefits. */
+/** Why the Paywall opened, and what Pro includes. The kits play when tapped. */
 export function ProOverview({ isPro }: { isPro: boolean }) {
+  const { library, proAccess } = useApplication();
+  const [request] = useState(proAccess.store.getState().paywallRequest);
+  const savedCount = useStore(library.store, state =>
+    countReadableBeats(state.entries),
+  );
+  const reason =
+    request && !isPro ? getReasonText(request.reason, savedCount) : undefined;
+  const title = isPro ? 'You have Pro.' : 'Every sound. No\u00a0limits.';
   const metrics = usePaywallMetrics();
   // Grows with the text, so that each label stays level with its first line.
   const benefitHeight = metrics.benefitHeight * useFontScale();
@@ -28,9 +41,16 @@ export function ProOverview({ isPro }: { isPro: boolean }) {
         ))}
       </View>
       <AudioFailureBanner />
-      <Text variant={metrics.titleVariant} role="heading" style={styles.title}>
-        {isPro ? 'You have Pro.' : 'Every sound. No\u00a0limits.'}
-      </Text>
+      <View style={styles.heading}>
+        <Text variant={metrics.titleVariant} role="heading">
+          {reason?.title ?? title}
+        </Text>
+        {reason && (
+          <Text variant="caption" color="textSecondary">
+            {reason.detail}
+          </Text>
+        )}
+      </View>
       <View>
         {BENEFITS.map(({ label, text }) => (
           <LabeledRow key={label} label={label} height={benefitHeight}>
@@ -44,5 +64,5 @@ export function ProOverview({ isPro }: { isPro: boolean }) {
 
 const styles = StyleSheet.create({
   kits: { flexDirection: 'row', paddingHorizontal: SPACING.md },
-  title: { paddingHorizontal: PAGE_MARGIN },
+  heading: { paddingHorizontal: PAGE_MARGIN, gap: SPACING.xs },
 });

@@ -1,8 +1,6 @@
 import { getPlan, type Plan, type Product } from '../../billing/billing';
-import type {
-  StoreOutcome,
-  StoreRequest,
-} from '../../billing/entitlementService';
+import type { PurchaseNotice } from '../../billing/purchaseNotice';
+import type { AccountPlans } from './useAccountPlans';
 
 export const STORE_UNAVAILABLE_MESSAGE = 'Store unavailable, try later';
 
@@ -15,11 +13,11 @@ export const PLAN_TEXT: Record<Plan, { name: string; period: string }> = {
 /** Both stores require the price, the period and the renewal next to the Buy button. */
 export function formatTerms(
   { id, price }: Product,
-  currentPlan: Plan | null,
+  { currentPlan, renewingPlan }: AccountPlans,
 ): string {
   const plan = getPlan(id);
   if (plan === 'lifetime') {
-    return currentPlan === null
+    return renewingPlan === null
       ? `${price} once. Pro stays yours, with no subscription and nothing to cancel.`
       : `${price} once. Your subscription keeps renewing until you cancel it in your store account.`;
   }
@@ -29,29 +27,33 @@ export function formatTerms(
     : `${renewal} Replaces your ${currentPlan} plan.`;
 }
 
-/** Undefined for an outcome that the screen shows in another way, or not at all. */
-export function getOutcomeMessage(
-  request: StoreRequest,
-  outcome: StoreOutcome,
-): string | undefined {
-  switch (outcome) {
-    case 'cancelled':
-      // The App Store also reports a restore without a connection as 'cancelled'.
-      return request === 'purchase'
-        ? 'Purchase cancelled. You weren’t charged.'
-        : 'Restore cancelled. It needs a connection and your store account.';
-    case 'refused':
-      return 'The store declined. Check your payment method and try again.';
-    case 'pending':
-      return 'Waiting for approval. Pro unlocks as soon as the payment goes through.';
-    case 'unavailable':
-      return STORE_UNAVAILABLE_MESSAGE;
-    case 'notFound':
-      return 'No purchases found';
-    case 'restored':
-      return 'Purchases restored';
-    case 'purchased':
-    case 'busy':
-      return undefined;
-  }
+export const NOTICE_TEXT: Record<PurchaseNotice, string> = {
+  purchased: 'Pro is unlocked. Thank you.',
+  cancelled: 'Purchase cancelled. You weren’t charged.',
+  refused: 'The store declined. Check your payment method and try again.',
+  unverified:
+    'Your purchase couldn’t be verified. Check your phone’s date, then use Restore. Don’t buy again.',
+  unavailable: STORE_UNAVAILABLE_MESSAGE,
+  pending:
+    'Waiting for approval. Pro unlocks as soon as the payment goes through.',
+  notApproved: 'Your pending purchase didn’t go through.',
+  restored: 'Purchases restored',
+  notFound: 'No purchases found',
+  // The App Store also reports a restore without a connection as cancelled.
+  restoreCancelled:
+    'Restore cancelled. It needs a connection and your store account.',
+  suspended: 'Your subscription is paused or on hold. Your beats stay.',
+  lapsed: 'Pro has ended. Your beats stay, and still play.',
+};
+
+/** Undefined unless a subscription can still charge an owner of Lifetime. */
+export function getCancelReminder({
+  currentPlan,
+  renewingPlan,
+  suspendedPlan,
+}: AccountPlans): string | undefined {
+  const plan = renewingPlan ?? suspendedPlan;
+  return currentPlan === 'lifetime' && plan !== null
+    ? `Cancel your ${plan} subscription, or it keeps renewing.`
+    : undefined;
 }

@@ -1,23 +1,23 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { Plan, ProductId } from '../../billing/billing';
-import type {
-  StoreOutcome,
-  StoreRequest,
-} from '../../billing/entitlementService';
+import { getPlan, type Plan, type ProductId } from '../../billing/billing';
+import type { StoreRequest } from '../../billing/entitlementService';
+import type { PurchaseNotice } from '../../billing/purchaseNotice';
 import { useApplication } from '../../context/ApplicationContext';
-import { getOutcomeMessage } from './planText';
-import { useCurrentPlan } from './useCurrentPlan';
+import { NOTICE_TEXT } from './planText';
+import { type AccountPlans, useAccountPlans } from './useAccountPlans';
+import { usePurchaseNotices } from './usePurchaseNotices';
 
-export interface Checkout {
-  currentPlan: Plan | null;
+export interface Checkout extends AccountPlans {
   /** The plan when the Paywall opened. */
   initialPlan: Plan | null;
+  /** The plan of a purchase that is running or pending. */
+  purchasingPlan: Plan | null;
   /** True after a purchase, a restore or an approval that took effect while the Paywall was open. */
   isComplete: boolean;
   activeRequest: StoreRequest | null;
-  /** The outcome of the last request, in the user's words. */
+  /** The latest notice, in the user's words. */
   message: string | undefined;
   purchase(productId: ProductId): void;
   restore(): void;
@@ -25,36 +25,37 @@ export interface Checkout {
 
 export function useCheckout(): Checkout {
   const { entitlement } = useApplication();
-  const currentPlan = useCurrentPlan();
+  const plans = useAccountPlans();
+  const { currentPlan, pendingPlan } = plans;
   const activeRequest = useStore(
-    entitlement.store,
+    entitlement.checkoutStore,
     state => state.activeRequest,
   );
   const [initialPlan] = useState(currentPlan);
-  const [hasPurchased, setHasPurchased] = useState(false);
-  const [message, setMessage] = useState<string>();
+  const [notice, setNotice] = useState<PurchaseNotice>();
+  usePurchaseNotices(newNotice => {
+    setNotice(newNotice);
+    return true;
+  });
 
-  async function showOutcome(
-    request: StoreRequest,
-    pendingOutcome: Promise<StoreOutcome>,
-  ) {
-    setMessage(undefined);
-    const outcome = await pendingOutcome;
-    setMessage(getOutcomeMessage(request, outcome));
-    if (outcome === 'purchased') {
-      setHasPurchased(true);
-    }
-  }
-
+  const shownNotice = notice ?? (pendingPlan === null ? undefined : 'pending');
   return {
-    currentPlan,
+    ...plans,
     initialPlan,
+    purchasingPlan:
+      activeRequest?.kind === 'purchase'
+        ? getPlan(activeRequest.productId)
+        : pendingPlan,
     // The App Store may defer a plan change, so a purchase can leave the plan as it is.
     isComplete:
-      currentPlan !== null && (hasPurchased || currentPlan !== initialPlan),
+      currentPlan !== null &&
+      (notice === 'purchased' || currentPlan !== initialPlan),
     activeRequest,
-    message,
-    purchase: id => void showOutcome('purchase', entitlement.purchase(id)),
-    restore: () => void showOutcome('restore', entitlement.restore()),
+    message:
+      activeRequest === null
+        ? shownNotice && NOTICE_TEXT[shownNotice]
+        : undefined,
+    purchase: id => void entitlement.purchase(id),
+    restore: () => void entitlement.restore(),
   };
 }

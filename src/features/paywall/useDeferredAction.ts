@@ -5,13 +5,14 @@ import { useStore } from 'zustand';
 import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
 import { useIsPro } from '../../context/useIsPro';
+import { NOTICE_TEXT } from './planText';
 
 /**
  * Returns the user to the action that opened the Paywall: closes the Paywall
  * once Pro is unlocked, and runs or drops the action when it has closed.
  */
 export function useDeferredAction(): void {
-  const { engine, proAccess } = useApplication();
+  const { engine, entitlement, proAccess } = useApplication();
   const navigation = useNavigation();
   const toast = useToast();
   // While Terms or Privacy is on top, `goBack` would close that instead.
@@ -21,13 +22,18 @@ export function useDeferredAction(): void {
     proAccess.store,
     state => state.paywallRequest?.action !== undefined,
   );
+  // A request that ended after the Paywall had closed would announce itself again.
+  const isIdle = useStore(
+    entitlement.checkoutStore,
+    state => state.activeRequest === null,
+  );
 
   useEffect(() => {
-    if (isPro && hasAction && isFocused) {
-      toast.show('Pro is unlocked. Thank you.');
+    if (isPro && hasAction && isFocused && isIdle) {
+      toast.show(NOTICE_TEXT.purchased);
       navigation.goBack();
     }
-  }, [isPro, hasAction, isFocused, navigation, toast]);
+  }, [isPro, hasAction, isFocused, isIdle, navigation, toast]);
 
   useEffect(
     () => () => {

@@ -21,6 +21,8 @@ export function useSectionLock() {
     isLocked,
     /** Runs `action` now or, for a locked section, after a purchase. */
     runUnlocked: (action: () => void) =>
-      isLocked ? proAccess.requirePro(action) : action(),
+      isLocked
+        ? proAccess.requirePro({ kind: 'lockedTrack' }, action)
+        : action(),
   };
 }

@@ -117,7 +117,7 @@ export function useCellActions(): CellActions {
     selectRow(rowId);
     hint.dismiss();
     if (isTrackLocked(editor.getBeat(), row.trackKind, proAccess.isPro())) {
-      proAccess.requirePro(navigate);
+      proAccess.requirePro({ kind: 'lockedTrack' }, navigate);
     } else {
       navigate();
     }

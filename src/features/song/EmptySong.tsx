@@ -104,7 +104,9 @@ export function EmptySong() {
           label={isEmpty ? 'Add some notes first' : label}
           disabled={isEmpty}
           onPress={() =>
-            isLocked ? proAccess.requirePro(makeAndPlaySong) : makeAndPlaySong()
+            isLocked
+              ? proAccess.requirePro({ kind: 'lockedTrack' }, makeAndPlaySong)
+              : makeAndPlaySong()
           }
         />
         <TextButton label="Arrange it myself" onPress={addSections} />

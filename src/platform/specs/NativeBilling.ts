@@ -21,6 +21,8 @@ export interface NativePurchase {
   isVerified: boolean;
   /** Always true on iOS, where the module finishes each verified transaction. */
   isAcknowledged: boolean;
+  /** False for a one-time product and for a cancelled subscription. */
+  willRenew: boolean;
   /** iOS subscriptions only. Milliseconds since the Unix epoch. */
   expirationTimeMs?: number;
   /** iOS subscriptions in a billing grace period only. */
@@ -42,7 +44,7 @@ export interface Spec extends TurboModule {
     replacedProductId: string | null,
     replacedToken: string | null,
   ): Promise<NativePurchase>;
-  /** The account's current purchases, without expired and refunded ones. Shows no UI. */
+  /** The account's purchases, without expired and refunded ones. Only Play lists pending and suspended ones. Shows no UI. */
   getPurchases(): Promise<NativePurchase[]>;
   /** Does nothing on iOS. */
   acknowledgePurchase(token: string): Promise<void>;

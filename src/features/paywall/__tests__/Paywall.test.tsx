@@ -93,6 +93,7 @@ describe('Buy', () => {
     ['refuse', /^The store declined/],
     ['pending', /^Waiting for approval/],
     ['unreachable', UNAVAILABLE],
+    ['unverified', /^Your purchase couldn’t be verified/],
   ] as const)('explains the result %s and stays open', async (result, text) => {
     const { billing, press, proAccess } = await openPaywall();
     billing.setNextResult('purchase', result);

@@ -5,7 +5,7 @@ import { renderWithPlan } from './paywallDriver';
 async function requestProAction() {
   const app = await renderWithPlan();
   const action = jest.fn(() => screen.queryByText('Tactus Pro'));
-  await app.perform(() => app.proAccess.requirePro(action));
+  await app.perform(() => app.proAccess.requirePro({ kind: 'export' }, action));
   return { ...app, action };
 }
 
@@ -23,7 +23,7 @@ describe('the action that opened the Paywall', () => {
     const { action, proAccess, press, perform } = await requestProAction();
 
     await press('Close');
-    await perform(proAccess.requirePro);
+    await perform(() => proAccess.requirePro({ kind: 'export' }));
     await press('Buy');
     await press('Done');
 

@@ -34,7 +34,7 @@ function InstrumentRow({ instrumentId }: { instrumentId: InstrumentId }) {
   function chooseInstrument() {
     navigation.goBack();
     if (isLocked) {
-      proAccess.requirePro(addRow);
+      proAccess.requirePro({ kind: 'instrument', instrumentId }, addRow);
     } else {
       addRow();
     }

@@ -73,7 +73,7 @@ export function RowToolsSheet({ rowId }: RootRoutes['RowTools']) {
           title="Unlock this row"
           detail="Editing it needs Pro."
           icon="lock"
-          onPress={() => proAccess.requirePro()}
+          onPress={() => proAccess.requirePro({ kind: 'lockedTrack' })}
         />
       ) : (
         <>
