@@ -1,8 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { type ScreenshotState, tapButton, waitForText } from '../support';
-
-type PurchaseResult = 'success' | 'cancel' | 'refuse' | 'pending' | 'slow';
+import type { FakeResult } from '../../dev/billing.fake';
+import {
+  type ScreenshotState,
+  startNewBeat,
+  tapButton,
+  waitForText,
+} from '../support';
 
 async function openPaywall(page: Page, badgeName = 'Get Pro'): Promise<void> {
   await tapButton(page, badgeName);
@@ -11,7 +15,7 @@ async function openPaywall(page: Page, badgeName = 'Get Pro'): Promise<void> {
 
 function createPurchaseState(
   name: string,
-  result: PurchaseResult,
+  result: FakeResult,
   expectedText: string,
 ): ScreenshotState {
   return {
@@ -28,8 +32,48 @@ function createPurchaseState(
   };
 }
 
+async function openSettingsOnHold(page: Page): Promise<void> {
+  await page.evaluate(() => window.preview.billing.suspendSubscription());
+  await tapButton(page, 'Settings');
+  await waitForText(page, 'plan is paused or on hold');
+}
+
 export const SCREENSHOTS: ScreenshotState[] = [
   { name: 'offer', setUp: openPaywall },
+  {
+    name: 'reason-kit',
+    async setUp(page) {
+      await startNewBeat(page);
+      await page.getByTestId('kit-electro808').tap();
+      await waitForText(page, '$49.99');
+    },
+  },
+  {
+    name: 'reason-limit',
+    scenario: 'save-limit',
+    async setUp(page) {
+      await page.getByText('upgrade for unlimited').tap();
+      await waitForText(page, '$49.99');
+    },
+  },
+  {
+    name: 'lapse-notice',
+    scenario: 'pro',
+    async setUp(page) {
+      await page.evaluate(() => window.preview.billing.expireSubscription());
+      await waitForText(page, 'Pro has ended');
+    },
+  },
+  { name: 'settings-on-hold', scenario: 'pro', setUp: openSettingsOnHold },
+  {
+    name: 'on-hold',
+    scenario: 'pro',
+    async setUp(page) {
+      await openSettingsOnHold(page);
+      await page.getByText('plan is paused or on hold').tap();
+      await waitForText(page, 'Resume your yearly');
+    },
+  },
   {
     name: 'loading',
     async setUp(page) {
@@ -52,6 +96,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
   createPurchaseState('cancelled', 'cancel', 'Purchase cancelled'),
   createPurchaseState('refused', 'refuse', 'The store declined'),
   createPurchaseState('pending', 'pending', 'Waiting for approval'),
+  createPurchaseState('unverified', 'unverified', 'couldn’t be verified'),
   createPurchaseState('success', 'success', 'Welcome to Pro'),
   {
     name: 'no-purchases',

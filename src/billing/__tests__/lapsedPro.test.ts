@@ -57,6 +57,13 @@ function startRecording({ recorder, advanceTo }: TestEditor) {
   advanceTo(220);
 }
 
+/** Hits on a locked track go to the capture, which holds two or more. */
+function playAndKeepPads({ recorder, clock }: TestEditor) {
+  recorder.hitPad('clap', 100, clock.getTimeMs());
+  recorder.hitPad('rim', 100, clock.getTimeMs());
+  recorder.keepCapture();
+}
+
 it('opens the beat and plays its locked tracks', async () => {
   const app = await openLapsedEditor();
 
@@ -102,30 +109,30 @@ it.each<[string, (app: TestEditor) => void]>([
       editor.apply(beat => applyGroove(beat, STARTER_GROOVES[0]!)),
   ],
   [
-    'keeping an overdubbed pad',
+    'keeping overdubbed pads',
     app => {
       startRecording(app);
-      app.recorder.hitPad('clap', 100, app.clock.getTimeMs());
-      app.recorder.keepCapture();
+      playAndKeepPads(app);
     },
   ],
   [
-    'keeping a pad recorded without overdub',
+    'keeping pads recorded without overdub',
     app => {
       app.recorder.setOptions({ isOverdubOn: false });
       startRecording(app);
-      app.recorder.hitPad('clap', 100, app.clock.getTimeMs());
-      app.recorder.keepCapture();
+      playAndKeepPads(app);
     },
   ],
   [
-    'keeping a recorded key',
+    'keeping recorded keys',
     app => {
       app.engine.setKeyboardInstrument('epiano');
       startRecording(app);
       app.recorder.pressKey(1, 72, app.clock.getTimeMs());
+      app.recorder.pressKey(2, 76, app.clock.getTimeMs());
       app.advanceTo(700);
       app.recorder.releaseKey(1, app.clock.getTimeMs());
+      app.recorder.releaseKey(2, app.clock.getTimeMs());
       app.recorder.keepCapture();
     },
   ],
@@ -134,8 +141,7 @@ it.each<[string, (app: TestEditor) => void]>([
     app => {
       app.engine.play();
       app.advanceTo(220);
-      app.recorder.hitPad('clap', 100, app.clock.getTimeMs());
-      app.recorder.keepCapture();
+      playAndKeepPads(app);
     },
   ],
 ])('answers %s with the Paywall and no change', async (_name, edit) => {

@@ -19,7 +19,7 @@ describe('prices', () => {
 
     const labels = screen
       .getAllByRole('radio')
-      .map(option => option.props.accessibilityLabel);
+      .map(option => option.props['aria-label']);
     expect(labels).toEqual([
       'Weekly, $2.99 per week',
       'Yearly, $24.99 per year',

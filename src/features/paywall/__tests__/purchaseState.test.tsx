@@ -142,14 +142,30 @@ describe('in the editor', () => {
     expect(screen.getByRole('radio', { name: 'Synth' })).toBeChecked();
   });
 
-  it('lets a lapsed user change the length beside an empty Synth row', async () => {
-    const { billing, editor, press, perform } = await openTab('Sequencer');
-    await perform(() => editor.apply(beat => addTrack(beat, 'synth')));
-    await perform(billing.expireSubscription);
+  async function lapseWithEmptySynthRow() {
+    const app = await openTab('Sequencer');
+    await app.perform(() => app.editor.apply(beat => addTrack(beat, 'synth')));
+    await app.perform(app.billing.expireSubscription);
+    return app;
+  }
 
-    await press(/^Section A/, 'tab');
+  it('lets a lapsed user change the length beside an empty Synth row', async () => {
+    const { editor, press } = await lapseWithEmptySynthRow();
+    await press('Section A');
+
     await press('2 bars', 'radio');
 
     expect(editor.getSection().bars).toBe(2);
+  });
+
+  it('lets a lapsed user start from a groove beside an empty Synth row', async () => {
+    const { editor, proAccess, press } = await lapseWithEmptySynthRow();
+    await press('Starter grooves');
+    await press(/^House/, 'radio');
+
+    await press('Use House');
+
+    expect(editor.getBeat().bpm).toBe(124);
+    expect(proAccess.store.getState().paywallRequest).toBeNull();
   });
 });
