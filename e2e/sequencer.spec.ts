@@ -199,6 +199,20 @@ test('two overlapping thumb taps both register', async ({ page }) => {
   await expect(getButton(page, 'Snare, step 13, on')).toBeVisible();
 });
 
+test('a double tap on the folded drums edits no cell that appears under it', async ({
+  page,
+}) => {
+  await openApp(page, 'save-limit');
+  await openSequencer(page, 'Night Bus');
+  await selectRow(page, 'bass');
+  const point = await getPoint(page.getByTestId('row-label-drums'));
+  await tapTargets(page, point);
+  await expect(page.getByTestId('drum-grid')).toBeVisible();
+  await tapTargets(page, point);
+  await selectRow(page, 'snare');
+  await expect(getButton(page, 'Undo')).toBeDisabled();
+});
+
 test('sixteen hats take two touches on the large buttons, and one undo', async ({
   page,
 }) => {

@@ -5,9 +5,11 @@ import {
   usePanGesture,
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
+import { createStore, useStore } from 'zustand';
 
 import { useStableCallback } from '../../../components/useStableCallback';
 import { useApplication } from '../../../context/ApplicationContext';
+import type { ReadonlyStore } from '../../../core/readonlyStore';
 import { useColors } from '../../../theme';
 import type { CellActions, StepPosition } from '../useCellActions';
 import { MAX_TAP_DISTANCE, useTouchTracker } from '../useTouchTracker';
@@ -24,6 +26,24 @@ interface CellTouchSurfaceProps extends PropsWithChildren {
   testID: string;
 }
 
+function PressedCells({
+  store,
+  getCellRect,
+}: Pick<CellTouchSurfaceProps, 'getCellRect'> & {
+  store: ReadonlyStore<StepPosition[]>;
+}) {
+  const backgroundColor = useColors().textSecondary;
+  return useStore(store).map((position, index) => {
+    const { x: left, y: top, width, height } = getCellRect(position);
+    return (
+      <View
+        key={index}
+        style={[styles.press, { left, top, width, height, backgroundColor }]}
+      />
+    );
+  });
+}
+
 /** One gesture for all the cells of `children`, so that each finger counts. */
 export function CellTouchSurface({
   actions,
@@ -34,11 +54,16 @@ export function CellTouchSurface({
   ...props
 }: CellTouchSurfaceProps) {
   const { clock } = useApplication();
-  const backgroundColor = useColors().textSecondary;
-  const [pressedPositions, onPressChange] = useState<StepPosition[]>([]);
+  // A store, so that a press does not render the gestures.
+  const [pressStore] = useState(() => createStore<StepPosition[]>(() => []));
   const findPosition = useStableCallback(props.findPosition);
   const [tracker] = useState(() =>
-    createCellTouchTracker({ clock, actions, findPosition, onPressChange }),
+    createCellTouchTracker({
+      clock,
+      actions,
+      findPosition,
+      onPressChange: positions => pressStore.setState(positions, true),
+    }),
   );
   const gesture = useSimultaneousGestures(
     useTouchTracker(tracker, isInScrollView),
@@ -53,18 +78,7 @@ export function CellTouchSurface({
     >
       <View testID={testID} collapsable={false} tabIndex={-1}>
         {children}
-        {pressedPositions.map((position, index) => {
-          const { x: left, y: top, width, height } = getCellRect(position);
-          return (
-            <View
-              key={index}
-              style={[
-                styles.press,
-                { left, top, width, height, backgroundColor },
-              ]}
-            />
-          );
-        })}
+        <PressedCells store={pressStore} getCellRect={getCellRect} />
       </View>
     </GestureDetector>
   );

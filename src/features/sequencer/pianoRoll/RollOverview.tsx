@@ -25,10 +25,7 @@ interface RollOverviewProps {
   onShowDrums(): void;
 }
 
-/**
- * The rows above the piano roll: the drums folded to one, then each instrument.
- * Only labels switch views, and every view has labels there, so a second tap edits nothing.
- */
+/** The rows above the piano roll: the drums folded to one, then each instrument. */
 export function RollOverview({
   labelWidth,
   width,
@@ -44,18 +41,18 @@ export function RollOverview({
   return (
     <>
       <View style={styles.overview}>
-        <View style={styles.drums}>
-          <Touchable
-            aria-label="Drums"
-            accessibilityHint="Shows the drum rows"
-            testID="row-label-drums"
-            onPress={onShowDrums}
-            style={{ width: labelWidth }}
-          >
+        <Touchable
+          aria-label="Drums"
+          accessibilityHint="Shows the drum rows"
+          testID="row-label-drums"
+          onPress={onShowDrums}
+          style={styles.drums}
+        >
+          <View style={{ width: labelWidth }}>
             <LabelText name="Drums" hasChevron />
-          </Touchable>
+          </View>
           <DrumSummaryCanvas geometry={geometry} />
-        </View>
+        </Touchable>
         <GridRows
           {...props}
           rowIds={rowIds}
