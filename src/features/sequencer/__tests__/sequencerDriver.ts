@@ -85,7 +85,7 @@ export function selectRow(rowId: RowId | 'drums'): void {
 }
 
 /** A sheet hides the buttons below it from screen readers, so hidden ones count. */
-export function getStepButton(index: number) {
+function getStepButton(index: number) {
   return screen.getByTestId(`step-button-${index}`, {
     includeHiddenElements: true,
   });
