@@ -5,8 +5,9 @@ import {
   getTickCount,
   type Section,
 } from './beat';
-import { mergeNotes, replaceNotes } from './noteEdits';
-import type { DrumNote } from './notes';
+import { findNote, mergeNotes, replaceNotes } from './noteEdits';
+import type { DrumNote, Note } from './notes';
+import { isDrumMuted } from './sequence';
 import { type DrumVoiceId, INSTRUMENT_IDS } from './soundIds';
 import { TICKS_PER_BAR, TICKS_PER_QUARTER_NOTE, TICKS_PER_STEP } from './ticks';
 
@@ -38,14 +39,16 @@ const MAIN_VOICES: readonly DrumVoiceId[] = [
   'crash',
 ];
 
-/** The first of `voices` whose pad still plays that drum, since a pad may hold a vocal instead. */
+/** The first of `voices` whose pad still plays that drum, since a pad may be muted or hold a vocal. */
 function findDrum(
   beat: Beat,
   ...voices: DrumVoiceId[]
 ): DrumVoiceId | undefined {
   return voices.find(voice => {
     const pad = getPadSound(beat, voice);
-    return pad.kind === 'kit' && pad.voice === voice;
+    return (
+      pad.kind === 'kit' && pad.voice === voice && !isDrumMuted(beat, voice)
+    );
   });
 }
 
@@ -71,9 +74,46 @@ export function addFill(section: Section, beat: Beat): Section {
   return replaceNotes(section, 'drums', [...keptNotes, ...fillNotes]);
 }
 
+/** Returns `section` itself if it starts with that cymbal already, or the pads have none. */
 export function addCrash(section: Section, beat: Beat): Section {
-  const voice = findDrum(beat, 'crash', 'ride', 'hatOpen') ?? 'crash';
-  return addDrumNotes(section, [{ tick: 0, velocity: CRASH_VELOCITY, voice }]);
+  const voice = findDrum(beat, 'crash', 'ride', 'hatOpen');
+  return voice === undefined ||
+    findNote(section, { trackKind: 'drums', voice }, 0) !== undefined
+    ? section
+    : addDrumNotes(section, [{ tick: 0, velocity: CRASH_VELOCITY, voice }]);
+}
+
+/** The notes that start first, if that is in the first bar. */
+function listOpeningNotes<AnyNote extends Note>(notes: readonly AnyNote[]) {
+  const firstTick = notes.reduce(
+    (tick, note) => Math.min(tick, note.tick),
+    TICKS_PER_BAR - 1,
+  );
+  return notes.filter(note => note.tick === firstTick);
+}
+
+/** One bar that holds the section's opening notes under a crash, which ends a song on its home chord. */
+export function createEnding(section: Section, beat: Beat): Section {
+  const drums = listOpeningNotes(getNotes(section, 'drums')).map(
+    ({ voice, velocity }) => ({ tick: 0, voice, velocity }),
+  );
+  const ending = INSTRUMENT_IDS.reduce(
+    (result, kind) =>
+      replaceNotes(
+        result,
+        kind,
+        listOpeningNotes(getNotes(section, kind)).map(
+          ({ midiNote, velocity }) => ({
+            tick: 0,
+            midiNote,
+            velocity,
+            durationTicks: TICKS_PER_BAR,
+          }),
+        ),
+      ),
+    replaceNotes({ id: section.id, bars: 1, notes: {} }, 'drums', drums),
+  );
+  return addCrash(ending, beat);
 }
 
 /** Doubles the backbeat and adds a cymbal on the quarter notes. */
