@@ -36,6 +36,7 @@ async function openSettingsOnHold(page: Page): Promise<void> {
   await page.evaluate(() => window.preview.billing.suspendSubscription());
   await tapButton(page, 'Settings');
   await waitForText(page, 'plan is paused or on hold');
+  await page.getByText('Your beats stay').waitFor({ state: 'hidden' });
 }
 
 export const SCREENSHOTS: ScreenshotState[] = [

@@ -33,7 +33,8 @@ export function Paywall() {
 
   return (
     <PaywallLayout
-      outcomeKey={hasOffer ? checkout.message : 'status'}
+      hasStatus={!hasOffer}
+      message={checkout.message}
       overview={<ProOverview isPro={checkout.currentPlan !== null} />}
       offer={
         hasOffer ? (

@@ -18,16 +18,19 @@ interface PaywallLayoutProps {
   overview: ReactNode;
   offer: ReactNode;
   links: ReactNode;
-  /** Identifies the outcome at the end of `offer`, which is scrolled into view. */
-  outcomeKey: string | undefined;
+  /** Whether `offer` is a status panel instead of the plans. */
+  hasStatus: boolean;
+  /** The outcome that `offer` shows below the plans. */
+  message: string | undefined;
 }
 
-/** One column, or two on a phone in landscape. */
+/** One column, or two on a phone in landscape. It scrolls each outcome into view. */
 export function PaywallLayout({
   overview,
   offer,
   links,
-  outcomeKey,
+  hasStatus,
+  message,
 }: PaywallLayoutProps) {
   const { isCompact: hasTwoColumns } = useWindowLayout();
   const { gap } = usePaywallMetrics();
@@ -35,12 +38,14 @@ export function PaywallLayout({
 
   const offerScrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   function revealOutcome() {
-    if (outcomeKey !== undefined) {
+    if (hasStatus && hasTwoColumns) {
+      offerScrollRef.current?.scrollTo({ y: 0, animated: false });
+    } else if (hasStatus || message !== undefined) {
       offerScrollRef.current?.scrollToEnd({ animated: false });
     }
   }
   // A new outcome need not change the content's size.
-  useEffect(revealOutcome, [outcomeKey, hasTwoColumns]);
+  useEffect(revealOutcome, [hasStatus, message, hasTwoColumns]);
   const offerScrollProps = {
     ref: offerScrollRef,
     onContentSizeChange: revealOutcome,

@@ -32,6 +32,7 @@ export function PlanOption({
   const colors = useColors();
   const { planHeight, priceDirection } = usePaywallMetrics();
   const { name, period } = PLAN_TEXT[plan];
+  const color = disabled && !isSelected ? 'disabled' : 'foreground';
   const priceLabel =
     price === undefined ? 'loading price' : `${price} ${period}`;
   return (
@@ -52,7 +53,9 @@ export function PlanOption({
     >
       <CheckboxMark isChecked={isSelected} />
       <View style={styles.name}>
-        <Text variant="action">{name}</Text>
+        <Text variant="action" color={color}>
+          {name}
+        </Text>
         {isCurrent && (
           <Text variant="smallLabel" color="textSecondary">
             Your plan
@@ -67,7 +70,9 @@ export function PlanOption({
             <BusyLine color="textSecondary" />
           </View>
         ) : (
-          <Text variant="action">{price}</Text>
+          <Text variant="action" color={color}>
+            {price}
+          </Text>
         )}
         <Text variant="caption" color="textSecondary">
           {period}
