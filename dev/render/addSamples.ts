@@ -15,6 +15,7 @@ import {
 import { SampleError } from '../../src/samples/sampleError';
 import { MAX_SAMPLE_SECONDS } from '../../src/samples/sampleLimits';
 import type { SampleStore } from '../../src/samples/sampleStore';
+import { describeFileError } from './describeFileError';
 
 export interface SampleArgument {
   voice: DrumVoiceId;
@@ -45,9 +46,9 @@ async function importSampleFile(
   );
 }
 
-function getErrorMessage(error: unknown): string {
+function getErrorMessage(error: Error): string {
   if (!(error instanceof SampleError)) {
-    return String(error);
+    return describeFileError(error);
   }
   const { title, detail } = getFailureText(error.failure);
   return `${title}. ${detail}`;

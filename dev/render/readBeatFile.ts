@@ -9,6 +9,7 @@ import { listSampleIds } from '../../src/core/padSounds';
 import { createTask } from '../../src/core/task';
 import type { BinaryFile } from '../../src/samples/formats/binaryFile';
 import type { SampleStore } from '../../src/samples/sampleStore';
+import { describeFileError } from './describeFileError';
 
 async function openInput(inputPath: string): Promise<BinaryFile> {
   const contents = await readFile(inputPath);
@@ -33,9 +34,12 @@ export async function readBeatFile(
   const file = await openInput(inputPath)
     .then(input => openBeatFile(input, task))
     .catch((cause: Error) => {
-      throw new Error(`Cannot read "${inputPath}": ${cause.message}`, {
-        cause,
-      });
+      throw new Error(
+        `Cannot read "${inputPath}": ${describeFileError(cause)}`,
+        {
+          cause,
+        },
+      );
     });
   const { beat, error } = await file.beats[0]!.readBeat(task);
   if (error !== undefined) {

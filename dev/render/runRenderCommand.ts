@@ -1,10 +1,11 @@
-import { copyFile, mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { addPadSampleReader } from '../../src/audio/padSampleReader';
 import { systemClock } from '../../src/core/clock';
-import { type FileSystem, getBaseName } from '../../src/core/fileSystem';
+import type { FileSystem } from '../../src/core/fileSystem';
+import { listSamplePadSounds } from '../../src/core/padSounds';
 import { createTask } from '../../src/core/task';
 import { writeExportFiles } from '../../src/export/writeExportFiles';
 import { createSampleStore } from '../../src/samples/sampleStore';
@@ -19,14 +20,20 @@ import { addSamples, type SampleArgument } from './addSamples';
 import { createRequest } from './createRequest';
 import { parseArguments, type RenderOptions } from './parseArguments';
 import { readBeatFile } from './readBeatFile';
+import { writeOutputFiles } from './writeOutputFiles';
 
 const ENGINES = { web: nodeAudio, native: nativeAudio };
 
+interface RenderJob {
+  inputPath: string;
+  samples: SampleArgument[];
+  options: RenderOptions;
+  logWarning(message: string): void;
+}
+
 /** Runs the app's export on `fileSystem`, and returns the paths of its files. */
 async function renderFiles(
-  inputPath: string,
-  samples: SampleArgument[],
-  options: RenderOptions,
+  { inputPath, samples, options, logWarning }: RenderJob,
   fileSystem: FileSystem,
 ): Promise<string[]> {
   const sampleStore = createSampleStore({ fileSystem });
@@ -47,6 +54,13 @@ async function renderFiles(
     samples,
     services,
   );
+  for (const { sampleId, label } of listSamplePadSounds(beat)) {
+    if (!(await sampleStore.hasIntactSample(sampleId))) {
+      logWarning(
+        `The input has no samples/${sampleId}.wav, so the pad "${label}" is silent`,
+      );
+    }
+  }
   const directory = `${fileSystem.cacheDirectory}/export`;
   return writeExportFiles(createRequest(beat, options), directory, services);
 }
@@ -55,6 +69,7 @@ async function renderFiles(
 export async function runRenderCommand(
   args: string[],
   workingDirectory: string,
+  logWarning: RenderJob['logWarning'] = console.warn,
 ): Promise<string[]> {
   const { inputPath, outputPath, options, ...parsed } = parseArguments(args);
   const samples = parsed.samples.map(({ voice, filePath }) => ({
@@ -71,22 +86,11 @@ export async function runRenderCommand(
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'tactus-'));
   try {
     const fileSystem = createNodeFileSystem(temporaryDirectory);
-    const writtenPaths: string[] = [];
-    for (const renderedPath of await renderFiles(
-      input,
-      samples,
-      options,
+    const renderedPaths = await renderFiles(
+      { inputPath: input, samples, options, logWarning },
       fileSystem,
-    )) {
-      const filePath =
-        options.format === 'stems'
-          ? path.join(output, getBaseName(renderedPath))
-          : output;
-      await mkdir(path.dirname(filePath), { recursive: true });
-      await copyFile(renderedPath, filePath);
-      writtenPaths.push(filePath);
-    }
-    return writtenPaths;
+    );
+    return await writeOutputFiles(renderedPaths, output, options.format);
   } finally {
     await rm(temporaryDirectory, { recursive: true });
   }

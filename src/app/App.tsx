@@ -3,8 +3,8 @@ import { AppRoot } from './AppRoot';
 import { createApplication, startApplication } from './createApplication';
 import type { Services } from './services';
 
-// Android can recreate its activity, and iOS its scene, while JavaScript keeps
-// running. The remounted App must reuse the audio context and the listeners.
+// Android can recreate its activity while JavaScript keeps running. The
+// remounted App must reuse the audio context and the listeners.
 const applications = new WeakMap<Services, Application>();
 
 function getApplication(services: Services): Application {

@@ -1,8 +1,5 @@
 import { type FileSystem, hasFreeSpace } from '../core/fileSystem';
-import {
-  getStorageFailure,
-  type StorageFailure,
-} from '../storage/storageFailure';
+import { isDiskFull, type StorageFailure } from '../storage/storageFailure';
 
 export type BeatFileFailure =
   | StorageFailure
@@ -28,7 +25,6 @@ export function isDamagedFileError(error: unknown): error is BeatFileError {
   return error instanceof BeatFileError && error.failure === 'damagedFile';
 }
 
-/** Call before removing temporary files, which would free space again. */
 export async function getBeatFileFailure(
   error: unknown,
   fileSystem: FileSystem,
@@ -36,10 +32,16 @@ export async function getBeatFileFailure(
   if (error instanceof BeatFileError) {
     return error.failure;
   }
-  // iOS reports a full disk as a generic error, so measure the disk too.
-  return (await hasFreeSpace(fileSystem, 0))
-    ? getStorageFailure(error)
-    : 'storageFull';
+  return (await isDiskFull(fileSystem, error))
+    ? 'storageFull'
+    : 'storageFailed';
+}
+
+export function assertFileSize(byteCount: number, maxByteCount: number): void {
+  if (byteCount > maxByteCount) {
+    const message = `The file has ${byteCount} bytes; the limit is ${maxByteCount}`;
+    throw new BeatFileError('tooLarge', message);
+  }
 }
 
 export async function assertFreeSpace(

@@ -6,7 +6,11 @@ import { type BeatParseError, parseBeat } from '../core/parseBeat';
 import type { Task } from '../core/task';
 import { type BinaryFile, getText } from '../samples/formats/binaryFile';
 import { getUnreadableFields } from '../storage/indexEntry';
-import { BeatFileError, isDamagedFileError } from './beatFileError';
+import {
+  assertFileSize,
+  BeatFileError,
+  isDamagedFileError,
+} from './beatFileError';
 import {
   FORMAT_VERSION,
   getEntryRole,
@@ -200,13 +204,10 @@ export async function openBeatFile(
       'The file is neither a ZIP archive nor a JSON object',
     );
   }
-  const maxByteCount = isArchive ? MAX_FILE_BYTE_COUNT : MAX_BEAT_BYTE_COUNT;
-  if (byteCount > maxByteCount) {
-    throw new BeatFileError(
-      'tooLarge',
-      `The file has ${byteCount} bytes; the limit is ${maxByteCount}`,
-    );
-  }
+  assertFileSize(
+    byteCount,
+    isArchive ? MAX_FILE_BYTE_COUNT : MAX_BEAT_BYTE_COUNT,
+  );
   if (isArchive) {
     return openArchive(file, task);
   }

@@ -1,3 +1,4 @@
+import type { DocumentSource } from '../core/documentPicker';
 import type { IncomingFiles } from '../core/incomingFiles';
 import {
   createImportJob,
@@ -7,10 +8,10 @@ import {
 import { createSendJob, type SendDependencies, type SendJob } from './sendJob';
 
 export interface BeatFileService {
-  /** Resolves to the URI of the file that the user chose, or to undefined on cancel. */
-  pickFile(): Promise<string | undefined>;
+  /** Resolves to undefined when the user cancels. */
+  pickFile(): Promise<DocumentSource | undefined>;
   subscribeToIncomingFiles: IncomingFiles['subscribe'];
-  createImportJob(uri: string): ImportJob;
+  createImportJob(source: DocumentSource): ImportJob;
   /** For the saved beat `beatId` or, without it, for every beat and the draft. */
   createSendJob(beatId?: string): SendJob;
 }
@@ -27,14 +28,14 @@ export function createBeatFileService(
     async pickFile() {
       try {
         // Providers report a beat file under many types, so none is filtered out.
-        return (await documentPicker.pickDocument('any'))?.uri;
+        return await documentPicker.pickDocument('any');
       } catch (cause) {
         reportError('pick a beat file', cause);
         throw cause;
       }
     },
     subscribeToIncomingFiles: incomingFiles.subscribe,
-    createImportJob: uri => createImportJob(uri, dependencies),
+    createImportJob: source => createImportJob(source, dependencies),
     createSendJob: beatId => createSendJob(beatId, dependencies),
   };
 }

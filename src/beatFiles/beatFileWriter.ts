@@ -54,12 +54,13 @@ export async function writeBeatFile(
   const sampleIds: string[] = [];
   let sampleByteCount = 0;
   for (const sampleId of usedSampleIds) {
-    if (await sampleStore.hasSample(sampleId)) {
+    if (await sampleStore.hasIntactSample(sampleId)) {
       sampleIds.push(sampleId);
       sampleByteCount += await fileSystem.getFileByteCount(
         sampleStore.getPath(sampleId),
       );
     }
+    await task.advance();
   }
   const itemCount = beats.length + sampleIds.length;
   assertWithinLimits(itemCount, sampleByteCount);

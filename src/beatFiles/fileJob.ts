@@ -26,7 +26,7 @@ export interface FileJobDependencies {
 /** The state, cancellation and temporary directory of one import or one file to send. */
 export interface FileJob<Result> {
   store: ReadonlyStore<FileJobState<Result>>;
-  /** Removed a day later if the app is killed first. */
+  /** The next launch removes it if it still holds a partial file. */
   directory: string;
   /** Resolves to true after a success. Ignored during another step and after `cancel`. */
   runStep(name: string, step: (task: Task) => Promise<void>): Promise<boolean>;

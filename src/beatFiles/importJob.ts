@@ -1,19 +1,23 @@
 import { getFreeSlotCount } from '../billing/gating';
 import type { Beat } from '../core/beat';
-import type { DocumentPicker } from '../core/documentPicker';
-import { hasFreeSpace } from '../core/fileSystem';
+import type { DocumentPicker, DocumentSource } from '../core/documentPicker';
 import type { Task } from '../core/task';
-import { removeExportDirectory } from '../export/exportDirectory';
+import {
+  PARTIAL_FILE_PREFIX,
+  removeExportDirectory,
+} from '../export/exportDirectory';
 import type { AddBatch, LibraryService } from '../library/library';
 import { openBinaryFile } from '../samples/formats/binaryFile';
 import type { SampleStore } from '../samples/sampleStore';
 import { countReadableBeats } from '../storage/indexEntry';
-import { getStorageFailure } from '../storage/storageFailure';
+import { isDiskFull } from '../storage/storageFailure';
 import {
+  assertFileSize,
   assertFreeSpace,
   BeatFileError,
   isDamagedFileError,
 } from './beatFileError';
+import { MAX_FILE_BYTE_COUNT } from './beatFileFormat';
 import { openBeatFile, type SampleSource } from './beatFileReader';
 import {
   createFileJob,
@@ -59,13 +63,13 @@ export interface ImportDependencies extends FileJobDependencies {
 }
 
 export function createImportJob(
-  uri: string,
+  { uri, byteCount = 0 }: DocumentSource,
   dependencies: ImportDependencies,
 ): ImportJob {
   const { documentPicker, fileSystem, library, reportError, sampleStore } =
     dependencies;
   const job = createFileJob<ImportPlan>(dependencies);
-  const filePath = `${job.directory}/import`;
+  const filePath = `${job.directory}/${PARTIAL_FILE_PREFIX}import`;
   const totals: ImportTotals = {
     beatCount: 0,
     sampleCount: 0,
@@ -73,16 +77,15 @@ export function createImportJob(
   };
 
   async function copyDocument(): Promise<void> {
+    assertFileSize(byteCount, MAX_FILE_BYTE_COUNT);
+    await assertFreeSpace(fileSystem, byteCount);
     try {
       await fileSystem.createDirectory(job.directory);
       await documentPicker.copyDocument(uri, filePath);
     } catch (cause) {
-      const isFull =
-        getStorageFailure(cause) === 'storageFull' ||
-        !(await hasFreeSpace(fileSystem, 0));
-      const failure = isFull ? 'storageFull' : 'unavailableFile';
+      const isFull = await isDiskFull(fileSystem, cause);
       throw new BeatFileError(
-        failure,
+        isFull ? 'storageFull' : 'unavailableFile',
         'The document could not be copied',
         cause,
       );
@@ -152,12 +155,12 @@ export function createImportJob(
     { additions, samples }: ImportSelection,
     task: Task,
   ): Promise<void> {
-    const byteCount = [
+    const totalByteCount = [
       ...samples,
       ...additions.map(({ source }) => source),
     ].reduce((sum, source) => sum + source.byteCount, 0);
-    await assertFreeSpace(fileSystem, byteCount);
-    task.setTotalWork(byteCount);
+    await assertFreeSpace(fileSystem, totalByteCount);
+    task.setTotalWork(totalByteCount);
     totals.damagedSampleCount = 0;
     for (const sample of samples) {
       await addSample(sample, task);

@@ -9,7 +9,7 @@ import { getCopyName, normalizeName } from '../library/beatNames';
 import type { LibraryService } from '../library/library';
 import { getMetadata } from '../library/workingCopy';
 import type { SampleStore } from '../samples/sampleStore';
-import { parseBeatValue } from '../storage/beatRepository';
+import { parseBeatValue } from '../storage/beatValue';
 import { createIndexEntry, type IndexEntry } from '../storage/indexEntry';
 import { getBackupDraft } from './backupDraft';
 import type {
@@ -67,10 +67,11 @@ function createIdResolver(library: LibraryService) {
   const draft = getBackupDraft(library);
   const jsonHashesById = new Map<string, number>();
 
+  /** A beat that cannot be read counts as different, so that a backup can stand in for it. */
   async function readLocalBeat(id: string): Promise<Beat | undefined> {
     return id === draft?.id
       ? draft
-      : parseBeatValue(await library.readBeatValue(id));
+      : parseBeatValue(await library.readBeatValue(id).catch(() => null));
   }
 
   return async function resolveId(beat: Beat, json: string) {
@@ -165,7 +166,7 @@ export async function createImportPlan(
   plan.additions.sort((a, b) => b.updatedAtMs - a.updatedAtMs);
 
   for (const sampleId of usedSampleIds) {
-    if (!(await sampleStore.hasSample(sampleId))) {
+    if (!(await sampleStore.hasIntactSample(sampleId))) {
       const sample = file.samples.get(sampleId);
       if (sample === undefined) {
         plan.missingSampleCount += 1;

@@ -1,6 +1,9 @@
 import { listSampleIds } from '../core/padSounds';
 import type { Task } from '../core/task';
-import { removeExportDirectory } from '../export/exportDirectory';
+import {
+  PARTIAL_FILE_PREFIX,
+  removeExportDirectory,
+} from '../export/exportDirectory';
 import type { ShareSheet } from '../export/exportPlatform';
 import { sanitizeBeatName } from '../export/fileNames';
 import type { LibraryService } from '../library/library';
@@ -84,7 +87,7 @@ export function createSendJob(
     const date = new Date(clock.getTimeMs());
     const { name, beats } = selectContents(date);
     // Android misreads `#`, `?` and `%` when it writes a file, but not when it renames one.
-    const partialPath = `${job.directory}/file.part`;
+    const partialPath = `${job.directory}/${PARTIAL_FILE_PREFIX}archive`;
     await fileSystem.createDirectory(job.directory);
     const contents = await writeBeatFile(
       partialPath,

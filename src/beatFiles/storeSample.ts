@@ -3,6 +3,7 @@ import type { Task } from '../core/task';
 import { SampleError } from '../samples/sampleError';
 import type { SampleStore } from '../samples/sampleStore';
 import { BeatFileError } from './beatFileError';
+import { getSampleEntryName } from './beatFileFormat';
 import type { SampleSource } from './beatFileReader';
 
 interface StoreSampleOptions {
@@ -33,7 +34,7 @@ export async function storeSample(
     throw cause instanceof SampleError
       ? new BeatFileError(
           'damagedFile',
-          `Sample ${sample.id} is damaged`,
+          `Entry "${getSampleEntryName(sample.id)}" does not match its SHA-256, or is not 44.1 kHz 16-bit mono of up to 30 s`,
           cause,
         )
       : cause;

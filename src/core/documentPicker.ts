@@ -1,9 +1,12 @@
-export interface PickedDocument {
+export interface DocumentSource {
   uri: string;
+  /** Unknown for a document that another app opened here, and from some providers. */
+  byteCount?: number;
+}
+
+export interface PickedDocument extends DocumentSource {
   /** As the user sees it. It is text, never a path. */
   name: string;
-  /** Some document providers do not report it. */
-  byteCount?: number;
 }
 
 export type DocumentType = 'audio' | 'any';

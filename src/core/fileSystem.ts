@@ -64,10 +64,7 @@ export async function forEachFileChunk(
   }
 }
 
-/**
- * True when the free space is unknown, so that the write itself decides. iOS
- * reports a full disk as a generic error, so ask this after a failure too.
- */
+/** True when the free space is unknown, so that the write itself decides. */
 export async function hasFreeSpace(
   fileSystem: FileSystem,
   byteCount: number,

@@ -1,5 +1,7 @@
 import type { Clock } from './clock';
 
+export class TimeoutError extends Error {}
+
 interface TimeoutOptions {
   clock: Clock;
   timeoutMs: number;
@@ -7,14 +9,17 @@ interface TimeoutOptions {
   operation: string;
 }
 
-/** Settles as `promise` does, or rejects after `timeoutMs`. The operation is not cancelled. */
+/** Settles as `promise` does, or rejects with a `TimeoutError`. The operation is not cancelled. */
 export function rejectAfterTimeout<Result>(
   promise: Promise<Result>,
   { clock, timeoutMs, operation }: TimeoutOptions,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
     const cancelTimer = clock.setTimer(
-      () => reject(new Error(`${operation} timed out after ${timeoutMs} ms`)),
+      () =>
+        reject(
+          new TimeoutError(`${operation} timed out after ${timeoutMs} ms`),
+        ),
       timeoutMs,
     );
     promise.then(resolve, reject).finally(cancelTimer);

@@ -8,6 +8,7 @@ import type { ReportError } from '../core/errorReporter';
 import { hasFreeSpace } from '../core/fileSystem';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import { createTask } from '../core/task';
+import { isDiskFull } from '../storage/storageFailure';
 import type { AudioExportServices } from './audioExport';
 import {
   getExportDirectory,
@@ -115,10 +116,10 @@ export function createExportService(
       if (!signal.aborted) {
         reportError('write export files', cause);
       }
-      const hasSpace = await hasFreeSpace(fileSystem, 0);
+      const isFull = await isDiskFull(fileSystem, cause);
       return {
         state: 'failed',
-        failure: hasSpace ? 'renderFailed' : 'storageFull',
+        failure: isFull ? 'storageFull' : 'renderFailed',
       };
     }
   }

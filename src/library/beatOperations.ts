@@ -1,15 +1,15 @@
+import isEqual from 'fast-deep-equal';
+
 import { type Beat, createBeat } from '../core/beat';
 import type { Clock } from '../core/clock';
 import type { ReportError } from '../core/errorReporter';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import type { BeatEditor } from '../editor/beatEditor';
-import {
-  type BeatRepository,
-  parseStoredBeat,
-} from '../storage/beatRepository';
+import type { BeatRepository } from '../storage/beatRepository';
+import { parseStoredBeat, replaceBeatId } from '../storage/beatValue';
 import type { DraftRepository } from '../storage/draftRepository';
 import { getCopyName, getDefaultName, normalizeName } from './beatNames';
-import type { LibraryState, RemovedWork } from './library';
+import type { DeletedBeat, LibraryState, RemovedWork } from './library';
 import type { SavedBeats } from './savedBeats';
 import { getMetadata, type WorkingCopy } from './workingCopy';
 
@@ -47,6 +47,10 @@ export function createBeatOperations({
       reportError(`read beat "${beatId}"`, cause);
       return null;
     });
+  }
+
+  async function readOptionalBeat(beatId: string): Promise<Beat | undefined> {
+    return parseStoredBeat(beatId, await readOptionalValue(beatId));
   }
 
   function startNewBeat(): void {
@@ -125,27 +129,45 @@ export function createBeatOperations({
       : undefined;
   }
 
-  async function restoreWork({
-    deletedBeat,
-    draft,
-  }: RemovedWork): Promise<Beat | undefined> {
-    if (deletedBeat !== undefined) {
-      await savedBeats.restoreBeat(deletedBeat);
+  /** Resolves to the beat's id, which is new when an import has given its own to another beat. */
+  async function restoreBeat({ entry, value }: DeletedBeat): Promise<string> {
+    if (!savedBeats.isSaved(entry.id)) {
+      await savedBeats.restoreBeat({ entry, value });
+      return entry.id;
     }
-    if (draft === undefined) {
-      return undefined;
+    const deletedBeat = parseStoredBeat(entry.id, value);
+    if (deletedBeat && isEqual(deletedBeat, await readOptionalBeat(entry.id))) {
+      return entry.id;
     }
-    const savedBeat = parseStoredBeat(
-      draft.id,
-      await readOptionalValue(draft.id),
-    );
+    const id = createId();
+    await savedBeats.restoreBeat({
+      entry: { ...entry, id },
+      value: replaceBeatId(value, id),
+    });
+    return id;
+  }
+
+  /** Resolves to the draft that `draft` replaced, if any. */
+  async function restoreDraft(
+    draft: Beat,
+    beatId = draft.id,
+  ): Promise<Beat | undefined> {
+    const savedBeat = await readOptionalBeat(beatId);
     // Saving the draft under the id of an unread beat would overwrite it.
-    const isIdTaken = savedBeats.isSaved(draft.id) && savedBeat === undefined;
-    const id = isIdTaken ? createId() : draft.id;
+    const isIdTaken = savedBeats.isSaved(beatId) && savedBeat === undefined;
+    const id = isIdTaken ? createId() : beatId;
     const baseline = savedBeat ?? createBeat({ ...getMetadata(draft), id });
     const replacedDraft = workingCopy.getDraft();
     workingCopy.open(baseline, { ...draft, ...getMetadata(baseline) });
     return replacedDraft;
+  }
+
+  async function restoreWork({
+    deletedBeat,
+    draft,
+  }: RemovedWork): Promise<Beat | undefined> {
+    const beatId = deletedBeat && (await restoreBeat(deletedBeat));
+    return draft && restoreDraft(draft, beatId);
   }
 
   return {

@@ -11,7 +11,8 @@ import { collectSampleIds, createIndexEntry } from '../storage/indexEntry';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
 import { loadIndex } from '../storage/loadIndex';
 import { getStorageFailure } from '../storage/storageFailure';
-import { addStorageTimeout } from '../storage/storageTimeout';
+import { listBeatIds } from '../storage/storageKeys';
+import { addStorageTimeout, type LateWrite } from '../storage/storageTimeout';
 import { createBeatOperations } from './beatOperations';
 import { createDraftAutosave } from './draftAutosave';
 import type { LibraryService, LibraryState, SaveStatus } from './library';
@@ -40,8 +41,11 @@ export function createLibraryService(
     draftFailure: undefined,
     hasSkippedDraft: false,
   }));
-  // A late write may have replaced the draft with an older one.
-  const storage = addStorageTimeout(dependencies.storage, clock, scheduleDraft);
+  const storage = addStorageTimeout(
+    dependencies.storage,
+    clock,
+    handleLateWrite,
+  );
   const beats = createBeatRepository(storage, reportError);
   const drafts = createDraftRepository(storage, reportError);
   const savedBeats = createSavedBeats(beats, store, proAccess.isPro);
@@ -84,6 +88,20 @@ export function createLibraryService(
     if (isLoaded()) {
       autosave.schedule();
     }
+  }
+
+  function handleLateWrite({ keys, restoreNewerValues }: LateWrite): void {
+    const beatIds = listBeatIds(keys);
+    mutex
+      .runExclusive(async () => {
+        await restoreNewerValues();
+        if (isLoaded() && beatIds.length > 0) {
+          await savedBeats.reloadEntries(beatIds);
+          store.setState({ saveStatus: getSaveStatus() });
+        }
+      })
+      .catch(cause => reportError('recover from a late write', cause));
+    scheduleDraft();
   }
 
   function runOperation<Result>(

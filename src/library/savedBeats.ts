@@ -2,14 +2,12 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { canAddBeat } from '../billing/gating';
 import type { Beat } from '../core/beat';
-import {
-  type BeatRepository,
-  parseStoredBeat,
-  serializeBeat,
-} from '../storage/beatRepository';
+import type { BeatRepository } from '../storage/beatRepository';
+import { parseStoredBeat, serializeBeat } from '../storage/beatValue';
 import {
   countReadableBeats,
   createIndexEntry,
+  createStoredEntry,
   type IndexEntry,
   putEntry,
   sortEntries,
@@ -28,7 +26,10 @@ export interface SavedBeats extends Pick<
   writeBeat(beat: Beat, otherValues?: StoredValues): Promise<void>;
   /** Removes `otherKeys` in the same transaction. */
   deleteBeat(beatId: string, otherKeys: string[]): Promise<void>;
+  /** Ignores the free limit. */
   restoreBeat(deletedBeat: DeletedBeat): Promise<void>;
+  /** Lists these beats as they are stored now. */
+  reloadEntries(beatIds: readonly string[]): Promise<void>;
 }
 
 export function createSavedBeats(
@@ -59,6 +60,11 @@ export function createSavedBeats(
     store.setState({ entries });
   }
 
+  function replaceEntries(entries: readonly IndexEntry[]): Promise<void> {
+    store.setState({ entries });
+    return repository.writeIndex(entries);
+  }
+
   return {
     isSaved,
 
@@ -85,16 +91,20 @@ export function createSavedBeats(
       // The removal is the commit point, so that deleting does not depend on
       // free space for a new index.
       await repository.deleteBeat(beatId, otherKeys);
-      const entries = getEntries().filter(({ id }) => id !== beatId);
-      store.setState({ entries });
-      await repository.writeIndex(entries);
+      await replaceEntries(getEntries().filter(({ id }) => id !== beatId));
     },
 
-    async restoreBeat({ entry, value }) {
-      // An import may have brought the id back since the deletion.
-      if (!isSaved(entry.id)) {
-        await writeEntry(entry, value);
+    restoreBeat: ({ entry, value }) => writeEntry(entry, value),
+
+    async reloadEntries(beatIds) {
+      let entries = getEntries().filter(({ id }) => !beatIds.includes(id));
+      for (const beatId of beatIds) {
+        const value = await repository.readValue(beatId);
+        if (value !== null) {
+          entries = putEntry(entries, createStoredEntry(beatId, value));
+        }
       }
+      await replaceEntries(entries);
     },
 
     // The index is written once, so that the cost is linear in the beat count.
@@ -116,9 +126,7 @@ export function createSavedBeats(
         });
       } finally {
         if (addedEntries.length > 0) {
-          const entries = sortEntries(addedEntries.concat(getEntries()));
-          store.setState({ entries });
-          await repository.writeIndex(entries);
+          await replaceEntries(sortEntries(addedEntries.concat(getEntries())));
         }
       }
     },

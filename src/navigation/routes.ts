@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { BarCount, SectionId } from '../core/beat';
+import type { DocumentSource } from '../core/documentPicker';
 import type { RowId } from '../core/rows';
 import type { DrumVoiceId, InstrumentId, TrackKind } from '../core/soundIds';
 
@@ -26,7 +27,7 @@ export type RootRoutes = {
   DiscardDraft: undefined;
   SendBeat: { beatId: string };
   Backup: undefined;
-  Import: { uri: string };
+  Import: DocumentSource;
   /** Asks about the draft, then opens `nextBeatId` or, without it, a new beat. */
   UnsavedChanges: { nextBeatId?: string };
 

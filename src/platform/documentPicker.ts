@@ -8,10 +8,21 @@ import {
 
 import type { DocumentPicker } from '../core/documentPicker';
 import { getParentPath } from '../core/fileSystem';
+import { randomIds } from '../core/randomIds';
 import { decodeFileUrl } from './fileEncoding';
 import { fileSystem } from './fileSystem';
 
 const PICKER_TYPES = { audio: types.audio, any: types.allFiles };
+
+/** The library makes a directory for each copy, and does not name it after a failure. */
+async function removeFailedCopy(fileName: string): Promise<void> {
+  const { cacheDirectory } = fileSystem;
+  for (const name of await fileSystem.listDirectory(cacheDirectory)) {
+    if (await fileSystem.hasPath(`${cacheDirectory}/${name}/${fileName}`)) {
+      await fileSystem.removeDirectory(`${cacheDirectory}/${name}`);
+    }
+  }
+}
 
 export const documentPicker: DocumentPicker = {
   async pickDocument(type) {
@@ -29,16 +40,21 @@ export const documentPicker: DocumentPicker = {
     }
   },
   async copyDocument(uri, destinationPath) {
-    const [copy] = await keepLocalCopy({
-      files: [{ uri, fileName: 'document' }],
-      destination: 'cachesDirectory',
-    });
-    if (copy.status === 'error') {
-      throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+    const fileName = `document-${randomIds.createId()}`;
+    try {
+      const [copy] = await keepLocalCopy({
+        files: [{ uri, fileName }],
+        destination: 'cachesDirectory',
+      });
+      if (copy.status === 'error') {
+        throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+      }
+      const copyPath = decodeFileUrl(copy.localUri);
+      await fileSystem.moveFile(copyPath, destinationPath);
+      await fileSystem.removeDirectory(getParentPath(copyPath));
+    } catch (cause) {
+      await removeFailedCopy(fileName);
+      throw cause;
     }
-    // The library creates a directory for each copy.
-    const copyPath = decodeFileUrl(copy.localUri);
-    await fileSystem.moveFile(copyPath, destinationPath);
-    await fileSystem.removeDirectory(getParentPath(copyPath));
   },
 };

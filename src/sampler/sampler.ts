@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 
 import type { AudioEngine } from '../audio/audioEngine';
 import type { Clock } from '../core/clock';
-import { hasFreeSpace } from '../core/fileSystem';
 import { setPadSound } from '../core/padSounds';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import type { DrumVoiceId } from '../core/soundIds';
@@ -12,6 +11,7 @@ import { getFullRange } from '../samples/audioSource';
 import { convertToSample } from '../samples/convertToSample';
 import { SampleError, type SampleFailure } from '../samples/sampleError';
 import type { SampleStore } from '../samples/sampleStore';
+import { isDiskFull } from '../storage/storageFailure';
 import {
   importAudio,
   type ImportServices,
@@ -60,7 +60,7 @@ export function createSampler(dependencies: SamplerDependencies): Sampler {
     if (isRefusal && error.failure.kind !== 'damaged') {
       return error.failure;
     }
-    if (!(await hasFreeSpace(fileSystem, 0))) {
+    if (await isDiskFull(fileSystem, isRefusal ? error.cause : error)) {
       return { kind: 'storageFull' };
     }
     return isRefusal ? error.failure : { kind: 'storageFailed' };

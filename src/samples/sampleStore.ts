@@ -17,8 +17,8 @@ import { MAX_SAMPLE_SECONDS, STORED_SAMPLE_RATE } from './sampleLimits';
  */
 export interface SampleStore {
   getPath(sampleId: string): string;
-  /** Also retains the sample, so that the answer stays true. */
-  hasSample(sampleId: string): Promise<boolean>;
+  /** Verifies the file's hash. Also retains the sample, so that the answer stays true. */
+  hasIntactSample(sampleId: string): Promise<boolean>;
   /** Rejects when the sample is missing or unreadable. */
   openSample(sampleId: string): Promise<AudioSource>;
   /** Stores mono `samples` at the stored rate, and returns their id. */
@@ -105,9 +105,9 @@ export function createSampleStore({
   return {
     getPath,
     subscribeToAdditions: additions.subscribe,
-    hasSample(sampleId) {
+    hasIntactSample(sampleId) {
       retainedIds.add(sampleId);
-      return mutex.runExclusive(() => fileSystem.hasPath(getPath(sampleId)));
+      return mutex.runExclusive(() => isIntact(sampleId));
     },
     openSample: sampleId => openStoredFile(fileSystem, getPath(sampleId)),
     addSamples: (samples, task) =>

@@ -1,10 +1,8 @@
 import type { Beat } from '../core/beat';
 import type { ReportError } from '../core/errorReporter';
-import { parseBeat } from '../core/parseBeat';
 import type { IndexEntry } from './indexEntry';
 import { serializeIndex } from './indexFormat';
 import type { KeyValueStorage, StoredValues } from './keyValueStorage';
-import { parseJson } from './parseJson';
 import { getBeatKey, getTemporaryKey } from './storageKeys';
 
 /** Calls must not overlap: AsyncStorage does not order concurrent calls. */
@@ -24,31 +22,6 @@ export interface BeatRepository {
   deleteBeat(beatId: string, otherKeys: string[]): Promise<void>;
   /** Never rejects: `loadIndex` finds added and deleted beats at the next launch. */
   writeIndex(entries: readonly IndexEntry[]): Promise<void>;
-}
-
-/** Migrates any released format. Returns undefined when `value` is missing, invalid or of a newer version. */
-export function parseBeatValue(
-  value: string | null | undefined,
-): Beat | undefined {
-  return parseBeat(parseJson(value)).beat;
-}
-
-/** The key identifies a beat, so `beatId` replaces the id inside `value`. */
-export function parseStoredBeat(
-  beatId: string,
-  value: string | null | undefined,
-): Beat | undefined {
-  const beat = parseBeatValue(value);
-  return beat && { ...beat, id: beatId };
-}
-
-/** Throws for an invalid beat, which must not replace a readable version. */
-export function serializeBeat(beat: Beat): string {
-  const { beat: validBeat, error } = parseBeat(beat);
-  if (error !== undefined) {
-    throw new Error(`Beat "${beat.id}" is invalid:\n${error.message}`);
-  }
-  return JSON.stringify(validBeat);
 }
 
 export function createBeatRepository(

@@ -1,7 +1,7 @@
 import type { Beat } from '../core/beat';
 import type { ReportError } from '../core/errorReporter';
 import { hashText } from '../core/random';
-import { parseBeatValue } from './beatRepository';
+import { parseBeatValue, replaceBeatId } from './beatValue';
 import type { KeyValueStorage } from './keyValueStorage';
 import { getBeatKey, getDraftKey, listDraftSlots } from './storageKeys';
 
@@ -34,8 +34,9 @@ export function createDraftRepository(
 
   async function moveToBeatKey(key: string, value: string): Promise<string> {
     // The id derives from the value, so repeating an interrupted move adds no copy.
-    const beatKey = getBeatKey(`draft-${hashText(value) >>> 0}`);
-    await storage.setItem(beatKey, value);
+    const beatId = `draft-${hashText(value) >>> 0}`;
+    const beatKey = getBeatKey(beatId);
+    await storage.setItem(beatKey, replaceBeatId(value, beatId));
     await storage.removeItem(key);
     return beatKey;
   }

@@ -5,6 +5,7 @@ import { type BeatSummary, summarizeBeat } from '../core/beatSummary';
 import { listSampleIds } from '../core/padSounds';
 import { getSongSeconds } from '../core/song';
 import { getVisibleName } from '../core/visibleText';
+import { parseStoredBeat } from './beatValue';
 import { parseJson } from './parseJson';
 
 const SAMPLE_ID_PATTERN = /[0-9a-f]{64}/g;
@@ -63,11 +64,15 @@ export function getUnreadableFields(invalidBeat: unknown) {
   };
 }
 
-/** `value` is undefined when its read failed. */
-export function createUnreadableEntry(
+/** `value` is the beat's stored JSON, valid or not, or undefined when its read failed. */
+export function createStoredEntry(
   id: string,
   value: string | undefined,
 ): IndexEntry {
+  const beat = parseStoredBeat(id, value);
+  if (beat !== undefined) {
+    return createIndexEntry(beat);
+  }
   return {
     id,
     ...getUnreadableFields(parseJson(value)),

@@ -1,18 +1,13 @@
 import type { ReportError } from '../core/errorReporter';
-import { createBeatRepository, parseStoredBeat } from './beatRepository';
-import {
-  createIndexEntry,
-  createUnreadableEntry,
-  type IndexEntry,
-  sortEntries,
-} from './indexEntry';
+import { createBeatRepository } from './beatRepository';
+import { createStoredEntry, type IndexEntry, sortEntries } from './indexEntry';
 import { parseIndexPage } from './indexFormat';
 import type { KeyValueStorage } from './keyValueStorage';
 import {
-  BEAT_KEY_PREFIX,
   getBeatKey,
   getIndexKey,
-  TEMPORARY_KEY_PREFIX,
+  listBeatIds,
+  listTemporaryKeys,
 } from './storageKeys';
 
 /** Beats per `getMany`. Bounds memory and stays below SQLite's 999 parameters. */
@@ -73,12 +68,7 @@ async function createEntriesFromBeats(
     const values = await readValues(source, batchIds.map(getBeatKey));
     for (const beatId of batchIds) {
       const value = values[getBeatKey(beatId)] ?? undefined;
-      const beat = parseStoredBeat(beatId, value);
-      entries.push(
-        beat === undefined
-          ? createUnreadableEntry(beatId, value)
-          : createIndexEntry(beat),
-      );
+      entries.push(createStoredEntry(beatId, value));
     }
   }
   return entries;
@@ -96,21 +86,14 @@ export async function loadIndex(
   const { storage, reportError } = source;
   const storedEntries = await readStoredEntries(source);
 
-  const unlistedIds = new Set<string>();
-  const temporaryKeys: string[] = [];
-  for (const key of keys) {
-    if (key.startsWith(BEAT_KEY_PREFIX)) {
-      unlistedIds.add(key.slice(BEAT_KEY_PREFIX.length));
-    } else if (key.startsWith(TEMPORARY_KEY_PREFIX)) {
-      temporaryKeys.push(key);
-    }
-  }
+  const temporaryKeys = listTemporaryKeys(keys);
   if (temporaryKeys.length > 0) {
     await storage
       .removeMany(temporaryKeys)
       .catch(cause => reportError('remove temporary beats', cause));
   }
 
+  const unlistedIds = new Set(listBeatIds(keys));
   // delete() is false for an entry without a key and for a repeated entry.
   const listedEntries = storedEntries.filter(({ id }) =>
     unlistedIds.delete(id),

@@ -1,11 +1,21 @@
 export const SETTINGS_KEY = 'settings';
-export const BEAT_KEY_PREFIX = 'beat/';
-export const TEMPORARY_KEY_PREFIX = 'temporary/';
 
+const BEAT_KEY_PREFIX = 'beat/';
+const TEMPORARY_KEY_PREFIX = 'temporary/';
 const DRAFT_KEY_PATTERN = /^draft(?:\/(\d+))?$/;
 
 export function getBeatKey(beatId: string): string {
   return BEAT_KEY_PREFIX + beatId;
+}
+
+export function listBeatIds(keys: readonly string[]): string[] {
+  return keys
+    .filter(key => key.startsWith(BEAT_KEY_PREFIX))
+    .map(key => key.slice(BEAT_KEY_PREFIX.length));
+}
+
+export function listTemporaryKeys(keys: readonly string[]): string[] {
+  return keys.filter(key => key.startsWith(TEMPORARY_KEY_PREFIX));
 }
 
 export function getTemporaryKey(beatId: string): string {

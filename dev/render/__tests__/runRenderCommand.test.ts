@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import {
+  mkdirSync,
   mkdtempSync,
   readdirSync,
   readFileSync,
@@ -9,7 +10,12 @@ import {
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { createArchive, listArchiveEntries } from '../../testing/testBeatFiles';
+import {
+  createArchive,
+  createTestSample,
+  listArchiveEntries,
+  setKickSample,
+} from '../../testing/testBeatFiles';
 import { measureFrequency } from '../../testing/signal';
 import { createSine, encodeWav } from '../../testing/testAudioFiles';
 import {
@@ -54,6 +60,32 @@ describe('the render command', () => {
     await render('json.wav');
 
     expect(readOutput('archive.wav').equals(readOutput('json.wav'))).toBe(true);
+  });
+
+  it('warns of a pad whose sample the input lacks', async () => {
+    writeInput(setKickSample(BEAT, createTestSample(200)));
+    const logWarning = jest.fn();
+    await runRenderCommand(['beat.json', 'out.wav'], directory, logWarning);
+
+    expect(logWarning.mock.calls).toEqual([
+      [expect.stringMatching(/has no samples\/\w{64}\.wav/)],
+    ]);
+  });
+
+  it('leaves no stem when a later one cannot be written', async () => {
+    const blockedName = `${BEAT.name} - Bass.wav`;
+    mkdirSync(path.join(directory, 'stems', blockedName), { recursive: true });
+
+    await expect(render('stems', '--format', 'stems')).rejects.toThrow(
+      /^Cannot write ".*Bass\.wav": /,
+    );
+    expect(readdirSync(path.join(directory, 'stems'))).toEqual([blockedName]);
+  });
+
+  it('names the version of a beat that has steps in place of sections', async () => {
+    writeInput({ ...BEAT, sections: undefined, bars: 1 });
+
+    await expect(render('out.wav')).rejects.toThrow('has schemaVersion 1');
   });
 
   it('writes a WAV of the requested loops, creating its directory', async () => {
@@ -211,7 +243,7 @@ describe('--sample', () => {
 
   it.each([
     ['kick=beat.json', /kick=".*beat.json": Unknown kind of file/],
-    ['kick=missing.wav', /kick=".*missing.wav": .*ENOENT/],
+    ['kick=missing.wav', /kick=".*missing.wav": no such file/],
     ['kick=out.wav', /is the input file/],
     ['bongo=a.wav', /<pad> is one of kick, /],
     ['kick', /expected <pad>=<file>/],

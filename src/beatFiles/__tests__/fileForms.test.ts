@@ -241,9 +241,23 @@ describe('refuses', () => {
     expect(services.fileSystem.listFiles()).toEqual([]);
   });
 
+  it.each([
+    [2e9 + 1, 'tooLarge'],
+    [1.5e9, 'storageFull'],
+  ])(
+    'a picked document of %i bytes before it is copied',
+    async (byteCount, expectedFailure) => {
+      const { beatFiles } = await launchInstallation();
+      const job = beatFiles.createImportJob({ uri: 'content://a', byteCount });
+      await job.prepare();
+
+      expect(job.store.getState().failure).toBe(expectedFailure);
+    },
+  );
+
   it('a document that its provider no longer has, and reports the cause', async () => {
     const { beatFiles, services } = await launchInstallation();
-    const job = beatFiles.createImportJob('content://gone');
+    const job = beatFiles.createImportJob({ uri: 'content://gone' });
     await job.prepare();
 
     expect(job.store.getState().failure).toBe('unavailableFile');

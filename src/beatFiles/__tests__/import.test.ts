@@ -70,6 +70,26 @@ describe('a beat whose id is taken', () => {
     expect(phone.listNames()).toEqual(['Mine', 'Night Bus']);
   });
 
+  it('by a beat whose read fails is added as a copy', async () => {
+    const phone = await launchInstallation({ beats: [NIGHT_BUS] });
+    phone.services.storage.injectFaults(({ keys }) =>
+      keys.includes('beat/night-bus') ? 'fail' : undefined,
+    );
+    await phone.importFile(createFile([NIGHT_BUS]));
+
+    expect(phone.listNames().sort()).toEqual(['Night Bus', 'Night Bus copy']);
+  });
+
+  it('by a deleted beat does not prevent the undo of that deletion', async () => {
+    const phone = await launchInstallation({ beats: [NIGHT_BUS] });
+    const removedWork = await phone.library.deleteBeat(NIGHT_BUS.id);
+    await phone.importFile(createFile([FASTER_BEAT]));
+    await phone.library.restoreWork(removedWork!);
+    const beats = await phone.readAllBeats();
+
+    expect(beats.map(({ bpm }) => bpm)).toEqual([92, 140]);
+  });
+
   it('by another beat of the same file is kept too', async () => {
     const phone = await launchInstallation();
     await phone.importFile(
@@ -90,6 +110,20 @@ describe('samples', () => {
     const result = await phone.importFile(createFile([SAMPLED_BEAT], [SAMPLE]));
 
     expect(result).toMatchObject({ beatCount: 0, sampleCount: 1 });
+  });
+
+  it('replace a stored file that is damaged', async () => {
+    const phone = await launchInstallation({
+      beats: [SAMPLED_BEAT],
+      samples: [SAMPLE],
+    });
+    const { fileSystem } = phone.services;
+    const path = phone.sampleStore.getPath(SAMPLE.id);
+    await fileSystem.removeFile(path);
+    await fileSystem.appendFile(path, SAMPLE.bytes.subarray(0, 20));
+    await phone.importFile(createFile([SAMPLED_BEAT], [SAMPLE]));
+
+    expect(fileSystem.readFile(path)).toEqual(SAMPLE.bytes);
   });
 
   it('that no beat uses are not stored', async () => {
@@ -160,6 +194,27 @@ it('changes nothing until it is started', async () => {
   await job.close();
 
   expect(phone.services.storage.getValues()).toEqual(values);
+  expect(phone.services.fileSystem.listFiles()).toEqual([]);
+});
+
+it('adds nothing from its own backup of a draft that was moved to a beat key', async () => {
+  const phone = await launchInstallation({
+    beats: [NIGHT_BUS],
+    values: {
+      draft: JSON.stringify({ ...NIGHT_BUS, bpm: 97 }),
+      'draft/1': JSON.stringify(NIGHT_BUS),
+    },
+  });
+  const { bytes } = await phone.sendFile();
+
+  expect(await phone.importFile(bytes)).toMatchObject({ beatCount: 0 });
+});
+
+it('leaves no copy of its file after a relaunch when the app was ended', async () => {
+  const phone = await launchInstallation();
+  await phone.prepareImport(createFile([NIGHT_BUS]));
+  await phone.exporter.removeExpiredFiles();
+
   expect(phone.services.fileSystem.listFiles()).toEqual([]);
 });
 

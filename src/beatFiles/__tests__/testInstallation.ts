@@ -40,7 +40,7 @@ export async function launchInstallation({
 
   async function prepareImport(bytes: Uint8Array) {
     const job = beatFiles.createImportJob(
-      documentPicker.addDocument('file', bytes).uri,
+      documentPicker.addDocument('file', bytes),
     );
     await job.prepare();
     return job;

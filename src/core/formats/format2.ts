@@ -52,6 +52,9 @@ import {
   SHARED_TRACK_FIELDS,
 } from './sharedFields';
 
+const MISSING_SECTIONS_MESSAGE =
+  'Missing. A beat with tracks[].steps in place of sections has schemaVersion 1';
+
 const NOTE_FIELDS = {
   tick: z.int().min(0).multipleOf(TICK_RESOLUTION),
   velocity: createNumberSchema(VELOCITY_RANGE),
@@ -228,7 +231,10 @@ export const format2Schema: z.ZodType<Beat> = z
     ...SHARED_BEAT_FIELDS,
     tracks: createListSchema(trackSchema, TRACK_KINDS.length),
     sections: z
-      .array(z.any())
+      .array(z.any(), {
+        error: ({ input }) =>
+          input === undefined ? MISSING_SECTIONS_MESSAGE : undefined,
+      })
       .min(1, { abort: true })
       .max(SECTION_IDS.length, { abort: true })
       .pipe(

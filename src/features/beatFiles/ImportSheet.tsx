@@ -55,12 +55,12 @@ function formatTotals({
 }
 
 /** Shows what a file would add, then adds it. Closing the sheet stops the import. */
-export function ImportSheet({ uri }: RootRoutes['Import']) {
+export function ImportSheet(source: RootRoutes['Import']) {
   const { beatFiles, proAccess } = useApplication();
   const navigation = useNavigation();
   const toast = useToast();
   const isPro = useIsPro();
-  const [job] = useState(() => beatFiles.createImportJob(uri));
+  const [job] = useState(() => beatFiles.createImportJob(source));
   const [isImporting, setIsImporting] = useState(false);
   const { progress, failure, result: plan } = useStore(job.store);
   // The rows keep their counts while the imported beats fill the free slots.

@@ -17,9 +17,9 @@ export function useFilePicker(): () => Promise<void> {
     }
     isPickingRef.current = true;
     try {
-      const uri = await beatFiles.pickFile();
-      if (uri !== undefined) {
-        navigation.navigate('Import', { uri });
+      const source = await beatFiles.pickFile();
+      if (source !== undefined) {
+        navigation.navigate('Import', source);
       }
     } catch {
       toast.show('Couldn’t open your files. Try again.');

@@ -15,18 +15,22 @@ export function useIncomingFiles(): void {
     library.store,
     state => state.loadStatus === 'ready',
   );
-  const [pendingUri, setPendingUri] = useState<string>();
+  const [pendingUris, setPendingUris] = useState<string[]>([]);
 
   useEffect(
-    () => beatFiles.subscribeToIncomingFiles(setPendingUri),
+    () =>
+      beatFiles.subscribeToIncomingFiles(uri =>
+        setPendingUris(uris => [...uris, uri]),
+      ),
     [beatFiles],
   );
 
-  // At a cold start the file waits for the beats that it is compared with.
+  // At a cold start a file waits for the beats that it is compared with.
   useEffect(() => {
-    if (isLoaded && pendingUri !== undefined) {
-      setPendingUri(undefined);
-      navigation.dispatch(StackActions.push('Import', { uri: pendingUri }));
+    const [uri] = pendingUris;
+    if (isLoaded && uri !== undefined) {
+      setPendingUris(uris => uris.slice(1));
+      navigation.dispatch(StackActions.push('Import', { uri }));
     }
-  }, [isLoaded, pendingUri, navigation]);
+  }, [isLoaded, pendingUris, navigation]);
 }

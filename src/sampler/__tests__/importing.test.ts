@@ -98,6 +98,19 @@ it.each([
   });
 });
 
+it('names a full disk that only the error of the write shows', async () => {
+  const app = await openSampler();
+  jest
+    .spyOn(app.services.documentPicker, 'copyDocument')
+    .mockRejectedValue(new Error('write failed: ENOSPC'));
+  await importFile(app, 'kick', createTone(200));
+
+  expect(app.sampler.store.getState()).toEqual({
+    status: 'failed',
+    failure: { kind: 'storageFull' },
+  });
+});
+
 it.each(['reading', 'converting', 'saving'])(
   'changes no pad when cancelled while %s',
   async stage => {

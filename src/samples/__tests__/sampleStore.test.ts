@@ -115,7 +115,7 @@ describe('removeUnusedSamples', () => {
     const sampleId = await store.addSamples(SAMPLES, task);
     await store.removeUnusedSamples(new Set());
 
-    expect(await store.hasSample(sampleId)).toBe(true);
+    expect(await store.hasIntactSample(sampleId)).toBe(true);
   });
 
   it('keeps a sample that an import has found to be present', async () => {
@@ -124,7 +124,7 @@ describe('removeUnusedSamples', () => {
     const restarted = restart();
     await Promise.all([
       restarted.removeUnusedSamples(new Set()),
-      restarted.hasSample(sampleId),
+      restarted.hasIntactSample(sampleId),
     ]);
 
     expect(fileSystem.listFiles()).toEqual([store.getPath(sampleId)]);

@@ -104,6 +104,22 @@ describe('Open in Tactus', () => {
     expect(screen.getByRole('tab', { name: 'Pads' })).toBeTruthy();
   });
 
+  it('opens a sheet for each of two files that arrive together', async () => {
+    const app = await renderLibrary([]);
+    const { documentPicker, incomingFiles } = app.services;
+    await act(async () => {
+      for (const beat of [NIGHT_BUS, STAIRWELL]) {
+        const { uri } = documentPicker.addDocument('file', encodeEntry(beat));
+        incomingFiles.emit(uri);
+      }
+    });
+    await act(app.waitUntilIdle);
+
+    expect(
+      screen.getAllByText('Import 1 beat', { includeHiddenElements: true }),
+    ).toHaveLength(2);
+  });
+
   it('waits until the library has loaded', async () => {
     const app = await renderLibrary([NIGHT_BUS], {
       prepareStorage: storage => storage.injectFaults(() => 'fail'),
