@@ -130,7 +130,7 @@ export function createAudioEngine(
             isSongLooping: false,
           }
         : {
-            beat: noteRepeat.addRepeatNotes(beat),
+            ...noteRepeat.getInputs(beat),
             sectionId,
             isMetronomeOn: isMetronomeOn || isGuideClickOn,
             isSongLooping,

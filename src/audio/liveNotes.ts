@@ -1,6 +1,7 @@
 import type { Beat } from '../core/beat';
 import { convertVelocityToGain } from '../core/gain';
 import { DEFAULT_VELOCITY } from '../core/notes';
+import { isSoundMuted } from '../core/sequence';
 import type { Sound } from '../core/sound';
 import type { DrumVoiceId } from '../core/soundIds';
 import type { AudioOutput, LiveGraph } from './audioOutput';
@@ -68,7 +69,7 @@ export function createLiveNotes(
     let isReleased = false;
 
     function start({ context, pool }: LiveGraph): void {
-      if (isReleased) {
+      if (isReleased || isSoundMuted(getBeat(), sound)) {
         return;
       }
       const { bank, status } = sounds.store.getState();
@@ -123,7 +124,11 @@ export function createLiveNotes(
       let started: Voice | undefined;
       let isReleased = false;
       output.run(({ context, pool }) => {
-        if (isReleased || pool.getStartBudget() <= 0) {
+        if (
+          isReleased ||
+          isSoundMuted(getBeat(), sound) ||
+          pool.getStartBudget() <= 0
+        ) {
           return;
         }
         const buffer = context.createBuffer(1, frames.length, SAMPLE_RATE);

@@ -13,6 +13,8 @@ import type { SoundBank } from './soundBank';
 import type { SoundLoader } from './soundLoader';
 import type { Transport } from './transport';
 
+const EMPTY_SECTION: Section = { id: 'A', bars: 1, notes: {} };
+
 export interface RepeatingPad {
   voice: DrumVoiceId;
   velocity: number;
@@ -36,8 +38,8 @@ export interface NoteRepeat {
     intervalTicks: number,
     press?: PadPress,
   ): void;
-  /** `beat` with the repeats in every section. */
-  addRepeatNotes(beat: Beat): Beat;
+  /** `beat` with the repeats in every section, and the repeats alone. */
+  getInputs(beat: Beat): Pick<PlaybackInputs, 'beat' | 'repeatSection'>;
 }
 
 interface NoteRepeatDependencies {
@@ -77,30 +79,35 @@ export function createNoteRepeat({
   let ownLoop: Playback | undefined;
   let cancelTick: CancelTimer | undefined;
 
-  function addRepeatNotes(beat: Beat, { pads, intervalTicks } = repeat): Beat {
+  function getInputs(beat: Beat) {
+    const { pads, intervalTicks } = repeat;
     if (pads.length === 0) {
-      return beat;
+      return { beat };
     }
-    const sections = beat.sections.map(section =>
-      fillSection(section, pads, intervalTicks),
-    );
-    return { ...beat, sections: sections as Beat['sections'] };
+    const addRepeats = (section: Section) =>
+      fillSection(section, pads, intervalTicks);
+    return {
+      beat: {
+        ...beat,
+        sections: beat.sections.map(addRepeats) as Beat['sections'],
+      },
+      repeatSection: addRepeats(EMPTY_SECTION),
+    };
   }
 
   function createOwnInputs(
     bank: SoundBank,
     pads: readonly RepeatingPad[],
   ): PlaybackInputs {
-    const emptyBeat: Beat = {
+    const beat: Beat = {
       ...getBeat(),
-      sections: [{ id: 'A', bars: 1, notes: {} }],
+      sections: [fillSection(EMPTY_SECTION, pads, repeat.intervalTicks)],
       arrangement: undefined,
     };
-    const beat = addRepeatNotes(emptyBeat, { ...repeat, pads });
     return {
       beat,
       bank,
-      sectionId: 'A',
+      sectionId: EMPTY_SECTION.id,
       isMetronomeOn: false,
       isSongLooping: false,
     };
@@ -158,7 +165,7 @@ export function createNoteRepeat({
   });
 
   return {
-    addRepeatNotes,
+    getInputs,
     setPads(pads, intervalTicks, press) {
       repeat = { pads, intervalTicks };
       const playback = transport.getPlayback();

@@ -4,6 +4,7 @@ import {
   type Beat,
   findSection,
   getTickCount,
+  type Section,
   type SectionId,
 } from '../core/beat';
 import type { Clock } from '../core/clock';
@@ -49,6 +50,7 @@ const BAR_COMMIT_SECONDS = RENDER_MARGIN_SECONDS + HUMANIZE_TIME_SECONDS;
 export interface PlaybackInputs extends OrderInputs {
   bank: SoundBank;
   isMetronomeOn: boolean;
+  repeatSection?: Section;
 }
 
 export interface PlaybackOptions extends OrderOptions {
@@ -134,6 +136,7 @@ function hasSameHits(a: PlaybackInputs, b: PlaybackInputs): boolean {
   return (
     a.bank === b.bank &&
     a.isMetronomeOn === b.isMetronomeOn &&
+    isEqual(a.repeatSection, b.repeatSection) &&
     a.sectionId === b.sectionId &&
     a.isSongLooping === b.isSongLooping &&
     a.beat.arrangement === b.beat.arrangement &&
@@ -172,7 +175,12 @@ export function createPlayback(
     const order = orders.getOrder();
     source ??= {
       ...inputs,
-      sequence: createSequence(inputs.beat, { order, timeline, seed }),
+      sequence: createSequence(inputs.beat, {
+        order,
+        timeline,
+        seed,
+        repeatSection: inputs.repeatSection,
+      }),
       metronome,
       startTick,
     };

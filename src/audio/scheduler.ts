@@ -1,6 +1,10 @@
 import isEqual from 'fast-deep-equal';
 
-import { createEventKey, type NoteEvent } from '../core/noteEvents';
+import {
+  createEventKey,
+  getChokeTimeSeconds,
+  type NoteEvent,
+} from '../core/noteEvents';
 import { getLaneKey, type Sound } from '../core/sound';
 import { TICKS_PER_STEP } from '../core/ticks';
 import { getTickPosition } from '../core/timeline';
@@ -114,7 +118,12 @@ export function createScheduler(pool: VoicePool): Scheduler {
       if (expected !== undefined) {
         voice.setEndTime(expected.spec.endTimeSeconds);
         voice.setGlides(expected.spec.glides ?? []);
-      } else if (hit.note !== undefined && hit.note.trackKind !== 'drums') {
+      } else if (hit.note?.trackKind === 'drums') {
+        // A drum rings on without its note, until a hit that remains chokes it.
+        voice.setEndTime(
+          getChokeTimeSeconds(source.sequence, hit.note, hit.note.absoluteTick),
+        );
+      } else if (hit.note !== undefined) {
         voice.setEndTime(nowSeconds);
       }
     }

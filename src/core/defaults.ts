@@ -15,3 +15,10 @@ export function omitDefaults<Value extends object>(
   }
   return result;
 }
+
+/** Undefined for an object without fields, so that it is not stored. */
+export function omitEmpty<Value extends object>(
+  value: Value,
+): Value | undefined {
+  return Object.keys(value).length === 0 ? undefined : value;
+}

@@ -7,23 +7,22 @@ import {
   type HitOccurrence,
   type Sequence,
 } from './sequence';
-import { getLaneKey } from './sound';
+import { getLaneKey, type Sound } from './sound';
 
 /**
- * The first audible hit up to `lastTick` that ends `occurrence`. Hits are ordered
- * by grid position, so humanize never decides whether one chokes another.
+ * The first audible hit up to `lastTick` that ends `sound` played on `tick`.
+ * Hits are ordered by grid position, so humanize never decides whether one chokes another.
  */
 export function findChoker(
   sequence: Sequence,
-  occurrence: HitOccurrence,
+  sound: Sound,
+  tick: number,
   lastTick: number,
 ): HitOccurrence | undefined {
-  const { sound } = occurrence.hit;
   const laneKeys = sequence.getChokingLaneKeys(sound);
   if (laneKeys.length === 0) {
     return undefined;
   }
-  const tick = getAbsoluteTick(occurrence);
   const lastBar = getAbsoluteBar(lastTick);
   for (
     let absoluteBar = getAbsoluteBar(tick);

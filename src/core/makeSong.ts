@@ -78,8 +78,8 @@ function createBreak(beat: Beat, verse: Section): Section {
   const phrase = resizeSection(verse, getPhraseBars(beat.bpm));
   const section = hasChords(listTracks(beat, phrase))
     ? replaceNotes(phrase, 'bass', [])
-    : phrase;
-  return addFill(softenInstruments(thinDrums(section)), beat);
+    : softenInstruments(phrase);
+  return addFill(thinDrums(section), beat);
 }
 
 /** The intro has only the chords, or else one track played softly. The outro drops the drums or the bass. */
@@ -133,7 +133,7 @@ function planParts(beat: Beat, addVariation: AddVariation): SongPlan {
   const verseSection = (isLong && fillSection) || roles.verse;
   const verse = {
     name: 'Verse',
-    weight: 4,
+    weight: 3,
     section: verseSection,
     mutedTracks,
   };
@@ -144,7 +144,7 @@ function planParts(beat: Beat, addVariation: AddVariation): SongPlan {
     section: fillSection,
     completesPhrase: true,
   };
-  const firstHook = { name: 'Hook', weight: 3, section: hookSection };
+  const firstHook = { name: 'Hook', weight: 3.5, section: hookSection };
   const lastHook = { ...firstHook, weight: 4 };
   const end = endSection && { name: 'End', weight: 0, section: endSection };
 

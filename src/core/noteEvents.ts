@@ -17,7 +17,7 @@ import {
   findTrackBar,
   getAbsoluteTick,
   type HitOccurrence,
-  isDrumMuted,
+  isSoundMuted,
   type Sequence,
 } from './sequence';
 import { type DrumSound, getSoundKey, type Sound } from './sound';
@@ -55,25 +55,36 @@ export function createEventKey(sound: Sound, noteTick: number): string {
   return `${noteTick}:${getSoundKey(sound)}:0`;
 }
 
-function getDrumEnding(
+/** When a later hit chokes the drum that was played on `absoluteTick`, or Infinity. */
+export function getChokeTimeSeconds(
   sequence: Sequence,
-  occurrence: HitOccurrence,
-  { voice }: DrumSound,
-): VoiceEnding {
-  const ringSeconds = MAX_RING_SECONDS[getPadSound(sequence.beat, voice).kind];
+  sound: DrumSound,
+  absoluteTick: number,
+): number {
+  const ringSeconds =
+    MAX_RING_SECONDS[getPadSound(sequence.beat, sound.voice).kind];
   const ringTicks =
     (ringSeconds / sequence.timeline.quarterNoteSeconds) *
     TICKS_PER_QUARTER_NOTE;
-  const lastTick = getAbsoluteTick(occurrence) + ringTicks;
-  const choker = findChoker(sequence, occurrence, lastTick);
-  return { endTimeSeconds: choker ? getHitTime(sequence, choker) : Infinity };
+  const choker = findChoker(
+    sequence,
+    sound,
+    absoluteTick,
+    absoluteTick + ringTicks,
+  );
+  return choker ? getHitTime(sequence, choker) : Infinity;
 }
 
 function getPitchedEnding(
   sequence: Sequence,
   occurrence: HitOccurrence,
 ): VoiceEnding {
-  const next = findChoker(sequence, occurrence, getReleaseTick(occurrence));
+  const next = findChoker(
+    sequence,
+    occurrence.hit.sound,
+    getAbsoluteTick(occurrence),
+    getReleaseTick(occurrence),
+  );
   if (next === undefined || !isGlide(occurrence, next)) {
     const chokeTime = next ? getHitTime(sequence, next) : Infinity;
     const releaseTime = getReleaseTime(sequence, occurrence);
@@ -95,15 +106,16 @@ function createNoteEvent(
   const { hit, bar } = occurrence;
   const { sound } = hit;
   const timeSeconds = getHitTime(sequence, occurrence);
+  const absoluteTick = getAbsoluteTick(occurrence);
   const ending =
     sound.trackKind === 'drums'
-      ? getDrumEnding(sequence, occurrence, sound)
+      ? { endTimeSeconds: getChokeTimeSeconds(sequence, sound, absoluteTick) }
       : getPitchedEnding(sequence, occurrence);
   return {
     ...sound,
     ...ending,
     key: `${bar.sectionStartTick + hit.note.tick}:${hit.soundKey}:${hit.ratchetIndex}`,
-    absoluteTick: getAbsoluteTick(occurrence),
+    absoluteTick,
     timeSeconds,
     endTimeSeconds: Math.max(timeSeconds, ending.endTimeSeconds),
     velocity: getHitVelocity(sequence, occurrence),
@@ -153,11 +165,8 @@ function listAttacks(
   return attacks;
 }
 
-function isMuted({ beat }: Sequence, { hit: { sound }, bar }: HitOccurrence) {
-  return (
-    bar.isMuted ||
-    (sound.trackKind === 'drums' && isDrumMuted(beat, sound.voice))
-  );
+function isMuted({ beat }: Sequence, { hit, bar }: HitOccurrence): boolean {
+  return bar.isMuted || isSoundMuted(beat, hit.sound);
 }
 
 /**

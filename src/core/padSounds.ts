@@ -5,9 +5,9 @@ import {
   type PadSound,
   type SamplePadSound,
 } from './beat';
-import { omitDefaults } from './defaults';
+import { omitDefaults, omitEmpty } from './defaults';
 import type { DrumVoiceId } from './soundIds';
-import { updateTrack } from './trackEdits';
+import { setVoiceMix, updateTrack } from './trackEdits';
 
 const SAMPLE_DEFAULTS = { startFrame: 0, reversed: false };
 /** With a space and two digits, a slice's label fits its pad. */
@@ -17,10 +17,6 @@ export interface PadSlice {
   voice: DrumVoiceId;
   startFrame: number;
   endFrame: number;
-}
-
-function omitEmpty<Value extends object>(value: Value): Value | undefined {
-  return Object.keys(value).length === 0 ? undefined : value;
 }
 
 export function listSamplePadSounds(
@@ -104,11 +100,10 @@ export function chopPad(
   return slices.reduce((chopped, { voice, ...range }, index) => {
     const label = getSliceLabel(source.label, index);
     const slice = { ...source, ...range, label, chokeGroup };
-    return updateTrack(setPadSound(chopped, voice, slice), 'drums', track => ({
-      ...track,
-      voiceMixes: omitEmpty(
-        omitDefaults({ ...track.voiceMixes, [voice]: sourceMix }),
-      ),
-    }));
+    return setVoiceMix(
+      setPadSound(chopped, voice, slice),
+      voice,
+      sourceMix ?? {},
+    );
   }, beat);
 }

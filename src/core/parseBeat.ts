@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { type Beat, SCHEMA_VERSION } from './beat';
 import { format1Schema } from './formats/format1';
 import { format2Schema } from './formats/format2';
+import { normalizeVoiceMixes } from './trackEdits';
 
 const MAX_REPORTED_ISSUE_COUNT = 5;
 
@@ -45,6 +46,6 @@ export function parseBeat(value: unknown): ParsedBeat {
   const schema = schemaVersion === 1 ? format1Schema : format2Schema;
   const result = schema.safeParse(value);
   return result.success
-    ? { beat: result.data }
+    ? { beat: normalizeVoiceMixes(result.data) }
     : createInvalidResult(result.error);
 }

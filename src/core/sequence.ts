@@ -1,4 +1,4 @@
-import { type Beat, findSection, findTrack } from './beat';
+import { type Beat, findSection, findTrack, type Section } from './beat';
 import { isChokedBy } from './chokes';
 import { wrap } from './math';
 import { getPlayedBar, type PlayOrder } from './playOrder';
@@ -19,6 +19,8 @@ export interface SequenceOptions {
    * that rings past the end is choked by, or glides into, the file's first hit.
    */
   periodTicks?: number;
+  /** One bar of the held pads' repeats. It plays in place of the drums that a part switches off. */
+  repeatSection?: Section;
 }
 
 /** Everything that decides which hits play, and when. */
@@ -49,6 +51,14 @@ export function isDrumMuted(beat: Beat, voice: DrumVoiceId): boolean {
   return findTrack(beat, 'drums')?.voiceMixes?.[voice]?.muted ?? false;
 }
 
+/** By its track's mute or its drum's own. */
+export function isSoundMuted(beat: Beat, sound: Sound): boolean {
+  return (
+    (findTrack(beat, sound.trackKind)?.muted ?? false) ||
+    (sound.trackKind === 'drums' && isDrumMuted(beat, sound.voice))
+  );
+}
+
 export function createSequence(beat: Beat, options: SequenceOptions): Sequence {
   const audibleDrums = DRUM_VOICE_IDS.filter(
     voice => !isDrumMuted(beat, voice),
@@ -69,7 +79,7 @@ export function createSequence(beat: Beat, options: SequenceOptions): Sequence {
 
 /** Undefined when nothing plays in that bar, or the track has no notes in its section. */
 export function findTrackBar(
-  { beat, order, periodTicks }: Sequence,
+  { beat, order, periodTicks, repeatSection }: Sequence,
   kind: TrackKind,
   absoluteBar: number,
 ): TrackBar | undefined {
@@ -77,20 +87,24 @@ export function findTrackBar(
     order,
     periodTicks ? wrap(absoluteBar, periodTicks / TICKS_PER_BAR) : absoluteBar,
   );
-  const section = playedBar && findSection(beat, playedBar.sectionId);
-  const hits = section && getTrackHits(section, kind);
-  if (!playedBar || !hits) {
+  if (playedBar === undefined) {
     return undefined;
   }
-  const { barIndex, song } = playedBar;
-  return {
-    hits,
-    barIndex,
-    sectionStartTick: (absoluteBar - barIndex) * TICKS_PER_BAR,
-    isMuted: Boolean(
-      findTrack(beat, kind)?.muted || song?.part.mutedTracks?.includes(kind),
-    ),
-  };
+  const isSwitchedOff = playedBar.song?.part.mutedTracks?.includes(kind);
+  const repeats = isSwitchedOff && kind === 'drums' ? repeatSection : undefined;
+  const section = repeats ?? findSection(beat, playedBar.sectionId);
+  const hits = section && getTrackHits(section, kind);
+  const barIndex = repeats ? 0 : playedBar.barIndex;
+  return (
+    hits && {
+      hits,
+      barIndex,
+      sectionStartTick: (absoluteBar - barIndex) * TICKS_PER_BAR,
+      isMuted: Boolean(
+        findTrack(beat, kind)?.muted || (isSwitchedOff && !repeats),
+      ),
+    }
+  );
 }
 
 /** The hit's absolute tick, without swing. */

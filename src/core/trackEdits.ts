@@ -9,9 +9,10 @@ import {
   type VoiceMix,
   VOLUME_RANGE,
 } from './beat';
-import { omitDefaults } from './defaults';
+import { omitDefaults, omitEmpty } from './defaults';
 import { clamp } from './math';
 import {
+  DRUM_VOICE_IDS,
   type DrumVoiceId,
   type InstrumentId,
   type PresetId,
@@ -105,22 +106,20 @@ export const DEFAULT_VOICE_MIX = {
   tuneSemitones: 0,
 };
 
-function setVoiceMix(
+export function setVoiceMix(
   beat: Beat,
   voice: DrumVoiceId,
   mix: Partial<VoiceMix>,
 ): Beat {
-  const omitIfEmpty = <Value extends object>(value: Value) =>
-    Object.keys(value).length > 0 ? value : undefined;
   return updateTrack(beat, 'drums', track => ({
     ...track,
-    voiceMixes: omitIfEmpty(
-      omitDefaults({ ...track.voiceMixes, [voice]: omitIfEmpty(mix) }),
+    voiceMixes: omitEmpty(
+      omitDefaults({ ...track.voiceMixes, [voice]: omitEmpty(mix) }),
     ),
   }));
 }
 
-/** A value that equals its entry in `defaults` is not stored. */
+/** A changed value that equals its entry in `defaults` is not stored. */
 export function updateVoiceMix(
   beat: Beat,
   voice: DrumVoiceId,
@@ -128,7 +127,28 @@ export function updateVoiceMix(
   defaults: Partial<VoiceMix> = DEFAULT_VOICE_MIX,
 ): Beat {
   const mix = { ...findTrack(beat, 'drums')?.voiceMixes?.[voice], ...changes };
-  return setVoiceMix(beat, voice, omitDefaults(mix, defaults));
+  const changedDefaults = Object.entries(defaults).filter(
+    ([key]) => key in changes,
+  );
+  return setVoiceMix(
+    beat,
+    voice,
+    omitDefaults(mix, Object.fromEntries(changedDefaults)),
+  );
+}
+
+/** Removes the defaults that a stored beat spells out, so that an edit and its reverse leave it equal. */
+export function normalizeVoiceMixes(beat: Beat): Beat {
+  const voiceMixes = findTrack(beat, 'drums')?.voiceMixes ?? {};
+  return DRUM_VOICE_IDS.filter(voice => voice in voiceMixes).reduce(
+    (result, voice) =>
+      setVoiceMix(
+        result,
+        voice,
+        omitDefaults(voiceMixes[voice] ?? {}, DEFAULT_VOICE_MIX),
+      ),
+    beat,
+  );
 }
 
 /** Returns `voice` to its default mix. */

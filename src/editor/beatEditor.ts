@@ -51,6 +51,15 @@ export type ChangeGuard = (change: BeatChange, retry: () => void) => boolean;
 /** Consecutive edits with the same group, such as a pass of a take or a drag, undo as one. */
 export type UndoGroup = symbol;
 
+/**
+ * Edits to the selected section that become one undo entry at `end`. Any other
+ * edit of a section splits the entry, so that undoing it brings those edits back.
+ */
+export interface SectionEntry {
+  apply: BeatEditor['apply'];
+  end(): void;
+}
+
 export interface BeatEditor {
   store: ReadonlyStore<EditorState>;
   history: ReadonlyStore<HistoryState>;
@@ -63,8 +72,8 @@ export interface BeatEditor {
   subscribeToLimits(listener: (exceededLimit: Limit) => void): () => void;
   undo(): void;
   redo(): void;
-  /** Returns a function that makes the edits to the selected section since now one undo entry. */
-  beginSectionEntry(): () => void;
+  /** One can be open at a time. */
+  beginSectionEntry(): SectionEntry;
   selectSection(sectionId: SectionId): void;
   setRowGrid(row: Row, grid: RowGrid): void;
   /** Changes the beat and its whole history, so that undo never reverts a name. */
@@ -113,6 +122,7 @@ export function createBeatEditor(
   const exceededLimits = createEventEmitter<Limit>();
   let currentGroup: UndoGroup | undefined;
   let editCount = 0;
+  let openEntry: { sectionId: SectionId; firstEditNumber: number } | undefined;
 
   function getBeat(): Beat {
     return store.getState().beat;
@@ -127,7 +137,25 @@ export function createBeatEditor(
     return { beat: getBeat(), editNumber: editCount };
   }
 
-  function apply(edit: BeatEdit, group?: UndoGroup): boolean {
+  function mergeOpenEntry(): void {
+    if (openEntry !== undefined) {
+      const { sectionId, firstEditNumber } = openEntry;
+      history.setState(({ past }) => ({
+        past: mergeSectionEntries(
+          past,
+          createEntry(),
+          sectionId,
+          firstEditNumber,
+        ),
+      }));
+    }
+  }
+
+  function apply(
+    edit: BeatEdit,
+    group?: UndoGroup,
+    isInOpenEntry = false,
+  ): boolean {
     const before = getBeat();
     const after = edit(before);
     if (isEqual(before, after)) {
@@ -139,13 +167,22 @@ export function createBeatEditor(
       return false;
     }
     // The edit was meant for this version of this beat only.
-    const retry = () => getBeat() === before && apply(edit, group);
+    const retry = () =>
+      getBeat() === before && apply(edit, group, isInOpenEntry);
     if (!isChangeAllowed({ before, after, origin: 'edit' }, retry)) {
       return false;
+    }
+    const splitsEntry =
+      openEntry && !isInOpenEntry && !isEqual(before.sections, after.sections);
+    if (splitsEntry) {
+      mergeOpenEntry();
     }
     if (group === undefined || group !== currentGroup) {
       currentGroup = group;
       history.setState(state => addEntry(state, createEntry()));
+    }
+    if (splitsEntry) {
+      openEntry!.firstEditNumber = editCount + 1;
     }
     setBeat(after);
     return true;
@@ -170,20 +207,17 @@ export function createBeatEditor(
     }
   }
 
-  function beginSectionEntry(): () => void {
+  function beginSectionEntry(): SectionEntry {
     const { sectionId } = store.getState();
-    const firstEditNumber = editCount + 1;
+    openEntry = { sectionId, firstEditNumber: editCount + 1 };
     currentGroup = undefined;
-    return () => {
-      currentGroup = undefined;
-      history.setState(({ past }) => ({
-        past: mergeSectionEntries(
-          past,
-          createEntry(),
-          sectionId,
-          firstEditNumber,
-        ),
-      }));
+    return {
+      apply: (edit, group) => apply(edit, group, true),
+      end() {
+        mergeOpenEntry();
+        openEntry = undefined;
+        currentGroup = undefined;
+      },
     };
   }
 
@@ -209,7 +243,7 @@ export function createBeatEditor(
       history.setState(EMPTY_HISTORY);
       store.setState(createEditorState(beat));
     },
-    apply,
+    apply: (edit, group) => apply(edit, group),
     subscribeToLimits: exceededLimits.subscribe,
     undo: () => moveInHistory('past', 'future'),
     redo: () => moveInHistory('future', 'past'),

@@ -58,6 +58,7 @@ export function createHeldPads({
       sound: { trackKind: 'drums', voice },
       velocity,
       absoluteTick,
+      isRepeat: true,
     });
   }
 

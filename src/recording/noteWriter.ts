@@ -14,7 +14,11 @@ import { addPerformedNote, type PerformedNote } from './performedNote';
 import type { RecorderState } from './recorderState';
 import { createTake, type Take } from './take';
 
-export type LiveHit = Omit<PerformedNote, 'sectionId' | 'tick'>;
+export interface LiveHit extends Omit<PerformedNote, 'sectionId' | 'tick'> {
+  /** The scheduler plays this hit, so its voice must not make way for a live one. */
+  isRepeat?: boolean;
+}
+
 export type SetDuration = (durationTicks: number) => void;
 
 /** Puts each live hit into the running take or, without one, into the capture. */
@@ -100,7 +104,7 @@ export function createNoteWriter({
     );
   }
 
-  function writeNote(hit: LiveHit): SetDuration | undefined {
+  function writeNote({ isRepeat, ...hit }: LiveHit): SetDuration | undefined {
     const playback = engine.transport.getPlayback();
     const location = playback?.locateTick(hit.absoluteTick);
     const section =
@@ -121,12 +125,12 @@ export function createNoteWriter({
         clamp(Math.round(hit.offsetTicks ?? 0), OFFSET_TICKS_RANGE) ||
         undefined,
     };
-    if (addToTake(note)) {
-      playback.skipOccurrence(note.sound, note.absoluteTick);
-    } else {
+    if (!addToTake(note)) {
       endTake();
       capture.addNote(note, getTickCount(section));
       publishCapture(false);
+    } else if (!isRepeat) {
+      playback.skipOccurrence(note.sound, note.absoluteTick);
     }
     const noteTake = take;
     return durationTicks => {

@@ -33,7 +33,7 @@ export interface Take {
 export function createTake(editor: BeatEditor): Take {
   const initialSection = editor.getSection();
   const sectionId = initialSection.id;
-  const end = editor.beginSectionEntry();
+  const entry = editor.beginSectionEntry();
   let pass = { startTick: -Infinity, undoGroup: createUndoGroup() };
   let firstNoteTick: number | undefined;
 
@@ -56,7 +56,7 @@ export function createTake(editor: BeatEditor): Take {
         !isOverdubOn &&
         getNotes(editor.getSection(), trackKind) ===
           getNotes(initialSection, trackKind);
-      return editor.apply(
+      return entry.apply(
         beat =>
           addPerformedNote(
             shouldClear ? clearTrack(beat, sectionId, trackKind) : beat,
@@ -68,7 +68,7 @@ export function createTake(editor: BeatEditor): Take {
     updateNote(note) {
       const section = findSection(editor.getBeat(), sectionId);
       if (section && findNote(section, note.sound, note.tick)) {
-        editor.apply(beat => addPerformedNote(beat, note), pass.undoGroup);
+        entry.apply(beat => addPerformedNote(beat, note), pass.undoGroup);
       }
     },
     hasLooped: position =>
@@ -77,6 +77,6 @@ export function createTake(editor: BeatEditor): Take {
     restartLoop() {
       firstNoteTick = undefined;
     },
-    end,
+    end: entry.end,
   };
 }

@@ -1,7 +1,13 @@
+import { convertToFormat1 } from '../../../dev/testing/format1Beats';
 import { createTestBeat } from '../../../dev/testing/testBeats';
 import { findTrack } from '../beat';
 import { setTrackEffect } from '../effects';
-import { resetVoiceMix, updateVoiceMix } from '../trackEdits';
+import { parseBeat } from '../parseBeat';
+import {
+  DEFAULT_VOICE_MIX,
+  resetVoiceMix,
+  updateVoiceMix,
+} from '../trackEdits';
 
 const BEAT = createTestBeat([{ index: 0, voice: 36 }]);
 
@@ -44,4 +50,20 @@ describe('a drum’s mix', () => {
       hatClosed: { volume: 150 },
     });
   });
+});
+
+it('leaves a stored beat equal after mute and unmute, also if it spelled out the defaults', () => {
+  const stored = convertToFormat1(createTestBeat());
+  stored.tracks[0].voiceMixes = {
+    kick: { volume: 70, muted: false, pan: 0, tuneSemitones: 0 },
+    snare: { muted: false },
+  };
+  const { beat } = parseBeat(stored);
+  const defaults = { ...DEFAULT_VOICE_MIX, pan: 0 };
+  const toggleMute = (edited, voice) =>
+    [true, false].reduce(
+      (result, muted) => updateVoiceMix(result, voice, { muted }, defaults),
+      edited,
+    );
+  expect(['kick', 'snare'].reduce(toggleMute, beat)).toEqual(beat);
 });

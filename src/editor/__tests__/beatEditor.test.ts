@@ -129,11 +129,11 @@ describe('the selected section', () => {
 describe('a section entry with a tempo change between two notes', () => {
   function createEditorAfterEntry() {
     const editor = createEditor();
-    const endEntry = editor.beginSectionEntry();
-    editor.apply(createNoteEdit(0));
+    const entry = editor.beginSectionEntry();
+    entry.apply(createNoteEdit(0));
     editor.apply(createBpmEdit(90));
-    editor.apply(createNoteEdit(4));
-    endEntry();
+    entry.apply(createNoteEdit(4));
+    entry.end();
     return editor;
   }
 

@@ -1,6 +1,11 @@
 import { measurePeak } from '../../../dev/testing/signal';
-import { createTestBeat, fillRow } from '../../../dev/testing/testBeats';
+import {
+  addTestSong,
+  createTestBeat,
+  fillRow,
+} from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
+import { togglePartTrack } from '../../core/arrangementEdits';
 import { listSteps, startRecording } from './recordingSupport';
 
 const THIRTY_SECOND_TICKS = 120;
@@ -124,6 +129,35 @@ describe('a held pad', () => {
     ]);
   });
 
+  it('repeats in a song part whose drums are off, and leaves those off', async () => {
+    const song = addTestSong(createTestBeat(fillRow('rim')), 'A');
+    const app = await openTestEditor({
+      beat: togglePartTrack(song, 0, 'drums'),
+    });
+    app.engine.playSong();
+    holdPadAt(app, 230, EIGHTH_TICKS);
+    releasePadAt(app, 800);
+    expect(app.listStartTimesMs()).toEqual([230, 500, 750]);
+  });
+
+  it.each([
+    ['stopped', () => {}],
+    ['playing', app => app.engine.play()],
+  ])(
+    'lets the last repeat of an 808 kick ring out while %s',
+    async (_, startTransport) => {
+      const app = await openTestEditor({
+        beat: createTestBeat([], { kitId: 'electro808' }),
+      });
+      startTransport(app);
+      holdPadAt(app, 0, EIGHTH_TICKS, 'kickAlt');
+      releasePadAt(app, 600);
+      app.advanceTo(1500);
+      const { left } = await app.render();
+      expect(measurePeak(left, 0.9, 1)).toBeGreaterThan(0.05);
+    },
+  );
+
   it('plays once with Repeat off', async () => {
     const app = await openTestEditor();
     app.recorder.pressPad(0, 'kick', 100, app.clock.getTimeMs());
@@ -156,6 +190,17 @@ describe('recording', () => {
     app.recorder.setPadVelocity(0, 60);
     releasePadAt(app, 600);
     expect(listSteps(app).map(step => step.velocity)).toEqual([100, 100, 60]);
+  });
+
+  it('lets each repeat ring as it does without recording', async () => {
+    const app = await startRecording();
+    holdPadAt(app, 0, EIGHTH_TICKS, 'ride');
+    releasePadAt(app, 600);
+    expect(app.listVoices(/ride/).map(voice => voice.stopTimeMs)).toEqual([
+      Infinity,
+      Infinity,
+      Infinity,
+    ]);
   });
 
   it('misses no repeat in a stall', async () => {

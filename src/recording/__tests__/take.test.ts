@@ -7,6 +7,8 @@ import {
 } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
 import { setBpm } from '../../core/beatEdits';
+import { clearTrack } from '../../core/noteEdits';
+import { deleteSection } from '../../core/sectionEdits';
 import {
   hitPadAt,
   isRecording,
@@ -103,6 +105,23 @@ describe('undo', () => {
     app.recorder.toggleRecording();
     app.editor.undo();
     expect([listSteps(app), app.editor.getBeat().bpm]).toEqual([[], 100]);
+  });
+
+  it.each([
+    ['its section was deleted', beat => deleteSection(beat, 'A')],
+    ['its track was cleared', beat => clearTrack(beat, 'A', 'drums')],
+  ])('brings a take back after %s during it', async (_, edit) => {
+    const app = await startRecording({
+      beat: addTestSection(createTestBeat(), 'B', []),
+    });
+    hitPadAt(app, 500, 'kick');
+    hitPadAt(app, 3000, 'snare');
+    app.editor.apply(edit);
+    app.engine.stop();
+    app.editor.undo();
+    expect(listIndexes(app)).toEqual([4, 8]);
+    app.editor.undo();
+    expect(listIndexes(app)).toEqual([]);
   });
 
   it('keeps the length of a note that was held into the removed pass', async () => {

@@ -33,7 +33,9 @@ describe('a store in format 1', () => {
 
   it('opens a beat with every optional field as section A', async () => {
     const { library } = await launchOnFixture(fixture);
-    const storedBeat = fixture[`beat/${FULL_BEAT_ID}`];
+    const storedBeat = structuredClone(fixture[`beat/${FULL_BEAT_ID}`]);
+    // Format 2 stores no default.
+    delete storedBeat.tracks[0].voiceMixes.kick.muted;
 
     expect(await library.readBeat(FULL_BEAT_ID)).toEqual({
       ...storedBeat,
