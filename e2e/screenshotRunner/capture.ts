@@ -14,25 +14,30 @@ const LAYOUT_FRAME_COUNT = 4;
 
 const sizeNames = parseSizeNames(process.env.SCREENSHOT_SIZES ?? 'phone');
 
-async function waitForTransitions(page: Page): Promise<void> {
-  await page.waitForTimeout(TRANSITION_MS);
-  for (let index = 0; index < LAYOUT_FRAME_COUNT; index++) {
-    await page.evaluate(() => new Promise(requestAnimationFrame));
-  }
+async function capturePage(page: Page, filePath: string): Promise<void> {
+  await page.evaluate(async frameCount => {
+    for (let index = 0; index < frameCount; index++) {
+      await new Promise(requestAnimationFrame);
+    }
+  }, LAYOUT_FRAME_COUNT);
+  await page.screenshot({ path: filePath, caret: 'initial' });
 }
 
-/** Resizes and recolors one loaded page, which is faster than reloading it. */
+/**
+ * Resizes and recolors one loaded page, which is faster than reloading it.
+ * Colors do not depend on the size, so only the first size is captured dark.
+ */
 async function captureVariants(page: Page, pathPrefix: string): Promise<void> {
   for (const sizeName of sizeNames) {
     const { width, height, fontScale } = SIZES[sizeName];
     await page.setViewportSize({ width, height });
     await page.evaluate(scale => window.preview.setFontScale(scale), fontScale);
-    for (const colorScheme of ['light', 'dark'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await waitForTransitions(page);
-      await page.screenshot({
-        path: `${pathPrefix}.${sizeName}.${colorScheme}.png`,
-      });
+    await page.waitForTimeout(TRANSITION_MS);
+    await capturePage(page, `${pathPrefix}.${sizeName}.light.png`);
+    if (sizeName === sizeNames[0]) {
+      await page.emulateMedia({ colorScheme: 'dark' });
+      await capturePage(page, `${pathPrefix}.${sizeName}.dark.png`);
+      await page.emulateMedia({ colorScheme: 'light' });
     }
   }
 }

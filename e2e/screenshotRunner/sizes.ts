@@ -5,6 +5,7 @@ export const SIZES = {
   tablet: { width: 820, height: 1180, fontScale: 1 },
   landscape: { width: 844, height: 390, fontScale: 1 },
   text130: { width: 390, height: 844, fontScale: 1.3 },
+  'landscape-text130': { width: 844, height: 390, fontScale: 1.3 },
   'small-text130': { width: 360, height: 640, fontScale: 1.3 },
 };
 

@@ -11,7 +11,7 @@ import {
 } from '../support';
 
 async function openEmptySong(page: Page): Promise<void> {
-  await openSavedBeat(page, 'Kitchen Disco');
+  await openSavedBeat(page, 'Cold Open');
   await switchTab(page, 'Song');
 }
 
@@ -27,6 +27,19 @@ async function openSectionSheet(page: Page): Promise<void> {
   await switchTab(page, 'Pads');
   await tapButton(page, 'Section A');
   await waitForText(page, 'Duplicate with a fill');
+}
+
+function createSectionsState(name: string, count: number): ScreenshotState {
+  return {
+    name,
+    async setUp(page) {
+      await startNewBeat(page);
+      for (let sectionCount = 1; sectionCount < count; sectionCount += 1) {
+        await tapButton(page, 'Add section');
+      }
+      await tapButton(page, 'Play');
+    },
+  };
 }
 
 const scenario = 'pro,sample-library';
@@ -73,13 +86,13 @@ export const SCREENSHOTS: ScreenshotState[] = [
     },
   },
   {
-    name: 'eight-sections',
+    name: 'four-tracks',
+    scenario,
     async setUp(page) {
-      await startNewBeat(page);
-      for (let count = 0; count < 7; count += 1) {
-        await tapButton(page, 'Add section');
-      }
-      await tapButton(page, 'Play');
+      await openSavedBeat(page, 'Sunday Tape');
+      await switchTab(page, 'Song');
     },
   },
+  createSectionsState('five-sections', 5),
+  createSectionsState('eight-sections', 8),
 ];

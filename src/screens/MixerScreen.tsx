@@ -18,6 +18,7 @@ const styles = StyleSheet.create({
     flex: 1,
     gap: SPACING.xs,
     paddingHorizontal: EDITOR_MARGIN,
-    paddingVertical: SPACING.sm,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
   },
 });

@@ -1,10 +1,10 @@
 import type { ImportPlan, ImportSelection } from '../../beatFiles/importPlan';
 import { FREE_BEAT_LIMIT } from '../../billing/gating';
 import { ActionRow } from '../../components/ActionRow';
+import { TextRow } from '../../components/TextRows';
 import { useApplication } from '../../context/ApplicationContext';
 import { formatCount } from '../../core/formatCount';
 import { formatContents, formatNames } from './beatFileText';
-import { FactRow } from './FileJobRows';
 
 /** A parser's message can quote any amount of the file. */
 const MAX_CAUSE_LENGTH = 120;
@@ -36,15 +36,15 @@ export function ImportPlanRows({ plan, selection }: ImportPlanRowsProps) {
 
   return (
     <>
-      {newContents !== '' && <FactRow label="New" title={newContents} />}
+      {newContents !== '' && <TextRow label="New" title={newContents} />}
       {existingCount > 0 && (
-        <FactRow
+        <TextRow
           label="Already here"
           title={`${formatCount(existingCount, 'beat')}, skipped`}
         />
       )}
       {copyCount > 0 && (
-        <FactRow
+        <TextRow
           label="Different"
           title={`${formatCount(copyCount, 'beat')}, added as ${copyCount === 1 ? 'a copy' : 'copies'}`}
         />
@@ -59,21 +59,21 @@ export function ImportPlanRows({ plan, selection }: ImportPlanRowsProps) {
         />
       )}
       {damagedBeats.length > 0 && (
-        <FactRow
+        <TextRow
           label="Damaged"
           title={formatNames(damagedBeats)}
           detail={cause?.slice(0, MAX_CAUSE_LENGTH) ?? 'Can’t be imported.'}
         />
       )}
       {newerBeats.length > 0 && (
-        <FactRow
+        <TextRow
           label="Too new"
           title={formatNames(newerBeats)}
           detail="Update Tactus to import beats from a newer version."
         />
       )}
       {missingSampleCount > 0 && (
-        <FactRow
+        <TextRow
           label="Missing"
           title={formatCount(missingSampleCount, 'sound')}
           detail="Not in this file. The rest of each beat plays."

@@ -8,19 +8,19 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { ClosingRule } from '../../components/LabeledRow';
 import { SheetHeader } from '../../components/SheetHeader';
+import { AlertRow } from '../../components/TextRows';
 import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
 import { useIsPro } from '../../context/useIsPro';
 import { formatCount } from '../../core/formatCount';
 import type { RootRoutes } from '../../navigation/routes';
-import { AlertRow } from '../library/FailureRow';
 import { formatDetails } from '../library/libraryText';
 import {
   FILE_FAILURE_TEXT,
   formatContents,
   formatCreationDate,
 } from './beatFileText';
-import { ProgressRow } from './FileJobRows';
+import { ProgressRow } from './ProgressRow';
 import { ImportPlanRows } from './ImportPlanRows';
 
 function getHeader(plan: ImportPlan | undefined) {

@@ -9,17 +9,17 @@ import {
   SheetHeader,
   type SheetHeaderProps,
 } from '../../components/SheetHeader';
+import { AlertRow, TextRow } from '../../components/TextRows';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useApplication } from '../../context/ApplicationContext';
 import { formatCount } from '../../core/formatCount';
-import { AlertRow } from '../library/FailureRow';
 import { useEntryHeader } from '../library/useEntryHeader';
 import {
   FILE_FAILURE_TEXT,
   formatContents,
   formatCreationDate,
 } from './beatFileText';
-import { FactRow, ProgressRow } from './FileJobRows';
+import { ProgressRow } from './ProgressRow';
 
 function ContentsRows({
   contents,
@@ -33,16 +33,16 @@ function ContentsRows({
   useAnnouncement(`Ready: ${title}`);
   return (
     <>
-      <FactRow label="Ready" title={title} detail={advice} />
+      <TextRow label="Ready" title={title} detail={advice} />
       {unreadBeatCount > 0 && (
-        <FactRow
+        <TextRow
           label="Left out"
           title={formatCount(unreadBeatCount, 'beat')}
           detail="Your phone’s storage couldn’t read them."
         />
       )}
       {missingSampleCount > 0 && (
-        <FactRow
+        <TextRow
           label="Missing"
           title={formatCount(missingSampleCount, 'sound')}
           detail="Not on this phone, so not in the file."

@@ -6,6 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import {
   EDITOR_TOUCH_TARGET,
   SPACING,
+  TOUCH_TARGET,
   useFontScale,
   useWindowLayout,
 } from '../../theme';
@@ -17,8 +18,8 @@ import { TempoDisplay } from './TempoDisplay';
 import { TransportButtons } from './TransportButtons';
 
 // The one-row header needs these widths: its buttons, and its text at normal size.
-const ONE_ROW_BUTTON_WIDTH = 420;
-const ONE_ROW_TEXT_WIDTH = 310;
+const ONE_ROW_BUTTON_WIDTH = 444;
+const ONE_ROW_TEXT_WIDTH = 280;
 
 /** In a compact window, the header also holds the transport, and the tabs if they fit. */
 export function EditorHeader(tabs: EditorTabsProps) {
@@ -51,7 +52,7 @@ export function EditorHeader(tabs: EditorTabsProps) {
               height={EDITOR_TOUCH_TARGET}
             />
             <View style={styles.tempo}>
-              <TempoDisplay variant="title" />
+              <TempoDisplay isCompact />
             </View>
           </>
         )}
@@ -65,5 +66,5 @@ export function EditorHeader(tabs: EditorTabsProps) {
 const styles = StyleSheet.create({
   row: { minHeight: 54, flexDirection: 'row', alignItems: 'center' },
   shortRow: { minHeight: EDITOR_TOUCH_TARGET },
-  tempo: { width: 72, marginLeft: SPACING.sm },
+  tempo: { width: TOUCH_TARGET, marginLeft: SPACING.xs },
 });

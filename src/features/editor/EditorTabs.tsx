@@ -12,6 +12,9 @@ import {
 /** The five labels need this width with their usual letter spacing. */
 const MIN_SPACED_WIDTH = 340;
 
+/** Leaves the one-row header room for the beat's name. */
+const INLINE_PADDING = 6;
+
 const TABS: { value: EditorTab; label: string }[] = [
   { value: 'Studio', label: 'Pads' },
   { value: 'Keys', label: 'Keys' },
@@ -42,6 +45,7 @@ export function EditorTabs({
       size={EDITOR_TOUCH_TARGET}
       textVariant={isInline || isNarrow ? 'smallLabel' : 'label'}
       isStretched={!isInline}
+      optionPadding={isInline ? INLINE_PADDING : undefined}
       style={isInline ? styles.inlineRow : styles.row}
     />
   );

@@ -14,8 +14,13 @@ import { useTempo } from './useTempo';
 
 const DRAG_DISTANCE_PER_BPM = 4;
 
+interface TempoDisplayProps {
+  /** Smaller, with the unit below the number, for the header. */
+  isCompact?: boolean;
+}
+
 /** The tempo. Dragging up or right raises it, and a tap opens the Tempo sheet. */
-export function TempoDisplay({ variant }: { variant: 'display' | 'title' }) {
+export function TempoDisplay({ isCompact = false }: TempoDisplayProps) {
   const navigation = useNavigation();
   const tempo = useTempo();
   const dragRef = useRef({ startBpm: tempo.value, group: createUndoGroup() });
@@ -49,9 +54,9 @@ export function TempoDisplay({ variant }: { variant: 'display' | 'title' }) {
           onPress={openTempoSheet}
           style={styles.target}
         >
-          <View style={styles.row}>
+          <View style={isCompact ? styles.column : styles.row}>
             <Text
-              variant={variant}
+              variant={isCompact ? 'action' : 'display'}
               maxFontSizeMultiplier={1}
               testID="bpm-value"
             >
@@ -73,5 +78,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  column: { alignItems: 'center' },
   row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
 });

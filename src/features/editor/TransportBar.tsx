@@ -35,7 +35,7 @@ export function TransportBar({ activeTab }: { activeTab: EditorTab }) {
       <View style={styles.tempoRow}>
         <StepButton {...stepProps} direction={-1} />
         <View style={styles.tempo}>
-          <TempoDisplay variant="display" />
+          <TempoDisplay />
         </View>
         <StepButton {...stepProps} direction={1} />
       </View>

@@ -1,15 +1,11 @@
 import { useMemo } from 'react';
 
-import { LabeledRow } from '../../components/LabeledRow';
-import { RowText } from '../../components/RowText';
+import { TextRow } from '../../components/TextRows';
 import type { ExportPlan } from '../../export/exportPlan';
 import { describeFiles } from './exportText';
 
 export function FileRow({ plan }: { plan: ExportPlan }) {
   const files = useMemo(() => describeFiles(plan), [plan]);
-  return (
-    <LabeledRow label={plan.format === 'stems' ? 'Files' : 'File'}>
-      <RowText detailVariant="smallLabel" {...files} />
-    </LabeledRow>
-  );
+  const label = plan.format === 'stems' ? 'Files' : 'File';
+  return <TextRow label={label} detailVariant="smallLabel" {...files} />;
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -10,26 +10,19 @@ import { spellAccidentals } from './keyNames';
 
 interface ScaleLockButtonProps {
   scaleLock: ScaleLock | undefined;
-  /** False beside a row label that already says "Scale". */
-  hasLabel?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Shows the beat's scale and opens the sheet that changes it. */
-export function ScaleLockButton({
-  scaleLock,
-  hasLabel = true,
-  style,
-}: ScaleLockButtonProps) {
+export function ScaleLockButton({ scaleLock }: ScaleLockButtonProps) {
   const navigation = useNavigation();
   const name = scaleLock ? formatScaleName(scaleLock) : 'Off';
   return (
     <Touchable
       aria-label={`Scale lock, ${spellAccidentals(name)}`}
       onPress={() => navigation.navigate('ScaleLock')}
-      style={[styles.button, style]}
+      style={styles.button}
     >
-      {hasLabel && !scaleLock && (
+      {!scaleLock && (
         <Text variant="label" color="textSecondary" style={styles.label}>
           Scale
         </Text>

@@ -2,7 +2,7 @@ import { snapToScale } from '../../core/pitch';
 import type { ScaleLock } from '../../core/scales';
 import type { KeyFrame } from './keyboardLayout';
 
-export interface PlayableKey extends KeyFrame {
+interface PlayableKey extends KeyFrame {
   /** The nearest MIDI note of the scale. */
   soundId: number;
   /** `soundId`, or the key's own note when that lies beyond the keyboard's ends. */

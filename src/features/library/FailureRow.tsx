@@ -1,23 +1,6 @@
-import { LabeledRow } from '../../components/LabeledRow';
-import { RowText } from '../../components/RowText';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import { AlertRow } from '../../components/TextRows';
 import { FAILURE_TEXT } from './libraryText';
 import type { OperationFailure } from './useLibraryOperation';
-
-interface AlertRowProps {
-  label?: string;
-  title: string;
-  detail: string;
-}
-
-export function AlertRow({ label, title, detail }: AlertRowProps) {
-  useAnnouncement(`${title}. ${detail}`);
-  return (
-    <LabeledRow label={label}>
-      <RowText role="alert" variant="action" title={title} detail={detail} />
-    </LabeledRow>
-  );
-}
 
 interface FailureRowProps {
   /** What did not happen, such as "Not saved". */

@@ -28,7 +28,7 @@ import {
 import { MixSheetHeader } from './MixSheetHeader';
 import { MixSlider } from './MixSlider';
 import { SheetCaption } from './SheetCaption';
-import { useAudition } from './useAudition';
+import { useMixAudition } from './useMixAudition';
 
 const EFFECT_ROWS = {
   pan: { label: 'Pan', formatValue: formatPan },
@@ -74,7 +74,7 @@ export function ChannelSheet({ kind }: { kind: TrackKind }) {
   const navigation = useNavigation();
   const name = getTrackName(kind);
   const isInSection = useSection(section => getNotes(section, kind).length > 0);
-  const playSound = useAudition(AUDITION_SOUNDS[kind], isInSection);
+  const playSound = useMixAudition(AUDITION_SOUNDS[kind], isInSection);
 
   return (
     <BottomSheet>

@@ -9,7 +9,7 @@ import { type BeatEdit, getNotes, type VoiceMix } from '../../core/beat';
 import type { DrumVoiceId } from '../../core/soundIds';
 import { resetVoiceMix, updateVoiceMix } from '../../core/trackEdits';
 import type { UndoGroup } from '../../editor/beatEditor';
-import { useAudition } from './useAudition';
+import { useMixAudition } from './useMixAudition';
 
 /** One drum's mix, and edits of it that also play the drum. */
 export function useVoiceMix(voice: DrumVoiceId) {
@@ -21,7 +21,7 @@ export function useVoiceMix(voice: DrumVoiceId) {
   const isInSection = useSection(section =>
     getNotes(section, 'drums').some(note => note.voice === voice),
   );
-  const playVoice = useAudition({ trackKind: 'drums', voice }, isInSection);
+  const playVoice = useMixAudition({ trackKind: 'drums', voice }, isInSection);
 
   function applyEdit(edit: BeatEdit, group?: UndoGroup): void {
     if (editor.apply(edit, group)) {

@@ -4,6 +4,7 @@ import { getVoiceMix } from '../../audio/mixLevels';
 import { ActionRow } from '../../components/ActionRow';
 import { Checkbox } from '../../components/Checkbox';
 import { ClosingRule, LabeledRow } from '../../components/LabeledRow';
+import { AlertRow } from '../../components/TextRows';
 import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
@@ -20,7 +21,7 @@ import { getPadLabel } from '../../sounds/padLabel';
 import { getWaveformPeaks } from '../../sounds/waveformPeaks';
 import { VoiceMixRows } from '../mixer/VoiceMixRows';
 import { KitSoundPreview, LoadingPreview } from './PadPreview';
-import { MessageRow, PadHeader, type PadViewProps } from './PadSheetParts';
+import { PadHeader, type PadViewProps } from './PadSheetParts';
 import { SampleTrimmer } from './SampleTrimmer';
 import { SoundSourceRow } from './SoundSourceRow';
 import { useAudition } from './useAudition';
@@ -81,7 +82,7 @@ export function PadOverview({
     }
     if (isMissing) {
       return (
-        <MessageRow
+        <AlertRow
           label="Missing"
           title="Not on this phone"
           detail="The pad is silent. Import a backup that has this sound, or choose another."

@@ -1,19 +1,14 @@
-import { useMemo } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { LabeledRow } from '../../components/LabeledRow';
-import { RowText } from '../../components/RowText';
 import {
   SheetHeader,
   type SheetHeaderProps,
 } from '../../components/SheetHeader';
-import { useAnnouncement } from '../../components/useAnnouncement';
 import { useBeat } from '../../context/useBeat';
-import { summarizeBeat } from '../../core/beatSummary';
+import { useBeatSummary } from '../../context/useBeatSummary';
 import type { DrumVoiceId } from '../../core/soundIds';
 import { KITS } from '../../sounds/catalog';
 import { PAGE_MARGIN, SPACING } from '../../theme';
-import type { FailureText } from './padSheetText';
 
 export interface PadViewProps {
   voice: DrumVoiceId;
@@ -24,28 +19,14 @@ type PadHeaderProps = PadViewProps &
 
 /** Names the pad by the kit's sound in its position, unless `label` is given. */
 export function PadHeader({ voice, ...props }: PadHeaderProps) {
-  const beat = useBeat(current => current);
-  const summary = useMemo(() => summarizeBeat(beat), [beat]);
+  const kitId = useBeat(beat => beat.kitId);
   return (
     <SheetHeader
-      label={`Pad · ${KITS[beat.kitId].voices[voice].label}`}
-      summary={summary}
+      label={`Pad · ${KITS[kitId].voices[voice].label}`}
+      summary={useBeatSummary()}
       closeLabel="Cancel"
       {...props}
     />
-  );
-}
-
-export function MessageRow({
-  label,
-  title,
-  detail,
-}: FailureText & { label?: string }) {
-  useAnnouncement(`${title}. ${detail}`);
-  return (
-    <LabeledRow label={label}>
-      <RowText role="alert" variant="action" title={title} detail={detail} />
-    </LabeledRow>
   );
 }
 

@@ -3,17 +3,13 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { ClosingRule, LabeledRow } from '../../components/LabeledRow';
 import { RowText } from '../../components/RowText';
+import { AlertRow } from '../../components/TextRows';
 import { formatDuration } from '../../core/formatDuration';
 import type { PartSelectionState } from '../../sampler/samplerState';
 import { getFrameCount, getFullRange } from '../../samples/audioSource';
 import { MAX_SAMPLE_SECONDS } from '../../samples/sampleLimits';
 import { createPartMove, getMarkedRange } from './markerMoves';
-import {
-  MessageRow,
-  PadHeader,
-  type PadViewProps,
-  ViewFooter,
-} from './PadSheetParts';
+import { PadHeader, type PadViewProps, ViewFooter } from './PadSheetParts';
 import { formatPosition } from './padSheetText';
 import { useAudition } from './useAudition';
 import { WaveformEditor } from './WaveformEditor';
@@ -67,7 +63,7 @@ export function PartSelectionView({
         audition={audition}
       />
       {range === silentRange ? (
-        <MessageRow title="That part is silent" detail="Choose another." />
+        <AlertRow title="That part is silent" detail="Choose another." />
       ) : (
         <LabeledRow label={formatDuration(frameCount / sampleRate)}>
           <RowText

@@ -4,16 +4,12 @@ import { BusyLine } from '../../components/BusyLine';
 import { Button } from '../../components/Button';
 import { ClosingRule, LabeledRow } from '../../components/LabeledRow';
 import { ProgressBar } from '../../components/ProgressBar';
+import { AlertRow } from '../../components/TextRows';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useApplication } from '../../context/ApplicationContext';
 import type { FailedState, WorkingState } from '../../sampler/samplerState';
 import { TOUCH_TARGET } from '../../theme';
-import {
-  MessageRow,
-  PadHeader,
-  type PadViewProps,
-  ViewFooter,
-} from './PadSheetParts';
+import { PadHeader, type PadViewProps, ViewFooter } from './PadSheetParts';
 import { getFailureText } from './padSheetText';
 
 const STAGE_LABELS = {
@@ -66,7 +62,7 @@ export function UnsavedSoundView({
         closeLabel="Discard"
         onClose={sampler.cancel}
       />
-      <MessageRow {...getFailureText(state.failure)} />
+      <AlertRow {...getFailureText(state.failure)} />
       <ClosingRule />
       <ViewFooter>
         <Button label="Try again" onPress={state.retry} />

@@ -5,17 +5,18 @@ import { isTrackLocked } from '../../billing/gating';
 import { ActionRow } from '../../components/ActionRow';
 import { LabeledRow } from '../../components/LabeledRow';
 import { TextButton } from '../../components/TextButton';
+import { AlertRow } from '../../components/TextRows';
 import { useApplication } from '../../context/ApplicationContext';
 import type { FailedState } from '../../sampler/samplerState';
 import { SPACING } from '../../theme';
-import { MessageRow, type PadViewProps } from './PadSheetParts';
+import { type PadViewProps } from './PadSheetParts';
 import { getFailureText } from './padSheetText';
 
 function FailureRows({ failure }: FailedState) {
   const { sampler } = useApplication();
   return (
     <>
-      <MessageRow label="Not added" {...getFailureText(failure)} />
+      <AlertRow label="Not added" {...getFailureText(failure)} />
       {failure.kind === 'permissionDenied' && (
         <ActionRow
           title="Open Settings"

@@ -25,7 +25,7 @@ import {
 } from '../../editor/beatEditor';
 import { useHint } from '../editor/useHint';
 import { listShownVoices } from './rows';
-import { useAudition } from './useAudition';
+import { useNoteAudition } from './useNoteAudition';
 
 /** A cell of the shown bar. */
 export interface StepPosition {
@@ -54,7 +54,7 @@ export interface CellActions {
 export function useCellActions(): CellActions {
   const { editor, engine, proAccess, sequencerStore } = useApplication();
   const navigation = useNavigation();
-  const audition = useAudition();
+  const audition = useNoteAudition();
   const hint = useHint('stepLongPress');
 
   function findCell({ rowId, column }: StepPosition): Cell {

@@ -46,7 +46,7 @@ export interface RollText extends Point {
 }
 
 /** What the piano roll draws. All but `labels` is cut to the cells. */
-export interface RollShapes {
+interface RollShapes {
   labels: RollText[];
   rects: GridShape[];
   glides: { from: Point; to: Point }[];

@@ -17,7 +17,7 @@ import {
 import type { InstrumentId } from '../../../core/soundIds';
 import type { UndoGroup } from '../../../editor/beatEditor';
 import { getBarIndex } from '../cellValues';
-import { useAudition } from '../useAudition';
+import { useNoteAudition } from '../useNoteAudition';
 import { useGridTicks, useSequencerState } from '../useSequencerState';
 
 const NO_PITCHES: ReadonlySet<number> = new Set();
@@ -45,7 +45,7 @@ function useRowPitches(
 /** The instrument's notes in the selected section, the selected one, and their edits. */
 export function usePianoRoll(instrumentId: InstrumentId) {
   const { editor, sequencerStore } = useApplication();
-  const audition = useAudition();
+  const audition = useNoteAudition();
   const sectionId = useSection(section => section.id);
   const notes = useSection(section => getNotes(section, instrumentId));
   const tickCount = useSection(getTickCount);

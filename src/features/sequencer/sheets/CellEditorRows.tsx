@@ -26,7 +26,7 @@ import { getRowKey, type Row } from '../../../core/rows';
 import type { UndoGroup } from '../../../editor/beatEditor';
 import { SPACING, useFontScale } from '../../../theme';
 import { getCellValues } from '../cellValues';
-import { useAudition } from '../useAudition';
+import { useNoteAudition } from '../useNoteAudition';
 import { useGridTicks, useRowName } from '../useSequencerState';
 
 /** These fit "128 steps" and "100%", so that no control moves as its value changes. */
@@ -40,7 +40,7 @@ export function useCellEditor<AnyRow extends Row>(
 ) {
   const { editor } = useApplication();
   const navigation = useNavigation();
-  const audition = useAudition();
+  const audition = useNoteAudition();
   const rowName = useRowName(getRowKey(row));
   const gridTicks = useGridTicks(getRowKey(row));
   const sectionId = useSection(section => section.id);

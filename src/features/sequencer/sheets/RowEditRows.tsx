@@ -26,7 +26,7 @@ import { SEMITONES_PER_OCTAVE } from '../../../core/scales';
 import { formatSignedNumber } from '../../../core/signedNumber';
 import type { DrumVoiceId, InstrumentId } from '../../../core/soundIds';
 import type { UndoGroup } from '../../../editor/beatEditor';
-import { useAudition } from '../useAudition';
+import { useNoteAudition } from '../useNoteAudition';
 import { useGridTicks } from '../useSequencerState';
 import { StepperRow } from './CellEditorRows';
 
@@ -144,7 +144,7 @@ function TransposeRow({
   semitonesPerStep,
 }: TransposeRowProps) {
   const { editor } = useApplication();
-  const audition = useAudition();
+  const audition = useNoteAudition();
   const sectionId = useSection(section => section.id);
   const notes = useSection(section => getNotes(section, instrumentId));
   const [stepCount, setStepCount] = useState(0);

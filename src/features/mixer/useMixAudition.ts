@@ -13,7 +13,7 @@ const NOTE_SECONDS = 0.2;
  * Returns a function that plays `sound` after a change of its mix, at a steady
  * rate during a drag. If `isInBeat`, it stays silent while the beat plays.
  */
-export function useAudition(sound: Sound, isInBeat: boolean): () => void {
+export function useMixAudition(sound: Sound, isInBeat: boolean): () => void {
   const { clock, engine } = useApplication();
   const playSound = useStableCallback(() => {
     if (!isInBeat || engine.transport.store.getState().status !== 'playing') {

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { LabeledRow } from '../../components/LabeledRow';
 import { ProgressBar } from '../../components/ProgressBar';
-import { RowText } from '../../components/RowText';
 import { TOUCH_TARGET } from '../../theme';
 
 export function ProgressRow({
@@ -17,20 +16,6 @@ export function ProgressRow({
       <View style={styles.progress}>
         <ProgressBar label={label} progress={progress} />
       </View>
-    </LabeledRow>
-  );
-}
-
-interface FactRowProps {
-  label: string;
-  title: string;
-  detail?: string;
-}
-
-export function FactRow({ label, title, detail }: FactRowProps) {
-  return (
-    <LabeledRow label={label}>
-      <RowText title={title} detail={detail} />
     </LabeledRow>
   );
 }

@@ -21,7 +21,7 @@ import { convertTicksToSeconds } from '../../core/ticks';
 const NOTE_SECONDS_RANGE = { min: 0.2, max: 1.5 };
 
 /** Plays notes at once, outside the loop. Each call ends the notes of the previous one. */
-export function useAudition() {
+export function useNoteAudition() {
   const { editor, engine } = useApplication();
   const heldNotesRef = useRef<LiveNote[]>([]);
 
