@@ -79,6 +79,20 @@ test('a second tap on Delete keeps the beat, at any pace', async ({ page }) => {
   await expect(page.getByTestId('beat-row')).toHaveCount(3);
 });
 
+test("a second tap on a toast's Undo presses nothing below it", async ({
+  page,
+}) => {
+  await createDraft(page);
+  await tapButton(page, 'New Beat');
+  await tapButton(page, 'Discard');
+  await waitForSheetToClose(page);
+
+  await tapTwice(page, getButton(page, 'Undo'), 450);
+
+  await expect(page.getByTestId('bpm-value')).toHaveText('121');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('a second tap on Keep one bar or Clear row edits nothing below the sheet', async ({
   page,
 }) => {

@@ -176,6 +176,16 @@ export const SCREENSHOTS: ScreenshotState[] = [
     setUp: page => openAction(page, 'Delete'),
   },
   {
+    name: 'discard-undo',
+    scenario: 'save-limit',
+    async setUp(page) {
+      await createDraft(page);
+      await tapButton(page, 'New Beat');
+      await tapButton(page, 'Discard');
+      await waitForText(page, 'Changes to Kitchen Disco discarded');
+    },
+  },
+  {
     name: 'unreadable-beat',
     scenario: 'save-limit',
     async setUp(page) {

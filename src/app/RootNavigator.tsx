@@ -68,7 +68,7 @@ function renderScreenLayout({
   return (
     <TapGuardLayer>
       {children}
-      <ToastOutlet edge={isSheet ? 'top' : 'bottom'} />
+      <ToastOutlet isOverSheet={isSheet} />
     </TapGuardLayer>
   );
 }

@@ -36,7 +36,7 @@ const BACKDROP_OPACITY = 0.78;
 interface BottomSheetProps extends PropsWithChildren {
   /** Buttons below the content, inside the page margins. */
   footer?: ReactNode;
-  /** Full-width content that never scrolls out of view, such as an outcome. */
+  /** Full-width content that stays in view with the footer, such as an outcome. */
   pinnedContent?: ReactNode;
   /** Called for every way of closing. Returning true keeps the sheet open. */
   onBack?(): boolean;
@@ -89,10 +89,15 @@ export function BottomSheet({
 
   const paddingBottom = Math.max(insets.bottom + SPACING.xs, SPACING.md);
   const fill = { backgroundColor: colors.background };
-  const footerView = footer && (
-    <View style={[styles.footer, window.isCompact && styles.compactFooter]}>
-      {footer}
-    </View>
+  const footerView = (
+    <>
+      {pinnedContent}
+      {footer && (
+        <View style={[styles.footer, window.isCompact && styles.compactFooter]}>
+          {footer}
+        </View>
+      )}
+    </>
   );
   // Above the keyboard in landscape, a fixed footer would leave no room for the content.
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -150,9 +155,7 @@ export function BottomSheet({
                     { borderColor: colors.border },
                   ]
                 }
-              >
-                {pinnedContent}
-              </View>
+              ></View>
             )}
             {isFooterFixed && footerView}
             {isScrollable && (

@@ -76,30 +76,34 @@ export function useToast(): ToastController {
 }
 
 interface ToastOutletProps {
-  /** A sheet's controls are at the bottom, so its toast goes to the top. */
-  edge: 'top' | 'bottom';
+  isOverSheet?: boolean;
 }
 
 /**
  * Draws the toast over the focused route. Every route has an outlet, because
  * iOS presents sheets above any view outside the navigator.
  */
-export function ToastOutlet({ edge }: ToastOutletProps) {
+export function ToastOutlet({ isOverSheet = false }: ToastOutletProps) {
   const toast = useContext(ToastContext);
   const { hide } = useToast();
   const colors = useColors();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
-  const bottomOffset = useWindowLayout().isCompact ? SPACING.sm : BOTTOM_OFFSET;
+  const { isCompact } = useWindowLayout();
+  const bottomOffset = isCompact ? SPACING.sm : BOTTOM_OFFSET;
   if (toast === undefined || !isFocused) {
     return null;
   }
 
-  const position =
-    edge === 'top'
-      ? { top: insets.top + SPACING.sm }
-      : { bottom: insets.bottom + bottomOffset };
   const { message, action } = toast;
+  // The bottom holds a sheet's controls, and the pads and rows whose taps an action would take.
+  const position =
+    isOverSheet || action !== undefined
+      ? [
+          { top: insets.top, marginLeft: insets.left },
+          isCompact && styles.leadingOutlet,
+        ]
+      : { bottom: insets.bottom + bottomOffset };
   function runAction() {
     hide();
     action?.onPress();
@@ -129,6 +133,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  // In landscape, Play and Record are at the top center.
+  leadingOutlet: { alignItems: 'flex-start' },
   toast: {
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,

@@ -19,7 +19,7 @@ function Providers({ children }: PropsWithChildren) {
       <NavigationContainer>
         <ToastProvider>
           {children}
-          <ToastOutlet edge="bottom" />
+          <ToastOutlet />
         </ToastProvider>
       </NavigationContainer>
     </SafeAreaInsetsContext>
