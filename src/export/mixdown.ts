@@ -1,6 +1,6 @@
 import type { AudioBuffer } from '../audio/webAudio';
 import type { Task } from '../core/task';
-import type { Batch, PlacedBatch } from './batches';
+import type { PlacedBatch } from './batches';
 import {
   type BatchRenderer,
   HEADROOM,
@@ -49,7 +49,7 @@ async function renderBatch(
 ): Promise<AudioBuffer> {
   const { batch } = batches[index]!;
   const { result } = await renderer.startRender(batch);
-  const startedKeys = new Set<Batch['key']>([batch.key]);
+  const startedKeys = new Set([batch.key]);
   for (const next of batches.slice(index + 1)) {
     if (startedKeys.add(next.batch.key).size > MAX_CONCURRENT_RENDERS) {
       break;
@@ -129,7 +129,11 @@ export async function streamMixdown(
   for (const [batchIndex, { batch, startFrame }] of batches.entries()) {
     await closeChunksBefore(startFrame);
     const buffer = await renderBatch(mixdown.renderer, batches, batchIndex);
-    if (lastIndexes.get(batch.key) === batchIndex) {
+    // A batch that starts before the range, as at a song's ending, is needed again later.
+    if (
+      lastIndexes.get(batch.key) === batchIndex &&
+      startFrame >= boundaries[0]!
+    ) {
       mixdown.renderer.release(batch);
     }
     const sources = [buffer.getChannelData(0), buffer.getChannelData(1)];

@@ -119,6 +119,12 @@ describe('a song', () => {
     expect(findMidiNote(samples, 4.3, 4.7, 34, 45)).toBe(43);
   });
 
+  it('renders its last batch once, although its ending is measured first', async () => {
+    const counted = countContexts(createPulseAudio(99999));
+    await exportWav(addTestSong(BEAT, 'A'), { audio: counted.audio, source });
+    expect(counted.getCount()).toBe(1);
+  });
+
   it('renders a repeated section once', async () => {
     const counted = countContexts(audio);
     await exportWav(addTestSong(BEAT, 'ABABAA'), {
