@@ -53,7 +53,7 @@ export function Touchable({
     <GestureDetector gesture={gesture} touchAction="manipulation">
       <View
         accessible
-        role="button"
+        role={props.accessibilityRole ? undefined : 'button'}
         focusable={!disabled}
         aria-disabled={disabled}
         onStartShouldSetResponder={() => !disabled}
