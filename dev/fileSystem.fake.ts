@@ -1,11 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
-import {
-  type FileSystem,
-  getBaseName,
-  getParentPath,
-} from '../src/core/fileSystem';
+import { type FileSystem, getParentPath } from '../src/core/fileSystem';
 
 const CACHE_DIRECTORY = '/cache';
 const DOCUMENT_DIRECTORY = '/documents';
@@ -34,6 +30,10 @@ function appendBytes(file: FakeFile, bytes: Uint8Array): void {
   }
   file.storage.set(bytes, file.byteCount);
   file.byteCount = byteCount;
+}
+
+export function getBaseName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
 }
 
 function assertUriSafe(path: string): void {
@@ -139,11 +139,6 @@ export function createFakeFileSystem(): FakeFileSystem {
       assertAvailable(destinationPath);
       files.set(destinationPath, getFile(sourcePath));
       files.delete(sourcePath);
-    },
-    async copyFile(sourcePath, destinationPath) {
-      assertUriSafe(sourcePath);
-      assertAvailable(destinationPath);
-      appendFile(destinationPath, getBytes(sourcePath));
     },
     removeFile: async path => removeFile(path),
     readFile: path => getBytes(path).slice(),

@@ -41,8 +41,6 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     },
     appendFile: (path, bytes) => fs.appendFile(path, bytes),
     moveFile: fs.rename,
-    copyFile: (sourcePath, destinationPath) =>
-      fs.copyFile(sourcePath, destinationPath),
     removeFile: fs.unlink,
   };
 }

@@ -1,6 +1,5 @@
-import { getBaseName } from '../src/core/fileSystem';
 import type { ShareRequest, ShareSheet } from '../src/export/exportPlatform';
-import type { FakeFileSystem } from './fileSystem.fake';
+import { type FakeFileSystem, getBaseName } from './fileSystem.fake';
 
 export interface SharedFile {
   name: string;

@@ -39,10 +39,6 @@ export async function openPreviewFileSystem({
       await fake.appendFile(path, bytes);
       await mirrorFile(path);
     },
-    async copyFile(sourcePath, destinationPath) {
-      await fake.copyFile(sourcePath, destinationPath);
-      await mirrorFile(destinationPath);
-    },
     async moveFile(sourcePath, destinationPath) {
       await fake.moveFile(sourcePath, destinationPath);
       await mirrorFile(destinationPath);

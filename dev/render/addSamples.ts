@@ -1,3 +1,4 @@
+import { copyFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Beat } from '../../src/core/beat';
@@ -33,8 +34,8 @@ async function importSampleFile(
   copyPath: string,
   services: ImportServices,
 ): Promise<string> {
-  const { fileSystem, sampleStore, task } = services;
-  await fileSystem.copyFile(filePath, copyPath);
+  const { sampleStore, task } = services;
+  await copyFile(filePath, copyPath);
   const source = await openAudioFile(services, copyPath);
   const frameCount = Math.min(
     source.frameCount,

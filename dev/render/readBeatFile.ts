@@ -3,11 +3,11 @@ import { readFile } from 'node:fs/promises';
 import { openBeatFile } from '../../src/beatFiles/beatFileReader';
 import { storeSample } from '../../src/beatFiles/storeSample';
 import type { Beat } from '../../src/core/beat';
+import type { BinaryFile } from '../../src/core/binaryFile';
 import { systemClock } from '../../src/core/clock';
 import type { FileSystem } from '../../src/core/fileSystem';
 import { listSampleIds } from '../../src/core/padSounds';
 import { createTask } from '../../src/core/task';
-import type { BinaryFile } from '../../src/samples/formats/binaryFile';
 import type { SampleStore } from '../../src/samples/sampleStore';
 import { describeFileError } from './describeFileError';
 

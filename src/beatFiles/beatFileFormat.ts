@@ -3,8 +3,6 @@ export const BEAT_FILE_EXTENSION = '.tactus';
 export const BEAT_FILE_MIME_TYPE = 'application/octet-stream';
 export const FORMAT_VERSION = 1;
 
-/** react-native-fs reads at 32-bit signed offsets. */
-export const MAX_FILE_BYTE_COUNT = 2e9;
 /** Beats and samples together. */
 export const MAX_ITEM_COUNT = 50_000;
 /** Holds the largest beat with its JSON indented. */

@@ -2,9 +2,10 @@ import { strFromU8 } from 'fflate';
 import { z } from 'zod';
 
 import type { Beat } from '../core/beat';
+import { type BinaryFile, getBytes, getText } from '../core/binaryFile';
+import { MAX_FILE_BYTE_COUNT } from '../core/fileSystem';
 import { type BeatParseError, parseBeat } from '../core/parseBeat';
 import type { Task } from '../core/task';
-import { type BinaryFile, getText } from '../samples/formats/binaryFile';
 import { getUnreadableFields } from '../storage/indexEntry';
 import {
   assertFileSize,
@@ -15,11 +16,10 @@ import {
   FORMAT_VERSION,
   getEntryRole,
   MAX_BEAT_BYTE_COUNT,
-  MAX_FILE_BYTE_COUNT,
   MAX_ITEM_COUNT,
   MAX_SAMPLE_BYTE_COUNT,
 } from './beatFileFormat';
-import { getBytes, readZipDirectory, type ZipEntry } from './zip/zipDirectory';
+import { readZipDirectory, type ZipEntry } from './zip/zipDirectory';
 import { isEntrySupported, readZipEntry, streamZipEntry } from './zip/zipEntry';
 
 const UTF8_BYTE_ORDER_MARK = /^\xef\xbb\xbf/;

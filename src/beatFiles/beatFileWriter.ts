@@ -1,6 +1,10 @@
 import { strToU8 } from 'fflate';
 
-import { type FileSystem, forEachFileChunk } from '../core/fileSystem';
+import {
+  type FileSystem,
+  forEachFileChunk,
+  MAX_FILE_BYTE_COUNT,
+} from '../core/fileSystem';
 import type { Task } from '../core/task';
 import type { SampleStore } from '../samples/sampleStore';
 import { assertFreeSpace, BeatFileError } from './beatFileError';
@@ -9,7 +13,6 @@ import {
   getBeatEntryName,
   getSampleEntryName,
   MANIFEST_ENTRY_NAME,
-  MAX_FILE_BYTE_COUNT,
   MAX_ITEM_COUNT,
 } from './beatFileFormat';
 import { createZipWriter } from './zip/zipWriter';

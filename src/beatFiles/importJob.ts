@@ -1,13 +1,14 @@
 import { getFreeSlotCount } from '../billing/gating';
 import type { Beat } from '../core/beat';
+import { openBinaryFile } from '../core/binaryFile';
 import type { DocumentPicker, DocumentSource } from '../core/documentPicker';
+import { MAX_FILE_BYTE_COUNT } from '../core/fileSystem';
 import type { Task } from '../core/task';
 import {
   PARTIAL_FILE_PREFIX,
   removeExportDirectory,
 } from '../export/exportDirectory';
 import type { AddBatch, LibraryService } from '../library/library';
-import { openBinaryFile } from '../samples/formats/binaryFile';
 import type { SampleStore } from '../samples/sampleStore';
 import { countReadableBeats } from '../storage/indexEntry';
 import { isDiskFull } from '../storage/storageFailure';
@@ -17,7 +18,6 @@ import {
   BeatFileError,
   isDamagedFileError,
 } from './beatFileError';
-import { MAX_FILE_BYTE_COUNT } from './beatFileFormat';
 import { openBeatFile, type SampleSource } from './beatFileReader';
 import {
   createFileJob,

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 
@@ -10,6 +11,7 @@ import {
   writeEntitlement,
 } from '../storage/entitlementRepository';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
+import { addStorageTimeout } from '../storage/storageTimeout';
 import type { Billing } from './billing';
 import {
   applyListing,
@@ -37,14 +39,27 @@ export interface EntitlementDependencies {
 
 /** Keeps the entitlement and its cache in step with the store and the clock. */
 export function createEntitlementTracker(
-  { billing, storage, clock, lifecycle, reportError }: EntitlementDependencies,
+  dependencies: EntitlementDependencies,
   onNotice: (notice: PurchaseNotice) => void,
 ) {
+  const { billing, clock, lifecycle, reportError } = dependencies;
+  const storage = addStorageTimeout(dependencies.storage, clock, lateWrite =>
+    runCacheWrite(lateWrite.restoreNewerValues),
+  );
+  /** AsyncStorage does not order concurrent calls. */
+  const cacheMutex = new Mutex();
   const store = createStore(() => FREE_ENTITLEMENT);
   let cancelExpiryTimer: CancelTimer | undefined;
   // A slow check must not overwrite a purchase or a check that started later.
   let latestSequenceNumber = 0;
   let appliedSequenceNumber = 0;
+
+  /** After a failed write the state in memory holds, and the next check rewrites it. */
+  function runCacheWrite(write: () => Promise<void>): void {
+    cacheMutex
+      .runExclusive(write)
+      .catch(cause => reportError('write the entitlement', cause));
+  }
 
   function scheduleExpiryCheck(): void {
     const { expiresAt, pendingExpiresAt } = store.getState();
@@ -66,10 +81,7 @@ export function createEntitlementTracker(
     const next = update(previous, clock.getTimeMs());
     if (!isEqual(previous, next)) {
       store.setState(next);
-      // After a failed write the state in memory holds, and the next check rewrites it.
-      writeEntitlement(storage, next).catch(cause =>
-        reportError('write the entitlement', cause),
-      );
+      runCacheWrite(() => writeEntitlement(storage, next));
     }
     const notice = getChangeNotice(previous, next);
     if (notice !== undefined) {
@@ -109,7 +121,10 @@ export function createEntitlementTracker(
 
   async function start(): Promise<void> {
     // The store check replaces a cache that is unreadable.
-    const cached = await readEntitlement(storage).catch(() => null);
+    const cached = await readEntitlement(storage).catch(cause => {
+      reportError('read the entitlement', cause);
+      return null;
+    });
     if (cached !== null) {
       store.setState(parseCachedEntitlement(cached));
     }

@@ -1,12 +1,15 @@
 /** Converting this many bytes from or to base64 takes Hermes a few milliseconds. */
 export const FILE_CHUNK_BYTES = 64 * 1024;
 
+/** react-native-fs reads at 32-bit signed offsets. */
+export const MAX_FILE_BYTE_COUNT = 2e9;
+
 /** A disk with less than this free counts as full. */
 const RESERVED_BYTE_COUNT = 1e6;
 
 /**
- * Paths are absolute and separated by `/`. Android parses the path of a read,
- * an append or a copy as a URI, so only `moveFile` may name a file with
+ * Paths are absolute and separated by `/`. Android parses the path of a read
+ * or an append as a URI, so only `moveFile` may name a file with
  * characters other than ASCII letters, digits, `.`, `_` and `-`.
  */
 export interface FileSystem {
@@ -35,14 +38,8 @@ export interface FileSystem {
   appendFile(path: string, bytes: Uint8Array): Promise<void>;
   /** Atomic. `destinationPath` must not exist: iOS rejects and Android replaces. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
-  /** `destinationPath` must not exist. */
-  copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Rejects when the file is missing. */
   removeFile(path: string): Promise<void>;
-}
-
-export function getBaseName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
 }
 
 export function getParentPath(path: string): string {
@@ -53,13 +50,12 @@ export function getParentPath(path: string): string {
 export async function forEachFileChunk(
   fileSystem: FileSystem,
   path: string,
-  onChunk: (chunk: Uint8Array, isLastChunk: boolean) => Promise<void> | void,
+  onChunk: (chunk: Uint8Array) => Promise<void> | void,
 ): Promise<void> {
   const byteCount = await fileSystem.getFileByteCount(path);
   for (let offset = 0; offset < byteCount; offset += FILE_CHUNK_BYTES) {
     await onChunk(
       await fileSystem.readFileRange(path, offset, FILE_CHUNK_BYTES),
-      offset + FILE_CHUNK_BYTES >= byteCount,
     );
   }
 }

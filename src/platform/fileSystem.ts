@@ -1,7 +1,6 @@
 import {
   appendFile,
   CachesDirectoryPath,
-  copyFile,
   DocumentDirectoryPath,
   exists,
   getFSInfo,
@@ -35,7 +34,5 @@ export const fileSystem: FileSystem = {
   appendFile: (path, bytes) => appendFile(path, encodeBase64(bytes), 'base64'),
   moveFile: (sourcePath, destinationPath) =>
     moveFile(sourcePath, destinationPath),
-  copyFile: (sourcePath, destinationPath) =>
-    copyFile(sourcePath, destinationPath),
   removeFile: unlink,
 };

@@ -1,5 +1,9 @@
 import type { DocumentPicker, PickedDocument } from '../core/documentPicker';
-import { type FileSystem, hasFreeSpace } from '../core/fileSystem';
+import {
+  type FileSystem,
+  hasFreeSpace,
+  MAX_FILE_BYTE_COUNT,
+} from '../core/fileSystem';
 import {
   type AudioSource,
   type FrameRange,
@@ -11,10 +15,7 @@ import {
   openAudioFile,
 } from '../samples/openAudioFile';
 import { SampleError } from '../samples/sampleError';
-import {
-  MAX_SAMPLE_SECONDS,
-  MAX_SOURCE_BYTE_COUNT,
-} from '../samples/sampleLimits';
+import { MAX_SAMPLE_SECONDS } from '../samples/sampleLimits';
 import { measureOverview } from '../samples/waveform';
 import { getFileLabel } from './sampleLabels';
 import type { SamplerJob } from './samplerJob';
@@ -41,7 +42,7 @@ async function openDocument(
   { uri, byteCount = 0 }: PickedDocument,
   directory: string,
 ): Promise<AudioSource> {
-  if (byteCount > MAX_SOURCE_BYTE_COUNT) {
+  if (byteCount > MAX_FILE_BYTE_COUNT) {
     throw new SampleError({ kind: 'tooLarge' });
   }
   if (!(await hasFreeSpace(services.fileSystem, byteCount))) {
@@ -73,7 +74,7 @@ async function convertSource(
   let silentRange: FrameRange | undefined;
   for (;;) {
     const range = await job.waitFor<FrameRange>(keepPart =>
-      job.publish({ ...state, silentRange, keepPart }),
+      job.publishState({ ...state, silentRange, keepPart }),
     );
     try {
       return await convertRange(range);

@@ -42,7 +42,7 @@ export async function recordAudio(
     if (progress.durationSeconds >= MAX_SAMPLE_SECONDS) {
       finish();
     } else if (!isFinished) {
-      job.publish({ status: 'recording', ...progress, finish });
+      job.publishState({ status: 'recording', ...progress, finish });
     }
   }
 
@@ -51,7 +51,12 @@ export async function recordAudio(
     audioSession.subscribe(event => event === 'interrupted' && finish()),
   ];
   keepAwake.setEnabled(true);
-  job.publish({ status: 'recording', durationSeconds: 0, levels: [], finish });
+  job.publishState({
+    status: 'recording',
+    durationSeconds: 0,
+    levels: [],
+    finish,
+  });
   const started = microphone
     .start({ onAudio: handleAudio, onFailure: handleFailure })
     .catch(handleFailure);

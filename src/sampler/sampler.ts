@@ -81,7 +81,7 @@ export function createSampler(dependencies: SamplerDependencies): Sampler {
       }
       const failure = await getFailure(error);
       await job.waitFor(resolve =>
-        job.publish({ status: 'failed', failure, retry: () => resolve() }),
+        job.publishState({ status: 'failed', failure, retry: () => resolve() }),
       );
       return storeSamples(job, samples, label);
     }
@@ -118,7 +118,7 @@ export function createSampler(dependencies: SamplerDependencies): Sampler {
       controller.signal,
       setState,
     );
-    job.publish({ status: 'waiting', origin });
+    job.publishState({ status: 'waiting', origin });
     try {
       const result = await mutex.runExclusive(async () => {
         if (!job.signal.aborted) {
@@ -136,10 +136,13 @@ export function createSampler(dependencies: SamplerDependencies): Sampler {
           );
         }
       }
-      job.publish({ status: 'idle' });
+      job.publishState({ status: 'idle' });
     } catch (error) {
       if (!job.signal.aborted) {
-        job.publish({ status: 'failed', failure: await getFailure(error) });
+        job.publishState({
+          status: 'failed',
+          failure: await getFailure(error),
+        });
       }
     }
   }

@@ -5,7 +5,7 @@ import type { SamplerState, WorkingState } from './samplerState';
 /** One recording or import. Once it is cancelled, it publishes nothing and its waits reject. */
 export interface SamplerJob {
   signal: AbortSignal;
-  publish(state: SamplerState): void;
+  publishState(state: SamplerState): void;
   /** Calls `start` with a function that ends the wait. */
   waitFor<Result = void>(
     start: (resolve: (result: Result) => void) => void,
@@ -19,7 +19,7 @@ export function createSamplerJob(
   signal: AbortSignal,
   setState: (state: SamplerState) => void,
 ): SamplerJob {
-  function publish(state: SamplerState): void {
+  function publishState(state: SamplerState): void {
     if (!signal.aborted) {
       setState(state);
     }
@@ -27,7 +27,7 @@ export function createSamplerJob(
 
   return {
     signal,
-    publish,
+    publishState,
     waitFor: start =>
       new Promise((resolve, reject) => {
         const cancel = () => reject(new Error('The job was cancelled'));
@@ -40,7 +40,7 @@ export function createSamplerJob(
       }),
     startStage(stage, label) {
       let lastPercent: number | undefined;
-      publish({ status: 'working', stage, label });
+      publishState({ status: 'working', stage, label });
       return createTask({
         clock,
         signal,
@@ -48,7 +48,7 @@ export function createSamplerJob(
           const percent = Math.floor(progress * 100);
           if (percent !== lastPercent) {
             lastPercent = percent;
-            publish({
+            publishState({
               status: 'working',
               stage,
               label,

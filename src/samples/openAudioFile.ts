@@ -1,9 +1,9 @@
 import type { AudioCodec } from '../core/audioCodec';
+import { type BinaryFile, getText, openBinaryFile } from '../core/binaryFile';
 import { FILE_CHUNK_BYTES, type FileSystem } from '../core/fileSystem';
 import type { AudioFileDecoder } from './audioFileDecoder';
 import type { AudioSource } from './audioSource';
 import { openCompressedSource } from './compressedSource';
-import { type BinaryFile, getText, openBinaryFile } from './formats/binaryFile';
 import { createPcmSource } from './formats/pcmSource';
 import { readAudioHeader } from './formats/readAudioHeader';
 import { SampleError } from './sampleError';

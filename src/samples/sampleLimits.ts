@@ -5,5 +5,3 @@ export const MAX_SAMPLE_SECONDS = 30;
 export const MAX_SOURCE_SECONDS = 6 * 60;
 export const MAX_SOURCE_CHANNEL_COUNT = 8;
 export const SOURCE_RATE_RANGE = { min: 8000, max: 192000 };
-/** react-native-fs reads at 32-bit signed offsets. */
-export const MAX_SOURCE_BYTE_COUNT = 2e9;

@@ -1,11 +1,11 @@
 import { Mutex } from 'async-mutex';
 
+import { openBinaryFile } from '../core/binaryFile';
 import { createEventEmitter } from '../core/eventEmitter';
 import { FILE_CHUNK_BYTES, type FileSystem } from '../core/fileSystem';
 import type { Task } from '../core/task';
 import { encodeWavHeader } from '../core/wavHeader';
 import type { AudioSource } from './audioSource';
-import { openBinaryFile } from './formats/binaryFile';
 import { createPcmSource } from './formats/pcmSource';
 import { readAudioHeader } from './formats/readAudioHeader';
 import { SampleError } from './sampleError';

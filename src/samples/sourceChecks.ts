@@ -7,7 +7,7 @@ import {
 } from './sampleLimits';
 
 /** An encoder's padding must not put a file over a limit that its audio meets. */
-export const DURATION_TOLERANCE_SECONDS = 0.5;
+const DURATION_TOLERANCE_SECONDS = 0.5;
 
 export function assertSupportedFormat({
   sampleRate,

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import type { KeyValueStorage } from './keyValueStorage';
-
-const ENTITLEMENT_KEY = 'entitlement';
+import { ENTITLEMENT_KEY } from './storageKeys';
 
 /** The fields with a default are absent from format 1. */
 const entitlementSchema = z.object({

@@ -1,3 +1,4 @@
+export const ENTITLEMENT_KEY = 'entitlement';
 export const SETTINGS_KEY = 'settings';
 
 const BEAT_KEY_PREFIX = 'beat/';

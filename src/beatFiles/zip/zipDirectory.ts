@@ -3,8 +3,8 @@
 // The layout is that of PKWARE's APPNOTE.TXT, sections 4.3 and 4.5.3.
 import { strFromU8 } from 'fflate';
 
+import { type BinaryFile, getBytes, getUint64 } from '../../core/binaryFile';
 import type { Task } from '../../core/task';
-import { type BinaryFile, getUint64 } from '../../samples/formats/binaryFile';
 import { BeatFileError } from '../beatFileError';
 import { MAX_ITEM_COUNT } from '../beatFileFormat';
 
@@ -33,10 +33,6 @@ export interface ZipEntry {
   byteCount: number;
   compressedByteCount: number;
   headerOffset: number;
-}
-
-export function getBytes(view: DataView): Uint8Array {
-  return new Uint8Array(view.buffer, view.byteOffset, view.byteLength);
 }
 
 async function locateDirectory(file: BinaryFile) {

@@ -1,10 +1,10 @@
 import { Inflate, ZipPassThrough } from 'fflate';
 
+import { type BinaryFile, getBytes } from '../../core/binaryFile';
 import { FILE_CHUNK_BYTES } from '../../core/fileSystem';
 import type { Task } from '../../core/task';
-import type { BinaryFile } from '../../samples/formats/binaryFile';
 import { BeatFileError } from '../beatFileError';
-import { getBytes, readExactView, type ZipEntry } from './zipDirectory';
+import { readExactView, type ZipEntry } from './zipDirectory';
 
 const STORED_METHOD = 0;
 const DEFLATED_METHOD = 8;

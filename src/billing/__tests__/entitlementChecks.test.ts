@@ -51,6 +51,35 @@ describe('launch', () => {
     expect(isPro()).toBe(true);
   });
 
+  it('finds a purchase when the read of the cache never answers', async () => {
+    const { advanceTime, billing, entitlement, isPro, storage } =
+      createEntitlementFixture();
+    billing.grantPlan('lifetime');
+    storage.injectFaults((_, index) => (index === 0 ? 'delay' : undefined));
+
+    void entitlement.start();
+    await advanceTime(10_000);
+
+    expect(isPro()).toBe(true);
+  });
+
+  it.each([0, 10_000])(
+    'keeps a purchase cached when the write before it takes %i ms',
+    async delayMs => {
+      const fixture = createEntitlementFixture();
+      const { entitlement, storage } = fixture;
+      storage.injectFaults((_, index) => (index === 1 ? 'delay' : undefined));
+      await fixture.launch();
+
+      await entitlement.purchase(PRODUCT_IDS.lifetime);
+      await fixture.advanceTime(delayMs);
+      storage.finishDelayedCalls();
+      await flushPromises();
+
+      expect((await relaunchOffline(fixture)).isPro()).toBe(true);
+    },
+  );
+
   it('finds a purchase without calling restore', async () => {
     const { billing, isPro } = await launchWithPlan('yearly');
 

@@ -1,9 +1,9 @@
+import { MAX_FILE_BYTE_COUNT } from '../../core/fileSystem';
 import { formatDuration } from '../../core/formatDuration';
 import type { AudioDimensions } from '../../samples/audioSource';
 import type { SampleFailure } from '../../samples/sampleError';
 import {
   MAX_SAMPLE_SECONDS,
-  MAX_SOURCE_BYTE_COUNT,
   MAX_SOURCE_CHANNEL_COUNT,
   MAX_SOURCE_SECONDS,
   SOURCE_RATE_RANGE,
@@ -96,7 +96,7 @@ export function getFailureText(failure: SampleFailure): FailureText {
     case 'tooLarge':
       return {
         title: 'The file is too large',
-        detail: `The limit is ${MAX_SOURCE_BYTE_COUNT / 1e9} GB.`,
+        detail: `The limit is ${MAX_FILE_BYTE_COUNT / 1e9} GB.`,
       };
     case 'tooManyChannels':
       return {

@@ -1,6 +1,6 @@
+import { type BinaryFile, getText } from '../../core/binaryFile';
 import { SampleError } from '../sampleError';
 import type { AudioHeader, PcmLayout } from './audioHeader';
-import { type BinaryFile, getText } from './binaryFile';
 import { findChunk } from './iffChunks';
 
 const COMMON_CHUNK_BYTE_COUNT = 22;

@@ -1,5 +1,5 @@
+import { type BinaryFile, getText } from '../../core/binaryFile';
 import { SampleError } from '../sampleError';
-import { type BinaryFile, getText } from './binaryFile';
 
 const FIRST_CHUNK_OFFSET = 12;
 const CHUNK_HEADER_BYTE_COUNT = 8;

@@ -1,5 +1,5 @@
+import { getText } from '../../core/binaryFile';
 import type { AudioHeader, GaplessInfo } from './audioHeader';
-import { getText } from './binaryFile';
 
 const MPEG_1 = 3;
 const LAYER_3 = 1;

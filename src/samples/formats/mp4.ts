@@ -1,6 +1,6 @@
+import { type BinaryFile, getText, getUint64 } from '../../core/binaryFile';
 import { SampleError } from '../sampleError';
 import type { AudioHeader } from './audioHeader';
-import { type BinaryFile, getText, getUint64 } from './binaryFile';
 
 /** Far above any real file. It bounds the reads of a damaged one. */
 const MAX_BOX_COUNT = 64;

@@ -1,7 +1,7 @@
+import { type BinaryFile, getBytes } from '../../core/binaryFile';
 import { type AudioSource, getFrameCount } from '../audioSource';
 import { SampleError } from '../sampleError';
 import type { PcmLayout } from './audioHeader';
-import type { BinaryFile } from './binaryFile';
 
 /** Above any level that a float file really holds, and low enough to square. */
 const MAX_FLOAT_SAMPLE = 1e10;
@@ -16,7 +16,7 @@ type ChannelDecoder = (
 /** Reads the three most significant bytes, which is all that a float holds. */
 const decodeIntegers: ChannelDecoder = (view, layout, channel, samples) => {
   const { bytesPerSample, isLittleEndian } = layout;
-  const bytes = new Uint8Array(view.buffer, view.byteOffset, view.byteLength);
+  const bytes = getBytes(view);
   const step = isLittleEndian ? -1 : 1;
   // A byte that the sample lacks is read from the high byte and masked away.
   const middleOffset = bytesPerSample > 1 ? step : 0;

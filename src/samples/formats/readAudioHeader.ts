@@ -1,7 +1,7 @@
+import { type BinaryFile, getText } from '../../core/binaryFile';
 import { SampleError } from '../sampleError';
 import { readAiffHeader } from './aiff';
 import type { AudioHeader } from './audioHeader';
-import { type BinaryFile, getText } from './binaryFile';
 import { readFlacHeader } from './flac';
 import { readMp3Header } from './mp3';
 import { readMp4Header } from './mp4';

@@ -1,5 +1,5 @@
+import { type BinaryFile, getText, getUint64 } from '../../core/binaryFile';
 import type { AudioHeader } from './audioHeader';
-import { type BinaryFile, getText, getUint64 } from './binaryFile';
 import { type Chunk, findChunk } from './iffChunks';
 
 const INTEGER_FORMAT = 1;

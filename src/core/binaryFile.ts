@@ -1,4 +1,4 @@
-import type { FileSystem } from '../../core/fileSystem';
+import type { FileSystem } from './fileSystem';
 
 export interface BinaryFile {
   byteCount: number;
@@ -19,9 +19,13 @@ export async function openBinaryFile(
   };
 }
 
+export function getBytes(view: DataView): Uint8Array {
+  return new Uint8Array(view.buffer, view.byteOffset, view.byteLength);
+}
+
 /** One character for each byte. Shorter at the end of `view`. */
 export function getText(view: DataView, offset: number, length = 4): string {
-  const bytes = new Uint8Array(view.buffer, view.byteOffset, view.byteLength);
+  const bytes = getBytes(view);
   return String.fromCharCode(...bytes.subarray(offset, offset + length));
 }
 
