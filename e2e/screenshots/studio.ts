@@ -81,6 +81,15 @@ export const SCREENSHOTS: ScreenshotState[] = [
     },
   },
   {
+    name: 'capture-discarded',
+    async setUp(page) {
+      await openStudio(page);
+      await playAlong(page);
+      await tapButton(page, 'Discard what I played');
+      await expect(getButton(page, 'Undo discard')).toBeVisible();
+    },
+  },
+  {
     name: 'capture-sheet',
     async setUp(page) {
       await openStudio(page);

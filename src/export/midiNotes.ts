@@ -20,7 +20,12 @@ interface MidiNote {
 }
 
 /** Each glide is a note of its own. The values may lie outside MIDI's and the file's ranges. */
-function convertNote(beat: Beat, pass: Pass, note: NoteEvent): MidiNote[] {
+function convertNote(
+  beat: Beat,
+  { tickCount, loopFrameCount }: Score,
+  pass: Pass,
+  note: NoteEvent,
+): MidiNote[] {
   const timeline = createTimeline(beat, 0, pass.startTick);
   const getTick = (timeSeconds: number) =>
     Math.round(getTickPosition(timeline, timeSeconds));
@@ -34,12 +39,21 @@ function convertNote(beat: Beat, pass: Pass, note: NoteEvent): MidiNote[] {
     ];
   }
   const pitches = [note, ...(note.glides ?? [])];
-  return pitches.map(({ midiNote, velocity, timeSeconds }, index) => ({
-    noteNumber: midiNote,
-    velocity,
-    startTick: getTick(timeSeconds),
-    endTick: getTick(pitches[index + 1]?.timeSeconds ?? note.endTimeSeconds),
-  }));
+  return pitches.map(({ midiNote, velocity, timeSeconds }, index) => {
+    const startTick = getTick(timeSeconds);
+    const endTick = getTick(
+      pitches[index + 1]?.timeSeconds ?? note.endTimeSeconds,
+    );
+    // A glide past the end of a loop is the note at its start.
+    const shiftTicks =
+      index > 0 && loopFrameCount && startTick >= tickCount ? tickCount : 0;
+    return {
+      noteNumber: midiNote,
+      velocity,
+      startTick: startTick - shiftTicks,
+      endTick: endTick - shiftTicks,
+    };
+  });
 }
 
 /** MIDI cannot wrap, so a note that crosses the end of the file ends there. */
@@ -63,7 +77,7 @@ async function groupByStartTick(
   const notesByTick = new Map<number, MidiNote[]>();
   for (const pass of score.passes) {
     for (const note of pass.notes.filter(each => each.trackKind === kind)) {
-      for (const midiNote of convertNote(beat, pass, note)) {
+      for (const midiNote of convertNote(beat, score, pass, note)) {
         const fitted = fitNote(midiNote, score.tickCount);
         const { startTick } = fitted;
         notesByTick.set(startTick, [

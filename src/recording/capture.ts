@@ -18,7 +18,8 @@ export interface Capture {
   hasPaused(position: number): boolean;
   /** Call when playback stops, since absolute ticks then start again. The captured notes stay. */
   endPlayback(): void;
-  clear(): void;
+  /** Replaces the captured notes, as if the playing had paused after them. */
+  setNotes(notes: readonly PerformedNote[]): void;
 }
 
 function getEndTick(notes: readonly PerformedNote[]): number {
@@ -41,7 +42,7 @@ function isWithinLoop(
 
 export function createCapture(): Capture {
   let recentNotes: PerformedNote[] = [];
-  let capturedNotes: PerformedNote[] = [];
+  let capturedNotes: readonly PerformedNote[] = [];
   /** Whether the playing has gone on without a pause since the last captured note. */
   let isContinued = false;
 
@@ -77,9 +78,9 @@ export function createCapture(): Capture {
     endPlayback() {
       recentNotes = [];
     },
-    clear() {
+    setNotes(notes) {
       recentNotes = [];
-      capturedNotes = [];
+      capturedNotes = notes;
     },
   };
 }

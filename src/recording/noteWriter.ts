@@ -1,4 +1,3 @@
-import isEqual from 'fast-deep-equal';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AudioEngine } from '../audio/audioEngine';
@@ -7,10 +6,10 @@ import type { ProAccess } from '../billing/proAccess';
 import { findSection, getTickCount } from '../core/beat';
 import { clamp } from '../core/math';
 import { OFFSET_TICKS_RANGE } from '../core/notes';
-import { TRACK_KINDS, type TrackKind } from '../core/soundIds';
+import type { TrackKind } from '../core/soundIds';
 import type { BeatEditor } from '../editor/beatEditor';
-import { createCapture } from './capture';
-import { addPerformedNote, type PerformedNote } from './performedNote';
+import type { CaptureOffer } from './captureOffer';
+import type { PerformedNote } from './performedNote';
 import type { RecorderState } from './recorderState';
 import { createTake, type Take } from './take';
 
@@ -33,10 +32,7 @@ export interface NoteWriter {
   /** Makes the take's next note count as its first. */
   restartTakeLoop(): void;
   /** Call on each transport tick. */
-  advance(position: number, isKeyHeld: boolean): void;
-  endPlayback(): void;
-  keepCapture(): void;
-  dismissCapture(): void;
+  advance(position: number): void;
 }
 
 interface NoteWriterDependencies {
@@ -44,6 +40,7 @@ interface NoteWriterDependencies {
   editor: BeatEditor;
   engine: AudioEngine;
   proAccess: ProAccess;
+  capture: CaptureOffer;
   /** The last chance to write the durations of held keys into the take. */
   beforeTakeEnd(): void;
 }
@@ -53,28 +50,13 @@ export function createNoteWriter({
   editor,
   engine,
   proAccess,
+  capture,
   beforeTakeEnd,
 }: NoteWriterDependencies): NoteWriter {
-  const capture = createCapture();
   let take: Take | undefined;
 
   function isLocked(kind: TrackKind): boolean {
     return isTrackLocked(editor.getBeat(), kind, proAccess.isPro());
-  }
-
-  function publishCapture(canOffer: boolean): void {
-    const previous = store.getState();
-    const capturedTracks = TRACK_KINDS.filter(kind =>
-      capture.getNotes().some(note => note.sound.trackKind === kind),
-    );
-    const isCaptureOffered =
-      capturedTracks.length > 0 && (canOffer || previous.isCaptureOffered);
-    if (
-      isCaptureOffered !== previous.isCaptureOffered ||
-      !isEqual(capturedTracks, previous.capturedTracks)
-    ) {
-      store.setState({ capturedTracks, isCaptureOffered });
-    }
   }
 
   function endTake(): void {
@@ -128,7 +110,6 @@ export function createNoteWriter({
     if (!addToTake(note)) {
       endTake();
       capture.addNote(note, getTickCount(section));
-      publishCapture(false);
     } else if (!isRepeat) {
       playback.skipOccurrence(note.sound, note.absoluteTick);
     }
@@ -139,31 +120,6 @@ export function createNoteWriter({
         take?.updateNote(note);
       }
     };
-  }
-
-  function dismissCapture(): void {
-    capture.clear();
-    publishCapture(false);
-  }
-
-  function keepCapture(): void {
-    // The notes of a section that has been deleted since go into the selected one.
-    const notes = capture.getNotes().map(note => ({
-      ...note,
-      sectionId: (
-        findSection(editor.getBeat(), note.sectionId) ?? editor.getSection()
-      ).id,
-    }));
-    const lastNote = notes.at(-1);
-    if (store.getState().capturedTracks.some(isLocked)) {
-      proAccess.requirePro({ kind: 'lockedTrack' }, keepCapture);
-    } else if (
-      lastNote &&
-      editor.apply(beat => notes.reduce(addPerformedNote, beat))
-    ) {
-      dismissCapture();
-      editor.selectSection(lastNote.sectionId);
-    }
   }
 
   editor.store.subscribe(({ sectionId }, previous) => {
@@ -181,8 +137,7 @@ export function createNoteWriter({
     },
     endTake,
     restartTakeLoop: () => take?.restartLoop(),
-    advance(position, isKeyHeld) {
-      const { capturedTracks, isCaptureOffered } = store.getState();
+    advance(position) {
       if (isTakeOver(position)) {
         endTake();
       } else if (
@@ -191,21 +146,6 @@ export function createNoteWriter({
       ) {
         engine.setGuideClickOn(false);
       }
-      if (
-        capturedTracks.length > 0 &&
-        !isCaptureOffered &&
-        !isKeyHeld &&
-        capture.hasPaused(position)
-      ) {
-        publishCapture(true);
-      }
     },
-    endPlayback() {
-      endTake();
-      capture.endPlayback();
-      publishCapture(true);
-    },
-    keepCapture,
-    dismissCapture,
   };
 }

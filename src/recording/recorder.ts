@@ -10,6 +10,7 @@ import type { DrumSound } from '../core/sound';
 import type { DrumVoiceId } from '../core/soundIds';
 import { type BeatEditor, getRowGridTicks } from '../editor/beatEditor';
 import type { Settings } from '../settings/settings';
+import { createCaptureOffer } from './captureOffer';
 import { createHeldKeys } from './heldKeys';
 import { createHeldPads } from './heldPads';
 import { createNoteWriter } from './noteWriter';
@@ -56,6 +57,8 @@ export interface Recorder {
   /** Adds what was played without recording, as one undo entry. The offer stays if that is refused. */
   keepCapture(): void;
   dismissCapture(): void;
+  /** Offers the dismissed notes again, while `canRestoreCapture`. */
+  restoreCapture(): void;
 }
 
 interface RecorderDependencies {
@@ -74,10 +77,13 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     isRecording: false,
     capturedTracks: [],
     isCaptureOffered: false,
+    canRestoreCapture: false,
   }));
+  const capture = createCaptureOffer({ ...dependencies, store });
   const writer = createNoteWriter({
     ...dependencies,
     store,
+    capture,
     beforeTakeEnd: () => keys.writeDurations(clock.getTimeMs()),
   });
   const keys = createHeldKeys({ editor, engine, writer });
@@ -143,12 +149,16 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
   engine.transport.subscribeToTicks(({ position }) => {
     keys.advance(position);
     pads.advance(position);
-    writer.advance(position, keys.isAnyHeld());
+    writer.advance(position);
+    if (!keys.isAnyHeld()) {
+      capture.offerIfPaused(position);
+    }
   });
   engine.transport.store.subscribe(({ status, partIndex }, previous) => {
     if (status === 'stopped') {
       releaseAll();
-      writer.endPlayback();
+      writer.endTake();
+      capture.endPlayback();
     } else if (partIndex !== undefined && previous.partIndex === undefined) {
       // The song has replaced the loop that was being recorded.
       writer.endTake();
@@ -162,7 +172,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
   engine.store.subscribe(({ isEditorOpen }, previous) => {
     if (isEditorOpen !== previous.isEditorOpen) {
       releaseAll();
-      writer.dismissCapture();
+      capture.clear();
       store.setState(getDefaultOptions(settingsStore.getState()));
     }
   });
@@ -190,7 +200,8 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     releaseAll,
     toggleRecording,
     setOptions: changes => store.setState(changes),
-    keepCapture: writer.keepCapture,
-    dismissCapture: writer.dismissCapture,
+    keepCapture: capture.keep,
+    dismissCapture: capture.discard,
+    restoreCapture: capture.restore,
   };
 }

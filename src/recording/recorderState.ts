@@ -20,6 +20,8 @@ export interface RecorderState extends RecorderOptions {
   capturedTracks: readonly TrackKind[];
   /** From the first pause after those notes until they are kept or dismissed. */
   isCaptureOffered: boolean;
+  /** For a few seconds after the offer was dismissed. */
+  canRestoreCapture: boolean;
 }
 
 export function getDefaultOptions(settings: Settings): RecorderOptions {

@@ -203,6 +203,17 @@ describe('MIDI notes', () => {
     ]);
   });
 
+  it("start a loop with the note that glides from the loop's last one", async () => {
+    const beat = createTestBeat([
+      { index: 0, voice: '36', lengthInSteps: 4, glide: true },
+      { index: 12, voice: '43', lengthInSteps: 4 },
+    ]);
+    expect(await exportNotes(beat)).toMatchObject([
+      { noteNumber: 36, tick: 0, length: 960 },
+      { noteNumber: 43, tick: 2880, length: 960 },
+    ]);
+  });
+
   it('use General MIDI drum notes on channel 10', async () => {
     const steps = DRUM_VOICE_IDS.map((voice, index) => ({ index, voice }));
     const notes = await exportNotes(createTestBeat(steps));

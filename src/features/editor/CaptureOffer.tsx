@@ -6,6 +6,7 @@ import { FadeIn } from '../../components/FadeIn';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
 import { Touchable } from '../../components/Touchable';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useElementSize } from '../../components/useElementSize';
@@ -62,18 +63,38 @@ function CaptureOffer({ isNarrow }: { isNarrow: boolean }) {
   );
 }
 
+/** A toast would cover the pads, so the way back from a discard takes the offer's position. */
+function RestoreButton() {
+  const { recorder } = useApplication();
+  useAnnouncement('Discarded what you played');
+  return (
+    <FadeIn style={styles.restore}>
+      <TextButton
+        label="Undo discard"
+        variant="underlined"
+        size={EDITOR_TOUCH_TARGET}
+        onPress={recorder.restoreCapture}
+      />
+    </FadeIn>
+  );
+}
+
 /** Shows the offer over `children`, the beat's title, so that it is on every tab and moves or covers no control. */
 export function CaptureOfferSlot({ children }: PropsWithChildren) {
   const isOffered = useRecorderState('isCaptureOffered');
+  const canRestore = useRecorderState('canRestoreCapture');
   const [{ width }, onLayout] = useElementSize();
   const fullWidth =
     SPACING.sm + LABEL_WIDTH * useFontScale() + EDITOR_TOUCH_TARGET;
   return (
     <View onLayout={onLayout} style={styles.slot}>
-      <View style={[styles.title, isOffered && styles.coveredTitle]}>
+      <View
+        style={[styles.title, (isOffered || canRestore) && styles.coveredTitle]}
+      >
         {children}
       </View>
       {isOffered && <CaptureOffer isNarrow={width > 0 && width < fullWidth} />}
+      {canRestore && !isOffered && <RestoreButton />}
     </View>
   );
 }
@@ -83,6 +104,7 @@ const styles = StyleSheet.create({
   title: { flexDirection: 'row' },
   coveredTitle: { opacity: 0 },
   offer: { position: 'absolute', flexDirection: 'row' },
+  restore: { position: 'absolute', maxWidth: '100%' },
   fill: { ...StyleSheet.absoluteFill, marginVertical: 2 },
   keepButton: {
     height: EDITOR_TOUCH_TARGET,

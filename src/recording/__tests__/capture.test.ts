@@ -118,6 +118,27 @@ describe('an offered performance', () => {
     app.engine.stop();
     expect(isOffered(app)).toBe(false);
   });
+
+  it('can be kept after its dismissal is undone', async () => {
+    const app = await offerPerformance();
+    app.recorder.dismissCapture();
+    hitPadAt(app, 2750, 'rim');
+    app.recorder.restoreCapture();
+    expect(isOffered(app)).toBe(true);
+    app.recorder.keepCapture();
+    expect(listIndexes(app)).toEqual([0, 4, 8]);
+  });
+
+  it.each([
+    ['8 s', app => app.clock.advance(8000)],
+    ['the editor has closed', app => app.engine.closeEditor()],
+  ])('stays dismissed after %s', async (_, act) => {
+    const app = await offerPerformance();
+    app.recorder.dismissCapture();
+    act(app);
+    app.recorder.restoreCapture();
+    expect(isOffered(app)).toBe(false);
+  });
 });
 
 describe('on a locked track', () => {
