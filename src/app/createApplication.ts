@@ -16,6 +16,7 @@ import { createRecorder } from '../recording/recorder';
 import { createSampler } from '../sampler/sampler';
 import { createSampleStore } from '../samples/sampleStore';
 import { createSettingsService } from '../settings/settingsService';
+import { createBackgroundClock } from './createBackgroundClock';
 import type { Services } from './services';
 import { shareKeepAwake } from './shareKeepAwake';
 
@@ -38,6 +39,7 @@ export function createApplication(baseServices: Services): Application {
     clock,
   );
   const services = { ...baseServices, audio };
+  const backgroundClock = createBackgroundClock(clock, services.lifecycle);
   const createKeepAwake = shareKeepAwake(services.keepAwake);
   const settings = createSettingsService(services);
   const entitlement = createEntitlementService(services);
@@ -56,7 +58,12 @@ export function createApplication(baseServices: Services): Application {
     keepAwake: createKeepAwake(),
     settingsStore: settings.store,
   });
-  const library = createLibraryService({ ...services, editor, proAccess });
+  const library = createLibraryService({
+    ...services,
+    autosaveClock: backgroundClock,
+    editor,
+    proAccess,
+  });
   const recorder = createRecorder({
     ...services,
     editor,
@@ -75,6 +82,7 @@ export function createApplication(baseServices: Services): Application {
   });
   const sampler = createSampler({
     ...services,
+    clock: backgroundClock,
     editor,
     engine,
     keepAwake: createKeepAwake(),

@@ -25,6 +25,8 @@ interface LibraryDependencies {
   editor: BeatEditor;
   proAccess: Pick<ProAccess, 'isPro'>;
   clock: Clock;
+  /** Delays the draft's writes. */
+  autosaveClock: Clock;
   createId(): string;
   reportError: ReportError;
 }
@@ -59,7 +61,7 @@ export function createLibraryService(
     workingCopy,
   });
   const autosave = createDraftAutosave({
-    clock,
+    clock: dependencies.autosaveClock,
     runExclusive: task => mutex.runExclusive(task),
     writeDraft: () => drafts.writeDraft(workingCopy.getDraft()),
     onSuccess: () => store.setState({ draftFailure: undefined }),

@@ -39,6 +39,7 @@ export function createTestLibrary(values: StoredValues = {}, isPro = true) {
     storage,
     editor,
     clock,
+    autosaveClock: clock,
     reportError,
     proAccess: { isPro: () => isPro },
     createId,

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { createSine } from '../../../dev/testing/testAudioFiles';
 import { getPadLabel } from '../../sounds/padLabel';
 import {
@@ -106,6 +108,29 @@ it.each(['a call', 'leaving the app', 'an unplugged microphone'])(
     await completion;
 
     expect(await readPadSample(app, 'kick')).toHaveLength(2048);
+  },
+);
+
+it.each(['recording', 'working'] as const)(
+  'stores a recording without a timer when the app is left while %s',
+  async status => {
+    const app = await openSampler();
+    const { clock, lifecycle } = app.services;
+    const { finish } = await startRecording(app, 'kick', TONE);
+    // Every unit of work uses up its time slice, and the clock's timers never fire.
+    let timeMs = 0;
+    jest
+      .spyOn(clock, 'getMonotonicTimeMs')
+      .mockImplementation(() => (timeMs += 10));
+    if (status === 'working') {
+      finish();
+    }
+    await waitForStatus(app, status);
+    lifecycle.emit('background');
+    await setImmediate();
+    const restarted = await restartApp(app.services);
+
+    expect(getPadLabel(restarted.editor.getBeat(), 'kick')).toBe('Take 1');
   },
 );
 
