@@ -4,11 +4,15 @@ import {
   dragTouch,
   expect,
   getButton,
+  getPoint,
   openApp,
   openSavedBeat,
   switchTab,
   tapButton,
   test,
+  touchDown,
+  touchMove,
+  touchUp,
 } from './support';
 
 async function makeSong(page: Page): Promise<void> {
@@ -47,6 +51,43 @@ test('dragging the playing part moves it, and it keeps playing', async ({
     'aria-selected',
     'true',
   );
+});
+
+test.describe('with more parts than fit', () => {
+  test.use({ viewport: { width: 360, height: 640 } });
+
+  test('a part held at the edge scrolls the list and drops at its end', async ({
+    page,
+  }) => {
+    await makeSong(page);
+    await tapButton(page, 'Stop');
+    const lastRow = page.getByTestId(/^part-\d+$/).last();
+    const { x, y } = await getPoint(page.getByTestId('part-handle-0'));
+
+    await touchDown(page, { x, y });
+    for (let fingerY = y + 10; fingerY < 580; fingerY += 30) {
+      await touchMove(page, { x, y: fingerY });
+    }
+    await expect(lastRow).toBeInViewport({ ratio: 1 });
+    await expect(page.getByTestId('part-1')).not.toBeInViewport();
+    await touchUp(page);
+
+    await expect(lastRow).toContainText('Intro');
+  });
+
+  test('the playing part comes into view', async ({ page }) => {
+    await makeSong(page);
+    await tapButton(page, 'Stop');
+    await page
+      .getByTestId(/^part-\d+$/)
+      .last()
+      .scrollIntoViewIfNeeded();
+    await expect(page.getByTestId('part-0')).not.toBeInViewport();
+
+    await tapButton(page, 'Play');
+
+    await expect(page.getByTestId('part-0')).toBeInViewport();
+  });
 });
 
 test('a tab keeps its canvas while another tab is shown', async ({ page }) => {

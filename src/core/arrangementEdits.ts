@@ -30,6 +30,10 @@ export function removePart(beat: Beat, partIndex: number): Beat {
   return editParts(beat, parts => parts.splice(partIndex, 1));
 }
 
+export function clearSong(beat: Beat): Beat {
+  return editParts(beat, parts => parts.splice(0));
+}
+
 export function duplicatePart(beat: Beat, partIndex: number): Beat {
   const part = getParts(beat)[partIndex];
   return editParts(

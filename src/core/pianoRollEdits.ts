@@ -153,3 +153,26 @@ export function replaceNote(
     return mergeNotes(instrumentId, otherNotes, [note]);
   });
 }
+
+/** A note bends only from one that still sounds, so turning `glide` on lengthens the previous note to reach it. */
+export function setNoteGlide(
+  beat: Beat,
+  sectionId: SectionId,
+  instrumentId: InstrumentId,
+  position: NotePosition,
+  glide: boolean,
+): Beat {
+  return updateNotes(beat, sectionId, instrumentId, notes => {
+    const previousTick = Math.max(
+      ...notes.map(note => note.tick).filter(tick => tick < position.tick),
+    );
+    return notes.map(note => {
+      if (glide && note.tick === previousTick) {
+        const gapTicks = position.tick - note.tick;
+        const durationTicks = Math.max(getDurationTicks(note), gapTicks);
+        return { ...note, durationTicks };
+      }
+      return isSamePosition(note, position) ? { ...note, glide } : note;
+    });
+  });
+}

@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { useSaveStatus } from '../../context/useSaveStatus';
+import { getParts } from '../../core/song';
 import { useWindowLayout } from '../../theme';
 import { useIsLoadingSounds } from './useIsLoadingSounds';
 
@@ -23,10 +24,19 @@ function useStatusLabel(): string {
     library.store,
     state => state.draftFailure !== undefined,
   );
+  const partIndex = useStore(engine.transport.store, state => state.partIndex);
+  const playingPart = useBeat(beat =>
+    partIndex === undefined ? undefined : getParts(beat)[partIndex],
+  );
   if (isRecording) {
     return isCountingIn ? 'Count-in' : 'Recording';
   }
-  return hasDraftFailed ? 'Not saved' : SAVE_STATUS_LABELS[saveStatus];
+  if (hasDraftFailed) {
+    return 'Not saved';
+  }
+  return playingPart
+    ? `Song · ${playingPart.name ?? playingPart.sectionId}`
+    : SAVE_STATUS_LABELS[saveStatus];
 }
 
 /** The beat's name, and below it what the editor is doing. */

@@ -19,7 +19,7 @@ export function GroovesOffer({ style }: { style?: StyleProp<ViewStyle> }) {
   return (
     <Banner
       variant="subtle"
-      message="Need a starting point?"
+      message="Press Record and play, or pick a groove."
       action={{
         label: 'Grooves',
         onPress: () => navigation.navigate('Grooves'),

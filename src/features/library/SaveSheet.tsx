@@ -8,13 +8,19 @@ import { NameSheet, type NameAction } from './NameSheet';
 import { useIsBeatSaved } from './useIsBeatSaved';
 
 export function SaveSheet() {
-  const { editor, library } = useApplication();
+  const { editor, library, recorder } = useApplication();
   const navigation = useNavigation();
   const toast = useToast();
   const summary = useBeatSummary();
   // Saving changes both while the sheet is still closing.
   const [{ name }] = useState(editor.getBeat);
   const [isSaved] = useState(useIsBeatSaved());
+
+  const hasCapture = recorder.store.getState().capturedTracks.length > 0;
+  const notes = [
+    hasCapture && 'What you just played isn’t in the beat until you keep it.',
+    isSaved && `Save replaces “${name}”. A copy leaves it as is.`,
+  ].filter(Boolean);
 
   function closeSheet(message: string): void {
     navigation.goBack();
@@ -32,9 +38,7 @@ export function SaveSheet() {
       header={{ label: 'Save', title: 'Name this beat', summary }}
       initialName={name}
       autoFocus={!isSaved}
-      note={
-        isSaved ? `Save replaces “${name}”. A copy leaves it as is.` : undefined
-      }
+      note={notes.length > 0 ? notes.join(' ') : undefined}
       failureLabel="Not saved"
       reassurance="Your edits are still here."
       action={{

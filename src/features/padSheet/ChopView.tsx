@@ -102,7 +102,7 @@ export function ChopView({ voice, sound, sample, onChopped }: ChopViewProps) {
         : 'Too short to cut.';
     }
     const hasFewerHits = method === 'hits' && slices.length < sliceCount;
-    return `${hasFewerHits ? `Found ${slices.length} hits. ` : ''}${describeReplacedPads(slices.length)}`;
+    return `${hasFewerHits ? `Found ${slices.length} hits. ` : ''}${describeReplacedPads(editor.getBeat(), slices.length)}`;
   }
 
   return (

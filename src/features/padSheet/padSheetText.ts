@@ -1,5 +1,7 @@
+import { type Beat, getNotes } from '../../core/beat';
 import { MAX_FILE_BYTE_COUNT } from '../../core/fileSystem';
 import { formatDuration } from '../../core/formatDuration';
+import { PAD_VOICES } from '../../core/soundIds';
 import type { AudioDimensions } from '../../samples/audioSource';
 import type { SampleFailure } from '../../samples/sampleError';
 import {
@@ -8,9 +10,11 @@ import {
   MAX_SOURCE_SECONDS,
   SOURCE_RATE_RANGE,
 } from '../../samples/sampleLimits';
+import { getPadLabel } from '../../sounds/padLabel';
 
 const FORMAT_ADVICE = 'Tactus reads WAV, AIFF, FLAC, MP3 and M4A.';
 const PADS_PER_ROW = 4;
+const MAX_NAMED_PAD_COUNT = 2;
 const ROW_DESCRIPTIONS = [
   'the top row of pads',
   'the top two rows of pads',
@@ -40,9 +44,22 @@ export function formatPosition(
     : `${seconds.toFixed(2)} s`;
 }
 
-export function describeReplacedPads(padCount: number): string {
+/** Also names the replaced pads that have notes, since the beat will sound different there. */
+export function describeReplacedPads(beat: Beat, padCount: number): string {
   const pads = ROW_DESCRIPTIONS[padCount / PADS_PER_ROW - 1];
-  return `Replaces ${pads ?? `${padCount} pads from the top left`}.`;
+  const replacement = `Replaces ${pads ?? `${padCount} pads from the top left`}.`;
+  const notes = beat.sections.flatMap(section => getNotes(section, 'drums'));
+  const labels = PAD_VOICES.slice(0, padCount)
+    .filter(voice => notes.some(note => note.voice === voice))
+    .map(voice => getPadLabel(beat, voice));
+  if (labels.length === 0) {
+    return replacement;
+  }
+  const usedPads =
+    labels.length > MAX_NAMED_PAD_COUNT
+      ? `${labels.length} of them`
+      : labels.join(' and ');
+  return `${replacement} Your notes on ${usedPads} will play slices.`;
 }
 
 function describeLengthLimit(limitSeconds: number): string {

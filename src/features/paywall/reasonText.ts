@@ -41,7 +41,7 @@ export function getReasonText(
     case 'export':
       return {
         title: 'Export needs Pro.',
-        detail: 'Sending a beat to another Tactus stays free.',
+        detail: 'Send beat, in a saved beat’s menu, stays free.',
       };
     case 'beatLimit':
       return {

@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { IconButton } from '../../components/IconButton';
+import { useToast } from '../../components/Toast';
 import { useElementSize } from '../../components/useElementSize';
 import { useApplication } from '../../context/ApplicationContext';
 import { useTabVisibility } from '../../context/TabVisibility';
@@ -65,7 +66,8 @@ function StripButton({ sectionId }: { sectionId: SectionId }) {
 }
 
 function StripContent({ width }: { width: number }) {
-  const { engine } = useApplication();
+  const { editor, engine } = useApplication();
+  const toast = useToast();
   const addSection = useAddSection();
   const sectionIds = useBeat(
     useShallow(beat => beat.sections.map(({ id }) => id)),
@@ -77,6 +79,19 @@ function StripContent({ width }: { width: number }) {
   const canAdd = sectionIds.length < SECTION_IDS.length;
   const hasScale =
     width - (sectionIds.length + 1) * EDITOR_TOUCH_TARGET >= MIN_SCALE_WIDTH;
+
+  /** The second section comes with an explanation, since nothing else shows that a letter has a sheet. */
+  function addCopy() {
+    const sourceId = editor.getSection().id;
+    addSection();
+    const copyId = editor.getSection().id;
+    if (sectionIds.length === 1 && copyId !== sourceId) {
+      toast.show(
+        `${copyId} is a copy of ${sourceId}. Tap ${copyId} for its options.`,
+      );
+    }
+  }
+
   if (isCountingIn) {
     return (
       <View style={styles.countIn}>
@@ -105,7 +120,7 @@ function StripContent({ width }: { width: number }) {
           icon="plus"
           label="Add section"
           size={EDITOR_TOUCH_TARGET}
-          onPress={() => addSection()}
+          onPress={addCopy}
         />
       )}
     </>

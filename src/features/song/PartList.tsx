@@ -18,6 +18,7 @@ import {
 } from '../../theme';
 import { HANDLE_WIDTH, PartRow } from './PartRow';
 import type { PartDrag } from './usePartDrag';
+import { usePartScroll } from './usePartScroll';
 
 const TRACK_HEADINGS: Record<TrackKind, string> = {
   drums: 'Drums',
@@ -34,7 +35,7 @@ export function PartList() {
     useShallow(beat => TRACK_KINDS.filter(kind => hasNotes(beat, kind))),
   );
   const drag = useSharedValue<PartDrag | undefined>(undefined);
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollProps = usePartScroll(drag, parts.length);
   const shownPartsRef = useRef(parts);
 
   function showAppendedPart() {
@@ -44,7 +45,7 @@ export function PartList() {
       parts.length > previousParts.length &&
       parts.at(-2) === previousParts.at(-1)
     ) {
-      scrollRef.current?.scrollToEnd();
+      scrollProps.ref.current?.scrollToEnd();
     }
   }
 
@@ -66,7 +67,7 @@ export function PartList() {
         ))}
       </View>
       <ScrollView
-        ref={scrollRef}
+        {...scrollProps}
         alwaysBounceVertical={false}
         onContentSizeChange={showAppendedPart}
       >

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,6 +25,7 @@ import {
   findSection,
   MAX_PART_NAME_LENGTH,
   REPEAT_COUNT_RANGE,
+  type SectionId,
 } from '../../core/beat';
 import { summarizeSection } from '../../core/beatSummary';
 import { formatCount } from '../../core/formatCount';
@@ -90,6 +91,11 @@ export function PartSheet({ initialPartIndex }: { initialPartIndex: number }) {
   function playFromHere() {
     navigation.goBack();
     engine.playSong(partIndex);
+  }
+
+  function editSection(sectionId: SectionId) {
+    editor.selectSection(sectionId);
+    navigation.dispatch(StackActions.popTo('Editor', { screen: 'Sequencer' }));
   }
 
   const startTime = formatDuration(getSongSeconds(beat, partIndex));
@@ -158,6 +164,11 @@ export function PartSheet({ initialPartIndex }: { initialPartIndex: number }) {
         </LabeledRow>
       )}
       <ActionRow title="Play from here" onPress={playFromHere} />
+      <ActionRow
+        title={`Edit section ${section.id}`}
+        icon="chevronRight"
+        onPress={() => editSection(section.id)}
+      />
       <ActionRow
         title="Duplicate"
         onPress={() =>

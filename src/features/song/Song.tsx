@@ -4,12 +4,18 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
 import { useApplication } from '../../context/ApplicationContext';
 import { useTabVisibility } from '../../context/TabVisibility';
 import { useBeat } from '../../context/useBeat';
-import { addPart } from '../../core/arrangementEdits';
+import { addPart, clearSong } from '../../core/arrangementEdits';
 import { hasSong } from '../../core/song';
-import { EDITOR_MARGIN, SPACING, useWindowLayout } from '../../theme';
+import {
+  EDITOR_MARGIN,
+  EDITOR_TOUCH_TARGET,
+  SPACING,
+  useWindowLayout,
+} from '../../theme';
 import { SectionButton } from '../sections/SectionLetter';
 import { EmptySong } from './EmptySong';
 import { PartList } from './PartList';
@@ -46,6 +52,12 @@ function AddPartRow({ isWrapping }: { isWrapping: boolean }) {
           {buttons}
         </ScrollView>
       )}
+      <TextButton
+        label="Clear"
+        aria-label="Clear song"
+        size={EDITOR_TOUCH_TARGET}
+        onPress={() => editor.apply(clearSong)}
+      />
     </View>
   );
 }

@@ -17,7 +17,9 @@ const ACTIVATION_OFFSET: [number, number] = [-2, 2];
 /** The row that a finger holds, which all rows of the list share. */
 export interface PartDrag {
   fromIndex: number;
-  offsetY: number;
+  translationY: number;
+  /** How far the list has scrolled since the drag began. */
+  scrollDistance: number;
 }
 
 interface PartDragOptions {
@@ -26,6 +28,19 @@ interface PartDragOptions {
   rowCount: number;
   rowHeight: number;
   onMove(fromIndex: number, toIndex: number): void;
+}
+
+/** How far the held row is from its position in the list, whose ends it cannot pass. */
+function getDragOffset(
+  { fromIndex, translationY, scrollDistance }: PartDrag,
+  rowCount: number,
+  rowHeight: number,
+): number {
+  'worklet';
+  return clamp(translationY + scrollDistance, {
+    min: -fromIndex * rowHeight,
+    max: (rowCount - 1 - fromIndex) * rowHeight,
+  });
 }
 
 /** The gesture of one row's handle, and the style that moves the row with it or out of its way. */
@@ -46,15 +61,14 @@ export function usePartDrag({
     activeOffsetY: ACTIVATION_OFFSET,
     onUpdate: ({ translationY }) => {
       'worklet';
-      const range = {
-        min: -index * rowHeight,
-        max: (rowCount - 1 - index) * rowHeight,
-      };
-      drag.set({ fromIndex: index, offsetY: clamp(translationY, range) });
+      const scrollDistance = drag.get()?.scrollDistance ?? 0;
+      drag.set({ fromIndex: index, translationY, scrollDistance });
     },
     onDeactivate: ({ canceled }) => {
       'worklet';
-      const offsetY = canceled ? 0 : (drag.get()?.offsetY ?? 0);
+      const current = drag.get();
+      const offsetY =
+        current && !canceled ? getDragOffset(current, rowCount, rowHeight) : 0;
       scheduleOnRN(finishDrag, index + Math.round(offsetY / rowHeight));
     },
   });
@@ -65,7 +79,8 @@ export function usePartDrag({
     if (current === undefined) {
       return 0;
     }
-    const toIndex = current.fromIndex + Math.round(current.offsetY / rowHeight);
+    const offsetY = getDragOffset(current, rowCount, rowHeight);
+    const toIndex = current.fromIndex + Math.round(offsetY / rowHeight);
     if (index > current.fromIndex && index <= toIndex) {
       return -1;
     }
@@ -78,7 +93,9 @@ export function usePartDrag({
   const rowStyle = useAnimatedStyle(() => {
     const current = drag.get();
     const isHeld = current?.fromIndex === index;
-    const translateY = isHeld ? current.offsetY : displacementY.get();
+    const translateY = isHeld
+      ? getDragOffset(current, rowCount, rowHeight)
+      : displacementY.get();
     return {
       zIndex: isHeld ? 1 : 0,
       transform: [{ translateY: current ? translateY : 0 }],

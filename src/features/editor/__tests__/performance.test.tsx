@@ -48,6 +48,14 @@ async function playAlong(
 const isEditorOpen = () => screen.queryByRole('tab', { name: 'Pads' }) !== null;
 
 describe('Keep what I played', () => {
+  it('makes Save say that the unkept hits are left out', async () => {
+    await playAlong();
+    pressButton('Save');
+    expect(
+      screen.getByText(/isn’t in the beat until you keep it/),
+    ).toBeOnTheScreen();
+  });
+
   it.each(['Pads', 'Keys', 'Sequencer', 'Mixer', 'Song'])(
     'adds the unrecorded hits from the %s tab',
     async tabName => {

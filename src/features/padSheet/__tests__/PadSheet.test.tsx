@@ -44,8 +44,8 @@ async function openKickSheet(options?: Parameters<typeof openEditorTab>[1]) {
   };
 }
 
-async function importLoop() {
-  const app = await openKickSheet();
+async function importLoop(options?: Parameters<typeof openKickSheet>[0]) {
+  const app = await openKickSheet(options);
   app.services.documentPicker.selectDocument('Loop.wav', LOOP);
   await app.press('Import a sound');
   return app;
@@ -91,6 +91,22 @@ it('chops to as many pads as there are hits, as one undo entry', async () => {
   await act(async () => app.editor.undo());
   expect(app.editor.getBeat()).toEqual(beat);
 });
+
+it.each([
+  [['tomMid', 'crash'], 'Tom mid'],
+  [['tomLow', 'tomMid', 'tomHigh'], '3 of them'],
+])(
+  'says before a chop which of the notes on %s will play slices',
+  async (voices, expectedPads) => {
+    const beat = createTestBeat(voices.map(voice => ({ index: 0, voice })));
+    const app = await importLoop({ beat });
+    await app.press('Chop to pads');
+    expect(screen.getByText(/^Found 3 hits/)).toHaveTextContent(
+      `Your notes on ${expectedPads} will play slices.`,
+      { exact: false },
+    );
+  },
+);
 
 it('keeps a typed name when the view is left', async () => {
   const app = await importLoop();

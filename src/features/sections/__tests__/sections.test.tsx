@@ -34,6 +34,14 @@ describe('the strip', () => {
     expect(app.editor.getSection()).toEqual({ ...BEAT.sections[0], id: 'B' });
   });
 
+  it('explains the first copy', async () => {
+    await openPads(BEAT);
+    pressButton('Add section');
+    expect(
+      screen.getByText('B is a copy of A. Tap B for its options.'),
+    ).toBeOnTheScreen();
+  });
+
   it('offers no ninth section', async () => {
     await openPads(
       SECTION_IDS.reduce((beat, id) => addTestSection(beat, id, []), BEAT),

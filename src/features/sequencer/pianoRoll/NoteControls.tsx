@@ -8,6 +8,7 @@ import { Stepper } from '../../../components/Stepper';
 import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
 import { useAnnouncement } from '../../../components/useAnnouncement';
+import { useApplication } from '../../../context/ApplicationContext';
 import { useBeat } from '../../../context/useBeat';
 import {
   getDurationTicks,
@@ -18,6 +19,7 @@ import {
   nudgeNote,
   type PianoRoll,
   resizeNote,
+  setNoteGlide,
 } from '../../../core/pianoRollEdits';
 import { TRACK_PROPERTIES } from '../../../core/sound';
 import type { UndoGroup } from '../../../editor/beatEditor';
@@ -113,7 +115,20 @@ export function NoteValues({
   rollEditor,
   note,
 }: NoteControlsProps & { note: PitchedNote }) {
+  const { editor } = useApplication();
   const { roll, changeNote, playNote } = rollEditor;
+
+  function changeGlide(glide: boolean) {
+    const sectionId = editor.getSection().id;
+    if (
+      editor.apply(beat =>
+        setNoteGlide(beat, sectionId, roll.instrumentId, note, glide),
+      )
+    ) {
+      playNote(note);
+    }
+  }
+
   return (
     <View style={styles.values}>
       <Text variant="label" color="textSecondary" aria-hidden>
@@ -135,9 +150,7 @@ export function NoteValues({
         <Checkbox
           label="Glide"
           isChecked={note.glide ?? false}
-          onChange={glide =>
-            changeNote(note, { ...note, glide }) && playNote(note)
-          }
+          onChange={changeGlide}
           size={EDITOR_TOUCH_TARGET}
           style={styles.glide}
         />

@@ -101,6 +101,20 @@ describe('with the song A B A', () => {
     expect(formatParts(app)).toBe('ABAB');
   });
 
+  it('clears the song and keeps the sections', async () => {
+    const app = await openSongTab(SONG);
+    pressButton('Clear song');
+    expect(app.editor.getBeat()).toEqual(BEAT);
+  });
+
+  it('names the playing part on another tab', async () => {
+    const app = await openSongTab(SONG);
+    pressControl('button', 'Play');
+    pressControl('tab', 'Mixer');
+    act(() => app.advanceTo(3000));
+    expect(screen.getByTestId('editor-status')).toHaveTextContent('Song · B');
+  });
+
   it('names the limit when a part would exceed it', async () => {
     await openSongTab(addTestSong(BEAT, 'A'.repeat(64)));
     fireEvent.press(screen.getByLabelText('Add section B to the song'));
@@ -159,6 +173,13 @@ describe("the second part's sheet", () => {
     const app = await openSheet();
     pressButton(label);
     expect(formatParts(app)).toBe(expectedParts);
+  });
+
+  it('opens its section in the Sequencer', async () => {
+    await openSheet();
+    pressButton('Edit section B');
+    expect(screen.getByRole('tab', { name: 'Sequencer' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Section B' })).toBeSelected();
   });
 
   it('plays from it', async () => {

@@ -209,6 +209,21 @@ describe("the selected note's controls", () => {
     expect(app.listNotes()).toMatchObject([{ velocity: 94, glide: true }]);
   });
 
+  it.each([
+    ['lengthen a previous note that ends before a glide', 1, 4],
+    ['keep a previous note that overlaps a glide', 6, 6],
+  ])('%s', async (_, lengthInSteps, expectedLength) => {
+    const app = await selectNote([
+      C2_NOTE,
+      { index: 0, voice: 39, lengthInSteps },
+    ]);
+    pressControl('checkbox', 'Glide');
+    expect(app.listNotes()).toMatchObject([
+      { index: 0, lengthInSteps: expectedLength },
+      { index: 4, glide: true },
+    ]);
+  });
+
   it('delete one note however often Delete is tapped', async () => {
     const app = await selectNote([C2_NOTE, { ...C2_NOTE, index: 12 }]);
     pressButton('Delete note');
