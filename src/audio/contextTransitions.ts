@@ -10,7 +10,7 @@ const FADE_WAIT_SECONDS = CUT_SECONDS + 2 * RENDER_MARGIN_SECONDS;
 /** Ends the wait for a fade when the system has stopped the audio clock. */
 const FADE_TIMEOUT_MS = 200;
 
-function delay(clock: Clock, durationMs: number): Promise<void> {
+function waitForDuration(clock: Clock, durationMs: number): Promise<void> {
   return new Promise(resolve => clock.setTimer(resolve, durationMs));
 }
 
@@ -33,7 +33,7 @@ export async function resumeContext(
       );
     }
     pollCount += 1;
-    await delay(clock, STATE_POLL_INTERVAL_MS);
+    await waitForDuration(clock, STATE_POLL_INTERVAL_MS);
   }
 }
 
@@ -56,6 +56,6 @@ export function waitForFade(
   // Android pauses timers in the background, so the audio clock ends the wait.
   return Promise.race([
     context.waitUntilTime(context.currentTime + FADE_WAIT_SECONDS),
-    delay(clock, FADE_TIMEOUT_MS),
+    waitForDuration(clock, FADE_TIMEOUT_MS),
   ]);
 }

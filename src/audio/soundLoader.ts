@@ -38,22 +38,22 @@ export function createSoundLoader(cache: SampleCache): SoundLoader {
       await cache.load([]);
       return;
     }
-    function publish(state: Partial<SoundState>): void {
+    function setStateIfCurrent(state: Partial<SoundState>): void {
       if (selection === currentSelection) {
         store.setState(state);
       }
     }
 
-    publish({ status: 'loading' });
+    setStateIfCurrent({ status: 'loading' });
     // An instrument takes several times longer than a kit, so the pads do not wait for it.
     if (store.getState().bank === undefined) {
       loadBank({ ...selection, presetIds: {} }).then(
-        bank => publish({ bank }),
+        bank => setStateIfCurrent({ bank }),
         // The complete load below reports the failure.
         () => {},
       );
     }
-    publish(
+    setStateIfCurrent(
       await loadBank(selection).then(
         (bank): SoundState => ({ status: 'ready', bank }),
         (): Partial<SoundState> => ({ status: 'failed' }),

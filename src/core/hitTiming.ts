@@ -5,7 +5,7 @@ import { getDurationTicks, VELOCITY_RANGE } from './notes';
 import { combineHash, convertHashToFraction } from './random';
 import type { HitOccurrence, Sequence } from './sequence';
 import { TICKS_PER_STEP } from './ticks';
-import { getPositionTime, getSwungPosition } from './timeline';
+import { getPositionTimeSeconds, getSwungPosition } from './timeline';
 
 export const HUMANIZE_TIME_SECONDS = 0.01;
 const HUMANIZE_VELOCITY_RATIO = 0.1;
@@ -84,7 +84,7 @@ function getHumanizeSeconds(sequence: Sequence, occurrence: HitOccurrence) {
 }
 
 /** A roll divides its swung span evenly and moves as one. */
-export function getHitTime(
+export function getHitTimeSeconds(
   sequence: Sequence,
   occurrence: HitOccurrence,
 ): number {
@@ -97,18 +97,18 @@ export function getHitTime(
   // Nothing sounds before the start of playback or of the file.
   const earliestPosition = noteTick - getTickInPeriod(sequence, noteTick);
   return Math.max(
-    getPositionTime(timeline, startPosition + rollTicks) +
+    getPositionTimeSeconds(timeline, startPosition + rollTicks) +
       getHumanizeSeconds(sequence, occurrence),
-    getPositionTime(timeline, earliestPosition + rollTicks),
+    getPositionTimeSeconds(timeline, earliestPosition + rollTicks),
   );
 }
 
 /** When a pitched note's written length ends. */
-export function getReleaseTime(
+export function getReleaseTimeSeconds(
   sequence: Sequence,
   occurrence: HitOccurrence,
 ): number {
-  return getPositionTime(
+  return getPositionTimeSeconds(
     sequence.timeline,
     getStartPosition(sequence, occurrence) +
       getSpanTicks(sequence, occurrence.hit),

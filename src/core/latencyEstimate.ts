@@ -20,7 +20,7 @@ const PLAUSIBLE_OFFSET_MS_RANGE = { min: -60, max: 530 };
 
 export type LatencyEstimate =
   | { outcome: 'measured'; latencyMs: number }
-  | { outcome: 'uneven' | 'offBeat' };
+  | { outcome: 'uneven' | 'offPulse' };
 
 /** A tap's delay after its pulse, given its time since the first pulse was sent to the output. */
 export function getTapOffsetMs(elapsedMs: number): number {
@@ -46,7 +46,7 @@ export function estimateLatency(offsetsMs: readonly number[]): LatencyEstimate {
   }
   const medianMs = getMedian(inliersMs);
   if (medianMs !== clamp(medianMs, PLAUSIBLE_OFFSET_MS_RANGE)) {
-    return { outcome: 'offBeat' };
+    return { outcome: 'offPulse' };
   }
   const incrementCount = Math.round(
     clamp(medianMs, OUTPUT_LATENCY_MS_RANGE) / LATENCY_INCREMENT_MS,

@@ -6,9 +6,9 @@ import {
   isGlide,
 } from './hitNeighbors';
 import {
-  getHitTime,
+  getHitTimeSeconds,
   getHitVelocity,
-  getReleaseTime,
+  getReleaseTimeSeconds,
   isPlayed,
 } from './hitTiming';
 import type { PitchedNote } from './notes';
@@ -72,7 +72,7 @@ export function getChokeTimeSeconds(
     absoluteTick,
     absoluteTick + ringTicks,
   );
-  return choker ? getHitTime(sequence, choker) : Infinity;
+  return choker ? getHitTimeSeconds(sequence, choker) : Infinity;
 }
 
 function getPitchedEnding(
@@ -86,13 +86,15 @@ function getPitchedEnding(
     getReleaseTick(occurrence),
   );
   if (next === undefined || !isGlide(occurrence, next)) {
-    const chokeTime = next ? getHitTime(sequence, next) : Infinity;
-    const releaseTime = getReleaseTime(sequence, occurrence);
-    return { endTimeSeconds: Math.min(releaseTime, chokeTime) };
+    const chokeTimeSeconds = next
+      ? getHitTimeSeconds(sequence, next)
+      : Infinity;
+    const releaseTimeSeconds = getReleaseTimeSeconds(sequence, occurrence);
+    return { endTimeSeconds: Math.min(releaseTimeSeconds, chokeTimeSeconds) };
   }
   const { endTimeSeconds, glides = [] } = getPitchedEnding(sequence, next);
   const glide = {
-    timeSeconds: getHitTime(sequence, next),
+    timeSeconds: getHitTimeSeconds(sequence, next),
     midiNote: (next.hit.note as PitchedNote).midiNote,
     velocity: getHitVelocity(sequence, next),
   };
@@ -105,7 +107,7 @@ function createNoteEvent(
 ): NoteEvent {
   const { hit, bar } = occurrence;
   const { sound } = hit;
-  const timeSeconds = getHitTime(sequence, occurrence);
+  const timeSeconds = getHitTimeSeconds(sequence, occurrence);
   const absoluteTick = getAbsoluteTick(occurrence);
   const ending =
     sound.trackKind === 'drums'

@@ -1,6 +1,5 @@
 /** The kinds of output that the settings keep a latency calibration for. */
-export const OUTPUT_CONNECTIONS = ['speaker', 'wired', 'wireless'] as const;
-export type OutputConnection = (typeof OUTPUT_CONNECTIONS)[number];
+export type OutputConnection = 'speaker' | 'wired' | 'wireless';
 
 export const OUTPUT_LATENCY_MS_RANGE = { min: 0, max: 500 };
 

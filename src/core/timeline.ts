@@ -42,7 +42,10 @@ export function getTickPosition(
 }
 
 /** The inverse of `getTickPosition`. */
-export function getPositionTime(timeline: Timeline, position: number): number {
+export function getPositionTimeSeconds(
+  timeline: Timeline,
+  position: number,
+): number {
   const quarterNoteCount =
     (position - timeline.anchorTick) / TICKS_PER_QUARTER_NOTE;
   return (
@@ -61,7 +64,10 @@ export function getSwungPosition(
 
 /** The time of a note on `absoluteTick`, swing included. */
 export function getTickTime(timeline: Timeline, absoluteTick: number): number {
-  return getPositionTime(timeline, getSwungPosition(timeline, absoluteTick));
+  return getPositionTimeSeconds(
+    timeline,
+    getSwungPosition(timeline, absoluteTick),
+  );
 }
 
 /** The multiple of `gridTicks` whose swung position is nearest to `position`. */

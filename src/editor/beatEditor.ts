@@ -179,7 +179,9 @@ export function createBeatEditor(
     }
     if (group === undefined || group !== currentGroup) {
       currentGroup = group;
-      history.setState(state => addEntry(state, createEntry()));
+      history.setState(state =>
+        addEntry(state, createEntry(), openEntry !== undefined),
+      );
     }
     if (splitsEntry) {
       openEntry!.firstEditNumber = editCount + 1;

@@ -25,11 +25,17 @@ export interface HistoryState {
 
 export const EMPTY_HISTORY: HistoryState = { past: [], future: [] };
 
+/** Drops the oldest entries, unless some are yet to be merged: the passes of a take must not push them out. */
 export function addEntry(
   { past }: HistoryState,
   entry: HistoryEntry,
+  isMergePending: boolean,
 ): HistoryState {
-  return { past: [...past, entry].slice(-MAX_ENTRY_COUNT), future: [] };
+  const entries = [...past, entry];
+  return {
+    past: isMergePending ? entries : entries.slice(-MAX_ENTRY_COUNT),
+    future: [],
+  };
 }
 
 /** `beat` with one section as it was in `original`, less the tracks that only its notes added. */

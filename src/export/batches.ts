@@ -54,7 +54,7 @@ interface PlacedNote {
 
 /** Moves a note to whole frames, counted from `startFrame`. */
 function moveNote({ note, passFrame }: PlacedNote, startFrame: number) {
-  const moveTime = (timeSeconds: number, frameFraction: number) =>
+  const moveTimeSeconds = (timeSeconds: number, frameFraction: number) =>
     (passFrame -
       startFrame +
       convertSecondsToFrames(timeSeconds) +
@@ -62,17 +62,17 @@ function moveNote({ note, passFrame }: PlacedNote, startFrame: number) {
     SAMPLE_RATE;
   return {
     ...note,
-    timeSeconds: moveTime(note.timeSeconds, 0),
+    timeSeconds: moveTimeSeconds(note.timeSeconds, 0),
     // The middle of a frame rounds the same way wherever the batch starts.
-    endTimeSeconds: moveTime(note.endTimeSeconds, 0.5),
+    endTimeSeconds: moveTimeSeconds(note.endTimeSeconds, 0.5),
     glides: note.glides?.map(glide => ({
       ...glide,
-      timeSeconds: moveTime(glide.timeSeconds, 0.5),
+      timeSeconds: moveTimeSeconds(glide.timeSeconds, 0.5),
     })),
   };
 }
 
-function listKickTimes(
+function listKickTimesSeconds(
   { beat, score }: BatchSource,
   kickFrames: number[],
   startFrame: number,
@@ -103,18 +103,18 @@ function createVoiceBatch(
     // The rest of the beat exports without a missing sample.
     if (spec !== undefined) {
       voices.push({ note, spec });
-      const silenceTime = getSilenceTime(spec);
+      const silenceTimeSeconds = getSilenceTime(spec);
       const tailSeconds = getTailSeconds(beat, note.trackKind);
-      endSeconds = Math.max(endSeconds, silenceTime + tailSeconds);
+      endSeconds = Math.max(endSeconds, silenceTimeSeconds + tailSeconds);
       if (getTrackEffect(beat, note.trackKind, 'duck') > 0) {
-        duckEndSeconds = Math.max(duckEndSeconds, silenceTime);
+        duckEndSeconds = Math.max(duckEndSeconds, silenceTimeSeconds);
       }
     }
   }
   const duckEndFrame = startFrame + convertSecondsToFrames(duckEndSeconds);
   const kickTimesSeconds =
     duckEndSeconds > 0
-      ? listKickTimes(source, kickFrames, startFrame, duckEndFrame)
+      ? listKickTimesSeconds(source, kickFrames, startFrame, duckEndFrame)
       : [];
   const key = JSON.stringify([
     kickTimesSeconds,

@@ -21,25 +21,25 @@ export function createGate(builder: GraphBuilder, output: AudioNode): Gate {
     input,
     closeUntil(timeSeconds) {
       const nowSeconds = builder.context.currentTime;
-      const nextOpenTime = Math.max(timeSeconds, nowSeconds);
-      if (nextOpenTime === Math.max(openTimeSeconds, nowSeconds)) {
+      const nextOpenTimeSeconds = Math.max(timeSeconds, nowSeconds);
+      if (nextOpenTimeSeconds === Math.max(openTimeSeconds, nowSeconds)) {
         return;
       }
       if (openTimeSeconds > nowSeconds && openTimeSeconds !== Infinity) {
         input.gain.cancelScheduledValues(openTimeSeconds);
       }
-      openTimeSeconds = nextOpenTime;
+      openTimeSeconds = nextOpenTimeSeconds;
       const fadeTo = (gain: number, fadeTimeSeconds: number) =>
         input.gain.setTargetAtTime(
           gain,
           fadeTimeSeconds,
           SMOOTHING_TIME_CONSTANT_SECONDS,
         );
-      if (nextOpenTime > nowSeconds) {
+      if (nextOpenTimeSeconds > nowSeconds) {
         fadeTo(0, nowSeconds);
       }
-      if (nextOpenTime !== Infinity) {
-        fadeTo(1, nextOpenTime);
+      if (nextOpenTimeSeconds !== Infinity) {
+        fadeTo(1, nextOpenTimeSeconds);
       }
     },
   };

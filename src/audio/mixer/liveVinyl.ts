@@ -19,14 +19,14 @@ export function createLiveVinyl(
   let gain = 0;
   let nodes: ReturnType<typeof createNodes> | undefined;
 
-  function createNodes(beatTimeSeconds: number) {
+  function createNodes(firstTickTimeSeconds: number) {
     const amplifier = builder.createGain(STEREO, 0, getDestination());
     const source = builder.createSource(getVinylLoop(), amplifier);
     source.loop = true;
-    const timeSeconds = Math.max(beatTimeSeconds, context.currentTime);
+    const timeSeconds = Math.max(firstTickTimeSeconds, context.currentTime);
     source.start(
       alignToFrame(timeSeconds),
-      (timeSeconds - beatTimeSeconds) % (VINYL_FRAME_COUNT / SAMPLE_RATE),
+      (timeSeconds - firstTickTimeSeconds) % (VINYL_FRAME_COUNT / SAMPLE_RATE),
     );
     return { source, amplifier };
   }

@@ -62,7 +62,7 @@ describe('estimateLatency', () => {
     'refuses steady taps at an offset of %d ms',
     offsetMs => {
       expect(estimateLatency(repeatOffset(offsetMs, 12))).toEqual({
-        outcome: 'offBeat',
+        outcome: 'offPulse',
       });
     },
   );

@@ -35,7 +35,7 @@ const MESSAGES: Record<CalibrationStatus, { title: string; body: string }> = {
     title: 'Too uneven',
     body: 'Nothing was changed. Try again with one steady tap on each click.',
   },
-  offBeat: {
+  offPulse: {
     title: 'Off the click',
     body: 'Nothing was changed. Try again, and tap just as you hear it.',
   },

@@ -98,6 +98,21 @@ describe('undo', () => {
     expect(listSteps(app)).toEqual([]);
   });
 
+  it('removes a take of more passes than the history holds, and then the edit before it', async () => {
+    const app = await openTestEditor();
+    app.editor.apply(beat => setBpm(beat, 240));
+    app.recorder.setOptions({ countInBars: 0 });
+    app.recorder.toggleRecording();
+    for (let pass = 0; pass < 105; pass += 1) {
+      hitPadAt(app, pass * 1000, 'kick', 10 + pass);
+    }
+    app.recorder.toggleRecording();
+    app.editor.undo();
+    expect(listSteps(app)).toEqual([]);
+    app.editor.undo();
+    expect(app.editor.getBeat().bpm).toBe(120);
+  });
+
   it('removes a finished take whole across a tempo change', async () => {
     const app = await recordTwoPasses();
     app.editor.apply(beat => setBpm(beat, 100));

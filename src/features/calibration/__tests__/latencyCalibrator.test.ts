@@ -99,7 +99,7 @@ describe('the latency calibrator', () => {
       const app = await openCalibrator();
       await app.startPulse();
       app.tapAlong(createOffsetsMs(latencyMs + 600));
-      expect(app.getStatus()).toBe('offBeat');
+      expect(app.getStatus()).toBe('offPulse');
       expect(app.getCalibration()).toEqual({ speaker: 0 });
     },
   );
