@@ -6,6 +6,7 @@ import {
   getNotes,
   type SectionId,
 } from '../../src/core/beat';
+import { MAX_CHORD_NOTE_COUNT } from '../../src/core/limits';
 import { putNote } from '../../src/core/noteEdits';
 import {
   DEFAULT_VELOCITY,
@@ -16,6 +17,7 @@ import {
 import { putSection, setSectionBars } from '../../src/core/sectionEdits';
 import type { Sound } from '../../src/core/sound';
 import {
+  DRUM_VOICE_IDS,
   type InstrumentId,
   isDrumVoiceId,
   type TrackKind,
@@ -124,4 +126,21 @@ export function fillRow(
     voice,
     ...fields,
   }));
+}
+
+/**
+ * The most that the step grid holds, at 240 BPM: on every step a roll of four on
+ * each drum, a Bass note and two full chords. Its one bar has 1,424 hits in 1 s.
+ */
+export function createDensestBeat(): Beat {
+  const chordRows = (['synth', 'epiano'] as const).flatMap(trackKind =>
+    Array.from({ length: MAX_CHORD_NOTE_COUNT }, (_, index) =>
+      fillRow(`${60 + index}`, { trackKind }),
+    ),
+  );
+  const drumRows = DRUM_VOICE_IDS.map(voice =>
+    fillRow(voice, { ratchetCount: 4 }),
+  );
+  const steps = [...drumRows, fillRow('36'), ...chordRows].flat();
+  return createTestBeat(steps, { bpm: 240 });
 }

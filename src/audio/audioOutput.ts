@@ -49,12 +49,12 @@ interface OutputDependencies {
   reportError: ReportError;
 }
 
-function createLiveGraph(context: AudioContext): LiveGraph {
+function createLiveGraph(context: AudioContext, clock: Clock): LiveGraph {
   const mixer = createLiveMixer(context);
   return {
     context,
     mixer,
-    pool: createVoicePool(context, mixer),
+    pool: createVoicePool(context, mixer, clock),
     metronome: createMetronome(context),
   };
 }
@@ -100,7 +100,7 @@ export function createAudioOutput({
     const context = audio.createContext();
     try {
       await resumeContext(context, clock);
-      return createLiveGraph(context);
+      return createLiveGraph(context, clock);
     } catch (cause) {
       closeContext(context);
       throw cause;

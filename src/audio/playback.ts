@@ -41,6 +41,8 @@ import type { SoundBank } from './soundBank';
 import { RENDER_MARGIN_SECONDS } from './voice';
 
 export const TICK_INTERVAL_MS = 25;
+/** The next tick comes this soon when more hits were due than one audio callback takes. */
+const BACKLOG_INTERVAL_MS = 5;
 const TICK_SECONDS = TICK_INTERVAL_MS / 1000;
 /** Time for the first hits to reach the audio thread. */
 export const START_DELAY_SECONDS = 0.04;
@@ -95,6 +97,8 @@ export interface Playback {
   schedule(): void;
   /** Schedules ahead, and returns the notes that have just become audible. */
   tick(): NoteEvent[];
+  /** How long after the last tick the next one is due. */
+  getTickDelayMs(): number;
   getPosition(): PlaybackPosition;
   /** The fractional absolute tick that was heard at `touchTimeMs`. */
   getTouchPosition(touchTimeMs: number): number;
@@ -253,6 +257,8 @@ export function createPlayback(
       reportedUntilSeconds = getHeardTime(clock.getTimeMs()) + TICK_SECONDS / 2;
       return scheduler.listNotesBetween(fromSeconds, reportedUntilSeconds);
     },
+    getTickDelayMs: () =>
+      scheduler.hasBacklog() ? BACKLOG_INTERVAL_MS : TICK_INTERVAL_MS,
     getPosition,
     schedule,
     getTouchPosition,

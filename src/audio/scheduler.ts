@@ -13,11 +13,16 @@ import { RENDER_MARGIN_SECONDS, type Voice } from './voice';
 import type { VoicePool } from './voicePool';
 
 /** The JS thread may stall for almost this long without a late hit. */
-const LOOKAHEAD_SECONDS = 0.5;
+export const LOOKAHEAD_SECONDS = 0.5;
 /** Hits that a stall delayed by more than this are skipped, never played in a burst. */
 const MAX_LATENESS_SECONDS = 0.02;
-/** Every pending node costs audio-thread time, so only urgent hits exceed this count. */
-const MAX_PENDING_VOICES = 256;
+/**
+ * Every pending node costs audio-thread time, so past either count only urgent
+ * hits start. The first is 450 ms of a full step grid at 240 BPM. The second
+ * limits the cancelled voices that a tempo drag leaves behind.
+ */
+const MAX_PENDING_VOICES = 640;
+const MAX_CANCELLED_VOICES = 160;
 const URGENT_SECONDS = 0.1;
 /** The part of the pool's start budget that is left for pads and keys. */
 const LIVE_START_RESERVE = 8;
@@ -37,6 +42,8 @@ interface StartedHit {
 export interface Scheduler {
   /** Passing a different `source` object than last time reconciles the started voices with it. */
   tick(source: PlaybackSource, nowSeconds: number): void;
+  /** Whether the last tick used up the pool's start budget while hits were due. */
+  hasBacklog(): boolean;
   /** Silences the one occurrence of `sound` that a live hit has already played. */
   skipOccurrence(sound: Sound, absoluteTick: number, nowSeconds: number): void;
   /** The started notes with a time in (`fromSeconds`, `toSeconds`]. */
@@ -85,6 +92,7 @@ export function createScheduler(pool: VoicePool): Scheduler {
   let queue: Hit[] = [];
   let nextStep = -Infinity;
   let currentSource: PlaybackSource | undefined;
+  let hasBacklog = false;
 
   function removeExpiredHits(nowSeconds: number, firstStep: number): void {
     startedHits.forEach(({ hit, voice }, key) => {
@@ -147,7 +155,11 @@ export function createScheduler(pool: VoicePool): Scheduler {
 
   function startQueuedHits(nowSeconds: number): void {
     let startBudget = pool.getStartBudget() - LIVE_START_RESERVE;
-    let pendingBudget = MAX_PENDING_VOICES - pool.countPendingVoices();
+    const { totalCount, cancelledCount } = pool.countPendingVoices();
+    let pendingBudget =
+      cancelledCount > MAX_CANCELLED_VOICES
+        ? 0
+        : MAX_PENDING_VOICES - totalCount;
     queue = queue.filter(hit => {
       const leadSeconds = hit.spec.timeSeconds - nowSeconds;
       if (
@@ -159,9 +171,12 @@ export function createScheduler(pool: VoicePool): Scheduler {
       }
       if (
         leadSeconds > LOOKAHEAD_SECONDS ||
-        startBudget <= 0 ||
         (pendingBudget <= 0 && leadSeconds > URGENT_SECONDS)
       ) {
+        return true;
+      }
+      if (startBudget <= 0) {
+        hasBacklog = true;
         return true;
       }
       const voice = pool.start(hit.spec, hit.note, 'sequenced');
@@ -193,6 +208,7 @@ export function createScheduler(pool: VoicePool): Scheduler {
       }
       queue.sort((a, b) => a.spec.timeSeconds - b.spec.timeSeconds);
     }
+    hasBacklog = false;
     if (queue.length > 0) {
       startQueuedHits(nowSeconds);
     }
@@ -200,6 +216,7 @@ export function createScheduler(pool: VoicePool): Scheduler {
 
   return {
     tick,
+    hasBacklog: () => hasBacklog,
     skipOccurrence(sound, absoluteTick, nowSeconds) {
       skippedKeys.set(createEventKey(sound, absoluteTick), absoluteTick);
       // The live hit replaces the note on its tick and lane.

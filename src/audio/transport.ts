@@ -12,7 +12,6 @@ import {
   type PlaybackInputs,
   type PlaybackOptions,
   type PlaybackPosition,
-  TICK_INTERVAL_MS,
 } from './playback';
 import { getAbsolutePosition, type PlayheadAnchor } from './playhead';
 import type { SoundLoader } from './soundLoader';
@@ -136,8 +135,8 @@ export function createTransport({
       finish();
       return;
     }
-    cancelTick = clock.setTimer(() => tick(current), TICK_INTERVAL_MS);
     const notes = current.tick();
+    cancelTick = clock.setTimer(() => tick(current), current.getTickDelayMs());
     publishPosition(position);
     ticks.emit({ position: position.anchor.position, notes });
   }

@@ -112,12 +112,15 @@ function scheduleGlides(
   }
 }
 
-/** Starts one sample on a live or offline context. */
+/**
+ * Starts one sample on a live or offline context. `runCancellation` decides when
+ * a cancelled voice's source is stopped; by default, at once.
+ */
 export function startVoice(
   context: BaseAudioContext,
   destination: AudioNode,
   spec: VoiceSpec,
-  onCancel?: () => void,
+  runCancellation = (stopSource: () => void) => stopSource(),
 ): Voice {
   const source = createSource(context, spec);
   const amplifier = context.createGain();
@@ -205,8 +208,7 @@ export function startVoice(
       }
     },
     cancel() {
-      source.stop(0);
-      onCancel?.();
+      runCancellation(() => source.stop(0));
       stopTime = 0;
       voice.sustainEndTimeSeconds = 0;
     },

@@ -1,6 +1,8 @@
 import { type BeatSounds, isChokedBy } from '../core/chokes';
+import type { Clock } from '../core/clock';
 import type { NoteEvent } from '../core/noteEvents';
 import { type Sound, TRACK_PROPERTIES } from '../core/sound';
+import { createCallQueue } from './callQueue';
 import type { LiveMixer } from './mixer/liveMixer';
 import { startVoice, type Voice, type VoiceSpec } from './voice';
 import type { AudioNode, BaseAudioContext } from './webAudio';
@@ -10,6 +12,9 @@ const MAX_POLYPHONY = 64;
 
 /** The phone drops calls when about twice as many start between two audio callbacks. */
 const MAX_STARTS_PER_CALLBACK = 48;
+
+/** A start makes up to 21 calls to the engine, and a cut or a cancellation up to 3. */
+const STARTS_PER_ENDING = 3 / 21;
 
 interface PoolEntry {
   voice: Voice;
@@ -26,7 +31,7 @@ export interface VoicePool {
   /** How many more voices may start before the next audio callback. */
   getStartBudget(): number;
   /** The nodes waiting for their start time. Cancelled ones cost CPU until then too. */
-  countPendingVoices(): number;
+  countPendingVoices(): { totalCount: number; cancelledCount: number };
   start(spec: VoiceSpec, sound: Sound | undefined, origin: VoiceOrigin): Voice;
   /** Ends a live voice that plays `sound` now. */
   release(liveVoice: Voice, sound: Sound): void;
@@ -55,6 +60,7 @@ function isCutBefore(a: PoolEntry, b: PoolEntry): boolean {
 export function createVoicePool(
   context: BaseAudioContext,
   mixer: LiveMixer,
+  clock: Clock,
 ): VoicePool {
   let entries: PoolEntry[] = [];
   let callbackTimeSeconds = -1;
@@ -74,6 +80,20 @@ export function createVoicePool(
         voice.sustainEndTimeSeconds + voice.spec.releaseSeconds > nowSeconds,
     );
   }
+
+  function getStartBudget(): number {
+    refresh();
+    return Math.floor(
+      MAX_STARTS_PER_CALLBACK - startCount - mixer.getStartCost(),
+    );
+  }
+
+  /** Stop, or a change of tempo, can end more voices than one audio callback takes. */
+  const endings = createCallQueue(clock, () => {
+    const hasBudget = getStartBudget() > 0;
+    startCount += hasBudget ? STARTS_PER_ENDING : 0;
+    return hasBudget;
+  });
 
   /** Runs for every voice that starts, so it makes one pass and allocates nothing. */
   function limitPolyphony(timeSeconds: number): void {
@@ -137,19 +157,26 @@ export function createVoicePool(
   }
 
   return {
-    getStartBudget() {
-      refresh();
-      return MAX_STARTS_PER_CALLBACK - startCount - mixer.getStartCost();
-    },
+    getStartBudget,
     countPendingVoices() {
       const nowSeconds = context.currentTime;
-      return entries.filter(({ voice }) => voice.spec.timeSeconds > nowSeconds)
-        .length;
+      const pending = entries.filter(
+        ({ voice }) => voice.spec.timeSeconds > nowSeconds,
+      );
+      const cancelled = pending.filter(
+        ({ voice }) => voice.sustainEndTimeSeconds < nowSeconds,
+      );
+      return { totalCount: pending.length, cancelledCount: cancelled.length };
     },
     start(spec, sound, origin) {
       const input = getInput(sound, origin);
       const cancelDip = sound && mixer.duck(sound, spec.timeSeconds);
-      const voice = startVoice(context, input, spec, cancelDip);
+      const voice = startVoice(context, input, spec, stopSource =>
+        endings.add(() => {
+          stopSource();
+          cancelDip?.();
+        }),
+      );
       limitPolyphony(spec.timeSeconds);
       const isDrum = sound?.trackKind === 'drums';
       entries.push({ voice, sound, isDrum, origin });
@@ -183,11 +210,14 @@ export function createVoicePool(
       }
     },
     cutAll() {
-      const nowSeconds = context.currentTime;
-      entries.forEach(({ voice }) => voice.cut(nowSeconds));
+      entries.forEach(({ voice }) =>
+        endings.add(() => voice.cut(context.currentTime)),
+      );
     },
     cancelAll() {
+      endings.clear();
       entries.forEach(({ voice }) => voice.cancel());
+      endings.flush();
       entries = [];
     },
   };

@@ -1,5 +1,6 @@
 import { findOnsetsMs, measurePeak } from '../../../dev/testing/signal';
 import {
+  createDensestBeat,
   createTestBeat,
   fillRow,
   putTestSteps,
@@ -257,6 +258,39 @@ describe('rolls of 4 on every voice and step at 240 BPM', () => {
           ({ stopTimeMs }) => stopTimeMs > 1600 && stopTimeMs !== Infinity,
         ),
     ).toEqual([]);
+  });
+});
+
+describe('the densest beat of the step grid', () => {
+  async function playDensestBeat() {
+    const studio = await openTestEditor({ beat: createDensestBeat() });
+    studio.engine.play();
+    studio.advanceTo(300);
+    return studio;
+  }
+
+  it('starts all 1,424 hits of a bar on time through a 400 ms stall', async () => {
+    const studio = await playDensestBeat();
+    studio.clock.stall(400);
+    studio.advanceTo(995);
+    // A late hit is logged at the time of its call, off the grid of 64 roll hits.
+    const gridErrorsMs = studio
+      .listVoices()
+      .map(({ timeMs }) =>
+        Math.abs(timeMs - Math.round(timeMs / 15.625) * 15.625),
+      );
+    expect(gridErrorsMs).toHaveLength(1424);
+    expect(Math.max(...gridErrorsMs)).toBeLessThan(0.03);
+  });
+
+  it('is silent 50 ms after a Stop that directly follows a tick', async () => {
+    const studio = await playDensestBeat();
+    studio.clock.stall(100);
+    studio.clock.advance(0);
+    studio.engine.stop();
+    studio.advanceTo(900);
+    const { left } = await studio.render();
+    expect(measurePeak(left, 0.45)).toBeLessThan(0.001);
   });
 });
 
