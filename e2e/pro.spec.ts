@@ -111,8 +111,8 @@ test('a free user buys Pro and exports the stems of a starter groove', async ({
     .toEqual(['Beat 1 - Bass.wav', 'Beat 1 - Drums.wav']);
   for (const download of downloads) {
     const { frameCount, peak } = parseWav(await readDownload(download));
-    // Two bars at 124 BPM.
-    expect(frameCount).toBe(170710);
+    // Four bars at 124 BPM.
+    expect(frameCount).toBe(341419);
     expect(peak).toBeGreaterThan(1000);
   }
 });
