@@ -6,8 +6,8 @@ import { INSTRUMENT_IDS } from './soundIds';
 /** Keeps a stored beat below 2 MB, which Android can still read. */
 export const MAX_NOTE_COUNT = 16_000;
 export const MAX_PART_COUNT = 64;
-const MAX_SONG_BAR_COUNT = 400;
-const MAX_CHORD_NOTE_COUNT = 12;
+export const MAX_SONG_BAR_COUNT = 400;
+export const MAX_CHORD_NOTE_COUNT = 12;
 
 export const LIMIT_MESSAGES = {
   notes: 'A beat can hold up to 16,000 notes',
