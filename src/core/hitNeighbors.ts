@@ -18,6 +18,7 @@ export function findChoker(
   sound: Sound,
   tick: number,
   lastTick: number,
+  includesMuted = false,
 ): HitOccurrence | undefined {
   const laneKeys = sequence.getChokingLaneKeys(sound);
   if (laneKeys.length === 0) {
@@ -30,7 +31,7 @@ export function findChoker(
     absoluteBar += 1
   ) {
     const bar = findTrackBar(sequence, sound.trackKind, absoluteBar);
-    if (bar === undefined || bar.isMuted) {
+    if (bar === undefined || (bar.isMuted && !includesMuted)) {
       continue;
     }
     let first: HitOccurrence | undefined;
@@ -92,6 +93,7 @@ export function isGlide(previous: HitOccurrence, next: HitOccurrence): boolean {
     !next.bar.hits.hasAttack;
   return (
     next.hit.mayGlide &&
+    previous.bar.isMuted === next.bar.isMuted &&
     getReleaseTick(previous) >= getAbsoluteTick(next) &&
     !isEndless
   );

@@ -79,11 +79,13 @@ function getPitchedEnding(
   sequence: Sequence,
   occurrence: HitOccurrence,
 ): VoiceEnding {
+  // A note that was muted while it sounds keeps its glides and its end.
   const next = findChoker(
     sequence,
     occurrence.hit.sound,
     getAbsoluteTick(occurrence),
     getReleaseTick(occurrence),
+    occurrence.bar.isMuted,
   );
   if (next === undefined || !isGlide(occurrence, next)) {
     const chokeTimeSeconds = next

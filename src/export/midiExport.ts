@@ -4,6 +4,7 @@ import { type MidiEvent, writeMidi } from 'midi-file';
 import { getTrackGain } from '../audio/mixLevels';
 import { type Beat, getTickCount } from '../core/beat';
 import { convertVolumeToGain } from '../core/gain';
+import { getPartTitle } from '../core/song';
 import { isInstrumentId, TRACK_KINDS, type TrackKind } from '../core/soundIds';
 import type { Task } from '../core/task';
 import { TICKS_PER_QUARTER_NOTE } from '../core/ticks';
@@ -58,12 +59,12 @@ function createTempoTrack(plan: ExportPlan): MidiEvent[] {
     },
   ];
   let deltaTime = 0;
-  for (const { name, section, repeatCount } of listExportParts(plan)) {
+  for (const part of listExportParts(plan)) {
     if (plan.source === 'song') {
-      const text = encodeText(name ?? `Section ${section.id}`);
+      const text = encodeText(getPartTitle(part));
       events.push({ type: 'marker', deltaTime, text });
     }
-    deltaTime = repeatCount * getTickCount(section);
+    deltaTime = part.repeatCount * getTickCount(part.section);
   }
   return [...events, { type: 'endOfTrack', deltaTime }];
 }

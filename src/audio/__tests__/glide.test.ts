@@ -1,7 +1,12 @@
 import { findMidiNote, measureRmsDb } from '../../../dev/testing/signal';
-import { createTestBeat, putTestSteps } from '../../../dev/testing/testBeats';
+import {
+  addTestSong,
+  createTestBeat,
+  putTestSteps,
+} from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
-import { setPreset } from '../../core/trackEdits';
+import { togglePartTrack } from '../../core/arrangementEdits';
+import { setPreset, setTrackMuted } from '../../core/trackEdits';
 
 const FIRST_NOTE = { index: 0, voice: 48, lengthInSteps: 8 };
 const GLIDING_NOTE = { index: 8, voice: 55, lengthInSteps: 6, glide: true };
@@ -52,6 +57,28 @@ describe('a sequenced glide', () => {
     );
     studio.advanceTo(1700);
     expect(await listPitches(studio, 1.2, 1.6)).toEqual([55, 51]);
+  });
+
+  it.each([
+    [
+      "its part's Bass is switched off",
+      [beat => togglePartTrack(beat, 0, 'bass')],
+    ],
+    [
+      'a mute and an unmute',
+      [true, false].map(muted => beat => setTrackMuted(beat, 'bass', muted)),
+    ],
+  ])('sounds on at its pitch after %s', async (_, edits) => {
+    const studio = await open808(FIRST_NOTE, GLIDING_NOTE);
+    studio.editor.apply(beat => addTestSong(beat, 'A'));
+    studio.engine.playSong();
+    edits.forEach((edit, index) => {
+      studio.advanceTo(1200 + 100 * index);
+      studio.editor.apply(edit);
+    });
+    studio.advanceTo(1700);
+    expect(studio.listVoices()[0].stopTimeMs).toBeCloseTo(1830, 0);
+    expect(await listPitches(studio, 1.6)).toEqual([55]);
   });
 });
 

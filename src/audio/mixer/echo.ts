@@ -1,6 +1,6 @@
 import { type Beat, BPM_RANGE } from '../../core/beat';
 import { getMasterEffects } from '../../core/effects';
-import { TICKS_PER_QUARTER_NOTE } from '../../core/ticks';
+import { convertTicksToSeconds } from '../../core/ticks';
 import { type AudioNode, SAMPLE_RATE } from '../webAudio';
 import {
   BLOCK_FRAME_COUNT,
@@ -26,8 +26,7 @@ export interface Echo {
 
 export function getEchoFrameCount(beat: Beat): number {
   const { echoTicks } = getMasterEffects(beat);
-  const quarterNoteCount = echoTicks / TICKS_PER_QUARTER_NOTE;
-  return Math.round(quarterNoteCount * (60 / beat.bpm) * SAMPLE_RATE);
+  return Math.round(convertTicksToSeconds(echoTicks, beat.bpm) * SAMPLE_RATE);
 }
 
 /** A wet-only stereo echo. The phone has no feedback, so each repeat has its own delay. */
