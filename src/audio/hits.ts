@@ -6,7 +6,7 @@ import {
   TICKS_PER_QUARTER_NOTE,
   TICKS_PER_STEP,
 } from '../core/ticks';
-import { getTickTime } from '../core/timeline';
+import { getTickTimeSeconds } from '../core/timeline';
 import type { Metronome } from './metronome';
 import { createVoiceSpec, type SoundBank } from './soundBank';
 import type { VoiceSpec } from './voice';
@@ -44,7 +44,7 @@ function createClickHits(source: PlaybackSource, absoluteStep: number): Hit[] {
     return [];
   }
   const spec = source.metronome.createClickSpec(
-    getTickTime(sequence.timeline, tick),
+    getTickTimeSeconds(sequence.timeline, tick),
     tick % TICKS_PER_BAR === 0,
   );
   return [{ key: `${tick}:click`, absoluteStep, spec, note: undefined }];

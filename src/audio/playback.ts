@@ -24,7 +24,7 @@ import {
   createTimeline,
   getSwungPosition,
   getTickPosition,
-  getTickTime,
+  getTickTimeSeconds,
   quantizePosition,
   updateTimeline,
 } from '../core/timeline';
@@ -166,13 +166,13 @@ export function createPlayback(
   let source: PlaybackSource | undefined;
   let reportedUntilSeconds = 0;
 
-  function getHeardTime(wallTimeMs: number): number {
+  function getHeardTimeSeconds(wallTimeMs: number): number {
     const delayMs = clock.getTimeMs() - wallTimeMs + getLatencyMs();
     return context.currentTime - delayMs / 1000;
   }
 
   function getTouchPosition(touchTimeMs: number): number {
-    return getTickPosition(timeline, getHeardTime(touchTimeMs));
+    return getTickPosition(timeline, getHeardTimeSeconds(touchTimeMs));
   }
 
   function schedule(): void {
@@ -231,7 +231,7 @@ export function createPlayback(
   }
 
   return {
-    startTimeSeconds: getTickTime(timeline, 0),
+    startTimeSeconds: getTickTimeSeconds(timeline, 0),
     update(next) {
       if (!hasSameHits(inputs, next)) {
         inputs = next;
@@ -254,7 +254,8 @@ export function createPlayback(
       );
 
       const fromSeconds = reportedUntilSeconds;
-      reportedUntilSeconds = getHeardTime(clock.getTimeMs()) + TICK_SECONDS / 2;
+      reportedUntilSeconds =
+        getHeardTimeSeconds(clock.getTimeMs()) + TICK_SECONDS / 2;
       return scheduler.listNotesBetween(fromSeconds, reportedUntilSeconds);
     },
     getTickDelayMs: () =>

@@ -66,14 +66,14 @@ interface TransportDependencies {
   getInputs(): Omit<PlaybackInputs, 'bank'>;
 }
 
-function isAnchorCurrent(published: PlayheadAnchor, actual: PlayheadAnchor) {
+function isAnchorCurrent(stored: PlayheadAnchor, actual: PlayheadAnchor) {
   const driftTicks =
-    getAbsolutePosition(published, actual.wallTimeMs) - actual.position;
+    getAbsolutePosition(stored, actual.wallTimeMs) - actual.position;
   return (
-    published.tickMs === actual.tickMs &&
-    published.sectionTickCount === actual.sectionTickCount &&
-    published.sectionStartTick === actual.sectionStartTick &&
-    published.songStartTick === actual.songStartTick &&
+    stored.tickMs === actual.tickMs &&
+    stored.sectionTickCount === actual.sectionTickCount &&
+    stored.sectionStartTick === actual.sectionStartTick &&
+    stored.songStartTick === actual.songStartTick &&
     Math.abs(driftTicks * actual.tickMs) <= MAX_PLAYHEAD_DRIFT_MS
   );
 }
@@ -108,27 +108,27 @@ export function createTransport({
     finish();
   }
 
-  function publishPosition({ anchor, bar }: PlaybackPosition): void {
-    const published = store.getState();
+  function storePosition({ anchor, bar }: PlaybackPosition): void {
+    const stored = store.getState();
     const isCountIn =
       anchor.startTick < 0 &&
       anchor.position < 0 &&
-      published.status !== 'playing';
+      stored.status !== 'playing';
     const status = isCountIn ? 'countIn' : 'playing';
     const sectionId = bar?.sectionId;
     const partIndex = bar?.song?.partIndex;
     if (
-      status !== published.status ||
-      sectionId !== published.sectionId ||
-      partIndex !== published.partIndex ||
-      published.playheadAnchor === undefined ||
-      !isAnchorCurrent(published.playheadAnchor, anchor)
+      status !== stored.status ||
+      sectionId !== stored.sectionId ||
+      partIndex !== stored.partIndex ||
+      stored.playheadAnchor === undefined ||
+      !isAnchorCurrent(stored.playheadAnchor, anchor)
     ) {
       store.setState({ status, playheadAnchor: anchor, sectionId, partIndex });
     }
   }
 
-  function tick(current: Playback): void {
+  function runTick(current: Playback): void {
     const position = current.getPosition();
     // The system can stop the context without reporting an interruption.
     if (position.bar === undefined || output.getRunningGraph() === undefined) {
@@ -136,8 +136,11 @@ export function createTransport({
       return;
     }
     const notes = current.tick();
-    cancelTick = clock.setTimer(() => tick(current), current.getTickDelayMs());
-    publishPosition(position);
+    cancelTick = clock.setTimer(
+      () => runTick(current),
+      current.getTickDelayMs(),
+    );
+    storePosition(position);
     ticks.emit({ position: position.anchor.position, notes });
   }
 
@@ -164,7 +167,7 @@ export function createTransport({
       );
       requestedOptions = undefined;
       applyMix();
-      tick(playback);
+      runTick(playback);
     }
   }
 

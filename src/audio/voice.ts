@@ -60,7 +60,7 @@ export interface Voice {
   cancel(): void;
 }
 
-function getSampleEndTime(spec: VoiceSpec): number {
+function getSampleEndTimeSeconds(spec: VoiceSpec): number {
   if (spec.loop !== undefined) {
     return Infinity;
   }
@@ -69,9 +69,9 @@ function getSampleEndTime(spec: VoiceSpec): number {
 }
 
 /** When a voice started from `spec` falls silent. */
-export function getSilenceTime(spec: VoiceSpec): number {
+export function getSilenceTimeSeconds(spec: VoiceSpec): number {
   return Math.min(
-    getSampleEndTime(spec),
+    getSampleEndTimeSeconds(spec),
     spec.endTimeSeconds + MIN_SUSTAIN_SECONDS + spec.releaseSeconds,
   );
 }
@@ -142,35 +142,41 @@ export function startVoice(
   amplifier.connect(destination);
   source.start(alignToFrame(spec.timeSeconds));
 
-  const sampleEndTime = getSampleEndTime(spec);
-  let fadeTime = Infinity;
-  let stopTime = Infinity;
-  let cutTime = Infinity;
+  const sampleEndTimeSeconds = getSampleEndTimeSeconds(spec);
+  let fadeTimeSeconds = Infinity;
+  let stopTimeSeconds = Infinity;
+  let cutTimeSeconds = Infinity;
 
   /** Replaces the pending fade, if any. `timeSeconds` may lie past the sample's end. */
   function scheduleFade(timeSeconds: number, fadeSeconds: number): void {
     const nowSeconds = context.currentTime;
-    if (fadeTime !== Infinity && fadeTime > nowSeconds) {
-      gain.cancelScheduledValues(fadeTime);
+    if (fadeTimeSeconds !== Infinity && fadeTimeSeconds > nowSeconds) {
+      gain.cancelScheduledValues(fadeTimeSeconds);
     }
-    fadeTime = Math.min(
+    fadeTimeSeconds = Math.min(
       Math.max(timeSeconds, nowSeconds, spec.timeSeconds + MIN_SUSTAIN_SECONDS),
-      sampleEndTime,
+      sampleEndTimeSeconds,
     );
-    stopTime = fadeTime + fadeSeconds;
-    gain.setTargetAtTime(0, fadeTime, fadeSeconds / TIME_CONSTANTS_PER_FADE);
-    source.stop(stopTime);
-    voice.sustainEndTimeSeconds = fadeTime;
+    stopTimeSeconds = fadeTimeSeconds + fadeSeconds;
+    gain.setTargetAtTime(
+      0,
+      fadeTimeSeconds,
+      fadeSeconds / TIME_CONSTANTS_PER_FADE,
+    );
+    source.stop(stopTimeSeconds);
+    voice.sustainEndTimeSeconds = fadeTimeSeconds;
   }
 
   const voice = {
     spec,
-    sustainEndTimeSeconds: sampleEndTime,
+    sustainEndTimeSeconds: sampleEndTimeSeconds,
     setEndTime(endTimeSeconds: number) {
       const isUnchanged =
-        Math.min(endTimeSeconds, sampleEndTime) === voice.sustainEndTimeSeconds;
+        Math.min(endTimeSeconds, sampleEndTimeSeconds) ===
+        voice.sustainEndTimeSeconds;
       const hasEnded = voice.sustainEndTimeSeconds <= context.currentTime;
-      const followsCut = cutTime !== Infinity && endTimeSeconds >= cutTime;
+      const followsCut =
+        cutTimeSeconds !== Infinity && endTimeSeconds >= cutTimeSeconds;
       if (!isUnchanged && !hasEnded && !followsCut) {
         scheduleFade(endTimeSeconds, spec.releaseSeconds);
       }
@@ -199,22 +205,24 @@ export function startVoice(
       if (canCancel) {
         voice.cancel();
       } else if (
-        timeSeconds < Math.min(sampleEndTime, stopTime - CUT_SECONDS) &&
+        timeSeconds <
+          Math.min(sampleEndTimeSeconds, stopTimeSeconds - CUT_SECONDS) &&
         // An earlier release that is still pending must keep its time.
-        (timeSeconds <= fadeTime || fadeTime <= context.currentTime)
+        (timeSeconds <= fadeTimeSeconds ||
+          fadeTimeSeconds <= context.currentTime)
       ) {
-        cutTime = timeSeconds;
+        cutTimeSeconds = timeSeconds;
         scheduleFade(timeSeconds, CUT_SECONDS);
       }
     },
     cancel() {
       runCancellation(() => source.stop(0));
-      stopTime = 0;
+      stopTimeSeconds = 0;
       voice.sustainEndTimeSeconds = 0;
     },
   };
 
-  if (spec.endTimeSeconds < sampleEndTime) {
+  if (spec.endTimeSeconds < sampleEndTimeSeconds) {
     scheduleFade(spec.endTimeSeconds, spec.releaseSeconds);
   }
   return voice;

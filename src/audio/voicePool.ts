@@ -66,8 +66,8 @@ export function createVoicePool(
   let callbackTimeSeconds = -1;
   let startCount = 0;
 
-  /** Resets the start budget and forgets silent voices once the audio clock has moved. */
-  function refresh(): void {
+  /** Resets the start budget and removes silent voices once the audio clock has moved. */
+  function syncWithAudioClock(): void {
     const nowSeconds = context.currentTime;
     if (nowSeconds === callbackTimeSeconds) {
       return;
@@ -82,7 +82,7 @@ export function createVoicePool(
   }
 
   function getStartBudget(): number {
-    refresh();
+    syncWithAudioClock();
     return Math.floor(
       MAX_STARTS_PER_CALLBACK - startCount - mixer.getStartCost(),
     );
@@ -117,7 +117,7 @@ export function createVoicePool(
     }
   }
 
-  function choke(
+  function cutChokedVoices(
     candidates: PoolEntry[],
     later: Sound,
     timeSeconds: number,
@@ -135,13 +135,13 @@ export function createVoicePool(
     if (!TRACK_PROPERTIES[sound.trackKind].isMonophonic) {
       return;
     }
-    const endTimes = entries
+    const endTimesSeconds = entries
       .filter(
         entry =>
           entry.origin === 'live' && entry.sound?.trackKind === sound.trackKind,
       )
       .map(({ voice }) => voice.sustainEndTimeSeconds);
-    mixer.getGate(sound).closeUntil(Math.max(0, ...endTimes));
+    mixer.getGate(sound).closeUntil(Math.max(0, ...endTimesSeconds));
   }
 
   function getInput(sound: Sound | undefined, origin: VoiceOrigin): AudioNode {
@@ -192,7 +192,7 @@ export function createVoicePool(
       const others = entries.filter(
         ({ voice }) => voice !== liveVoice && isSounding(voice, timeSeconds),
       );
-      choke(others, later, timeSeconds, beat);
+      cutChokedVoices(others, later, timeSeconds, beat);
       updateGate(later);
     },
     chokeBySequencedHits(notes, beat) {
@@ -206,7 +206,7 @@ export function createVoicePool(
         const earlier = liveDrums.filter(
           ({ voice }) => voice.spec.timeSeconds < note.timeSeconds,
         );
-        choke(earlier, note, note.timeSeconds, beat);
+        cutChokedVoices(earlier, note, note.timeSeconds, beat);
       }
     },
     cutAll() {

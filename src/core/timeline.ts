@@ -63,7 +63,10 @@ export function getSwungPosition(
 }
 
 /** The time of a note on `absoluteTick`, swing included. */
-export function getTickTime(timeline: Timeline, absoluteTick: number): number {
+export function getTickTimeSeconds(
+  timeline: Timeline,
+  absoluteTick: number,
+): number {
   return getPositionTimeSeconds(
     timeline,
     getSwungPosition(timeline, absoluteTick),

@@ -3,7 +3,7 @@ import { getTailSeconds, type OfflineMixer } from '../audio/mixer/offlineMixer';
 import { VINYL_FADE_SECONDS, VINYL_FRAME_COUNT } from '../audio/mixer/vinyl';
 import { isDuckTrigger } from '../audio/mixLevels';
 import { createVoiceSpec, type SoundBank } from '../audio/soundBank';
-import { getSilenceTime, type VoiceSpec } from '../audio/voice';
+import { getSilenceTimeSeconds, type VoiceSpec } from '../audio/voice';
 import { SAMPLE_RATE } from '../audio/webAudio';
 import type { Beat } from '../core/beat';
 import { getTrackEffect } from '../core/effects';
@@ -103,7 +103,7 @@ function createVoiceBatch(
     // The rest of the beat exports without a missing sample.
     if (spec !== undefined) {
       voices.push({ note, spec });
-      const silenceTimeSeconds = getSilenceTime(spec);
+      const silenceTimeSeconds = getSilenceTimeSeconds(spec);
       const tailSeconds = getTailSeconds(beat, note.trackKind);
       endSeconds = Math.max(endSeconds, silenceTimeSeconds + tailSeconds);
       if (getTrackEffect(beat, note.trackKind, 'duck') > 0) {

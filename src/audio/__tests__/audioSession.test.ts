@@ -6,22 +6,22 @@ import { setTrackMuted } from '../../core/trackEdits';
 
 const SNARE = { trackKind: 'drums', voice: 'snare' };
 
-const getStatus = studio => studio.engine.transport.store.getState().status;
+const getStatus = app => app.engine.transport.store.getState().status;
 
 async function startPlayback() {
-  const studio = await openTestEditor({
+  const app = await openTestEditor({
     beat: createTestBeat(fillRow('ride')),
   });
-  studio.engine.play();
-  studio.advanceTo(300);
-  return studio;
+  app.engine.play();
+  app.advanceTo(300);
+  return app;
 }
 
 async function interruptPlayback() {
-  const studio = await startPlayback();
-  studio.services.audioSession.emit('interrupted');
-  await studio.waitUntilIdle();
-  return studio;
+  const app = await startPlayback();
+  app.services.audioSession.emit('interrupted');
+  await app.waitUntilIdle();
+  return app;
 }
 
 it.each([
@@ -39,15 +39,15 @@ it.each([
   ],
   ['leaving the editor', ({ engine }) => engine.closeEditor()],
 ])('stops playback on %s', async (_, causeStop) => {
-  const studio = await startPlayback();
-  causeStop(studio);
-  expect(getStatus(studio)).toBe('stopped');
+  const app = await startPlayback();
+  causeStop(app);
+  expect(getStatus(app)).toBe('stopped');
 });
 
 it('keeps playing when headphones are connected', async () => {
-  const studio = await startPlayback();
-  studio.services.audioSession.setRoute('wired');
-  expect(getStatus(studio)).toBe('playing');
+  const app = await startPlayback();
+  app.services.audioSession.setRoute('wired');
+  expect(getStatus(app)).toBe('playing');
 });
 
 it('keeps the screen awake only during playback', async () => {
@@ -58,50 +58,50 @@ it('keeps the screen awake only during playback', async () => {
 });
 
 it('estimates a longer latency on a wireless route', async () => {
-  const studio = await openTestEditor();
-  studio.services.audioSession.setRoute('wireless');
-  await studio.waitUntilIdle();
-  expect(studio.engine.getLatencyMs()).toBe(180);
+  const app = await openTestEditor();
+  app.services.audioSession.setRoute('wireless');
+  await app.waitUntilIdle();
+  expect(app.engine.getLatencyMs()).toBe(180);
 });
 
 describe('after an interruption', () => {
   it('does not resume in the foreground', async () => {
-    const studio = await interruptPlayback();
-    studio.services.lifecycle.emit('foreground');
-    await studio.waitUntilIdle();
-    expect(studio.engine.outputStore.getState().status).toBe('suspended');
+    const app = await interruptPlayback();
+    app.services.lifecycle.emit('foreground');
+    await app.waitUntilIdle();
+    expect(app.engine.outputStore.getState().status).toBe('suspended');
   });
 
   it('takes audio focus again and plays the next touch', async () => {
-    const studio = await interruptPlayback();
-    studio.engine.playNote(SNARE, 100);
-    await studio.waitUntilIdle();
-    expect(studio.services.audioSession.activationCount).toBe(2);
-    expect(studio.listVoices(/snare/)).toHaveLength(1);
+    const app = await interruptPlayback();
+    app.engine.playNote(SNARE, 100);
+    await app.waitUntilIdle();
+    expect(app.services.audioSession.activationCount).toBe(2);
+    expect(app.listVoices(/snare/)).toHaveLength(1);
   });
 
   it('applies a mute that was set meanwhile before anything sounds', async () => {
-    const studio = await interruptPlayback();
-    studio.editor.apply(beat => setTrackMuted(beat, 'drums', true));
-    studio.engine.playNote(SNARE, 100);
-    await studio.waitUntilIdle();
-    studio.advanceTo(600);
-    expect(measurePeak((await studio.render()).left, 0.301)).toBe(0);
+    const app = await interruptPlayback();
+    app.editor.apply(beat => setTrackMuted(beat, 'drums', true));
+    app.engine.playNote(SNARE, 100);
+    await app.waitUntilIdle();
+    app.advanceTo(600);
+    expect(measurePeak((await app.render()).left, 0.301)).toBe(0);
   });
 
   it('does not start a key that was released while the context resumed', async () => {
-    const studio = await interruptPlayback();
-    studio.engine.playNote({ trackKind: 'bass', voice: '36' }, 100).release();
-    await studio.waitUntilIdle();
-    expect(studio.listVoices(/finger/)).toEqual([]);
+    const app = await interruptPlayback();
+    app.engine.playNote({ trackKind: 'bass', voice: '36' }, 100).release();
+    await app.waitUntilIdle();
+    expect(app.listVoices(/finger/)).toEqual([]);
   });
 });
 
 it('suspends the context soon after the editor closes', async () => {
-  const studio = await startPlayback();
-  studio.engine.closeEditor();
-  studio.clock.advance(2000);
-  expect(studio.engine.outputStore.getState().status).toBe('suspended');
+  const app = await startPlayback();
+  app.engine.closeEditor();
+  app.clock.advance(2000);
+  expect(app.engine.outputStore.getState().status).toBe('suspended');
 });
 
 describe('when the context fails to start', () => {
@@ -119,9 +119,9 @@ describe('when the context fails to start', () => {
   });
 
   it('runs after a retry', async () => {
-    const studio = await openWithFailingContext();
-    studio.engine.retry();
-    await studio.waitUntilIdle();
-    expect(studio.engine.outputStore.getState().status).toBe('running');
+    const app = await openWithFailingContext();
+    app.engine.retry();
+    await app.waitUntilIdle();
+    expect(app.engine.outputStore.getState().status).toBe('running');
   });
 });

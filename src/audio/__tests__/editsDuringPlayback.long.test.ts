@@ -69,14 +69,14 @@ function createActionsArbitrary(edits) {
 const actionsArbitrary = createActionsArbitrary(editArbitrary);
 
 async function runActions(actions) {
-  const studio = await openTestEditor({ beat: createTestBeat(MARKER_STEPS) });
-  studio.engine.play();
+  const app = await openTestEditor({ beat: createTestBeat(MARKER_STEPS) });
+  app.engine.play();
   for (const [delayMs, action] of actions) {
-    studio.clock.advance(delayMs);
-    action(studio.editor);
+    app.clock.advance(delayMs);
+    action(app.editor);
   }
-  studio.clock.advance(1000);
-  return studio;
+  app.clock.advance(1000);
+  return app;
 }
 
 it('keeps the beat valid', async () => {

@@ -14,11 +14,11 @@ const KICK = { index: 0, voice: 'kick' };
 const LONG_BASS_NOTE = { index: 0, voice: '36', lengthInSteps: 16 };
 
 async function renderBeat(beat, prepare = () => {}) {
-  const studio = await openTestEditor({ beat });
-  prepare(studio);
-  studio.engine.play();
-  studio.advanceTo(500);
-  const { left, right } = await studio.render();
+  const app = await openTestEditor({ beat });
+  prepare(app);
+  app.engine.play();
+  app.advanceTo(500);
+  const { left, right } = await app.render();
   return { left: measurePeak(left), right: measurePeak(right) };
 }
 
@@ -58,22 +58,22 @@ it('detunes a drum voice by its tune', async () => {
   const beat = updateVoiceMix(createTestBeat([KICK]), 'kick', {
     tuneSemitones: -12,
   });
-  const studio = await openTestEditor({ beat });
-  studio.engine.play();
-  studio.advanceTo(100);
-  expect(studio.listVoices()[0].detuneCents).toBe(-1200);
+  const app = await openTestEditor({ beat });
+  app.engine.play();
+  app.advanceTo(100);
+  expect(app.listVoices()[0].detuneCents).toBe(-1200);
 });
 
 describe('muting a ringing note', () => {
   async function renderMute() {
-    const studio = await openTestEditor({
+    const app = await openTestEditor({
       beat: createTestBeat([LONG_BASS_NOTE]),
     });
-    studio.engine.play();
-    studio.advanceTo(500);
-    studio.editor.apply(beat => setTrackMuted(beat, 'bass', true));
-    studio.advanceTo(1000);
-    return (await studio.render()).left;
+    app.engine.play();
+    app.advanceTo(500);
+    app.editor.apply(beat => setTrackMuted(beat, 'bass', true));
+    app.advanceTo(1000);
+    return (await app.render()).left;
   }
 
   it('silences it within 30 ms', async () => {

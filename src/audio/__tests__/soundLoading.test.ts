@@ -6,8 +6,8 @@ import { setPreset, updateTrack } from '../../core/trackEdits';
 const BEAT = createTestBeat(fillRow('hatClosed'));
 
 const getDirectory = sampleFile => sampleFile.split('/')[0];
-const listPlayedKits = studio =>
-  studio.listVoices().map(({ sampleFile }) => getDirectory(sampleFile));
+const listPlayedKits = app =>
+  app.listVoices().map(({ sampleFile }) => getDirectory(sampleFile));
 
 function listLoadedDirectories({ engine }) {
   const files = engine.soundStore.getState().bank?.samples.keys() ?? [];
@@ -15,48 +15,48 @@ function listLoadedDirectories({ engine }) {
 }
 
 it('keeps the old kit sounding until the new one is decoded', async () => {
-  const studio = await openTestEditor({ beat: BEAT });
-  studio.engine.play();
-  studio.editor.apply(beat => setKit(beat, 'trap'));
-  studio.advanceTo(180);
-  await studio.waitUntilIdle();
-  studio.advanceTo(400);
-  expect(listPlayedKits(studio)).toEqual(['core', 'core', 'trap', 'trap']);
+  const app = await openTestEditor({ beat: BEAT });
+  app.engine.play();
+  app.editor.apply(beat => setKit(beat, 'trap'));
+  app.advanceTo(180);
+  await app.waitUntilIdle();
+  app.advanceTo(400);
+  expect(listPlayedKits(app)).toEqual(['core', 'core', 'trap', 'trap']);
 });
 
 it('keeps only the sounds in use', async () => {
-  const studio = await openTestEditor();
-  studio.editor.apply(beat => setKit(beat, 'lofi'));
-  studio.engine.setKeyboardInstrument('synth');
-  await studio.waitUntilIdle();
-  expect(listLoadedDirectories(studio)).toEqual(['lofi', 'saw']);
+  const app = await openTestEditor();
+  app.editor.apply(beat => setKit(beat, 'lofi'));
+  app.engine.setKeyboardInstrument('synth');
+  await app.waitUntilIdle();
+  expect(listLoadedDirectories(app)).toEqual(['lofi', 'saw']);
 });
 
 it('frees every sample when the editor closes', async () => {
-  const studio = await openTestEditor();
-  studio.engine.closeEditor();
-  expect(listLoadedDirectories(studio)).toEqual([]);
+  const app = await openTestEditor();
+  app.engine.closeEditor();
+  expect(listLoadedDirectories(app)).toEqual([]);
 });
 
 it('delays Play until the sounds are decoded, so that the downbeat is heard', async () => {
-  const studio = await openTestEditor({ beat: BEAT });
-  studio.editor.apply(beat => setKit(beat, 'trap'));
-  studio.engine.play();
-  studio.clock.advance(300);
-  await studio.waitUntilIdle();
-  studio.advanceTo(100);
-  expect(listPlayedKits(studio)).toEqual(['trap']);
+  const app = await openTestEditor({ beat: BEAT });
+  app.editor.apply(beat => setKit(beat, 'trap'));
+  app.engine.play();
+  app.clock.advance(300);
+  await app.waitUntilIdle();
+  app.advanceTo(100);
+  expect(listPlayedKits(app)).toEqual(['trap']);
 });
 
 describe('when a sample fails to decode', () => {
   async function failKitChange() {
-    const studio = await openTestEditor();
+    const app = await openTestEditor();
     jest
-      .spyOn(studio.services.audio, 'decodeSample')
+      .spyOn(app.services.audio, 'decodeSample')
       .mockRejectedValueOnce(new Error('Corrupt file'));
-    studio.editor.apply(beat => setKit(beat, 'trap'));
-    await studio.waitUntilIdle();
-    return studio;
+    app.editor.apply(beat => setKit(beat, 'trap'));
+    await app.waitUntilIdle();
+    return app;
   }
 
   it('reports the failure and keeps the old kit', async () => {
@@ -68,10 +68,10 @@ describe('when a sample fails to decode', () => {
   });
 
   it('loads the new kit on retry', async () => {
-    const studio = await failKitChange();
-    studio.engine.retry();
-    await studio.waitUntilIdle();
-    expect(listLoadedDirectories(studio)).toEqual(['trap', 'finger']);
+    const app = await failKitChange();
+    app.engine.retry();
+    await app.waitUntilIdle();
+    expect(listLoadedDirectories(app)).toEqual(['trap', 'finger']);
   });
 });
 
@@ -81,12 +81,12 @@ describe('a preview', () => {
   });
 
   async function playPreview() {
-    const studio = await openTestEditor({ beat: BEAT });
-    studio.engine.setMetronomeOn(true);
-    studio.engine.startPreview(PREVIEW_BEAT, 2);
-    await studio.waitUntilIdle();
-    studio.advanceTo(8000);
-    return studio;
+    const app = await openTestEditor({ beat: BEAT });
+    app.engine.setMetronomeOn(true);
+    app.engine.startPreview(PREVIEW_BEAT, 2);
+    await app.waitUntilIdle();
+    app.advanceTo(8000);
+    return app;
   }
 
   it('plays only its own beat, for its loop count', async () => {
@@ -94,46 +94,43 @@ describe('a preview', () => {
   });
 
   it("restores the editor's sounds afterwards", async () => {
-    const studio = await playPreview();
-    await studio.waitUntilIdle();
-    expect(listLoadedDirectories(studio)).toEqual(['core', 'finger']);
+    const app = await playPreview();
+    await app.waitUntilIdle();
+    expect(listLoadedDirectories(app)).toEqual(['core', 'finger']);
   });
 });
 
 describe('a key pressed while its instrument decodes', () => {
   async function pressKey() {
-    const studio = await openTestEditor();
-    studio.engine.setKeyboardInstrument('synth');
-    const note = studio.engine.playNote(
-      { trackKind: 'synth', midiNote: 60 },
-      100,
-    );
-    return { studio, note };
+    const app = await openTestEditor();
+    app.engine.setKeyboardInstrument('synth');
+    const note = app.engine.playNote({ trackKind: 'synth', midiNote: 60 }, 100);
+    return { app, note };
   }
 
   it('sounds once the instrument is ready', async () => {
-    const { studio } = await pressKey();
-    await studio.waitUntilIdle();
-    expect(listPlayedKits(studio)).toEqual(['saw']);
+    const { app } = await pressKey();
+    await app.waitUntilIdle();
+    expect(listPlayedKits(app)).toEqual(['saw']);
   });
 
   it('does not sound after it was released', async () => {
-    const { studio, note } = await pressKey();
+    const { app, note } = await pressKey();
     note.release();
-    await studio.waitUntilIdle();
-    expect(studio.listVoices()).toEqual([]);
+    await app.waitUntilIdle();
+    expect(app.listVoices()).toEqual([]);
   });
 });
 
 it('keeps the old preset sounding until the new one is decoded, and then frees it', async () => {
-  const studio = await openTestEditor({ beat: createTestBeat(fillRow('36')) });
-  studio.engine.play();
-  studio.editor.apply(beat => setPreset(beat, 'bass', 'upright'));
-  studio.advanceTo(180);
-  await studio.waitUntilIdle();
-  studio.advanceTo(300);
-  expect(listPlayedKits(studio)).toEqual(['finger', 'finger', 'upright']);
-  expect(listLoadedDirectories(studio)).toEqual(['core', 'upright']);
+  const app = await openTestEditor({ beat: createTestBeat(fillRow('36')) });
+  app.engine.play();
+  app.editor.apply(beat => setPreset(beat, 'bass', 'upright'));
+  app.advanceTo(180);
+  await app.waitUntilIdle();
+  app.advanceTo(300);
+  expect(listPlayedKits(app)).toEqual(['finger', 'finger', 'upright']);
+  expect(listLoadedDirectories(app)).toEqual(['core', 'upright']);
 });
 
 it('plays a pad that is borrowed from another kit', async () => {
@@ -145,8 +142,8 @@ it('plays a pad that is borrowed from another kit', async () => {
       padSounds: { snare: { kind: 'kit', kitId: 'trap', voice: 'clap' } },
     }),
   );
-  const studio = await openTestEditor({ beat });
-  studio.engine.play();
-  studio.advanceTo(100);
-  expect(studio.listVoices()).toMatchObject([{ sampleFile: 'trap/clap.wav' }]);
+  const app = await openTestEditor({ beat });
+  app.engine.play();
+  app.advanceTo(100);
+  expect(app.listVoices()).toMatchObject([{ sampleFile: 'trap/clap.wav' }]);
 });

@@ -33,15 +33,15 @@ async function renderNote(
 }
 
 it('holds Synth note 48 for two bars at 80 BPM within 12 dB of its level at 1 s', async () => {
-  const studio = await openTestEditor({
+  const app = await openTestEditor({
     beat: createTestBeat(
       [{ trackKind: 'synth', voice: 48, lengthInSteps: 32 }],
       { bars: 2, bpm: 80 },
     ),
   });
-  studio.engine.play();
-  studio.advanceTo(6000);
-  const { left } = await studio.render();
+  app.engine.play();
+  app.advanceTo(6000);
+  const { left } = await app.render();
   const levelsDb = [2, 3, 4, 5, 5.9].map(time =>
     measureRmsDb(left, time, time + 0.1),
   );

@@ -1,7 +1,7 @@
 import {
   createTimeline,
   getTickPosition,
-  getTickTime,
+  getTickTimeSeconds,
   quantizePosition,
   updateTimeline,
 } from '../timeline';
@@ -17,25 +17,27 @@ function quantizeTime(timing, timeSeconds, gridTicks = 240) {
   );
 }
 
-describe('getTickTime', () => {
+describe('getTickTimeSeconds', () => {
   it('spaces steps 125 ms apart at 120 BPM', () => {
-    expect(getTickTime(createTimeline(TIMING), 720)).toBe(0.375);
+    expect(getTickTimeSeconds(createTimeline(TIMING), 720)).toBe(0.375);
   });
 
   it('delays odd steps by 31.25 ms at swing 50 and 120 BPM', () => {
     const timeline = createTimeline({ ...TIMING, swing: 50 });
-    const times = [0, 240, 480, 720].map(tick => getTickTime(timeline, tick));
+    const times = [0, 240, 480, 720].map(tick =>
+      getTickTimeSeconds(timeline, tick),
+    );
     expect(times).toEqual([0, 0.15625, 0.25, 0.40625]);
   });
 
   it('does not swing a tick between steps', () => {
     const timeline = createTimeline({ ...TIMING, swing: 50 });
-    expect(getTickTime(timeline, 360)).toBe(0.1875);
+    expect(getTickTimeSeconds(timeline, 360)).toBe(0.1875);
   });
 
   it('does not drift over an hour at 137 BPM', () => {
     const timeline = createTimeline({ ...TIMING, bpm: 137 });
-    expect(getTickTime(timeline, 7_891_200)).toBeCloseTo(3600, 9);
+    expect(getTickTimeSeconds(timeline, 7_891_200)).toBeCloseTo(3600, 9);
   });
 });
 
@@ -63,5 +65,5 @@ it('continues from the current position at a new tempo', () => {
     { ...TIMING, bpm: 60 },
     1,
   );
-  expect(getTickTime(updated, 2160)).toBe(1.25);
+  expect(getTickTimeSeconds(updated, 2160)).toBe(1.25);
 });
