@@ -86,6 +86,12 @@ const hermesConfig = {
       { property: 'toBase64', message },
       { property: 'fromBase64', message },
       { property: 'groupBy', message },
+      {
+        object: 'z',
+        property: 'tuple',
+        message:
+          'Hermes ignores Symbol.hasInstance, so z.tuple drops its rest schema.',
+      },
       ...['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
         property => ({ object: 'Intl', property, message }),
       ),

@@ -237,12 +237,8 @@ export const format2Schema: z.ZodType<Beat> = z
       })
       .min(1, { abort: true })
       .max(SECTION_IDS.length, { abort: true })
-      .pipe(
-        z.tuple([sectionSchema], sectionSchema) as z.ZodType<
-          Beat['sections'],
-          unknown[]
-        >,
-      ),
+      .pipe(z.array(sectionSchema))
+      .transform(sections => sections as Beat['sections']),
     arrangement: createListSchema(
       partSchema,
       MAX_PART_COUNT,
