@@ -2,6 +2,13 @@ import type { Beat } from '../core/beat';
 import { appendNameSuffix } from '../library/beatNames';
 import type { LibraryService } from '../library/library';
 
+const DRAFT_NAME_SUFFIX = ' (unsaved)';
+
+/** Whether `name` marks a second version of a beat that the backup also holds as saved. */
+export function isBackupDraftName(name: string): boolean {
+  return name.endsWith(DRAFT_NAME_SUFFIX);
+}
+
 /** The draft as a backup holds it: a beat of its own, beside its saved version. */
 export function getBackupDraft(library: LibraryService): Beat | undefined {
   const draft = library.getDraft();
@@ -15,5 +22,9 @@ export function getBackupDraft(library: LibraryService): Beat | undefined {
   while (usedIds.has(id)) {
     id += '0';
   }
-  return { ...draft, id, name: appendNameSuffix(draft.name, ' (unsaved)') };
+  return {
+    ...draft,
+    id,
+    name: appendNameSuffix(draft.name, DRAFT_NAME_SUFFIX),
+  };
 }

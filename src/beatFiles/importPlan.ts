@@ -11,7 +11,7 @@ import { getMetadata } from '../library/workingCopy';
 import type { SampleStore } from '../samples/sampleStore';
 import { parseBeatValue } from '../storage/beatValue';
 import { createIndexEntry, type IndexEntry } from '../storage/indexEntry';
-import { getBackupDraft } from './backupDraft';
+import { getBackupDraft, isBackupDraftName } from './backupDraft';
 import type {
   BeatFile,
   BeatSource,
@@ -38,7 +38,7 @@ export interface ImportPlan {
   fileBeatCount: number;
   /** Describes the file's first readable beat. */
   firstEntry: IndexEntry | undefined;
-  /** Newest first. */
+  /** Newest first, but a saved beat's draft last, so that it never takes another beat's free slot. */
   additions: BeatAddition[];
   existingCount: number;
   /** The samples of the beats that are already here, which may be missing on this phone. */
@@ -163,7 +163,11 @@ export async function createImportPlan(
     }
     await task.advance(1);
   }
-  plan.additions.sort((a, b) => b.updatedAtMs - a.updatedAtMs);
+  plan.additions.sort(
+    (a, b) =>
+      Number(isBackupDraftName(a.name)) - Number(isBackupDraftName(b.name)) ||
+      b.updatedAtMs - a.updatedAtMs,
+  );
 
   for (const sampleId of usedSampleIds) {
     if (!(await sampleStore.hasIntactSample(sampleId))) {
@@ -179,7 +183,7 @@ export async function createImportPlan(
   return plan;
 }
 
-/** The newest `maxBeatCount` additions, with the new samples that the library would then use. */
+/** The first `maxBeatCount` additions, with the new samples that the library would then use. */
 export function selectImport(
   plan: ImportPlan,
   maxBeatCount: number,

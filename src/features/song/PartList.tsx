@@ -7,6 +7,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { Text } from '../../components/Text';
 import { useBeat } from '../../context/useBeat';
 import { hasNotes } from '../../core/beat';
+import { formatCount } from '../../core/formatCount';
 import { getParts } from '../../core/song';
 import { TRACK_KINDS, type TrackKind } from '../../core/soundIds';
 import {
@@ -55,6 +56,14 @@ export function PartList() {
         aria-hidden
         style={[styles.headings, { borderColor: colors.divider }]}
       >
+        <Text
+          variant="smallLabel"
+          color="textSecondary"
+          numberOfLines={1}
+          style={styles.partCount}
+        >
+          {formatCount(parts.length, 'part')}
+        </Text>
         {trackKinds.map(kind => (
           <Text
             key={kind}
@@ -90,13 +99,13 @@ const styles = StyleSheet.create({
   list: { flex: 1 },
   headings: {
     flexDirection: 'row',
-    justifyContent: 'flex-end',
     marginHorizontal: EDITOR_MARGIN,
     paddingRight: HANDLE_WIDTH - EDITOR_MARGIN,
     paddingTop: 12,
     paddingBottom: SPACING.xs,
     borderBottomWidth: HAIRLINE,
   },
+  partCount: { flex: 1 },
   heading: {
     width: EDITOR_TOUCH_TARGET,
     textAlign: 'center',
