@@ -153,7 +153,7 @@ export async function exportAudio(
   });
 
   const mix = await createMixdown(score);
-  if (mix.batches.every(({ batch }) => batch.voices.length === 0)) {
+  if (mix.batches.every(({ batch }) => batch.vinyl !== undefined)) {
     throw new SilentExportError();
   }
   const stemIds = files.flatMap(file => file.stemId ?? []);

@@ -49,7 +49,7 @@ export function createBatchRenderer(
     const attenuator = context.createGain();
     attenuator.gain.value = 1 / HEADROOM;
     attenuator.connect(context.destination);
-    const { voices, kickTimesSeconds, vinyl } = batch;
+    const { kickTimesSeconds, vinyl } = batch;
     const mixer = createOfflineMixer(
       context,
       attenuator,
@@ -59,7 +59,7 @@ export function createBatchRenderer(
     if (vinyl !== undefined) {
       mixer.playVinyl(...vinyl);
     }
-    for (const { note, spec } of voices) {
+    for (const { note, spec } of batch.listVoices()) {
       startVoice(context, mixer.getInput(note), spec);
       await task.advance();
     }

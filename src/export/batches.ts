@@ -23,13 +23,19 @@ const MAX_VOICES_PER_BATCH = 64;
 /** Bounds a batch's memory, and the time that its voices idle before they start. */
 const MAX_ONSET_SPAN_FRAMES = 10 * SAMPLE_RATE;
 
+interface BatchVoice {
+  note: NoteEvent;
+  spec: VoiceSpec;
+}
+
 /** What one offline context renders through the mixer. Times count from its start. */
 export interface Batch {
   /** Equal for batches that sound the same. */
   key: string;
   /** Includes the tails of the effects. */
   frameCount: number;
-  voices: { note: NoteEvent; spec: VoiceSpec }[];
+  /** Computed on request, because a long song's voices would fill megabytes. */
+  listVoices(): BatchVoice[];
   /** The kicks that duck the voices, whichever batch plays them. */
   kickTimesSeconds: number[];
   vinyl?: Parameters<OfflineMixer['playVinyl']>;
@@ -87,28 +93,40 @@ function listKickTimesSeconds(
   );
 }
 
+function createVoices(
+  { beat, bank }: BatchSource,
+  notes: PlacedNote[],
+  startFrame: number,
+): BatchVoice[] {
+  return notes.flatMap(placedNote => {
+    const note = moveNote(placedNote, startFrame);
+    const spec = createVoiceSpec(bank, beat, note);
+    // The rest of the beat exports without a missing sample.
+    return spec ? [{ note, spec }] : [];
+  });
+}
+
+/** Undefined when none of `notes` has its sample. */
 function createVoiceBatch(
   source: BatchSource,
   notes: PlacedNote[],
   kickFrames: number[],
-): PlacedBatch {
-  const { beat, bank } = source;
+): PlacedBatch | undefined {
+  const { beat } = source;
   const startFrame = Math.min(...notes.map(note => note.onsetFrame));
-  const voices: Batch['voices'] = [];
+  const listVoices = () => createVoices(source, notes, startFrame);
+  const voices = listVoices();
+  if (voices.length === 0) {
+    return undefined;
+  }
   let endSeconds = 0;
   let duckEndSeconds = 0;
-  for (const placedNote of notes) {
-    const note = moveNote(placedNote, startFrame);
-    const spec = createVoiceSpec(bank, beat, note);
-    // The rest of the beat exports without a missing sample.
-    if (spec !== undefined) {
-      voices.push({ note, spec });
-      const silenceTimeSeconds = getSilenceTimeSeconds(spec);
-      const tailSeconds = getTailSeconds(beat, note.trackKind);
-      endSeconds = Math.max(endSeconds, silenceTimeSeconds + tailSeconds);
-      if (getTrackEffect(beat, note.trackKind, 'duck') > 0) {
-        duckEndSeconds = Math.max(duckEndSeconds, silenceTimeSeconds);
-      }
+  for (const { note, spec } of voices) {
+    const silenceTimeSeconds = getSilenceTimeSeconds(spec);
+    const tailSeconds = getTailSeconds(beat, note.trackKind);
+    endSeconds = Math.max(endSeconds, silenceTimeSeconds + tailSeconds);
+    if (getTrackEffect(beat, note.trackKind, 'duck') > 0) {
+      duckEndSeconds = Math.max(duckEndSeconds, silenceTimeSeconds);
     }
   }
   const duckEndFrame = startFrame + convertSecondsToFrames(duckEndSeconds);
@@ -127,7 +145,10 @@ function createVoiceBatch(
     ]),
   ]);
   const frameCount = Math.ceil(endSeconds * SAMPLE_RATE) + 1;
-  return { startFrame, batch: { key, frameCount, voices, kickTimesSeconds } };
+  return {
+    startFrame,
+    batch: { key, frameCount, listVoices, kickTimesSeconds },
+  };
 }
 
 /** A pass that is not random starts and ends a group, so that its repeats give equal batches. */
@@ -180,7 +201,7 @@ function createVinylBatches(score: Score): PlacedBatch[] {
       batch: {
         key: `vinyl ${bedFrameCount} ${isEnding}`,
         frameCount: bedFrameCount + (isEnding ? fadeFrameCount : 0),
-        voices: [],
+        listVoices: () => [],
         kickTimesSeconds: [],
         vinyl: [0, bedFrameCount, isEnding],
       },
@@ -200,8 +221,9 @@ export async function createBatches(
   const { groups, kickFrames } = await groupNotes(source, stemId, task);
   const batchesByKey = new Map<string, Batch>();
   for (const notes of groups) {
-    const { batch, startFrame } = createVoiceBatch(source, notes, kickFrames);
-    if (batch.voices.length > 0) {
+    const placed = createVoiceBatch(source, notes, kickFrames);
+    if (placed !== undefined) {
+      const { batch, startFrame } = placed;
       const sharedBatch = batchesByKey.get(batch.key) ?? batch;
       batchesByKey.set(batch.key, sharedBatch);
       batches.push({ batch: sharedBatch, startFrame });
