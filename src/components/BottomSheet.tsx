@@ -88,6 +88,7 @@ export function BottomSheet({
   }));
 
   const paddingBottom = Math.max(insets.bottom + SPACING.xs, SPACING.md);
+  const topGap = window.isCompact ? SPACING.sm : SPACING.md;
   const fill = { backgroundColor: colors.background };
   const footerView = (
     <>
@@ -117,7 +118,7 @@ export function BottomSheet({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={SPACING.md - paddingBottom}
-        style={[styles.container, { paddingTop: insets.top + SPACING.md }]}
+        style={[styles.container, { paddingTop: insets.top + topGap }]}
       >
         <GestureDetector gesture={sheetDrag}>
           <Animated.View
@@ -155,7 +156,7 @@ export function BottomSheet({
                     { borderColor: colors.border },
                   ]
                 }
-              ></View>
+              />
             )}
             {isFooterFixed && footerView}
             {isScrollable && (

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import type { BeatSummary } from '../core/beatSummary';
-import { PAGE_MARGIN, SPACING, TOUCH_TARGET } from '../theme';
+import { PAGE_MARGIN, SPACING, TOUCH_TARGET, useWindowLayout } from '../theme';
 import { BeatThumbnail } from './BeatThumbnail';
 import { LabeledRow, useLabelColumnWidth } from './LabeledRow';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
 const THUMBNAIL_SIZE = 68;
+const COMPACT_THUMBNAIL_SIZE = 56;
 /** The part of the close button's touch target that lies above the rule. */
 const TOP_OVERHANG = 12;
 
@@ -36,11 +37,13 @@ export function SheetHeader({
   onClose,
 }: SheetHeaderProps) {
   const navigation = useNavigation();
-  const left = useLabelColumnWidth() - THUMBNAIL_SIZE - 12;
+  const { isCompact } = useWindowLayout();
+  const thumbnailSize = isCompact ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
+  const left = useLabelColumnWidth() - thumbnailSize - 12;
   return (
     <View style={styles.header}>
-      <LabeledRow height={THUMBNAIL_SIZE + SPACING.sm}>
-        <View style={styles.text}>
+      <LabeledRow height={thumbnailSize}>
+        <View style={[styles.text, isCompact && styles.compactText]}>
           <Text variant="label" color="textSecondary" style={styles.label}>
             {label}
           </Text>
@@ -55,7 +58,7 @@ export function SheetHeader({
         </View>
       </LabeledRow>
       <View style={[styles.thumbnail, { left }]}>
-        <BeatThumbnail summary={summary} size={THUMBNAIL_SIZE} />
+        <BeatThumbnail summary={summary} size={thumbnailSize} />
       </View>
       {hasCloseButton && (
         <TextButton
@@ -76,6 +79,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },
+  compactText: { gap: 0, paddingBottom: SPACING.xs },
   label: { marginRight: TOUCH_TARGET + SPACING.md, marginBottom: 2 },
   thumbnail: { position: 'absolute', top: TOP_OVERHANG },
   closeButton: {

@@ -6,11 +6,13 @@ import {
 
 import {
   type ColorName,
+  getLetterSpacing,
   MAX_FONT_SCALE,
   MAX_SENTENCE_FONT_SCALE,
   type TextVariant,
   TYPOGRAPHY,
   useColors,
+  useFontScale,
 } from '../theme';
 
 interface TextProps extends NativeTextProps {
@@ -25,6 +27,11 @@ export function Text({
   ...props
 }: TextProps) {
   const colors = useColors();
+  const fontScale = Math.min(
+    useFontScale(),
+    props.maxFontSizeMultiplier ?? MAX_FONT_SCALE,
+  );
+  const isLabel = variant === 'label' || variant === 'smallLabel';
   const isSentence = variant === 'body' || variant === 'caption';
   return (
     <NativeText
@@ -36,6 +43,7 @@ export function Text({
         styles.text,
         TYPOGRAPHY[variant],
         { color: colors[color] },
+        isLabel && { letterSpacing: getLetterSpacing(variant, fontScale) },
         style,
       ]}
     />

@@ -39,3 +39,17 @@ export const TYPOGRAPHY = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** At 130 % text, this keeps a label within 11 % of its normal width. */
+const LETTER_SPACING_PER_SCALE = -4;
+
+/** A label's letters move closer together as the system's text grows. */
+export function getLetterSpacing(
+  variant: 'label' | 'smallLabel',
+  fontScale: number,
+): number {
+  return (
+    TYPOGRAPHY[variant].letterSpacing +
+    LETTER_SPACING_PER_SCALE * Math.max(0, fontScale - 1)
+  );
+}

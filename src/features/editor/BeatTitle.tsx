@@ -7,7 +7,7 @@ import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { useSaveStatus } from '../../context/useSaveStatus';
 import { getParts } from '../../core/song';
-import { useWindowLayout } from '../../theme';
+import { MAX_FONT_SCALE, useWindowLayout } from '../../theme';
 import { useIsLoadingSounds } from './useIsLoadingSounds';
 
 const SAVE_STATUS_LABELS = { new: 'New', edited: 'Edited', saved: 'Saved' };
@@ -51,6 +51,7 @@ export function BeatTitle() {
         variant={isShort ? 'action' : 'heading'}
         role="heading"
         numberOfLines={1}
+        maxFontSizeMultiplier={isShort ? 1 : MAX_FONT_SCALE}
         style={styles.name}
       >
         {name}

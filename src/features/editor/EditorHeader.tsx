@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
 import {
   EDITOR_TOUCH_TARGET,
-  SPACING,
   TOUCH_TARGET,
   useFontScale,
   useWindowLayout,
@@ -18,8 +17,8 @@ import { TempoDisplay } from './TempoDisplay';
 import { TransportButtons } from './TransportButtons';
 
 // The one-row header needs these widths: its buttons, and its text at normal size.
-const ONE_ROW_BUTTON_WIDTH = 444;
-const ONE_ROW_TEXT_WIDTH = 280;
+const ONE_ROW_BUTTON_WIDTH = 464;
+const ONE_ROW_TEXT_WIDTH = 270;
 
 /** In a compact window, the header also holds the transport, and the tabs if they fit. */
 export function EditorHeader(tabs: EditorTabsProps) {
@@ -66,5 +65,5 @@ export function EditorHeader(tabs: EditorTabsProps) {
 const styles = StyleSheet.create({
   row: { minHeight: 54, flexDirection: 'row', alignItems: 'center' },
   shortRow: { minHeight: EDITOR_TOUCH_TARGET },
-  tempo: { width: TOUCH_TARGET, marginLeft: SPACING.xs },
+  tempo: { width: TOUCH_TARGET },
 });

@@ -12,9 +12,6 @@ import {
 /** The five labels need this width with their usual letter spacing. */
 const MIN_SPACED_WIDTH = 340;
 
-/** Leaves the one-row header room for the beat's name. */
-const INLINE_PADDING = 6;
-
 const TABS: { value: EditorTab; label: string }[] = [
   { value: 'Studio', label: 'Pads' },
   { value: 'Keys', label: 'Keys' },
@@ -45,7 +42,7 @@ export function EditorTabs({
       size={EDITOR_TOUCH_TARGET}
       textVariant={isInline || isNarrow ? 'smallLabel' : 'label'}
       isStretched={!isInline}
-      optionPadding={isInline ? INLINE_PADDING : undefined}
+      optionPadding={isInline ? SPACING.sm : undefined}
       style={isInline ? styles.inlineRow : styles.row}
     />
   );
@@ -53,5 +50,5 @@ export function EditorTabs({
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: SPACING.sm },
-  inlineRow: { flexWrap: 'nowrap', marginHorizontal: 0 },
+  inlineRow: { flexWrap: 'nowrap', marginLeft: 0, marginRight: 2 },
 });

@@ -21,6 +21,6 @@ export function RecordingBar({ isStacked = false }: RecordingBarProps) {
 }
 
 const styles = StyleSheet.create({
-  oneRow: { flexDirection: 'row', gap: SPACING.md },
+  oneRow: { flexDirection: 'row', gap: SPACING.lg },
   fill: { flex: 1 },
 });

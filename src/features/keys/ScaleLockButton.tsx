@@ -27,7 +27,12 @@ export function ScaleLockButton({ scaleLock }: ScaleLockButtonProps) {
           Scale
         </Text>
       )}
-      <Text variant="action" numberOfLines={1} style={styles.name}>
+      <Text
+        variant="action"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        style={styles.name}
+      >
         {name.replace('pentatonic', 'pent.')}
       </Text>
       <Icon name="chevronRight" size={16} color="textSecondary" />

@@ -2,19 +2,13 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { EFFECT_AMOUNT_RANGE } from '../../core/beat';
-import {
-  HAIRLINE,
-  SPACING,
-  useColors,
-  useFontScale,
-  useWindowLayout,
-} from '../../theme';
-import { NarrowLabel } from './NarrowLabel';
+import { HAIRLINE, SPACING, useColors, useWindowLayout } from '../../theme';
 
 const MAX_WIDTH = 96;
-const SEND_LABEL_WIDTH = 29;
+const SEND_LABEL_WIDTH = 34;
 const LOCK_SIZE = 10;
 
 interface ChannelHeadProps extends PropsWithChildren {
@@ -48,12 +42,14 @@ export function ChannelHead({
         { borderColor: colors.border },
       ]}
     >
-      <NarrowLabel
+      <Text
+        variant="smallLabel"
+        numberOfLines={1}
         color={isDimmed ? 'textSecondary' : 'foreground'}
         style={styles.text}
       >
         {name}
-      </NarrowLabel>
+      </Text>
       {children}
       {isLocked && (
         <View style={[styles.lock, { backgroundColor: colors.background }]}>
@@ -66,21 +62,30 @@ export function ChannelHead({
 
 export function HeadText({ children }: PropsWithChildren) {
   return (
-    <NarrowLabel color="textSecondary" style={styles.text}>
+    <Text
+      variant="smallLabel"
+      numberOfLines={1}
+      color="textSecondary"
+      style={styles.text}
+    >
       {children}
-    </NarrowLabel>
+    </Text>
   );
 }
 
 export function SendBar({ label, amount }: { label: string; amount: number }) {
   const colors = useColors();
-  const labelWidth = SEND_LABEL_WIDTH * useFontScale();
   const percent = (100 * amount) / EFFECT_AMOUNT_RANGE.max;
   return (
     <View style={styles.send}>
-      <NarrowLabel color="textSecondary" style={{ width: labelWidth }}>
+      <Text
+        variant="smallLabel"
+        numberOfLines={1}
+        color="textSecondary"
+        style={styles.sendLabel}
+      >
         {label}
-      </NarrowLabel>
+      </Text>
       <View style={[styles.sendTrack, { backgroundColor: colors.divider }]}>
         <View
           style={[
@@ -113,6 +118,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,
   },
+  sendLabel: { width: SEND_LABEL_WIDTH },
   sendTrack: { flex: 1, height: 3 },
   sendFill: { height: 3 },
 });

@@ -16,4 +16,6 @@ export function SheetCaption({ children }: PropsWithChildren) {
   );
 }
 
-const styles = StyleSheet.create({ caption: { paddingTop: SPACING.sm } });
+const styles = StyleSheet.create({
+  caption: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+});

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { getVoiceMix } from '../../audio/mixLevels';
+import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useBeat } from '../../context/useBeat';
 import { DRUM_VOLUME_RANGE } from '../../core/beat';
@@ -13,7 +14,6 @@ import {
   useColors,
   useWindowLayout,
 } from '../../theme';
-import { NarrowLabel } from './NarrowLabel';
 
 const CELL_GAP = 4;
 
@@ -51,13 +51,14 @@ export function VoicePicker({ selectedVoiceId, onSelect }: VoicePickerProps) {
             { backgroundColor: fill },
           ]}
         >
-          <NarrowLabel
+          <Text
+            variant="smallLabel"
             color={tint}
             numberOfLines={2}
             style={muted && styles.mutedLabel}
           >
             {label}
-          </NarrowLabel>
+          </Text>
           <View
             style={[
               styles.volumeBar,

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { BottomSheet } from '../../components/BottomSheet';
 import { useTapGuardOnChange } from '../../components/useTapGuard';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
@@ -14,7 +13,7 @@ import { loadSample } from '../../samples/loadSample';
 import { ChopView } from './ChopView';
 import { KitSoundView } from './KitSoundView';
 import { PadOverview, type PadTool } from './PadOverview';
-import type { PadViewProps } from './PadSheetParts';
+import { type PadViewProps, ViewSheet } from './PadSheetParts';
 import { PartSelectionView } from './PartSelectionView';
 import { UnsavedSoundView, WorkingView } from './ProgressViews';
 import { RecordingView } from './RecordingView';
@@ -128,7 +127,7 @@ export function PadSheet({ voice }: PadViewProps) {
   }
 
   return (
-    <BottomSheet onBack={handleBack}>
+    <ViewSheet onBack={handleBack}>
       {isSampling ? (
         <SamplerView voice={voice} />
       ) : (
@@ -139,6 +138,6 @@ export function PadSheet({ voice }: PadViewProps) {
           onChopped={closeSheet}
         />
       )}
-    </BottomSheet>
+    </ViewSheet>
   );
 }

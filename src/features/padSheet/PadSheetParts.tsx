@@ -1,5 +1,13 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useContext,
+  useLayoutEffect,
+  useState,
+} from 'react';
 
+import { BottomSheet } from '../../components/BottomSheet';
 import {
   SheetHeader,
   type SheetHeaderProps,
@@ -8,7 +16,6 @@ import { useBeat } from '../../context/useBeat';
 import { useBeatSummary } from '../../context/useBeatSummary';
 import type { DrumVoiceId } from '../../core/soundIds';
 import { KITS } from '../../sounds/catalog';
-import { PAGE_MARGIN, SPACING } from '../../theme';
 
 export interface PadViewProps {
   voice: DrumVoiceId;
@@ -30,11 +37,27 @@ export function PadHeader({ voice, ...props }: PadHeaderProps) {
   );
 }
 
-/** The sheet's views share one `BottomSheet`, so each places its own button. */
-export function ViewFooter({ children }: Pick<ViewProps, 'children'>) {
-  return <View style={styles.footer}>{children}</View>;
+const SetFooterContext = createContext<(footer: ReactNode) => void>(() => {});
+
+/** The one `BottomSheet` that the views share. Its footer is the shown view's `ViewFooter`. */
+export function ViewSheet({
+  onBack,
+  children,
+}: PropsWithChildren<{ onBack(): boolean }>) {
+  const [footer, setFooter] = useState<ReactNode>();
+  return (
+    <BottomSheet footer={footer} onBack={onBack}>
+      <SetFooterContext value={setFooter}>{children}</SetFooterContext>
+    </BottomSheet>
+  );
 }
 
-const styles = StyleSheet.create({
-  footer: { paddingTop: SPACING.md, paddingHorizontal: PAGE_MARGIN },
-});
+/** Shows `children` in the sheet's footer, which does not scroll out of view. */
+export function ViewFooter({ children }: PropsWithChildren) {
+  const setFooter = useContext(SetFooterContext);
+  useLayoutEffect(() => {
+    setFooter(children);
+    return () => setFooter(undefined);
+  }, [setFooter, children]);
+  return null;
+}

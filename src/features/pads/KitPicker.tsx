@@ -8,8 +8,8 @@ import { KIT_IDS, type KitId } from '../../core/soundIds';
 import { KITS } from '../../sounds/catalog';
 import { EDITOR_TOUCH_TARGET } from '../../theme';
 
-/** Lets the four kits, Edit and Repeat share one row at a width of 360. */
-const KIT_PADDING = 6;
+/** Lets the four kits with their locks, Edit and Repeat share one row at a width of 360. */
+const LOCKED_KIT_PADDING = 6;
 
 interface KitSelectorProps {
   label: string;
@@ -40,6 +40,7 @@ export function KitSelector({ testIDPrefix, ...props }: KitSelectorProps) {
 /** Selects the beat's kit. */
 export function KitPicker() {
   const { editor } = useApplication();
+  const isPro = useIsPro();
   return (
     <KitSelector
       label="Kit"
@@ -47,7 +48,7 @@ export function KitPicker() {
       onChange={kitId => editor.apply(beat => setKit(beat, kitId))}
       testIDPrefix="kit"
       size={EDITOR_TOUCH_TARGET}
-      optionPadding={KIT_PADDING}
+      optionPadding={isPro ? undefined : LOCKED_KIT_PADDING}
     />
   );
 }

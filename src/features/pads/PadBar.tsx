@@ -64,6 +64,7 @@ export function PadBar({ isChoosingPad, onChoosingChange }: PadBarProps) {
             aria-label="Edit a pad"
             onPress={() => onChoosingChange(true)}
             size={EDITOR_TOUCH_TARGET}
+            style={styles.editButton}
           />
         )}
         <Checkbox
@@ -80,6 +81,7 @@ export function PadBar({ isChoosingPad, onChoosingChange }: PadBarProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   picker: { flexShrink: 1 },
-  buttons: { flexDirection: 'row', gap: SPACING.sm, marginLeft: 'auto' },
+  buttons: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  editButton: { flexGrow: 1, maxWidth: EDITOR_TOUCH_TARGET + SPACING.lg },
   prompt: { marginBottom: 6 },
 });

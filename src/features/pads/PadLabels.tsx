@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import type { Size } from '../../components/useElementSize';
 import {
   type ColorName,
+  getLetterSpacing,
   GLYPH_ADVANCE,
   TYPOGRAPHY,
   useFontScale,
@@ -43,9 +44,9 @@ export function PadLabels({ gridSize, faces, highlights }: PadLabelsProps) {
   const inset = getPadInset(padSize);
   const width = Math.max(0, padSize.width - 1.25 * inset);
   // Larger text grows only as far as the kit's labels still fit.
-  const { fontSize: baseSize, letterSpacing } = TYPOGRAPHY.smallLabel;
-  const fittingSize =
-    (width / LABEL_LENGTH - letterSpacing * fontScale) / GLYPH_ADVANCE;
+  const baseSize = TYPOGRAPHY.smallLabel.fontSize;
+  const letterSpacing = getLetterSpacing('smallLabel', fontScale);
+  const fittingSize = (width / LABEL_LENGTH - letterSpacing) / GLYPH_ADVANCE;
   const fontSize = Math.min(
     baseSize,
     Math.max(baseSize, fittingSize) / fontScale,

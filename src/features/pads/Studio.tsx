@@ -19,7 +19,8 @@ import { PadBar } from './PadBar';
 import { PadChooser } from './PadChooser';
 import { PadGrid } from './PadGrid';
 
-const SIDE_PANEL_WIDTH = 296;
+/** As wide as a small phone, so that its rows do not wrap. */
+const SIDE_PANEL_WIDTH = 360;
 
 /** At most one message above the pads. */
 function PadMessage() {
@@ -108,7 +109,7 @@ const styles = StyleSheet.create({
   compactStudio: { flexDirection: 'row', paddingTop: SPACING.sm },
   controls: { flexGrow: 0 },
   controlsContent: { flexGrow: 1, paddingHorizontal: EDITOR_MARGIN },
-  sidePanel: { width: SIDE_PANEL_WIDTH },
+  sidePanel: { width: SIDE_PANEL_WIDTH, maxWidth: '50%' },
   tempoButtons: { marginTop: 'auto' },
   hint: { marginBottom: 6 },
   pads: { flex: 1, marginHorizontal: EDITOR_MARGIN },

@@ -9,7 +9,7 @@ import { useBeat } from '../../context/useBeat';
 import { getPresetId } from '../../core/beat';
 import type { InstrumentId } from '../../core/soundIds';
 import { INSTRUMENTS, PRESETS } from '../../sounds/catalog';
-import { EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
+import { EDITOR_TOUCH_TARGET, MAX_FONT_SCALE, SPACING } from '../../theme';
 import { useIsPresetLoading } from './useIsPresetLoading';
 
 interface PresetButtonProps {
@@ -35,6 +35,7 @@ export function PresetButton({
     >
       <Text
         variant={variant}
+        maxFontSizeMultiplier={variant === 'label' ? MAX_FONT_SCALE : 1}
         color={variant === 'label' ? 'textSecondary' : 'foreground'}
       >
         {name}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import {
   ScrollView,
   type StyleProp,
@@ -12,6 +13,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { IconButton } from '../../components/IconButton';
 import { useToast } from '../../components/Toast';
 import { useElementSize } from '../../components/useElementSize';
+import { useStableCallback } from '../../components/useStableCallback';
 import { useApplication } from '../../context/ApplicationContext';
 import { useTabVisibility } from '../../context/TabVisibility';
 import { useBeat } from '../../context/useBeat';
@@ -65,6 +67,45 @@ function StripButton({ sectionId }: { sectionId: SectionId }) {
   );
 }
 
+/** Letters that overflow show their end while the last one is selected, and their start for the first. */
+function Letters({
+  sectionIds,
+  hasScale,
+}: {
+  sectionIds: readonly SectionId[];
+  hasScale: boolean;
+}) {
+  const scrollRef = useRef<ScrollView>(null);
+  const selectedId = useSection(section => section.id);
+  const isFirstSelected = selectedId === sectionIds[0];
+  const isLastSelected = selectedId === sectionIds.at(-1);
+
+  const showSelectedLetter = useStableCallback(() => {
+    if (isFirstSelected) {
+      scrollRef.current?.scrollTo({ x: 0 });
+    } else if (isLastSelected) {
+      scrollRef.current?.scrollToEnd();
+    }
+  });
+  useEffect(showSelectedLetter, [showSelectedLetter, selectedId]);
+
+  return (
+    <ScrollView
+      horizontal
+      ref={scrollRef}
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      onLayout={showSelectedLetter}
+      onContentSizeChange={showSelectedLetter}
+      style={hasScale && styles.fittingLetters}
+    >
+      {sectionIds.map(id => (
+        <StripButton key={id} sectionId={id} />
+      ))}
+    </ScrollView>
+  );
+}
+
 function StripContent({ width }: { width: number }) {
   const { editor, engine } = useApplication();
   const toast = useToast();
@@ -101,16 +142,7 @@ function StripContent({ width }: { width: number }) {
   }
   return (
     <>
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        style={hasScale && styles.fittingLetters}
-      >
-        {sectionIds.map(id => (
-          <StripButton key={id} sectionId={id} />
-        ))}
-      </ScrollView>
+      <Letters sectionIds={sectionIds} hasScale={hasScale} />
       <LoopIndicator
         hasScale={hasScale}
         style={hasScale ? styles.scale : styles.line}
@@ -127,7 +159,7 @@ function StripContent({ width }: { width: number }) {
   );
 }
 
-/** The sections' letters and the loop position, or the count-in. The letters never move. */
+/** The sections' letters and the loop position, or the count-in. */
 export function SectionStrip({ style }: { style?: StyleProp<ViewStyle> }) {
   const [{ width }, onLayout] = useElementSize();
   const isVisible = useStore(useTabVisibility());

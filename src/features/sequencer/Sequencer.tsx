@@ -83,7 +83,7 @@ function GridView({
         rowId={rowId}
         drumControl={hasFooter ? undefined : groovesButton}
       >
-        {isCompact && <TimingControls />}
+        {isCompact && <TimingControls style={styles.inlineTiming} />}
         {isShort && <AddRowButton isAbbreviated />}
         {!isShort && !isNarrow && <ClearRowButton rowId={rowId} />}
       </RowHeader>
@@ -136,6 +136,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   strip: { marginTop: SPACING.xs, marginHorizontal: EDITOR_MARGIN },
   compactStrip: { flex: 1, marginRight: SPACING.md },
+  inlineTiming: { marginHorizontal: SPACING.md },
   addRow: { flexDirection: 'row' },
   hint: { marginHorizontal: EDITOR_MARGIN, marginBottom: SPACING.xs },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Checkbox } from '../../components/Checkbox';
 import { Slider } from '../../components/Slider';
@@ -17,13 +17,13 @@ import { formatPercent } from './cellValues';
 const MIN_WIDTH = 270;
 
 /** Swing and humanize. They take the free width of their line. */
-export function TimingControls() {
+export function TimingControls({ style }: { style?: StyleProp<ViewStyle> }) {
   const { editor } = useApplication();
   const swing = useBeat(beat => beat.swing);
   const humanize = useBeat(beat => beat.humanize);
   const flexBasis = MIN_WIDTH * useFontScale();
   return (
-    <View style={[styles.controls, { flexBasis }]}>
+    <View style={[styles.controls, { flexBasis }, style]}>
       <Text variant="label" color="textSecondary" aria-hidden>
         Swing
       </Text>

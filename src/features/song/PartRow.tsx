@@ -96,12 +96,7 @@ export const PartRow = memo(function PartRowView({
           <Text variant="action" numberOfLines={1}>
             {title}
           </Text>
-          <Text
-            variant="smallLabel"
-            color="textSecondary"
-            numberOfLines={1}
-            style={styles.detail}
-          >
+          <Text variant="smallLabel" color="textSecondary" numberOfLines={1}>
             {`×${part.repeatCount} · ${startTime}`}
           </Text>
         </View>
@@ -137,7 +132,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   text: { flex: 1 },
-  detail: { letterSpacing: 0 },
   handle: {
     width: HANDLE_WIDTH,
     alignItems: 'center',

@@ -13,7 +13,9 @@ import { hasSong } from '../../core/song';
 import {
   EDITOR_MARGIN,
   EDITOR_TOUCH_TARGET,
+  HAIRLINE,
   SPACING,
+  useColors,
   useWindowLayout,
 } from '../../theme';
 import { SectionButton } from '../sections/SectionLetter';
@@ -79,6 +81,7 @@ function useLeaveOnRecord(): void {
 }
 
 export function Song() {
+  const colors = useColors();
   const { isCompact } = useWindowLayout();
   const isArranged = useBeat(hasSong);
   useLeaveOnRecord();
@@ -99,7 +102,7 @@ export function Song() {
         <SongOverview />
       </View>
       <PartList />
-      <View style={styles.margins}>
+      <View style={[styles.footer, { borderColor: colors.divider }]}>
         <AddPartRow isWrapping={false} />
       </View>
     </View>
@@ -110,6 +113,7 @@ const styles = StyleSheet.create({
   page: { flex: 1, paddingTop: SPACING.xs },
   compactPage: { flex: 1, flexDirection: 'row' },
   margins: { paddingHorizontal: EDITOR_MARGIN },
+  footer: { marginHorizontal: EDITOR_MARGIN, borderTopWidth: HAIRLINE },
   sidePanel: {
     width: SIDE_PANEL_WIDTH,
     justifyContent: 'space-between',

@@ -31,6 +31,7 @@ import { useRowScroll } from './useRowScroll';
 
 const MELODIC_GAP = 6;
 const NARROW_ROW_HEIGHT = 36;
+const TABLET_ROW_HEIGHT = 60;
 /** Nine characters, the longest row name, at 100 % text size. */
 const LABEL_TEXT_WIDTH = 60;
 const LABEL_PADDING = 14;
@@ -93,7 +94,7 @@ interface StepGridProps {
 export function StepGrid({ playheadTick, footer, ...props }: StepGridProps) {
   const colors = useColors();
   const [size, onLayout] = useElementSize();
-  const { isWide } = useWindowLayout();
+  const { isWide, isShort } = useWindowLayout();
   const labelWidth = useLabelWidth();
   const selectedRowId = useSequencerState(state => state.rowId);
   const isUnfolded = useSequencerState(state => state.areDrumsUnfolded);
@@ -104,6 +105,7 @@ export function StepGrid({ playheadTick, footer, ...props }: StepGridProps) {
     [shownVoices],
   );
 
+  const wideRowHeight = isShort ? EDITOR_TOUCH_TARGET : TABLET_ROW_HEIGHT;
   const width = size.width - labelWidth - EDITOR_MARGIN;
   const { rowHeight, areMelodicRowsPinned } = layoutRows(
     size.height -
@@ -111,7 +113,7 @@ export function StepGrid({ playheadTick, footer, ...props }: StepGridProps) {
       (melodicRowIds.length > 0 ? MELODIC_GAP : 0) -
       (footer ? EDITOR_TOUCH_TARGET : 0),
     melodicRowIds.length,
-    isWide ? EDITOR_TOUCH_TARGET : NARROW_ROW_HEIGHT,
+    isWide ? wideRowHeight : NARROW_ROW_HEIGHT,
   );
   const geometry = useMemo(
     () => ({ labelWidth, width, rowHeight }),
