@@ -16,10 +16,16 @@ interface ExportButtonProps {
 
 /** The sheet's one action. It stays mounted as the job changes, so it keeps a screen reader's focus. */
 export function ExportButton({ beat, blocker }: ExportButtonProps) {
-  const { exporter, proAccess } = useApplication();
+  const { engine, exporter, proAccess } = useApplication();
   const state = useStore(exporter.store, ({ job }) => job.state);
   const isPro = useIsPro();
   useTapGuardOnChange(state);
+
+  function startExport(): void {
+    // Rendering uses every core, so playback would drop out.
+    engine.stop();
+    void exporter.startExport(beat);
+  }
 
   function getButtonProps(): ComponentProps<typeof Button> {
     if (state === 'rendering') {
@@ -38,10 +44,7 @@ export function ExportButton({ beat, blocker }: ExportButtonProps) {
     const exportLabel = state === 'failed' ? 'Try again' : 'Export';
     return {
       label: isPro ? exportLabel : 'Export with Pro',
-      onPress: () =>
-        proAccess.requirePro({ kind: 'export' }, () =>
-          exporter.startExport(beat),
-        ),
+      onPress: () => proAccess.requirePro({ kind: 'export' }, startExport),
     };
   }
 

@@ -53,6 +53,13 @@ const listSharedNames = (app: App) =>
   app.services.share.shares.map(files => files.map(file => file.name));
 
 describe('the Export sheet', () => {
+  it('stops playback when the export starts', async () => {
+    const app = await openSheet();
+    act(() => app.engine.play());
+    await runExport(app);
+    expect(app.engine.transport.store.getState().status).toBe('stopped');
+  });
+
   it('names the file and its length for the chosen format and loops', async () => {
     await openSheet();
     expect(screen.getByText('Test beat.wav')).toBeTruthy();
