@@ -37,7 +37,7 @@ export function SheetHeader({
   onClose,
 }: SheetHeaderProps) {
   const navigation = useNavigation();
-  const { isCompact } = useWindowLayout();
+  const { isCompact, isNarrow } = useWindowLayout();
   const thumbnailSize = isCompact ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
   const left = useLabelColumnWidth() - thumbnailSize - 12;
   return (
@@ -47,7 +47,7 @@ export function SheetHeader({
           <Text variant="label" color="textSecondary" style={styles.label}>
             {label}
           </Text>
-          <Text variant="title" role="heading">
+          <Text variant={isNarrow ? 'heading' : 'title'} role="heading">
             {title}
           </Text>
           {detail !== undefined && (

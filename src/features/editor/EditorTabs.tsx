@@ -2,15 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { OptionSelector } from '../../components/OptionSelector';
 import type { EditorTab } from '../../navigation/routes';
-import {
-  EDITOR_TOUCH_TARGET,
-  SPACING,
-  useFontScale,
-  useWindowLayout,
-} from '../../theme';
-
-/** The five labels need this width with their usual letter spacing. */
-const MIN_SPACED_WIDTH = 340;
+import { EDITOR_TOUCH_TARGET, SPACING, useWindowLayout } from '../../theme';
 
 const TABS: { value: EditorTab; label: string }[] = [
   { value: 'Studio', label: 'Pads' },
@@ -31,7 +23,7 @@ export function EditorTabs({
   onSelectTab,
   isInline,
 }: EditorTabsProps & { isInline: boolean }) {
-  const isNarrow = useWindowLayout().width < MIN_SPACED_WIDTH * useFontScale();
+  const { isNarrow } = useWindowLayout();
   return (
     <OptionSelector
       role="tab"
@@ -50,5 +42,5 @@ export function EditorTabs({
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: SPACING.sm },
-  inlineRow: { flexWrap: 'nowrap', marginLeft: 0, marginRight: 2 },
+  inlineRow: { flexWrap: 'nowrap', marginHorizontal: 0 },
 });

@@ -8,7 +8,12 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { EMPTY_SUMMARY } from '../../core/beatSummary';
 import type { IndexEntry } from '../../storage/indexEntry';
-import { HAIRLINE, TOUCH_TARGET, useColors } from '../../theme';
+import {
+  HAIRLINE,
+  TOUCH_TARGET,
+  useColors,
+  useWindowLayout,
+} from '../../theme';
 import { FAILURE_TEXT, formatDetails } from './libraryText';
 import { ThumbnailHand } from './ThumbnailHand';
 
@@ -33,6 +38,7 @@ export const BeatRow = memo(function BeatRowView({
   onShowActions,
 }: BeatRowProps) {
   const colors = useColors();
+  const { isNarrow } = useWindowLayout();
   const { id, name, details } = entry;
   const detailsText = details && formatDetails(details);
   const caption = details ? editedDate : FAILURE_TEXT.unreadableBeat.title;
@@ -50,14 +56,14 @@ export const BeatRow = memo(function BeatRowView({
           {isPlaying && <ThumbnailHand />}
         </View>
         <View style={styles.text}>
-          <Text variant="heading" style={styles.name}>
+          <Text variant={isNarrow ? 'action' : 'heading'} style={styles.name}>
             {name}
           </Text>
           {detailsText !== undefined && (
             <Text
               variant="smallLabel"
               color="textSecondary"
-              style={styles.details}
+              style={!isNarrow && styles.details}
             >
               {detailsText}
             </Text>

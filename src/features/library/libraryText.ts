@@ -18,7 +18,7 @@ export const FAILURE_TEXT: Record<
       'Your phone’s storage didn’t respond. Check that it has free space, then try again.',
   },
   unreadableBeat: {
-    title: "Can't open this beat",
+    title: 'Can’t open this beat',
     advice:
       'It is damaged, or was made with a newer version of Tactus. It stays here until you delete it.',
   },

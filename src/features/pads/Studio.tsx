@@ -32,7 +32,7 @@ function PadMessage() {
   if (silenceCause !== undefined || isMasterSilent) {
     return <SilenceBanner kind="drums" style={styles.hint} />;
   }
-  if (isGrooveOffered) {
+  if (isGrooveOffered && hasSound) {
     return <GroovesOffer style={styles.hint} />;
   }
   return (

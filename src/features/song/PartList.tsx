@@ -109,6 +109,5 @@ const styles = StyleSheet.create({
   heading: {
     width: EDITOR_TOUCH_TARGET,
     textAlign: 'center',
-    letterSpacing: -0.2,
   },
 });

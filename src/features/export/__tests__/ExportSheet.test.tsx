@@ -221,7 +221,7 @@ describe('the Export sheet in the Library', () => {
     const app = await openActions();
     await app.storage.setItem('beat/stairwell', '{');
     await app.pressButton('Export');
-    expect(screen.getByText("Can't open this beat")).toBeTruthy();
+    expect(screen.getByText('Can’t open this beat')).toBeTruthy();
   });
 
   it('reads the beat again after a failed read', async () => {

@@ -83,7 +83,7 @@ describe('the list', () => {
     await app.createDraft();
     await app.pressButton(/^Stairwell,/);
 
-    expect(screen.getByText("Can't open this beat")).toBeTruthy();
+    expect(screen.getByText('Can’t open this beat')).toBeTruthy();
     expect(app.editor.getBeat().bpm).toBe(97);
   });
 });
