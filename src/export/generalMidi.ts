@@ -1,4 +1,4 @@
-import type { DrumVoiceId, InstrumentId, TrackKind } from '../core/soundIds';
+import type { DrumVoiceId, PresetId, TrackKind } from '../core/soundIds';
 
 /** Zero-based: General MIDI plays drums on channel 10. */
 export const MIDI_CHANNELS: Record<TrackKind, number> = {
@@ -8,11 +8,18 @@ export const MIDI_CHANNELS: Record<TrackKind, number> = {
   epiano: 2,
 };
 
-/** Zero-based: Electric Bass (finger), Lead 2 (sawtooth), Electric Piano 1. */
-export const MIDI_PROGRAMS: Record<InstrumentId, number> = {
-  bass: 33,
-  synth: 81,
-  epiano: 4,
+/** Zero-based: the nearest General MIDI program to each preset. */
+export const MIDI_PROGRAMS: Record<PresetId, number> = {
+  finger: 33,
+  808: 38,
+  upright: 32,
+  saw: 81,
+  pad: 89,
+  pluck: 45,
+  bell: 9,
+  tine: 4,
+  piano: 0,
+  organ: 16,
 };
 
 export const MIDI_DRUM_NOTES: Record<DrumVoiceId, number> = {

@@ -2,7 +2,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { type MidiEvent, writeMidi } from 'midi-file';
 
 import { getTrackGain } from '../audio/mixLevels';
-import { type Beat, getTickCount } from '../core/beat';
+import { type Beat, getPresetId, getTickCount } from '../core/beat';
 import { convertVolumeToGain } from '../core/gain';
 import { getPartTitle } from '../core/song';
 import { isInstrumentId, TRACK_KINDS, type TrackKind } from '../core/soundIds';
@@ -84,7 +84,7 @@ function createSetupEvents(beat: Beat, kind: TrackKind): MidiEvent[] {
     },
   ];
   if (isInstrumentId(kind)) {
-    const programNumber = MIDI_PROGRAMS[kind];
+    const programNumber = MIDI_PROGRAMS[getPresetId(beat, kind)];
     events.push({ ...event, type: 'programChange', programNumber });
   }
   return events;

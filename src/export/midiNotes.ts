@@ -1,7 +1,7 @@
 import type { MidiEvent } from 'midi-file';
 
 import { getBusLevels } from '../audio/mixLevels';
-import type { Beat } from '../core/beat';
+import { type Beat, getPadSound } from '../core/beat';
 import { clamp } from '../core/math';
 import type { NoteEvent } from '../core/noteEvents';
 import { VELOCITY_RANGE } from '../core/notes';
@@ -33,7 +33,9 @@ function convertNote(
     const startTick = getTick(note.timeSeconds);
     // All drums share a channel, so velocity carries each drum's own volume.
     const velocity = note.velocity * getBusLevels(beat, note.voice).gain;
-    const noteNumber = MIDI_DRUM_NOTES[note.voice];
+    const pad = getPadSound(beat, note.voice);
+    const noteNumber =
+      MIDI_DRUM_NOTES[pad.kind === 'kit' ? pad.voice : note.voice];
     return [
       { noteNumber, velocity, startTick, endTick: startTick + TICKS_PER_STEP },
     ];

@@ -6,7 +6,9 @@ import {
   fillRow,
 } from '../../../dev/testing/testBeats';
 import type { Beat } from '../../core/beat';
+import { setPadSound } from '../../core/padSounds';
 import { DRUM_VOICE_IDS } from '../../core/soundIds';
+import { setPreset } from '../../core/trackEdits';
 import type { LoopCount } from '../exportPlan';
 import {
   changeTrack,
@@ -82,6 +84,13 @@ describe('the MIDI file', () => {
       .filter(event => event.type === 'trackName')
       .map(({ text }) => Buffer.from(text, 'latin1').toString());
     expect(names).toEqual(['Café 🥁', 'Drums', 'Bass', 'Synth', 'E-Piano']);
+  });
+
+  it("chooses the program by the track's preset", async () => {
+    const beat = setPreset(BAND_BEAT, 'epiano', 'organ');
+    expect((await exportMidi(beat)).tracks.flat()).toContainEqual(
+      expect.objectContaining({ channel: 2, programNumber: 16 }),
+    );
   });
 
   it('gives each instrument a channel and a General MIDI program', async () => {
@@ -212,6 +221,12 @@ describe('MIDI notes', () => {
       { noteNumber: 36, tick: 0, length: 960 },
       { noteNumber: 43, tick: 2880, length: 960 },
     ]);
+  });
+
+  it('use the note of the drum that a pad has borrowed', async () => {
+    const clap = { kind: 'kit', kitId: 'trap', voice: 'clap' } as const;
+    const beat = setPadSound(createTestBeat([KICK]), 'kick', clap);
+    expect(await exportNotes(beat)).toMatchObject([{ noteNumber: 39 }]);
   });
 
   it('use General MIDI drum notes on channel 10', async () => {
