@@ -51,7 +51,7 @@ function createClickHits(source: PlaybackSource, absoluteStep: number): Hit[] {
 }
 
 /** The hits of one step. Notes whose instrument is still decoding are left out. */
-export function createHits(
+function createHits(
   source: PlaybackSource,
   absoluteStep: number,
   options?: { includesMuted: boolean },
@@ -71,4 +71,32 @@ export function createHits(
     }
   }
   return hits;
+}
+
+/** The hits of one source. Each step's are created once, when they are first needed. */
+export interface HitIndex {
+  listHits(absoluteStep: number): Iterable<Hit>;
+  /** What `previous`, a hit of an earlier source, has become. */
+  findHit(previous: Hit): Hit | undefined;
+}
+
+export function createHitIndex(
+  source: PlaybackSource,
+  options?: { includesMuted: boolean },
+): HitIndex {
+  const hitsByStep = new Map<number, Map<string, Hit>>();
+  function getStepHits(absoluteStep: number): Map<string, Hit> {
+    let hits = hitsByStep.get(absoluteStep);
+    if (hits === undefined) {
+      hits = new Map(
+        createHits(source, absoluteStep, options).map(hit => [hit.key, hit]),
+      );
+      hitsByStep.set(absoluteStep, hits);
+    }
+    return hits;
+  }
+  return {
+    listHits: absoluteStep => getStepHits(absoluteStep).values(),
+    findHit: ({ absoluteStep, key }) => getStepHits(absoluteStep).get(key),
+  };
 }

@@ -48,6 +48,12 @@ export function getVoiceMix(beat: Beat, voiceId: DrumVoiceId): VoiceMix {
   };
 }
 
+/** Runs for every drum hit, so it does not build the whole mix. */
+export function getTuneSemitones(beat: Beat, voiceId: DrumVoiceId): number {
+  const mix = findTrack(beat, 'drums')?.voiceMixes?.[voiceId];
+  return mix?.tuneSemitones ?? DEFAULT_VOICE_MIX.tuneSemitones;
+}
+
 /** The gain and the StereoPanner value of a drum's or an instrument's bus. */
 export function getBusLevels(
   beat: Beat,

@@ -8,7 +8,12 @@ import {
 import { getLaneKey, type Sound } from '../core/sound';
 import { TICKS_PER_STEP } from '../core/ticks';
 import { getTickPosition } from '../core/timeline';
-import { createHits, type Hit, type PlaybackSource } from './hits';
+import {
+  createHitIndex,
+  type Hit,
+  type HitIndex,
+  type PlaybackSource,
+} from './hits';
 import { RENDER_MARGIN_SECONDS, type Voice } from './voice';
 import type { VoicePool } from './voicePool';
 
@@ -71,19 +76,6 @@ function isSameHit(
   );
 }
 
-/** The hits that `source` now has on the steps of `started`, by key. */
-function mapCurrentHits(
-  source: PlaybackSource,
-  started: readonly StartedHit[],
-  includesMuted: boolean,
-): Map<string, Hit> {
-  const steps = new Set(started.map(({ hit }) => hit.absoluteStep));
-  const hits = [...steps].flatMap(step =>
-    createHits(source, step, { includesMuted }),
-  );
-  return new Map(hits.map(hit => [hit.key, hit]));
-}
-
 export function createScheduler(pool: VoicePool): Scheduler {
   const startedHits = new Map<string, StartedHit>();
   /** Absolute tick by key. */
@@ -111,7 +103,11 @@ export function createScheduler(pool: VoicePool): Scheduler {
   }
 
   /** Cancels the pending voices that `source` changed, and moves the ends of sounding ones. */
-  function reconcile(source: PlaybackSource, nowSeconds: number): void {
+  function reconcile(
+    source: PlaybackSource,
+    hits: HitIndex,
+    nowSeconds: number,
+  ): void {
     const active = [...startedHits.values()].filter(
       ({ voice }) => voice.sustainEndTimeSeconds > nowSeconds,
     );
@@ -119,10 +115,10 @@ export function createScheduler(pool: VoicePool): Scheduler {
       hit.spec.timeSeconds <= nowSeconds + RENDER_MARGIN_SECONDS;
 
     // A mute or a part's switch stops notes from starting, and cuts none.
+    const mutedHits = createHitIndex(source, { includesMuted: true });
     const sounding = active.filter(isSounding);
-    const soundingHits = mapCurrentHits(source, sounding, true);
     for (const { hit, voice } of sounding) {
-      const expected = soundingHits.get(hit.key);
+      const expected = hits.findHit(hit) ?? mutedHits.findHit(hit);
       if (expected !== undefined) {
         voice.setEndTime(expected.spec.endTimeSeconds);
         voice.setGlides(expected.spec.glides ?? []);
@@ -138,9 +134,8 @@ export function createScheduler(pool: VoicePool): Scheduler {
 
     queue = [];
     const pending = active.filter(started => !isSounding(started));
-    const pendingHits = mapCurrentHits(source, pending, false);
     for (const { hit, voice } of pending) {
-      const expected = pendingHits.get(hit.key);
+      const expected = hits.findHit(hit);
       if (!expected || !isSameHit(hit, expected)) {
         voice.cancel();
         startedHits.delete(hit.key);
@@ -195,16 +190,17 @@ export function createScheduler(pool: VoicePool): Scheduler {
     const lastStep =
       getStep(nowSeconds + LOOKAHEAD_SECONDS) + MAX_EARLY_STEP_COUNT;
 
+    const hits = createHitIndex(source);
     if (source !== currentSource) {
       currentSource = source;
-      reconcile(source, nowSeconds);
+      reconcile(source, hits, nowSeconds);
       nextStep = firstStep;
     }
     nextStep = Math.max(nextStep, firstStep);
     if (nextStep <= lastStep) {
       removeExpiredHits(nowSeconds, firstStep);
       for (; nextStep <= lastStep; nextStep += 1) {
-        queue.push(...createHits(source, nextStep));
+        queue.push(...hits.listHits(nextStep));
       }
       queue.sort((a, b) => a.spec.timeSeconds - b.spec.timeSeconds);
     }

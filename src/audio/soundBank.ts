@@ -3,8 +3,8 @@ import { convertVelocityToGain } from '../core/gain';
 import type { NoteEvent } from '../core/noteEvents';
 import type { DrumSound, Sound } from '../core/sound';
 import type { PresetId } from '../core/soundIds';
-import { KITS, type PresetSample, PRESETS } from '../sounds/catalog';
-import { getVoiceMix } from './mixLevels';
+import { KITS, PRESETS } from '../sounds/catalog';
+import { getTuneSemitones } from './mixLevels';
 import {
   getSampleKey,
   type SampleCache,
@@ -52,7 +52,7 @@ function selectDrumSample(
         ).sampleFile;
   return {
     source,
-    detuneCents: getVoiceMix(beat, voice).tuneSemitones * CENTS_PER_SEMITONE,
+    detuneCents: getTuneSemitones(beat, voice) * CENTS_PER_SEMITONE,
     releaseSeconds: CUT_SECONDS,
   };
 }
@@ -62,11 +62,12 @@ function selectPresetSample(
   midiNote: number,
 ): SampleChoice {
   const { sampleMap, releaseSeconds, loop } = PRESETS[presetId];
-  const getDistance = ({ rootNote }: PresetSample) =>
-    Math.abs(rootNote - midiNote);
-  const { sampleFile, rootNote } = sampleMap.reduce((nearest, sample) =>
-    getDistance(sample) < getDistance(nearest) ? sample : nearest,
-  );
+  // The nearest root of the ascending map; the lower one in a tie.
+  const { sampleFile, rootNote } = sampleMap.find(
+    (sample, index) =>
+      2 * midiNote <=
+      sample.rootNote + (sampleMap[index + 1]?.rootNote ?? Infinity),
+  )!;
   return {
     source: sampleFile,
     detuneCents: (midiNote - rootNote) * CENTS_PER_SEMITONE,

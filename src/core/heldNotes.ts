@@ -20,15 +20,20 @@ export function listNoteSegments(
   sectionTickCount: number,
 ): NoteSegment[] {
   const segments: NoteSegment[] = [];
-  function addSegment(note: PitchedNote, startTick: number) {
-    const endTick = startTick + getDurationTicks(note);
-    if (endTick > span.tick && startTick < span.tick + span.tickCount) {
-      segments.push({ note, startTick, endTick });
-    }
-  }
+  const spanEndTick = span.tick + span.tickCount;
   notes.forEach(note => {
-    addSegment(note, note.tick - sectionTickCount);
-    addSegment(note, note.tick);
+    const { tick } = note;
+    const endTick = tick + getDurationTicks(note);
+    if (endTick - sectionTickCount > span.tick) {
+      segments.push({
+        note,
+        startTick: tick - sectionTickCount,
+        endTick: endTick - sectionTickCount,
+      });
+    }
+    if (endTick > span.tick && tick < spanEndTick) {
+      segments.push({ note, startTick: tick, endTick });
+    }
   });
   return segments;
 }

@@ -36,8 +36,8 @@ export function findChoker(
     }
     let first: HitOccurrence | undefined;
     for (const laneKey of laneKeys) {
-      const hit = bar.hits.byBarAndLane[bar.barIndex]
-        ?.get(laneKey)
+      const hit = bar.hits.byLane
+        .get(laneKey)
         ?.find(
           candidate =>
             bar.sectionStartTick + candidate.position > tick &&
@@ -73,8 +73,8 @@ function findPreviousHit(
     absoluteBar -= 1
   ) {
     const bar = findTrackBar(sequence, sound.trackKind, absoluteBar);
-    const hit = bar?.hits.byBarAndLane[bar.barIndex]
-      ?.get(getLaneKey(sound))
+    const hit = bar?.hits.byLane
+      .get(getLaneKey(sound))
       ?.filter(({ position }) => bar.sectionStartTick + position < tick)
       .at(-1);
     if (bar && hit && !bar.isMuted) {

@@ -22,7 +22,12 @@ import {
 } from './sequence';
 import { type DrumSound, getSoundKey, type Sound } from './sound';
 import { TRACK_KINDS, type TrackKind } from './soundIds';
-import { TICKS_PER_BAR, TICKS_PER_QUARTER_NOTE, TICKS_PER_STEP } from './ticks';
+import {
+  STEPS_PER_BAR,
+  TICKS_PER_BAR,
+  TICKS_PER_QUARTER_NOTE,
+  TICKS_PER_STEP,
+} from './ticks';
 
 /** No pad rings longer, even tuned down an octave. */
 const MAX_RING_SECONDS = { kit: 10, sample: 60 };
@@ -153,7 +158,7 @@ function listAttacks(
       step * TICKS_PER_STEP < end;
       step += 1
     ) {
-      for (const hit of bar.hits.byStep[step] ?? []) {
+      for (const hit of bar.hits.byStep[step % STEPS_PER_BAR] ?? []) {
         const occurrence = { hit, bar };
         if (
           hit.position >= start &&

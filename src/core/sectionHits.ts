@@ -1,4 +1,4 @@
-import { getNotes, getTickCount, type Section } from './beat';
+import type { Section } from './beat';
 import { getDurationTicks, getNoteSound, isDrumNote, type Note } from './notes';
 import { hashText } from './random';
 import { getLaneKey, getSoundKey, type Sound, TRACK_PROPERTIES } from './sound';
@@ -27,12 +27,13 @@ export interface SectionHit {
   timingHash: number;
 }
 
-/** The hits of one track in one section, indexed for playback. Each list is in time order. */
-export interface TrackHits {
+/** The hits of one track in one bar, indexed for playback. Each list is in time order. */
+export interface BarHits {
+  /** By step of the bar. */
   byStep: SectionHit[][];
-  /** For each bar, by lane key. */
-  byBarAndLane: Map<string, SectionHit[]>[];
-  /** False when every hit may glide. */
+  /** By lane key. */
+  byLane: Map<string, SectionHit[]>;
+  /** False when every hit of the track, in the whole section, may glide. */
   hasAttack: boolean;
 }
 
@@ -45,14 +46,47 @@ function identifySound(sound: Sound) {
   return { sound, soundKey, soundHash, timingHash };
 }
 
-function listHits(section: Section, kind: TrackKind): SectionHit[] {
-  const tickCount = getTickCount(section);
+/** The notes that may bend from the previous one. */
+function findGlidingNotes(notes: readonly Note[], kind: TrackKind): Set<Note> {
+  const glidingNotes = new Set<Note>();
+  if (!TRACK_PROPERTIES[kind].canGlide) {
+    return glidingNotes;
+  }
+  let glideCount = 0;
+  for (const note of [...notes].sort((a, b) => a.tick - b.tick)) {
+    if (
+      !isDrumNote(note) &&
+      note.glide &&
+      glideCount < MAX_CONSECUTIVE_GLIDES
+    ) {
+      glidingNotes.add(note);
+      glideCount += 1;
+    } else {
+      glideCount = 0;
+    }
+  }
+  return glidingNotes;
+}
+
+function listHits(
+  notes: readonly Note[],
+  kind: TrackKind,
+  barIndex: number,
+  glidingNotes: ReadonlySet<Note>,
+): SectionHit[] {
+  const startTick = barIndex * TICKS_PER_BAR;
+  const endTick = startTick + TICKS_PER_BAR;
   const identities = new Map<
     string | number,
     ReturnType<typeof identifySound>
   >();
   const hits: SectionHit[] = [];
-  for (const note of getNotes(section, kind)) {
+  // A roll can reach into the bar from an earlier one.
+  const candidates = notes.filter(
+    note =>
+      note.tick < endTick && (note.tick >= startTick || 'ratchetCount' in note),
+  );
+  for (const note of candidates) {
     const isDrum = isDrumNote(note);
     const voiceOrPitch = isDrum ? note.voice : note.midiNote;
     const identity =
@@ -62,7 +96,7 @@ function listHits(section: Section, kind: TrackKind): SectionHit[] {
     for (let ratchetIndex = 0; ratchetIndex < ratchetCount; ratchetIndex += 1) {
       const spanFraction = ratchetIndex / ratchetCount;
       const position = note.tick + spanFraction * getDurationTicks(note);
-      if (position < tickCount) {
+      if (position >= startTick && position < endTick) {
         hits.push({
           note,
           sound: identity.sound,
@@ -71,7 +105,7 @@ function listHits(section: Section, kind: TrackKind): SectionHit[] {
           spanFraction,
           ratchetIndex,
           probability: (isDrum && note.probability) || 100,
-          mayGlide: !isDrum && !!note.glide && TRACK_PROPERTIES[kind].canGlide,
+          mayGlide: glidingNotes.has(note),
           soundHash: identity.soundHash,
           timingHash: identity.timingHash,
         });
@@ -81,45 +115,49 @@ function listHits(section: Section, kind: TrackKind): SectionHit[] {
   return hits.sort((a, b) => a.position - b.position);
 }
 
-function compileTrack(section: Section, kind: TrackKind): TrackHits {
+function compileBar(
+  notes: readonly Note[],
+  kind: TrackKind,
+  barIndex: number,
+): BarHits {
   const { isMonophonic } = TRACK_PROPERTIES[kind];
-  const track: TrackHits = {
-    byStep: Array.from({ length: section.bars * STEPS_PER_BAR }, () => []),
-    byBarAndLane: Array.from({ length: section.bars }, () => new Map()),
-    hasAttack: false,
+  const glidingNotes = findGlidingNotes(notes, kind);
+  const bar: BarHits = {
+    byStep: Array.from({ length: STEPS_PER_BAR }, () => []),
+    byLane: new Map(),
+    hasAttack: glidingNotes.size < notes.length,
   };
-  let glideCount = 0;
-  for (const hit of listHits(section, kind)) {
-    hit.mayGlide &&= glideCount < MAX_CONSECUTIVE_GLIDES;
-    glideCount = hit.mayGlide ? glideCount + 1 : 0;
-    track.hasAttack ||= !hit.mayGlide;
-
-    track.byStep[Math.floor(hit.position / TICKS_PER_STEP)]!.push(hit);
-    const lanes = track.byBarAndLane[Math.floor(hit.position / TICKS_PER_BAR)]!;
+  for (const hit of listHits(notes, kind, barIndex, glidingNotes)) {
+    const step = Math.floor(hit.position / TICKS_PER_STEP) % STEPS_PER_BAR;
+    bar.byStep[step]!.push(hit);
     const laneKey = isMonophonic ? getLaneKey(hit.sound) : hit.soundKey;
-    const lane = lanes.get(laneKey) ?? [];
+    const lane = bar.byLane.get(laneKey) ?? [];
     lane.push(hit);
-    lanes.set(laneKey, lane);
+    bar.byLane.set(laneKey, lane);
   }
-  return track;
+  return bar;
 }
 
-/** Edits share the notes that they leave unchanged, so only an edited track is compiled again. */
-const tracksByNotes = new WeakMap<readonly Note[], TrackHits>();
+/**
+ * Edits share the notes that they leave unchanged, so only an edited track is
+ * compiled again, and each of its bars only once playback reaches it.
+ */
+const barsByNotes = new WeakMap<readonly Note[], BarHits[]>();
 
 /** Undefined when the track has no notes in `section`. */
-export function getTrackHits(
+export function getBarHits(
   section: Section,
   kind: TrackKind,
-): TrackHits | undefined {
+  barIndex: number,
+): BarHits | undefined {
   const notes = section.notes[kind];
   if (notes === undefined) {
     return undefined;
   }
-  let track = tracksByNotes.get(notes);
-  if (track?.byBarAndLane.length !== section.bars) {
-    track = compileTrack(section, kind);
-    tracksByNotes.set(notes, track);
+  let bars = barsByNotes.get(notes);
+  if (bars === undefined) {
+    bars = [];
+    barsByNotes.set(notes, bars);
   }
-  return track;
+  return (bars[barIndex] ??= compileBar(notes, kind, barIndex));
 }

@@ -2,7 +2,7 @@ import { type Beat, findSection, findTrack, type Section } from './beat';
 import { isChokedBy } from './chokes';
 import { wrap } from './math';
 import { getPlayedBar, type PlayOrder } from './playOrder';
-import { getTrackHits, type SectionHit, type TrackHits } from './sectionHits';
+import { type BarHits, getBarHits, type SectionHit } from './sectionHits';
 import { type DrumSound, getLaneKey, type Sound } from './sound';
 import { DRUM_VOICE_IDS, type DrumVoiceId, type TrackKind } from './soundIds';
 import { TICKS_PER_BAR } from './ticks';
@@ -33,8 +33,7 @@ export interface Sequence extends SequenceOptions {
 
 /** One track in one absolute bar. */
 export interface TrackBar {
-  hits: TrackHits;
-  barIndex: number;
+  hits: BarHits;
   /** The absolute tick at which this pass of the section starts. */
   sectionStartTick: number;
   /** By the track's mute or by the part's switch. */
@@ -93,12 +92,11 @@ export function findTrackBar(
   const isSwitchedOff = playedBar.song?.part.mutedTracks?.includes(kind);
   const repeats = isSwitchedOff && kind === 'drums' ? repeatSection : undefined;
   const section = repeats ?? findSection(beat, playedBar.sectionId);
-  const hits = section && getTrackHits(section, kind);
   const barIndex = repeats ? 0 : playedBar.barIndex;
+  const hits = section && getBarHits(section, kind, barIndex);
   return (
     hits && {
       hits,
-      barIndex,
       sectionStartTick: (absoluteBar - barIndex) * TICKS_PER_BAR,
       isMuted: Boolean(
         findTrack(beat, kind)?.muted || (isSwitchedOff && !repeats),

@@ -1,4 +1,4 @@
-import type { Beat } from '../core/beat';
+import type { Beat, Section } from '../core/beat';
 import type { ReportError } from '../core/errorReporter';
 import { hashText } from '../core/random';
 import { parseBeatValue, replaceBeatId } from './beatValue';
@@ -24,6 +24,20 @@ export interface DraftRepository {
   getKey(): string;
   /** An undefined `draft` removes the stored one. */
   writeDraft(draft: Beat | undefined): Promise<void>;
+}
+
+/** Edits share the sections that they leave unchanged, so only an edited one is converted again. */
+const jsonBySection = new WeakMap<Section, string>();
+
+function stringifySection(section: Section): string {
+  const json = jsonBySection.get(section) ?? JSON.stringify(section);
+  jsonBySection.set(section, json);
+  return json;
+}
+
+function stringifyDraft({ sections, ...otherFields }: Beat): string {
+  const sectionsJson = sections.map(stringifySection).join(',');
+  return `{"sections":[${sectionsJson}],${JSON.stringify(otherFields).slice(1)}`;
 }
 
 export function createDraftRepository(
@@ -71,7 +85,7 @@ export function createDraftRepository(
   function writeDraft(draft: Beat | undefined): Promise<void> {
     return draft === undefined
       ? storage.removeItem(draftKey)
-      : storage.setItem(draftKey, JSON.stringify(draft));
+      : storage.setItem(draftKey, stringifyDraft(draft));
   }
 
   return { recoverDraft, getKey: () => draftKey, writeDraft };

@@ -28,7 +28,6 @@ type StereoSamples = readonly [Float32Array, Float32Array];
 function createHiss(): Float32Array {
   const samples = new Float32Array(TURN_FRAME_COUNT);
   // Local copies, which Hermes keeps in registers.
-  const { imul } = Math;
   const { length } = samples;
   const smoothing = HISS_SMOOTHING;
   const scale = HISS_AMPLITUDE / 2 ** 31;
@@ -36,7 +35,7 @@ function createHiss(): Float32Array {
   let sample = 0;
   // An inline linear congruential generator: a call for each frame is slow on Hermes.
   for (let frame = 0; frame < length; frame += 1) {
-    state = imul(state + 1, 1664525);
+    state = ((state + 1) * 1664525) | 0;
     sample += smoothing * (state * scale - sample);
     samples[frame] = sample;
   }

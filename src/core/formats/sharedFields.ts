@@ -40,8 +40,13 @@ export function createListSchema<Item extends z.ZodType>(
     .pipe(z.array(item));
 }
 
+/** Compiled, because a beat's thousands of notes take most of the time to read it. */
 export function createNoteListSchema<Item extends z.ZodType>(note: Item) {
-  return createListSchema(note, MAX_NOTE_COUNT, LIMIT_MESSAGES.notes);
+  return createListSchema(
+    z.compile(note),
+    MAX_NOTE_COUNT,
+    LIMIT_MESSAGES.notes,
+  );
 }
 
 export type AddIssue = (path: PropertyKey[], message: string) => void;

@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { ClosingRule } from '../../components/LabeledRow';
 import { SheetHeader } from '../../components/SheetHeader';
 import { useApplication } from '../../context/ApplicationContext';
-import type { SectionId } from '../../core/beat';
+import type { Beat, SectionId } from '../../core/beat';
 import { useWindowLayout } from '../../theme';
 import { AudioFailureBanner } from '../editor/AudioFailureBanner';
 import { SheetCaption } from '../mixer/SheetCaption';
@@ -27,24 +27,28 @@ export function GroovesSheet(props: { sectionId?: SectionId }) {
     engine.transport.store,
     state => state.status === 'starting',
   );
-  const [selectedId, setSelectedId] = useState<string>();
-  const selected = choices.find(({ groove }) => groove.id === selectedId);
+  const [preview, setPreview] = useState<{ grooveId: string; beat: Beat }>();
+  const selected = choices.find(
+    ({ groove }) => groove.id === preview?.grooveId,
+  );
+  const playing = preview?.beat === playingBeat ? selected : undefined;
 
   useEffect(() => engine.stopPreview, [engine]);
 
-  function togglePreview({ groove, previewBeat }: GrooveChoice) {
-    setSelectedId(groove.id);
-    if (previewBeat === playingBeat) {
+  function togglePreview(choice: GrooveChoice) {
+    if (choice === playing) {
       engine.stopPreview();
     } else {
-      engine.startPreview(previewBeat);
+      const beat = choice.createPreviewBeat();
+      setPreview({ grooveId: choice.groove.id, beat });
+      engine.startPreview(beat);
     }
   }
 
-  function applyChoice({ edit, previewBeat }: GrooveChoice) {
+  function applyChoice({ edit, createPreviewBeat }: GrooveChoice) {
     navigation.goBack();
     if (editor.apply(edit)) {
-      editor.selectSection(previewBeat.sections[0].id);
+      editor.selectSection(createPreviewBeat().sections[0].id);
       engine.continuePreviewInEditor();
     }
   }
@@ -75,8 +79,8 @@ export function GroovesSheet(props: { sectionId?: SectionId }) {
       />
       <View role="radiogroup" aria-label="Starter grooves">
         {choices.map(choice => {
-          const { groove, previewBeat, summary } = choice;
-          const isPlaying = previewBeat === playingBeat;
+          const { groove, summary } = choice;
+          const isPlaying = choice === playing;
           return (
             <GrooveRow
               key={groove.id}

@@ -11,6 +11,7 @@ import {
 import { type BeatSummary, summarizeSection } from '../../core/beatSummary';
 import {
   applyGroove,
+  createGrooveSection,
   type Groove,
   limitToFreeSounds,
   replaceSectionWithGroove,
@@ -21,7 +22,7 @@ export interface GrooveChoice {
   groove: Groove;
   edit(beat: Beat): Beat;
   /** The edited beat with only the section that plays after the edit. */
-  previewBeat: Beat;
+  createPreviewBeat(): Beat;
   summary: BeatSummary;
 }
 
@@ -34,15 +35,14 @@ function createChoice(
     sectionId === undefined
       ? applyGroove(current, groove)
       : replaceSectionWithGroove(current, sectionId, groove);
-  const edited = edit(beat);
-  const section =
-    (sectionId && findSection(edited, sectionId)) ?? edited.sections[0];
-  return {
-    groove,
-    edit,
-    previewBeat: { ...edited, sections: [section], arrangement: undefined },
-    summary: summarizeSection(section),
-  };
+  function createPreviewBeat(): Beat {
+    const edited = edit(beat);
+    const section =
+      (sectionId && findSection(edited, sectionId)) ?? edited.sections[0];
+    return { ...edited, sections: [section], arrangement: undefined };
+  }
+  const verse = createGrooveSection('A', groove.sections[0]);
+  return { groove, edit, createPreviewBeat, summary: summarizeSection(verse) };
 }
 
 /**

@@ -1,5 +1,5 @@
+import isEqual from 'fast-deep-equal';
 import { useEffect } from 'react';
-import { shallow } from 'zustand/shallow';
 
 import { useApplication } from '../../context/ApplicationContext';
 import { findSection, getNotes, type Section } from '../../core/beat';
@@ -9,18 +9,14 @@ import { getSelectedSection } from '../../editor/beatEditor';
 import { getBarSpan } from './cellValues';
 
 /** An edit keeps the identity of the notes that it leaves unchanged. */
-export function isBarChanged(
-  before: Section,
-  after: Section,
-  barIndex: number,
-) {
+function isBarChanged(before: Section, after: Section, barIndex: number) {
   const bar = getBarSpan(barIndex);
   return TRACK_KINDS.some(kind => {
     const listBarNotes = (section: Section) =>
       getNotes(section, kind).filter(note => startsInSpan(note, bar));
     return (
       before.notes[kind] !== after.notes[kind] &&
-      !shallow(listBarNotes(before), listBarNotes(after))
+      !isEqual(listBarNotes(before), listBarNotes(after))
     );
   });
 }

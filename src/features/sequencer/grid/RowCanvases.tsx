@@ -4,6 +4,7 @@ import {
   Group,
   Picture,
 } from '@shopify/react-native-skia';
+import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { shallow } from 'zustand/shallow';
@@ -68,7 +69,7 @@ const DrumRowPicture = memo(
     return <RowPicture {...props} noteShapes={shapes} />;
   },
   (previous, next) =>
-    shallow(previous.hits, next.hits) &&
+    isEqual(previous.hits, next.hits) &&
     shallow({ ...previous, hits: null }, { ...next, hits: null }),
 );
 

@@ -115,12 +115,19 @@ export function createHitShapes(
       getSpanRect(geometry, tick, tick + tickCount),
       hit.velocity,
     );
+    const shape: GridShape = {
+      ...rect,
+      color: hit.ghost ? 'disabled' : 'foreground',
+    };
+    if (ratchetCount === 1 && probability === PROBABILITY_RANGE.max) {
+      return [shape];
+    }
     const gaps = [
       ...getRatchetGaps(rect, ratchetCount),
       ...getProbabilityGaps(rect, probability),
     ];
     return [
-      { ...rect, color: hit.ghost ? 'disabled' : 'foreground' },
+      shape,
       ...gaps.map((gap): GridShape => ({ ...gap, color: 'background' })),
     ];
   });
