@@ -14,6 +14,9 @@ const transformIgnorePatterns = [
 
 const testRunner = '<rootDir>/dev/testing/testRunner.js';
 
+// A global is read through an interceptor of Jest's sandbox; a module parameter is not.
+const sandboxInjectedGlobals = ['Array', 'Math', 'Number', 'Object', 'Symbol'];
+
 module.exports = {
   // Tests that render audio take several seconds on a two-core machine.
   testTimeout: 60000,
@@ -24,6 +27,7 @@ module.exports = {
       testMatch: ['**/__tests__/**/*.test.ts'],
       transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       testPathIgnorePatterns: ['/node_modules/', '\\.engine\\.test\\.'],
+      sandboxInjectedGlobals,
       testRunner,
       transformIgnorePatterns,
     },
@@ -42,6 +46,7 @@ module.exports = {
         '@shopify/react-native-skia/jestSetup.js',
       ],
       setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpComponentTests.js'],
+      sandboxInjectedGlobals,
       testRunner,
       transformIgnorePatterns,
     },

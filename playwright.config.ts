@@ -13,8 +13,9 @@ export default defineConfig({
   globalSetup: require.resolve('./e2e/support/globalSetup'),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  // Skia draws through software WebGL here, which occupies two cores.
-  workers: 1,
+  // Skia draws through software WebGL here, so a worker occupies two cores.
+  workers: '50%',
+  fullyParallel: true,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {

@@ -38,6 +38,13 @@ test('acceptance check 12: exporting 2 loops shares a WAV twice as long as the b
   expect(frameCount).toBe(460174);
   expect(peak).toBeGreaterThan(5000);
   expect(peak).toBeLessThanOrEqual(29203);
+});
+
+test('Share again shares the same file', async ({ page }) => {
+  await openApp(page, 'pro,sample-library');
+  await tapButton(page, /^Stairwell,/);
+  await tapButton(page, 'Export');
+  const { bytes } = await receiveFile(page);
 
   const sharedAgain = await receiveFile(page, 'Share again');
   expect(sharedAgain.bytes.equals(bytes)).toBe(true);

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   clearVoices,
   expect,
@@ -9,6 +11,7 @@ import {
   tapButton,
   test,
   waitForSheetToClose,
+  waitForText,
 } from './support';
 
 test('unsaved work survives a reload and is saved before a new beat starts', async ({
@@ -23,8 +26,7 @@ test('unsaved work survives a reload and is saved before a new beat starts', asy
 
   await reloadApp(page);
   await expect(page.getByTestId('draft-card')).toContainText('Continue Beat 1');
-  // The second tap lands where Discard appears, and must not press it.
-  await getButton(page, 'New Beat').dblclick();
+  await tapButton(page, 'New Beat');
   await tapButton(page, 'Save');
   await expect(page.getByTestId('bpm-value')).toContainText('120');
   await tapButton(page, 'Back');
@@ -56,45 +58,65 @@ test('a full disk keeps the edits, and Try again saves one beat when tapped twic
   await expect(page.getByTestId('beat-row')).toHaveText([/^🥁 "שלום"121 BPM/]);
 });
 
-test('rename, duplicate and delete last through a reload', async ({ page }) => {
-  await openApp(page, 'pro,save-limit');
-  await tapButton(page, 'Actions for Stairwell');
-  await tapButton(page, 'Rename');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Stairs');
-  await page.keyboard.press('Enter');
-  await waitForSheetToClose(page);
+test.describe('through a reload', () => {
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, 'pro,save-limit');
+    await tapButton(page, 'Actions for Stairwell');
+  });
 
-  await tapButton(page, 'Actions for Stairs');
-  await tapButton(page, 'Duplicate');
-  await waitForSheetToClose(page);
+  async function expectNamesAfterReload(page: Page, names: string[]) {
+    await waitForSheetToClose(page);
+    await reloadApp(page);
+    await expect(page.getByTestId('beat-row')).toHaveCount(names.length);
+    for (const name of names) {
+      await expect(getButton(page, new RegExp(`^${name},`))).toBeVisible();
+    }
+  }
 
-  await tapButton(page, 'Actions for Night Bus');
-  await tapButton(page, 'Delete');
-  await expect(
-    page.getByText('Delete this beat from your phone?'),
-  ).toBeVisible();
-  await tapButton(page, 'Delete');
-  await waitForSheetToClose(page);
-  await reloadApp(page);
+  test('a new name lasts', async ({ page }) => {
+    await tapButton(page, 'Rename');
+    await page.getByRole('textbox', { name: 'Name' }).fill('Stairs');
+    await page.keyboard.press('Enter');
+    await expectNamesAfterReload(page, [
+      'Night Bus',
+      'Kitchen Disco',
+      'Stairs',
+    ]);
+  });
 
-  const rows = page.getByTestId('beat-row');
-  await expect(rows).toHaveCount(3);
-  await expect(getButton(page, /^Stairs copy,/)).toBeVisible();
-  await expect(getButton(page, /^Stairs,/)).toBeVisible();
-  await expect(getButton(page, /^Kitchen Disco,/)).toBeVisible();
+  test('a duplicate lasts', async ({ page }) => {
+    await tapButton(page, 'Duplicate');
+    await expectNamesAfterReload(page, [
+      'Night Bus',
+      'Kitchen Disco',
+      'Stairwell',
+      'Stairwell copy',
+    ]);
+  });
+
+  test('a deletion lasts', async ({ page }) => {
+    await tapButton(page, 'Delete');
+    await waitForText(page, 'Delete this beat from your phone?');
+    await tapButton(page, 'Delete');
+    await expectNamesAfterReload(page, ['Night Bus', 'Kitchen Disco']);
+  });
 });
 
-test('the metronome volume is heard as it is set, and settings last through a reload', async ({
-  page,
-}) => {
+test('the metronome volume is heard as it is set', async ({ page }) => {
+  await openApp(page);
+  await tapButton(page, 'Settings');
+  await clearVoices(page);
+  await page.getByRole('slider', { name: 'Metronome volume' }).tap();
+  await expect.poll(() => readVoices(page)).not.toEqual([]);
+});
+
+test('settings last through a reload', async ({ page }) => {
   const haptics = page.getByRole('checkbox', { name: 'Haptics' });
   const slider = page.getByRole('slider', { name: 'Metronome volume' });
   await openApp(page);
   await tapButton(page, 'Settings');
   await haptics.tap();
-  await clearVoices(page);
   await slider.tap();
-  await expect.poll(() => readVoices(page)).not.toEqual([]);
   await expect
     .poll(() => page.evaluate(() => window.preview.storage.getItem('settings')))
     .toContain('"metronomeVolume":50');

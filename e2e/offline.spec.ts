@@ -8,7 +8,7 @@ import {
 } from './support';
 
 /** The page, its scripts, CanvasKit, the fonts and the samples. */
-const APP_FILE_PATTERN = /^\/$|\.(bundle|css|js|ttf|wasm|wav)$/;
+const APP_FILE_PATTERN = /^\/$|\.(bundle|css|flac|js|ttf|wasm|wav)$/;
 
 test('requests nothing but its own files while a beat is made, saved, unlocked and exported', async ({
   page,

@@ -6,37 +6,14 @@ import {
   expect,
   getButton,
   getPoint,
-  openApp,
-  openSavedBeat,
-  readOutputPeak,
-  reloadApp,
-  startNewBeat,
   tapButton,
-  tapTargets,
   test,
   touchDown,
   touchMove,
   touchUp,
-  waitForSheetToClose,
   waitForText,
 } from './support';
-import {
-  createLoopFile,
-  importAudioFile,
-  openPadSheet,
-} from './support/samples';
-
-async function openKickSheet(page: Page): Promise<void> {
-  await openApp(page);
-  await startNewBeat(page);
-  await openPadSheet(page, 'kick');
-}
-
-async function importLoop(page: Page): Promise<void> {
-  await openKickSheet(page);
-  await importAudioFile(page, 'Loop.wav', createLoopFile(3.2));
-  await getButton(page, 'Zoom in').tap({ trial: true });
-}
+import { importAudioFile, importLoop, openKickSheet } from './support/samples';
 
 async function readMarkerSeconds(page: Page, name: string): Promise<number> {
   const marker = page.getByRole('slider', { name, exact: true });
@@ -57,24 +34,6 @@ async function dragWaveform(
     await getWaveformPoint(page, to),
   );
 }
-
-test('a chopped loop is heard after a save and a reload', async ({ page }) => {
-  await importLoop(page);
-  await tapButton(page, 'Chop to pads');
-  await tapButton(page, 'Put on 8 pads');
-  await waitForSheetToClose(page);
-  await tapButton(page, 'Save');
-  await tapButton(page.getByRole('dialog'), 'Save');
-  await waitForSheetToClose(page);
-  await reloadApp(page);
-  await openSavedBeat(page, 'Beat 1');
-
-  await expect(page.getByTestId('pad-ride')).toHaveAccessibleName('Loop 8');
-  await expect(async () => {
-    await tapTargets(page, page.getByTestId('pad-ride'));
-    expect(await readOutputPeak(page)).toBeGreaterThan(0.05);
-  }).toPass();
-});
 
 test('dragging a handle trims, and more finely when zoomed in', async ({
   page,

@@ -17,7 +17,7 @@ import {
 
 async function makeSong(page: Page): Promise<void> {
   await openApp(page, 'pro,sample-library');
-  await openSavedBeat(page, 'Kitchen Disco');
+  await openSavedBeat(page, 'Night Bus');
   await switchTab(page, 'Song');
   await tapButton(page, 'Make a song');
 }

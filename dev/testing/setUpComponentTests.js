@@ -1,1 +1,4 @@
 require('react-native-reanimated').setUpTests();
+
+// React's development build captures a stack for each element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;

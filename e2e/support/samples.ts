@@ -2,7 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import { encodeWav } from '../../dev/testing/testAudioFiles';
 import type { DrumVoiceId } from '../../src/core/soundIds';
-import { tapButton } from './controls';
+import { getButton, tapButton } from './controls';
+import { openApp, startNewBeat } from './navigation';
 
 /** A WAV with a decaying hit every 0.4 s, whose levels vary. */
 export function createLoopFile(
@@ -44,4 +45,18 @@ export async function importAudioFile(
   const chooser = page.waitForEvent('filechooser');
   await tapButton(page, 'Import a sound');
   await (await chooser).setFiles({ name, buffer, mimeType: 'audio/wav' });
+}
+
+/** Opens the app, a new beat and the kick's sheet. */
+export async function openKickSheet(page: Page): Promise<void> {
+  await openApp(page);
+  await startNewBeat(page);
+  await openPadSheet(page, 'kick');
+}
+
+/** Opens the app and puts a loop of 3.2 s on the kick of a new beat. */
+export async function importLoop(page: Page): Promise<void> {
+  await openKickSheet(page);
+  await importAudioFile(page, 'Loop.wav', createLoopFile(3.2));
+  await getButton(page, 'Zoom in').tap({ trial: true });
 }

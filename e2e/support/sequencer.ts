@@ -1,12 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { openSavedBeat, startNewBeat, switchTab } from './navigation';
+import { openApp, openSavedBeat, startNewBeat, switchTab } from './navigation';
 import { getPoint } from './touch';
 
 /** Goes from the Library to the Sequencer of the saved beat called `name`, or of a new beat. */
 export async function openSequencer(page: Page, name?: string): Promise<void> {
   await (name === undefined ? startNewBeat(page) : openSavedBeat(page, name));
   await switchTab(page, 'Sequencer');
+}
+
+/** Opens the app and the Sequencer of a new beat. */
+export async function openEmptySequencer(page: Page): Promise<void> {
+  await openApp(page);
+  await openSequencer(page);
 }
 
 export function selectRow(page: Page, rowId: string): Promise<void> {

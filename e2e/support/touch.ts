@@ -1,18 +1,18 @@
-import { setTimeout } from 'node:timers/promises';
-
 import type { CDPSession, Locator, Page } from '@playwright/test';
 
 const DRAG_MOVE_COUNT = 8;
 /** A finger lifted while moving starts a fling, which swallows the next tap. */
 const DRAG_END_HOLD_MS = 150;
 
-interface Point {
+export interface Point {
   x: number;
   y: number;
 }
 
 /** The center of an element, or a point in the viewport. */
 type TouchTarget = Locator | Point;
+
+type TouchEventType = 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel';
 
 // Chromium tracks active touches per session, so each page keeps one.
 const sessions = new WeakMap<Page, CDPSession>();
@@ -42,19 +42,31 @@ async function resolveTarget(target: TouchTarget): Promise<Point> {
   return 'x' in target ? target : getPoint(target);
 }
 
-async function dispatchTouchEvent(
-  page: Page,
-  type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
-  targets: TouchTarget[],
-): Promise<void> {
-  const points = await Promise.all(targets.map(resolveTarget));
+async function getSession(page: Page): Promise<CDPSession> {
   const session =
     sessions.get(page) ?? (await page.context().newCDPSession(page));
   sessions.set(page, session);
-  await session.send('Input.dispatchTouchEvent', {
+  return session;
+}
+
+function sendTouchEvent(
+  session: CDPSession,
+  type: TouchEventType,
+  points: Point[],
+) {
+  return session.send('Input.dispatchTouchEvent', {
     type,
     touchPoints: points.map((point, id) => ({ ...point, id })),
   });
+}
+
+async function dispatchTouchEvent(
+  page: Page,
+  type: TouchEventType,
+  targets: TouchTarget[],
+): Promise<void> {
+  const points = await Promise.all(targets.map(resolveTarget));
+  await sendTouchEvent(await getSession(page), type, points);
 }
 
 /** Puts one finger on each target, all in one event. */
@@ -85,19 +97,35 @@ export async function tapTargets(
   page: Page,
   ...targets: TouchTarget[]
 ): Promise<void> {
-  await touchDown(page, ...targets);
-  await touchUp(page);
+  const points = await Promise.all(targets.map(resolveTarget));
+  const session = await getSession(page);
+  // Both events are queued together, so that a stall cannot make a long press.
+  await Promise.all([
+    sendTouchEvent(session, 'touchStart', points),
+    sendTouchEvent(session, 'touchEnd', []),
+  ]);
 }
 
-/** Taps each point in turn, `intervalMs` apart, whatever appears under it. */
+/**
+ * Taps each point in turn, whatever appears under it. The page's clock advances
+ * by exactly `intervalMs` after each tap, however slow the machine is.
+ * `page.clock.install()` must precede the page load.
+ */
 export async function tapInSequence(
   page: Page,
   points: Point[],
   intervalMs: number,
 ): Promise<void> {
+  const timeMs = await page.evaluate(() => Date.now());
+  // With the date fixed, `pauseAt` has no time to skip.
+  await page.clock.setFixedTime(timeMs);
+  await page.clock.pauseAt(timeMs);
+  await page.clock.setSystemTime(timeMs);
   for (const point of points) {
-    await Promise.all([tapTargets(page, point), setTimeout(intervalMs)]);
+    await tapTargets(page, point);
+    await page.clock.runFor(intervalMs);
   }
+  await page.clock.resume();
 }
 
 /** Puts one finger on `heldTarget` and taps `target` with another. The first stays down. */
@@ -160,4 +188,13 @@ export async function longPress(
   await expectedElement.waitFor();
   // On lifting, Chromium would click whatever has appeared under the finger.
   await touchCancel(page);
+}
+
+/** Counts the fingers that touch the page from now on. */
+export async function countTouches(page: Page): Promise<() => Promise<number>> {
+  await page.evaluate(`
+    window.touchCount = 0;
+    addEventListener('pointerdown', () => { window.touchCount += 1; }, true);
+  `);
+  return () => page.evaluate<number>('window.touchCount');
 }

@@ -1,7 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { FREE_SAMPLE_BEATS } from '../../../dev/sampleBeats';
+import { FREE_SAMPLE_BEATS, LAPSED_PRO_BEAT } from '../../../dev/sampleBeats';
+import { createSine } from '../../../dev/testing/testAudioFiles';
+import { encodeEntry } from '../../../dev/testing/testBeatFiles';
+import { getPadSound } from '../../core/beat';
 import { setBpm } from '../../core/beatEdits';
 import { renderLibrary } from '../../features/library/__tests__/renderLibrary';
 
@@ -69,6 +72,8 @@ const BEAT_ACTIONS: Interaction = ['button', 'Actions for Night Bus'];
 const SETTINGS: Interaction = ['button', 'Settings'];
 const EDITOR: Interaction = ['button', /^Night Bus,/];
 const SEQUENCER: Interaction = ['tab', 'Sequencer'];
+const SONG_EDITOR: Interaction = ['button', /^Kitchen Disco,/];
+const SECTION: Interaction = ['button', 'Section A'];
 const PAYWALL: Interaction = ['button', 'Pro'];
 
 describe('Android Back', () => {
@@ -93,6 +98,12 @@ describe('Android Back', () => {
     ['Save', [EDITOR, ['button', 'Save']], 'Name this beat', 'Pads'],
     ['Export in the editor', [EDITOR, ['button', 'Export']], 'Stems', 'Pads'],
     ['Tempo', [EDITOR, ['adjustable', 'Tempo', 'activate']], 'Set the tempo', 'Pads'],
+    ['Section', [EDITOR, SECTION], 'Duplicate with a fill', 'Pads'],
+    ['DeleteSection', [SONG_EDITOR, SECTION, ['button', 'Delete section']], 'Delete A?', 'Pads'],
+    ['Grooves for a section', [EDITOR, SECTION, ['button', 'Replace with a groove']], 'House', 'Pads'],
+    ['Part', [SONG_EDITOR, ['tab', 'Song'], ['button', /, part 2,/]], 'Play from here', 'Loop song'],
+    ['Pad', [EDITOR, ['button', 'Edit a pad'], ['button', 'Edit Kick']], 'Kits', 'Pads'],
+    ['Preset', [EDITOR, ['tab', 'Keys'], ['button', /^Bass sound/]], 'Upright', 'Pads'],
     ['ScaleLock', [EDITOR, ['tab', 'Keys'], ['button', /^Scale lock/]], 'All notes', 'Pads'],
     ['Channel', [EDITOR, ['tab', 'Mixer'], ['button', 'Drums effects']], 'Tone', 'Master'],
     ['MasterChannel', [EDITOR, ['tab', 'Mixer'], ['button', 'Master effects']], 'Vinyl', 'Master'],
@@ -113,7 +124,7 @@ describe('Android Back', () => {
     expect(screen.getByText(previousRouteText)).toBeOnTheScreen();
   });
 
-  it.each(['Pads', 'Keys', 'Sequencer', 'Mixer'])(
+  it.each(['Pads', 'Keys', 'Sequencer', 'Mixer', 'Song'])(
     'leaves the editor from %s and keeps the draft',
     async tabName => {
       const app = await openRoute([EDITOR, SEQUENCER, ['tab', tabName]]);
@@ -141,6 +152,68 @@ describe('Android Back', () => {
     await pressBack(app);
 
     expect(screen.getByTestId('draft-card')).toBeOnTheScreen();
+  });
+
+  it('closes DiscardDraft and keeps the draft', async () => {
+    const app = await openRoute([]);
+    await app.createDraft();
+    await interact(app, [['button', /^Discard changes/]]);
+    expect(screen.getByText('Discard this beat?')).toBeOnTheScreen();
+
+    await pressBack(app);
+
+    expect(screen.getByTestId('draft-card')).toBeOnTheScreen();
+  });
+
+  it('closes Import and adds no beat', async () => {
+    const app = await openRoute([]);
+    app.services.documentPicker.selectDocument(
+      'Cold Open.tactus',
+      encodeEntry(LAPSED_PRO_BEAT),
+    );
+    await interact(app, [['button', 'Import beats']]);
+    await finishTransitions(app);
+    expect(screen.getByText('Import 1 beat')).toBeOnTheScreen();
+
+    await pressBack(app);
+
+    expect(screen.getByText('New Beat')).toBeOnTheScreen();
+    expect(app.listNames()).toHaveLength(3);
+  });
+
+  it('opens Capture for an unrecorded performance, and closes it without loss', async () => {
+    const app = await openRoute([EDITOR, ['button', 'Play']]);
+    act(() => {
+      app.advanceTo(500);
+      app.recorder.hitPad('clap', 90, app.clock.getTimeMs());
+      app.advanceTo(1000);
+      app.recorder.hitPad('rim', 90, app.clock.getTimeMs());
+    });
+    await pressBack(app);
+    expect(screen.getByText('Keep it')).toBeOnTheScreen();
+
+    await pressBack(app);
+
+    expect(screen.getByText('Pads')).toBeOnTheScreen();
+    expect(app.recorder.store.getState().capturedTracks).toEqual(['drums']);
+  });
+
+  it("keeps the microphone's recording on the pad", async () => {
+    const app = await openRoute([
+      EDITOR,
+      ['button', 'Edit a pad'],
+      ['button', 'Edit Kick'],
+      ['button', 'Record a sound'],
+    ]);
+    const { microphone } = app.services;
+    act(() => microphone.listener?.onAudio([createSine(400, 8820)], 44100));
+
+    await pressBack(app);
+
+    expect(microphone.listener).toBeUndefined();
+    expect(getPadSound(app.editor.getBeat(), 'kick')).toMatchObject({
+      label: 'Take 1',
+    });
   });
 
   it('closes the Paywall over the Save sheet and keeps the typed name', async () => {

@@ -114,6 +114,7 @@ describe('a row label', () => {
       label: 'Door slam',
     } as const;
     act(() => void app.editor.apply(beat => setPadSound(beat, 'kick', sample)));
+    await act(app.waitUntilIdle);
     expect(screen.getByTestId('row-label-kick')).toHaveTextContent('Door slam');
   });
 });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Beat } from '../src/core/beat';
 import {
+  countTouches,
   expect,
   getPoint,
   openApp,
@@ -13,7 +14,8 @@ import {
   touchUp,
 } from './support';
 
-const CHORD_DURATION_MS = 1000;
+/** Short, so that a slow machine still plays all four within the section's 8 s. */
+const CHORD_DURATION_MS = 400;
 
 /** The pitches of each E-Piano chord in the draft, in time order. */
 async function readChords(page: Page): Promise<number[][]> {
@@ -42,11 +44,7 @@ test('a four-chord progression takes nine touches from an empty four-bar section
   await tapButton(page, 'Increase length');
   await tapButton(page, 'Increase length');
   await switchTab(page, 'Pads');
-  const touches = await page.evaluateHandle(() => {
-    const counter = { count: 0 };
-    addEventListener('touchstart', () => (counter.count += 1), true);
-    return counter;
-  });
+  const readTouchCount = await countTouches(page);
 
   await switchTab(page, 'Keys');
   await page.getByTestId('instrument-epiano').tap();
@@ -71,5 +69,5 @@ test('a four-chord progression takes nine touches from an empty four-bar section
       [55, 58, 62, 63],
       [56, 58, 62, 65],
     ]);
-  expect(await touches.evaluate(({ count }) => count)).toBe(9);
+  expect(await readTouchCount()).toBe(9);
 });
