@@ -3,6 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { type Plan, PRODUCT_IDS } from '../../../billing/billing';
 import { renderWithPlan } from './paywallDriver';
 
+jest.useFakeTimers();
+
 const UNAVAILABLE = 'Store unavailable, try later';
 
 async function openPaywall(plan?: Plan) {

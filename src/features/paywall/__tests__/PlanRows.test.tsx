@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import type { Plan } from '../../../billing/billing';
 import { renderWithPlan } from './paywallDriver';
 
+jest.useFakeTimers();
+
 async function openSettings(plan?: Plan) {
   const app = await renderWithPlan(plan);
   await app.press('Settings');

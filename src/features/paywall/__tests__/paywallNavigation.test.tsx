@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { renderWithPlan } from './paywallDriver';
 
+jest.useFakeTimers();
+
 async function requestProAction() {
   const app = await renderWithPlan();
   const action = jest.fn(() => screen.queryByText('Tactus Pro'));

@@ -4,6 +4,8 @@ import type { PaywallReason } from '../../../billing/paywallReason';
 import { getReasonText } from '../reasonText';
 import { renderWithPlan } from './paywallDriver';
 
+jest.useFakeTimers();
+
 it('says why the Paywall opened', async () => {
   const { library, press, perform } = await renderWithPlan();
   await perform(library.startNewBeat);

@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { addTrack } from '../../../core/trackEdits';
 import { renderWithPlan } from './paywallDriver';
 
+jest.useFakeTimers();
+
 const REMINDER = 'Cancel your weekly subscription, or it keeps renewing.';
 
 const getButton = (name: string) => screen.getByRole('button', { name });
