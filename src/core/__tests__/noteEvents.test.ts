@@ -172,6 +172,14 @@ describe('rolls', () => {
     expect(listTimes(events)).toEqual([0.25, 0.28125, 0.3125, 0.34375]);
   });
 
+  it('continues a roll across the bar line', () => {
+    const steps = [
+      { index: 15, voice: 'snare', ratchetCount: 2, lengthInSteps: 2 },
+    ];
+    const events = createEvents(steps, { bars: 2 }, { passCount: 2 });
+    expect(listTimes(events)).toEqual([1.875, 2]);
+  });
+
   it('fits a roll into a step that swing has shortened', () => {
     const steps = [{ index: 1, voice: 'hatClosed', ratchetCount: 2 }];
     expect(listTimes(createEvents(steps, { swing: 50 }))).toEqual([
