@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -35,6 +35,8 @@ export function AppRoot({ application }: { application: Application }) {
     () => createTapGuard(application.clock),
     [application],
   );
+  // Above the error boundary, whose remount would receive the launch file again.
+  useEffect(() => application.beatFiles.queueIncomingFiles(), [application]);
 
   return (
     <GestureHandlerRootView

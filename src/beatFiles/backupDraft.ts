@@ -4,11 +4,6 @@ import type { LibraryService } from '../library/library';
 
 const DRAFT_NAME_SUFFIX = ' (unsaved)';
 
-/** Whether `name` marks a second version of a beat that the backup also holds as saved. */
-export function isBackupDraftName(name: string): boolean {
-  return name.endsWith(DRAFT_NAME_SUFFIX);
-}
-
 /** The draft as a backup holds it: a beat of its own, beside its saved version. */
 export function getBackupDraft(library: LibraryService): Beat | undefined {
   const draft = library.getDraft();

@@ -29,6 +29,7 @@ const UTF16_BYTE_ORDER_MARK = /^(?:\xff\xfe|\xfe\xff)/;
 const manifestSchema = z.object({
   formatVersion: z.number().catch(FORMAT_VERSION),
   createdAt: z.iso.datetime({ offset: true }).optional().catch(undefined),
+  draftId: z.string().optional().catch(undefined),
 });
 
 export interface UnreadableBeat extends BeatParseError {
@@ -57,6 +58,8 @@ export interface SampleSource {
 
 export interface BeatFile {
   createdAt: string | undefined;
+  /** The id of the beat that was unsaved work when the backup was made. */
+  draftId?: string;
   /** Never empty. */
   beats: BeatSource[];
   samples: Map<string, SampleSource>;
@@ -183,7 +186,12 @@ async function openArchive(file: BinaryFile, task: Task): Promise<BeatFile> {
       'The archive has no entry beats/<id>.json',
     );
   }
-  return { createdAt: manifest?.createdAt, beats, samples };
+  return {
+    createdAt: manifest?.createdAt,
+    draftId: manifest?.draftId,
+    beats,
+    samples,
+  };
 }
 
 /** Opens a `.tactus` archive or a bare beat JSON, whatever its name. Reads no beat yet. */

@@ -1,5 +1,8 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { DocumentSource } from '../core/documentPicker';
 import type { IncomingFiles } from '../core/incomingFiles';
+import type { ReadonlyStore } from '../core/readonlyStore';
 import {
   createImportJob,
   type ImportDependencies,
@@ -10,7 +13,11 @@ import { createSendJob, type SendDependencies, type SendJob } from './sendJob';
 export interface BeatFileService {
   /** Resolves to undefined when the user cancels. */
   pickFile(): Promise<DocumentSource | undefined>;
-  subscribeToIncomingFiles: IncomingFiles['subscribe'];
+  /** The files that other apps have opened in this one and that await an Import sheet. */
+  incomingStore: ReadonlyStore<{ uris: readonly string[] }>;
+  /** Queues the launch file, and each later one until the returned function is called. */
+  queueIncomingFiles(): () => void;
+  dequeueIncomingFile(): string | undefined;
   createImportJob(source: DocumentSource): ImportJob;
   /** For the saved beat `beatId` or, without it, for every beat and the draft. */
   createSendJob(beatId?: string): SendJob;
@@ -24,6 +31,10 @@ export function createBeatFileService(
   dependencies: BeatFileDependencies,
 ): BeatFileService {
   const { documentPicker, incomingFiles, reportError } = dependencies;
+  const incomingStore = createStore<{ uris: readonly string[] }>(() => ({
+    uris: [],
+  }));
+
   return {
     async pickFile() {
       try {
@@ -34,7 +45,16 @@ export function createBeatFileService(
         throw cause;
       }
     },
-    subscribeToIncomingFiles: incomingFiles.subscribe,
+    incomingStore,
+    queueIncomingFiles: () =>
+      incomingFiles.subscribe(uri =>
+        incomingStore.setState(({ uris }) => ({ uris: [...uris, uri] })),
+      ),
+    dequeueIncomingFile() {
+      const [uri, ...uris] = incomingStore.getState().uris;
+      incomingStore.setState({ uris });
+      return uri;
+    },
     createImportJob: source => createImportJob(source, dependencies),
     createSendJob: beatId => createSendJob(beatId, dependencies),
   };

@@ -27,6 +27,13 @@ export interface OutgoingBeat {
   readJson(): Promise<string | null>;
 }
 
+interface OutgoingFile {
+  beats: readonly OutgoingBeat[];
+  createdAt: string;
+  /** The id of the one of `beats` that is unsaved work. */
+  draftId?: string;
+}
+
 export interface BeatFileContents {
   beatCount: number;
   sampleCount: number;
@@ -50,7 +57,7 @@ function assertWithinLimits(itemCount: number, byteCount: number): void {
 /** Writes `beats` and their samples to `path`. Refuses a file that could not be imported. */
 export async function writeBeatFile(
   path: string,
-  { beats, createdAt }: { beats: readonly OutgoingBeat[]; createdAt: string },
+  { beats, ...manifest }: OutgoingFile,
   { fileSystem, sampleStore, task }: WriterDependencies,
 ): Promise<BeatFileContents> {
   const usedSampleIds = new Set(beats.flatMap(beat => beat.sampleIds));
@@ -81,7 +88,7 @@ export async function writeBeatFile(
 
   await addTextEntry(
     MANIFEST_ENTRY_NAME,
-    JSON.stringify({ formatVersion: FORMAT_VERSION, createdAt }),
+    JSON.stringify({ formatVersion: FORMAT_VERSION, ...manifest }),
   );
   let beatCount = 0;
   for (const { id, readJson } of beats) {

@@ -11,7 +11,7 @@ import { getMetadata } from '../library/workingCopy';
 import type { SampleStore } from '../samples/sampleStore';
 import { parseBeatValue } from '../storage/beatValue';
 import { createIndexEntry, type IndexEntry } from '../storage/indexEntry';
-import { getBackupDraft, isBackupDraftName } from './backupDraft';
+import { getBackupDraft } from './backupDraft';
 import type {
   BeatFile,
   BeatSource,
@@ -30,6 +30,7 @@ export interface BeatAddition {
   sampleIds: string[];
   /** True when a different beat has the id that this one has in the file. */
   isCopy: boolean;
+  isDraft: boolean;
 }
 
 /** What importing a file would do, before the free limit is applied. */
@@ -38,7 +39,7 @@ export interface ImportPlan {
   fileBeatCount: number;
   /** Describes the file's first readable beat. */
   firstEntry: IndexEntry | undefined;
-  /** Newest first, but a saved beat's draft last, so that it never takes another beat's free slot. */
+  /** Newest first, but the draft last, so that it never takes a saved beat's free slot. */
   additions: BeatAddition[];
   existingCount: number;
   /** The samples of the beats that are already here, which may be missing on this phone. */
@@ -150,7 +151,14 @@ export async function createImportPlan(
     }
     usedNames.add(name);
     const updatedAtMs = Date.parse(beat.updatedAt);
-    plan.additions.push({ ...target, source, name, updatedAtMs, sampleIds });
+    plan.additions.push({
+      ...target,
+      source,
+      name,
+      updatedAtMs,
+      sampleIds,
+      isDraft: beat.id === file.draftId,
+    });
   }
 
   task.setTotalWork(file.beats.length);
@@ -165,8 +173,7 @@ export async function createImportPlan(
   }
   plan.additions.sort(
     (a, b) =>
-      Number(isBackupDraftName(a.name)) - Number(isBackupDraftName(b.name)) ||
-      b.updatedAtMs - a.updatedAtMs,
+      Number(a.isDraft) - Number(b.isDraft) || b.updatedAtMs - a.updatedAtMs,
   );
 
   for (const sampleId of usedSampleIds) {

@@ -80,18 +80,18 @@ export function createSendJob(
       const readJson = async () => JSON.stringify(draft);
       beats.push({ id: draft.id, sampleIds: listSampleIds(draft), readJson });
     }
-    return { name: getBackupName(date), beats };
+    return { name: getBackupName(date), beats, draftId: draft?.id };
   }
 
   async function writeFile(task: Task): Promise<void> {
     const date = new Date(clock.getTimeMs());
-    const { name, beats } = selectContents(date);
+    const { name, beats, draftId } = selectContents(date);
     // Android misreads `#`, `?` and `%` when it writes a file, but not when it renames one.
     const partialPath = `${job.directory}/${PARTIAL_FILE_PREFIX}archive`;
     await fileSystem.createDirectory(job.directory);
     const contents = await writeBeatFile(
       partialPath,
-      { beats, createdAt: date.toISOString() },
+      { beats, draftId, createdAt: date.toISOString() },
       { fileSystem, sampleStore, task },
     );
     if (contents.beatCount === 0) {

@@ -13,7 +13,7 @@ import {
   createEntitlementTracker,
   type EntitlementDependencies,
 } from './entitlementTracker';
-import { getRestoreNotice, type PurchaseNotice } from './purchaseNotice';
+import { getRestoreEvent, type PurchaseEvent } from './purchaseEvent';
 
 /** A purchase has no timeout: the user may stay on the store's sheet for any time. */
 const TIMEOUTS_MS = { getProducts: 8000, restore: 30000 };
@@ -22,12 +22,12 @@ export type StoreRequest =
   { kind: 'purchase'; productId: ProductId } | { kind: 'restore' };
 
 /** After `busy` the store was not called, because another request was in progress. */
-type RequestOutcome = PurchaseNotice | 'busy';
+type RequestOutcome = PurchaseEvent | 'busy';
 
 interface CheckoutState {
   activeRequest: StoreRequest | null;
-  /** Set until `clearNotice`, so that it waits for a screen to show it. */
-  notice: PurchaseNotice | null;
+  /** Set until `clearPurchaseEvent`, so that it waits for a screen to show it. */
+  purchaseEvent: PurchaseEvent | null;
 }
 
 export interface EntitlementService {
@@ -40,7 +40,7 @@ export interface EntitlementService {
   purchase(productId: ProductId): Promise<RequestOutcome>;
   restore(): Promise<RequestOutcome>;
   manageSubscription(): Promise<void>;
-  clearNotice(): void;
+  clearPurchaseEvent(): void;
 }
 
 export function createEntitlementService(
@@ -49,11 +49,11 @@ export function createEntitlementService(
   const { billing, clock, reportError } = dependencies;
   const checkoutStore = createStore<CheckoutState>(() => ({
     activeRequest: null,
-    notice: null,
+    purchaseEvent: null,
   }));
   const { store, start, checkStore, updateEntitlement, applyStoreReply } =
-    createEntitlementTracker(dependencies, notice =>
-      checkoutStore.setState({ notice }),
+    createEntitlementTracker(dependencies, purchaseEvent =>
+      checkoutStore.setState({ purchaseEvent }),
     );
 
   function addTimeout<Reply>(
@@ -66,18 +66,18 @@ export function createEntitlementService(
 
   async function runRequest(
     request: StoreRequest,
-    callStore: () => Promise<PurchaseNotice>,
+    callStore: () => Promise<PurchaseEvent>,
   ): Promise<RequestOutcome> {
     if (checkoutStore.getState().activeRequest !== null) {
       return 'busy';
     }
     checkoutStore.setState({ activeRequest: request });
-    const notice = await callStore();
-    checkoutStore.setState({ activeRequest: null, notice });
-    return notice;
+    const purchaseEvent = await callStore();
+    checkoutStore.setState({ activeRequest: null, purchaseEvent });
+    return purchaseEvent;
   }
 
-  async function requestPurchase(id: ProductId): Promise<PurchaseNotice> {
+  async function requestPurchase(id: ProductId): Promise<PurchaseEvent> {
     // Both plans would be charged if the pending one were approved later.
     if ((store.getState().pendingProductId ?? id) !== id) {
       return 'pending';
@@ -103,14 +103,14 @@ export function createEntitlementService(
     }
   }
 
-  async function requestRestore(): Promise<PurchaseNotice> {
+  async function requestRestore(): Promise<PurchaseEvent> {
     const reply = billing.restore();
     try {
       const listing = await addTimeout('restore', reply);
       applyStoreReply((previous, timeMs) =>
         applyListing(previous, listing, timeMs),
       );
-      return getRestoreNotice(store.getState());
+      return getRestoreEvent(store.getState());
     } catch (cause) {
       reportError('restore the purchases', cause);
       // A reply after the timeout may be stale, so it only starts a check.
@@ -132,6 +132,6 @@ export function createEntitlementService(
     restore: () => runRequest({ kind: 'restore' }, requestRestore),
     // iOS shows the page inside the app, and reports no cancellation made on it.
     manageSubscription: () => billing.manageSubscription().then(checkStore),
-    clearNotice: () => checkoutStore.setState({ notice: null }),
+    clearPurchaseEvent: () => checkoutStore.setState({ purchaseEvent: null }),
   };
 }

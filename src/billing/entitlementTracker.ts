@@ -21,7 +21,7 @@ import {
   parseCachedEntitlement,
   removeExpired,
 } from './entitlement';
-import { getChangeNotice, type PurchaseNotice } from './purchaseNotice';
+import { getChangeEvent, type PurchaseEvent } from './purchaseEvent';
 
 const CHECK_TIMEOUT_MS = 30000;
 /** `setTimeout` fires at once for a longer delay. About 24.8 days. */
@@ -40,7 +40,7 @@ export interface EntitlementDependencies {
 /** Keeps the entitlement and its cache in step with the store and the clock. */
 export function createEntitlementTracker(
   dependencies: EntitlementDependencies,
-  onNotice: (notice: PurchaseNotice) => void,
+  onPurchaseEvent: (purchaseEvent: PurchaseEvent) => void,
 ) {
   const { billing, clock, lifecycle, reportError } = dependencies;
   const storage = addStorageTimeout(dependencies.storage, clock, lateWrite =>
@@ -83,9 +83,9 @@ export function createEntitlementTracker(
       store.setState(next);
       runCacheWrite(() => writeEntitlement(storage, next));
     }
-    const notice = getChangeNotice(previous, next);
-    if (notice !== undefined) {
-      onNotice(notice);
+    const purchaseEvent = getChangeEvent(previous, next);
+    if (purchaseEvent !== undefined) {
+      onPurchaseEvent(purchaseEvent);
     }
     scheduleExpiryCheck();
   }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Pressable,
   ScrollView,
@@ -77,10 +78,12 @@ export function BottomSheet({
   const sheetDrag = useSheetDrag(dragOffset, closeSheet, !isScrollable);
   const handleDrag = useSheetDrag(dragOffset, closeSheet, isScrollable);
 
-  const travel = sheetSize.height || window.height;
+  const slideDistance = sheetSize.height || window.height;
   const sheetStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateY: (1 - openFraction.get()) * travel + dragOffset.get() },
+      {
+        translateY: (1 - openFraction.get()) * slideDistance + dragOffset.get(),
+      },
     ],
   }));
   const backdropStyle = useAnimatedStyle(() => ({
@@ -111,7 +114,10 @@ export function BottomSheet({
           testID="sheet-backdrop"
           accessible={false}
           tabIndex={-1}
-          onPress={closeSheet}
+          // A tap that is meant to close the keyboard must not discard typed text.
+          onPress={() =>
+            isKeyboardVisible ? Keyboard.dismiss() : closeSheet()
+          }
           style={styles.screen}
         />
       </Animated.View>

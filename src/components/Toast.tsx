@@ -91,7 +91,12 @@ export function ToastOutlet({ isOverSheet = false }: ToastOutletProps) {
   const insets = useSafeAreaInsets();
   const { isCompact } = useWindowLayout();
   const bottomOffset = isCompact ? SPACING.sm : BOTTOM_OFFSET;
-  if (toast === undefined || !isFocused) {
+  // The action of an earlier toast could replace the beat that this sheet edits.
+  const [earlierToast] = useState(toast);
+  const isWithheld =
+    isOverSheet && toast === earlierToast && toast?.action !== undefined;
+
+  if (toast === undefined || !isFocused || isWithheld) {
     return null;
   }
 

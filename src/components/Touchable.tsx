@@ -32,7 +32,7 @@ export function Touchable({
     disabled,
   });
 
-  function activate() {
+  function activateButton() {
     if (!disabled) {
       onPress?.();
     }
@@ -40,11 +40,11 @@ export function Touchable({
 
   const activationProps = {
     // VoiceOver's double tap.
-    onAccessibilityTap: activate,
+    onAccessibilityTap: activateButton,
     // TalkBack, Switch Access and keyboards send a click without a position.
     onClick({ nativeEvent }: GestureResponderEvent) {
       if (nativeEvent.pageX === undefined) {
-        activate();
+        activateButton();
       }
     },
   };

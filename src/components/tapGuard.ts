@@ -21,7 +21,7 @@ export interface RecordedTouch extends Point {
   timeMs: number;
 }
 
-export interface TapGuardState {
+interface TapGuardState {
   /** The center of the square that ignores touches. */
   guardedPoint: Point | undefined;
   isScreenGuarded: boolean;

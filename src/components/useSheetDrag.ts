@@ -21,11 +21,11 @@ export function useSheetDrag(
       'worklet';
       offset.set(Math.max(0, translationY));
     },
-    onDeactivate: ({ velocityY }) => {
+    onDeactivate: ({ canceled, velocityY }) => {
       'worklet';
       if (
-        offset.get() > CLOSE_DISTANCE ||
-        velocityY > CLOSE_VELOCITY_PER_SECOND
+        !canceled &&
+        (offset.get() > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY_PER_SECOND)
       ) {
         scheduleOnRN(onClose);
       } else {

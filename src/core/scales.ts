@@ -69,3 +69,10 @@ export function isNoteInScale(
   const { chroma } = getScaleType(SCALES[scaleLock.scale].typeName);
   return chroma[getPitchClass(midiNote - scaleLock.root)] === '1';
 }
+
+const SHARP_PITCH_CLASSES = [1, 3, 6, 8, 10];
+
+/** True for a black key of a piano. */
+export function isSharpNote(midiNote: number): boolean {
+  return SHARP_PITCH_CLASSES.includes(getPitchClass(midiNote));
+}

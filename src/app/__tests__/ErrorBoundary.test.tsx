@@ -1,14 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
-import * as playheadModule from '../../context/usePlayhead';
 import { setBpm } from '../../core/beatEdits';
+import * as recorderStateModule from '../../features/editor/useRecorderState';
 import { openNewBeat, pressButton } from './renderApp';
 
 async function failWhileEditing() {
   const app = await openNewBeat();
   act(() => void app.editor.apply(beat => setBpm(beat, 93)));
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  jest.spyOn(playheadModule, 'usePlayhead').mockImplementation(() => {
+  jest.spyOn(recorderStateModule, 'useRecorderState').mockImplementation(() => {
     throw new Error('Render failed');
   });
   pressButton('Record');
@@ -32,4 +32,22 @@ it('returns to the Library, which offers the draft', async () => {
   pressButton('Back to Beats');
   await act(app.waitUntilIdle);
   expect(screen.getByTestId('draft-card')).toBeOnTheScreen();
+});
+
+it('does not subscribe to incoming files again, which would repeat the launch file', async () => {
+  const app = await failWhileEditing();
+  const subscribe = jest.spyOn(app.services.incomingFiles, 'subscribe');
+  pressButton('Back to Beats');
+  await act(app.waitUntilIdle);
+  expect(subscribe).not.toHaveBeenCalled();
+});
+
+it('offers a file that arrived during the failure after the return', async () => {
+  const app = await failWhileEditing();
+  const { documentPicker, incomingFiles } = app.services;
+  const { uri } = documentPicker.addDocument('file', new Uint8Array(1));
+  act(() => incomingFiles.emit(uri));
+  pressButton('Back to Beats');
+  await act(app.waitUntilIdle);
+  expect(screen.getByText('No beats in this file')).toBeOnTheScreen();
 });

@@ -119,20 +119,28 @@ describe('Back up all', () => {
     }
   });
 
-  it('restores three saved beats rather than the draft of one, without Pro', async () => {
-    const sender = await launchInstallation({ beats: FREE_SAMPLE_BEATS });
-    await sender.library.openBeat('night-bus');
-    sender.editor.apply(beat => setBpm(beat, 97));
-    const file = await sender.sendFile();
-    const recipient = await launchInstallation({ isPro: false });
-    await recipient.importFile(file.bytes);
+  it.each([
+    ['a saved beat', 'night-bus'],
+    ['a new beat', undefined],
+  ])(
+    'restores three saved beats rather than the draft of %s, without Pro',
+    async (_, beatId) => {
+      const sender = await launchInstallation({ beats: FREE_SAMPLE_BEATS });
+      if (beatId !== undefined) {
+        await sender.library.openBeat(beatId);
+      }
+      sender.editor.apply(beat => setBpm(beat, 97));
+      const file = await sender.sendFile();
+      const recipient = await launchInstallation({ isPro: false });
+      await recipient.importFile(file.bytes);
 
-    expect(recipient.listNames()).toEqual([
-      'Night Bus',
-      'Kitchen Disco',
-      'Stairwell',
-    ]);
-  });
+      expect(recipient.listNames()).toEqual([
+        'Night Bus',
+        'Kitchen Disco',
+        'Stairwell',
+      ]);
+    },
+  );
 
   it.each([
     [

@@ -261,7 +261,7 @@ describe('changes at the store', () => {
 
 describe('a renewal', () => {
   it('never interrupts Pro while its check is slow', async () => {
-    const { billing, entitlement, advanceTime, getNotice } =
+    const { billing, entitlement, advanceTime, getPurchaseEvent } =
       await launchWithPlan('weekly');
     billing.setReachable(false);
     billing.renewSubscription();
@@ -274,7 +274,7 @@ describe('a renewal', () => {
     await advanceTime(10_000);
 
     expect(proStates).toEqual([true]);
-    expect(getNotice()).toBeNull();
+    expect(getPurchaseEvent()).toBeNull();
   });
 
   it('ends Pro 30 s after the expiry when its check never replies', async () => {
@@ -340,16 +340,16 @@ describe('the end of Pro', () => {
       expiresAt: '2027-01-09T00:00:00.000Z',
     });
 
-    expect(fixture.getNotice()).toBe('lapsed');
-    expect((await relaunchOffline(fixture)).getNotice()).toBeNull();
+    expect(fixture.getPurchaseEvent()).toBe('lapsed');
+    expect((await relaunchOffline(fixture)).getPurchaseEvent()).toBeNull();
   });
 
   it('is announced as a suspension when the subscription is on hold', async () => {
-    const { billing, isPro, getNotice } = await launchWithPlan('weekly');
+    const { billing, isPro, getPurchaseEvent } = await launchWithPlan('weekly');
 
     billing.suspendSubscription();
     await flushPromises();
 
-    expect([isPro(), getNotice()]).toEqual([false, 'suspended']);
+    expect([isPro(), getPurchaseEvent()]).toEqual([false, 'suspended']);
   });
 });

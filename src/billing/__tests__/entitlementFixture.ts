@@ -38,7 +38,7 @@ export function createEntitlementFixture(
     lifecycle,
     entitlement,
     isPro: () => entitlement.store.getState().isPro,
-    getNotice: () => entitlement.checkoutStore.getState().notice,
+    getPurchaseEvent: () => entitlement.checkoutStore.getState().purchaseEvent,
     readCache: (): unknown => JSON.parse(storage.getValues().entitlement!),
     /** Resolves once the launch check has replied, unless it is slow. */
     launch: () => entitlement.start().then(flushPromises),

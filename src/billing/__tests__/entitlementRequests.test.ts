@@ -152,27 +152,28 @@ describe('a pending purchase', () => {
   });
 
   it('is announced when it is approved', async () => {
-    const { billing, getNotice } = await launchPending();
+    const { billing, getPurchaseEvent } = await launchPending();
 
     billing.approvePendingPurchase();
     await flushPromises();
 
-    expect(getNotice()).toBe('purchased');
+    expect(getPurchaseEvent()).toBe('purchased');
   });
 
   it('ends after 24 hours when the store does not list it', async () => {
-    const { entitlement, advanceTime, getNotice } = await launchPending();
+    const { entitlement, advanceTime, getPurchaseEvent } =
+      await launchPending();
 
     await advanceTime(DAY_MS - 1);
-    expect(getNotice()).toBe('pending');
+    expect(getPurchaseEvent()).toBe('pending');
 
     await advanceTime(1);
-    expect(getNotice()).toBe('notApproved');
+    expect(getPurchaseEvent()).toBe('notApproved');
     expect(await entitlement.purchase(lifetime)).toBe('purchased');
   });
 
   it('lasts for as long as the store lists it', async () => {
-    const { billing, entitlement, lifecycle, advanceTime, getNotice } =
+    const { billing, entitlement, lifecycle, advanceTime, getPurchaseEvent } =
       await launchPending();
     const getEntitlements = jest
       .spyOn(billing, 'getEntitlements')
@@ -194,7 +195,7 @@ describe('a pending purchase', () => {
     getEntitlements.mockRestore();
     lifecycle.emit('foreground');
     await flushPromises();
-    expect(getNotice()).toBe('notApproved');
+    expect(getPurchaseEvent()).toBe('notApproved');
   });
 });
 

@@ -23,7 +23,7 @@ function createPausingStore<State>(
     ...store,
     subscribe(listener) {
       let notifiedState = store.getState();
-      function notify() {
+      function notifyListener() {
         const previousState = notifiedState;
         if (visibility.getState() && store.getState() !== previousState) {
           notifiedState = store.getState();
@@ -31,8 +31,8 @@ function createPausingStore<State>(
         }
       }
       const subscriptions = [
-        store.subscribe(notify),
-        visibility.subscribe(notify),
+        store.subscribe(notifyListener),
+        visibility.subscribe(notifyListener),
       ];
       return () => subscriptions.forEach(unsubscribe => unsubscribe());
     },
@@ -63,10 +63,7 @@ export function TabPage({
     <View
       collapsable={false}
       aria-hidden={!isVisible}
-      style={[
-        StyleSheet.absoluteFill,
-        isVisible ? styles.visible : styles.hidden,
-      ]}
+      style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}
     >
       <TabVisibilityContext value={visibility}>
         <ApplicationContext value={tabApplication}>
@@ -78,6 +75,10 @@ export function TabPage({
 }
 
 const styles = StyleSheet.create({
-  visible: { zIndex: 1 },
-  hidden: { opacity: 0, pointerEvents: 'none' },
+  // A `zIndex` would reorder the native views, and Android destroys a detached canvas's surface.
+  hidden: {
+    opacity: 0,
+    pointerEvents: 'none',
+    transform: [{ translateX: '-200%' }],
+  },
 });

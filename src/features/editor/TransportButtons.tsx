@@ -38,12 +38,13 @@ export function TransportButtons({
   const recordColors = isRecording
     ? { backgroundColor: colors.recording, borderColor: colors.recording }
     : { borderColor: colors.border };
-  const play = () => (activeTab === 'Song' ? engine.playSong() : engine.play());
+  const startPlayback = () =>
+    activeTab === 'Song' ? engine.playSong() : engine.play();
   return (
     <View style={styles.row}>
       <Touchable
         aria-label={isStopped ? 'Play' : 'Stop'}
-        onPress={() => (isStopped ? play() : engine.stop())}
+        onPress={() => (isStopped ? startPlayback() : engine.stop())}
         style={[size, styles.button, playColors]}
       >
         <Icon name={isStopped ? 'play' : 'stop'} color="background" />

@@ -1,8 +1,7 @@
 import type { Size } from '../../components/useElementSize';
-import { SEMITONES_PER_OCTAVE } from '../../core/scales';
+import { isSharpNote, SEMITONES_PER_OCTAVE } from '../../core/scales';
 
 const NATURALS_PER_OCTAVE = 7;
-const SHARP_PITCH_CLASSES = [1, 3, 6, 8, 10];
 /** A sharp's touch area relative to a natural's, which keeps its center line. */
 const SHARP_WIDTH_RATIO = 0.92;
 const SHARP_HEIGHT_RATIO = 0.58;
@@ -42,9 +41,7 @@ export function layoutKeys(
   for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) {
     let naturalCount = 0;
     for (let offset = 0; offset <= semitonesPerRow; offset += 1) {
-      const isSharp = SHARP_PITCH_CLASSES.includes(
-        offset % SEMITONES_PER_OCTAVE,
-      );
+      const isSharp = isSharpNote(offset);
       const width = naturalWidth * (isSharp ? SHARP_WIDTH_RATIO : 1);
       frames.push({
         midiNote: lowestNote + rowIndex * semitonesPerRow + offset,

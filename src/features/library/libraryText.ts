@@ -24,7 +24,6 @@ export const FAILURE_TEXT: Record<
   },
 };
 
-/** "1 beat", "2 beats". */
 export function formatDetails({
   bpm,
   bars,

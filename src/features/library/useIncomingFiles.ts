@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useApplication } from '../../context/ApplicationContext';
@@ -15,22 +15,21 @@ export function useIncomingFiles(): void {
     library.store,
     state => state.loadStatus === 'ready',
   );
-  const [pendingUris, setPendingUris] = useState<string[]>([]);
-
-  useEffect(
-    () =>
-      beatFiles.subscribeToIncomingFiles(uri =>
-        setPendingUris(uris => [...uris, uri]),
-      ),
-    [beatFiles],
-  );
+  const { uris } = useStore(beatFiles.incomingStore);
 
   // At a cold start a file waits for the beats that it is compared with.
   useEffect(() => {
-    const [uri] = pendingUris;
-    if (isLoaded && uri !== undefined) {
-      setPendingUris(uris => uris.slice(1));
-      navigation.dispatch(StackActions.push('Import', { uri }));
+    const uri =
+      isLoaded && uris.length > 0 ? beatFiles.dequeueIncomingFile() : undefined;
+    if (uri === undefined) {
+      return;
     }
-  }, [isLoaded, pendingUris, navigation]);
+    // The sheet may ask for the Paywall, which can be open only once.
+    const routes = navigation.getState()?.routes ?? [];
+    const paywallIndex = routes.findIndex(({ name }) => name === 'Paywall');
+    if (paywallIndex !== -1) {
+      navigation.dispatch(StackActions.pop(routes.length - paywallIndex));
+    }
+    navigation.dispatch(StackActions.push('Import', { uri }));
+  }, [beatFiles, isLoaded, navigation, uris]);
 }

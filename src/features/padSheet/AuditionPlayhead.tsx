@@ -10,33 +10,33 @@ import Animated, {
 
 import type { FrameRange } from '../../samples/audioSource';
 import { useColors } from '../../theme';
-import type { AuditionSweep } from './useAudition';
+import type { PlayheadMotion } from './useAudition';
 import { getFrameX } from './waveformView';
 
 interface AuditionPlayheadProps {
-  sweep: AuditionSweep;
+  playheadMotion: PlayheadMotion;
   view: FrameRange;
   width: number;
 }
 
 export function AuditionPlayhead({
-  sweep,
+  playheadMotion,
   view,
   width,
 }: AuditionPlayheadProps) {
   const backgroundColor = useColors().textSecondary;
-  const frame = useSharedValue(sweep.fromFrame);
+  const frame = useSharedValue(playheadMotion.fromFrame);
   useEffect(() => {
-    frame.set(sweep.fromFrame);
+    frame.set(playheadMotion.fromFrame);
     frame.set(
-      withTiming(sweep.toFrame, {
-        duration: sweep.durationMs,
+      withTiming(playheadMotion.toFrame, {
+        duration: playheadMotion.durationMs,
         easing: Easing.linear,
         // The position is information, not decoration.
         reduceMotion: ReduceMotion.Never,
       }),
     );
-  }, [frame, sweep]);
+  }, [frame, playheadMotion]);
   const position = useAnimatedStyle(() => ({
     transform: [{ translateX: getFrameX(view, width, frame.get()) }],
   }));

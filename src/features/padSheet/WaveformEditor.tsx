@@ -150,9 +150,9 @@ export function WaveformEditor(props: WaveformEditorProps) {
               width={width}
               getAccessibilityProps={getAccessibilityProps}
             />
-            {audition.sweep && (
+            {audition.playheadMotion && (
               <AuditionPlayhead
-                sweep={audition.sweep}
+                playheadMotion={audition.playheadMotion}
                 view={view}
                 width={width}
               />
@@ -162,10 +162,12 @@ export function WaveformEditor(props: WaveformEditorProps) {
       </GestureDetector>
       <View style={styles.controls}>
         <IconButton
-          icon={audition.sweep ? 'stop' : 'play'}
-          label={audition.sweep ? 'Stop listening' : 'Listen'}
+          icon={audition.playheadMotion ? 'stop' : 'play'}
+          label={audition.playheadMotion ? 'Stop listening' : 'Listen'}
           onPress={() =>
-            audition.sweep ? audition.stop() : props.onPlay(markerIndex)
+            audition.playheadMotion
+              ? audition.stop()
+              : props.onPlay(markerIndex)
           }
         />
         <Text variant="smallLabel" color="textSecondary" style={styles.caption}>

@@ -14,7 +14,7 @@ import {
 } from '../../samples/padFrames';
 
 /** The path of the playhead. */
-export interface AuditionSweep {
+export interface PlayheadMotion {
   fromFrame: number;
   toFrame: number;
   durationMs: number;
@@ -22,7 +22,7 @@ export interface AuditionSweep {
 
 export interface Audition {
   /** Set while something plays. */
-  sweep: AuditionSweep | undefined;
+  playheadMotion: PlayheadMotion | undefined;
   /** Ends what is playing, and plays `cut` of `source` as the pad would. */
   play(source: AudioSource, cut: SampleCut): void;
   stop(): void;
@@ -31,12 +31,12 @@ export interface Audition {
 /** Plays audio that need not be on the pad yet. It ends when the component unmounts. */
 export function useAudition(voice: DrumVoiceId): Audition {
   const { clock, editor, engine } = useApplication();
-  const [sweep, setSweep] = useState<AuditionSweep>();
+  const [playheadMotion, setPlayheadMotion] = useState<PlayheadMotion>();
   const controllerRef = useRef<AbortController>(undefined);
 
   const stop = useStableCallback(() => {
     controllerRef.current?.abort();
-    setSweep(undefined);
+    setPlayheadMotion(undefined);
   });
   useEffect(() => stop, [stop]);
 
@@ -49,16 +49,22 @@ export function useAudition(voice: DrumVoiceId): Audition {
     const frames = new Float32Array(getFrameCount(range));
     const task = createTask({ clock, signal });
     await writeCutFrames(createMonoSource(source, task), cut, frames, task);
+    if (signal.aborted) {
+      return;
+    }
     const note = engine.playFrames(frames, source.sampleRate, voice);
     const { tuneSemitones } = getVoiceMix(editor.getBeat(), voice);
     const framesPerMs = (source.sampleRate * 2 ** (tuneSemitones / 12)) / 1000;
     const durationMs = frames.length / framesPerMs;
-    const cancelTimer = clock.setTimer(() => setSweep(undefined), durationMs);
+    const cancelTimer = clock.setTimer(
+      () => setPlayheadMotion(undefined),
+      durationMs,
+    );
     signal.addEventListener('abort', () => {
       note.release();
       cancelTimer();
     });
-    setSweep({
+    setPlayheadMotion({
       fromFrame: cut.reversed ? range.endFrame : range.startFrame,
       toFrame: cut.reversed ? range.startFrame : range.endFrame,
       durationMs,
@@ -66,7 +72,7 @@ export function useAudition(voice: DrumVoiceId): Audition {
   }
 
   return {
-    sweep,
+    playheadMotion,
     stop,
     play(source, cut) {
       stop();

@@ -18,14 +18,14 @@ export function useTaskResult<Value>(
   }>();
   useEffect(() => {
     const controller = new AbortController();
-    function settle(result: TaskResult<Value>) {
+    function storeResult(result: TaskResult<Value>) {
       if (!controller.signal.aborted) {
         setSettled({ run, result });
       }
     }
     run(createTask({ clock, signal: controller.signal })).then(
-      value => settle({ status: 'done', value }),
-      () => settle({ status: 'failed' }),
+      value => storeResult({ status: 'done', value }),
+      () => storeResult({ status: 'failed' }),
     );
     return () => controller.abort();
   }, [clock, run]);

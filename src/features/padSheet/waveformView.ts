@@ -2,7 +2,7 @@ import { clamp } from '../../core/math';
 import { type FrameRange, getFrameCount } from '../../samples/audioSource';
 
 /** How far from a marker a touch still takes it. */
-const MARKER_REACH = 24;
+const MARKER_HIT_RADIUS = 24;
 
 /** The x position of `frame` when `view` spans `width`. */
 export function getFrameX(
@@ -69,7 +69,7 @@ export function findMarkerAt(
   x: number,
 ): number | undefined {
   let nearestIndex: number | undefined;
-  let nearestDistance = MARKER_REACH;
+  let nearestDistance = MARKER_HIT_RADIUS;
   markerXs.forEach((markerX, index) => {
     const distance = Math.abs(markerX - x);
     if (markerX >= 0 && markerX <= width && distance <= nearestDistance) {

@@ -1,5 +1,5 @@
 import { getPlan, type Plan, type Product } from '../../billing/billing';
-import type { PurchaseNotice } from '../../billing/purchaseNotice';
+import type { PurchaseEvent } from '../../billing/purchaseEvent';
 import type { AccountPlans } from './useAccountPlans';
 
 export const STORE_UNAVAILABLE_MESSAGE = 'Store unavailable, try later';
@@ -27,7 +27,7 @@ export function formatTerms(
     : `${renewal} Replaces your ${currentPlan} plan.`;
 }
 
-export const NOTICE_TEXT: Record<PurchaseNotice, string> = {
+export const PURCHASE_EVENT_TEXT: Record<PurchaseEvent, string> = {
   purchased: 'Pro is unlocked. Thank you.',
   cancelled: 'Purchase cancelled. You weren’t charged.',
   refused: 'The store declined. Check your payment method and try again.',

@@ -3,11 +3,11 @@ import { useStore } from 'zustand';
 
 import { getPlan, type Plan, type ProductId } from '../../billing/billing';
 import type { StoreRequest } from '../../billing/entitlementService';
-import type { PurchaseNotice } from '../../billing/purchaseNotice';
+import type { PurchaseEvent } from '../../billing/purchaseEvent';
 import { useApplication } from '../../context/ApplicationContext';
-import { NOTICE_TEXT } from './planText';
+import { PURCHASE_EVENT_TEXT } from './planText';
 import { type AccountPlans, useAccountPlans } from './useAccountPlans';
-import { usePurchaseNotices } from './usePurchaseNotices';
+import { usePurchaseEvents } from './usePurchaseEvents';
 
 export interface Checkout extends AccountPlans {
   /** The plan when the Paywall opened. */
@@ -17,7 +17,7 @@ export interface Checkout extends AccountPlans {
   /** True after a purchase, a restore or an approval that took effect while the Paywall was open. */
   isComplete: boolean;
   activeRequest: StoreRequest | null;
-  /** The latest notice, in the user's words. */
+  /** The latest event, in the user's words. */
   message: string | undefined;
   purchase(productId: ProductId): void;
   restore(): void;
@@ -32,13 +32,14 @@ export function useCheckout(): Checkout {
     state => state.activeRequest,
   );
   const [initialPlan] = useState(currentPlan);
-  const [notice, setNotice] = useState<PurchaseNotice>();
-  usePurchaseNotices(newNotice => {
-    setNotice(newNotice);
+  const [purchaseEvent, setPurchaseEvent] = useState<PurchaseEvent>();
+  usePurchaseEvents(newEvent => {
+    setPurchaseEvent(newEvent);
     return true;
   });
 
-  const shownNotice = notice ?? (pendingPlan === null ? undefined : 'pending');
+  const shownEvent =
+    purchaseEvent ?? (pendingPlan === null ? undefined : 'pending');
   return {
     ...plans,
     initialPlan,
@@ -49,11 +50,11 @@ export function useCheckout(): Checkout {
     // The App Store may defer a plan change, so a purchase can leave the plan as it is.
     isComplete:
       currentPlan !== null &&
-      (notice === 'purchased' || currentPlan !== initialPlan),
+      (purchaseEvent === 'purchased' || currentPlan !== initialPlan),
     activeRequest,
     message:
       activeRequest === null
-        ? shownNotice && NOTICE_TEXT[shownNotice]
+        ? shownEvent && PURCHASE_EVENT_TEXT[shownEvent]
         : undefined,
     purchase: id => void entitlement.purchase(id),
     restore: () => void entitlement.restore(),

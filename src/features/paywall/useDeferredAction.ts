@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
 import { useIsPro } from '../../context/useIsPro';
-import { NOTICE_TEXT } from './planText';
+import { PURCHASE_EVENT_TEXT } from './planText';
 
 /**
  * Returns the user to the action that opened the Paywall: closes the Paywall
@@ -30,7 +30,7 @@ export function useDeferredAction(): void {
 
   useEffect(() => {
     if (isPro && hasAction && isFocused && isIdle) {
-      toast.show(NOTICE_TEXT.purchased);
+      toast.show(PURCHASE_EVENT_TEXT.purchased);
       navigation.goBack();
     }
   }, [isPro, hasAction, isFocused, isIdle, navigation, toast]);

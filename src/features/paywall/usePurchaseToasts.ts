@@ -2,24 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
-import { getCancelReminder, NOTICE_TEXT } from './planText';
+import { getCancelReminder, PURCHASE_EVENT_TEXT } from './planText';
 import { getAccountPlans } from './useAccountPlans';
-import { usePurchaseNotices } from './usePurchaseNotices';
+import { usePurchaseEvents } from './usePurchaseEvents';
 
-/** Shows purchase notices on every screen but the Paywall. Mount it once, inside the `NavigationContainer`. */
+/** Shows purchase events on every screen but the Paywall. Mount it once, inside the `NavigationContainer`. */
 export function usePurchaseToasts(): void {
   const { entitlement } = useApplication();
   const navigation = useNavigation();
   const toast = useToast();
 
-  usePurchaseNotices(notice => {
+  usePurchaseEvents(purchaseEvent => {
     if (navigation.getState()?.routes.at(-1)?.name === 'Paywall') {
       return false;
     }
     const reminder =
-      notice === 'purchased' &&
+      purchaseEvent === 'purchased' &&
       getCancelReminder(getAccountPlans(entitlement.store.getState()));
-    const message = NOTICE_TEXT[notice];
+    const message = PURCHASE_EVENT_TEXT[purchaseEvent];
     toast.show(reminder ? `${message} ${reminder}` : message);
     return true;
   });

@@ -33,7 +33,7 @@ export function SectionSheet() {
   const isFull = sectionCount === SECTION_IDS.length;
   const icon = isLocked ? 'lock' : undefined;
 
-  function duplicate(vary?: typeof addFill) {
+  function duplicateSection(vary?: typeof addFill) {
     runUnlocked(() => {
       navigation.goBack();
       addSection(vary);
@@ -66,13 +66,13 @@ export function SectionSheet() {
         detail={isFull ? 'A beat holds up to eight sections.' : undefined}
         icon={icon}
         disabled={isFull}
-        onPress={() => duplicate()}
+        onPress={() => duplicateSection()}
       />
       <ActionRow
         title="Duplicate with a fill"
         icon={icon}
         disabled={isFull}
-        onPress={() => duplicate(addFill)}
+        onPress={() => duplicateSection(addFill)}
       />
       <ActionRow
         title="Replace with a groove"

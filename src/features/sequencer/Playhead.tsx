@@ -55,7 +55,7 @@ export function Playhead({
   return (
     <Animated.View testID="playhead" style={[styles.playhead, motionStyle]}>
       {hasMarker && <PlayheadMarker />}
-      <View style={[styles.casing, { backgroundColor: colors.background }]}>
+      <View style={[styles.outline, { backgroundColor: colors.background }]}>
         <View style={[styles.line, { backgroundColor: colors.foreground }]} />
       </View>
     </Animated.View>
@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   // Keeps the line visible over active steps, which have its color.
-  casing: { flex: 1, paddingHorizontal: 1 },
+  outline: { flex: 1, paddingHorizontal: 1 },
   line: { flex: 1, width: 2 },
 });

@@ -6,14 +6,9 @@ import { Checkbox } from '../../components/Checkbox';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
-import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
-import { useBeat } from '../../context/useBeat';
-import { useSection } from '../../context/useSection';
-import { getNotes } from '../../core/beat';
-import { clearRow, isInRow } from '../../core/rowEdits';
 import { getRow, GRID_TICKS, type RowId } from '../../core/rows';
-import { INSTRUMENT_IDS, isDrumVoiceId } from '../../core/soundIds';
+import { isDrumVoiceId } from '../../core/soundIds';
 import {
   EDITOR_MARGIN,
   EDITOR_TOUCH_TARGET,
@@ -23,51 +18,11 @@ import {
 } from '../../theme';
 import { PresetButton } from '../presets/PresetButton';
 import { RowStatus } from './grid/RowLabel';
-import { getMelodicRowIds } from './rows';
+import { useClearRow } from './useClearRow';
 import { useGridTicks, useRowName } from './useSequencerState';
 
 interface RowProps {
   rowId: RowId;
-}
-
-export function useCanAddRow(): boolean {
-  return useBeat(beat => getMelodicRowIds(beat).length < INSTRUMENT_IDS.length);
-}
-
-/** `isAbbreviated` uses the shorter label of a one-line toolbar. */
-export function AddRowButton({ isAbbreviated }: { isAbbreviated?: boolean }) {
-  const navigation = useNavigation();
-  return (
-    useCanAddRow() && (
-      <TextButton
-        label={isAbbreviated ? '+ Row' : '+ Add row'}
-        aria-label="Add row"
-        size={EDITOR_TOUCH_TARGET}
-        onPress={() => navigation.navigate('AddRow')}
-      />
-    )
-  );
-}
-
-/** Empties the row in the selected section, and says so. */
-export function useClearRow(rowId: RowId) {
-  const { editor } = useApplication();
-  const toast = useToast();
-  const row = getRow(rowId);
-  const name = useRowName(rowId);
-  const sectionId = useSection(section => section.id);
-  const isEmpty = useSection(
-    section =>
-      !getNotes(section, row.trackKind).some(note => isInRow(note, row)),
-  );
-
-  function clearNotes() {
-    if (editor.apply(beat => clearRow(beat, sectionId, row))) {
-      toast.show(`${name} row cleared`);
-    }
-  }
-
-  return { isEmpty, clearNotes };
 }
 
 export function ClearRowButton({ rowId }: RowProps) {
@@ -130,27 +85,28 @@ export function RowHeader({
   const name = useRowName(rowId);
   return (
     <View style={[styles.header, { borderColor }]}>
-      <View style={styles.title}>
-        {backButton}
-        <Text
-          variant="action"
-          role="heading"
-          numberOfLines={1}
-          style={styles.name}
-        >
-          {name}
-        </Text>
-        <RowStatus rowId={rowId} />
+      <View style={styles.leadingControls}>
+        <View style={styles.title}>
+          {backButton}
+          <Text
+            variant="action"
+            role="heading"
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {name}
+          </Text>
+          <RowStatus rowId={rowId} />
+        </View>
+        {isDrumVoiceId(rowId) ? (
+          drumControl
+        ) : (
+          <PresetButton instrumentId={rowId} variant="label" />
+        )}
       </View>
-      {isDrumVoiceId(rowId) ? (
-        drumControl
-      ) : (
-        <PresetButton instrumentId={rowId} variant="label" />
-      )}
-      <View style={styles.buttons}>
-        {children}
-        <RowToolsButton rowId={rowId} />
-      </View>
+      {/* No wrapper: Yoga would give one with a growing child the whole line. */}
+      {children}
+      <RowToolsButton rowId={rowId} />
     </View>
   );
 }
@@ -163,6 +119,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: EDITOR_MARGIN,
     borderTopWidth: HAIRLINE,
   },
+  leadingControls: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginRight: 'auto',
+  },
   title: {
     flexShrink: 1,
     flexDirection: 'row',
@@ -170,13 +133,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   name: { flexShrink: 1 },
-  buttons: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: SPACING.md,
-  },
   // Aligns the dots, rather than their touch target, with the margin.
   toolsButton: { marginLeft: -SPACING.md, marginRight: -SPACING.sm },
 });

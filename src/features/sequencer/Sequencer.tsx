@@ -15,16 +15,12 @@ import { EDITOR_MARGIN, SPACING } from '../../theme';
 import { useHint } from '../editor/useHint';
 import { GroovesButton } from '../grooves/GroovesButton';
 import { SectionStrip } from '../sections/SectionStrip';
+import { AddRowButton, useCanAddRow } from './AddRowButton';
 import { BarControls } from './BarControls';
 import { StepButtons } from './grid/StepButtons';
 import { StepGrid, useLabelWidth } from './grid/StepGrid';
 import { PianoRollView } from './pianoRoll/PianoRollView';
-import {
-  AddRowButton,
-  ClearRowButton,
-  RowHeader,
-  useCanAddRow,
-} from './RowHeader';
+import { ClearRowButton, RowHeader } from './RowHeader';
 import { TimingControls } from './TimingControls';
 import { Toolbar } from './Toolbar';
 import { type CellActions, useCellActions } from './useCellActions';

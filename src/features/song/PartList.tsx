@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -37,6 +37,8 @@ export function PartList() {
   );
   const drag = useSharedValue<PartDrag | undefined>(undefined);
   const scrollProps = usePartScroll(drag, parts.length);
+  // An undo can remove the dragged row, whose gesture then never ends.
+  useEffect(() => drag.set(undefined), [drag, parts.length]);
   const shownPartsRef = useRef(parts);
 
   function showAppendedPart() {

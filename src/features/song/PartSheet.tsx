@@ -44,7 +44,7 @@ function NameField({ partIndex, name }: { partIndex: number; name?: string }) {
   const [text, setText] = useState(name ?? '');
   const [undoGroup] = useState(createUndoGroup);
 
-  function rename(typedText: string) {
+  function renamePart(typedText: string) {
     setText([...typedText].slice(0, MAX_PART_NAME_LENGTH).join(''));
     editor.apply(beat => setPartName(beat, partIndex, typedText), undoGroup);
   }
@@ -57,7 +57,7 @@ function NameField({ partIndex, name }: { partIndex: number; name?: string }) {
       suffix={`${[...text].length}/${MAX_PART_NAME_LENGTH}`}
       autoCapitalize="words"
       returnKeyType="done"
-      onChangeText={rename}
+      onChangeText={renamePart}
     />
   );
 }
@@ -83,9 +83,10 @@ export function PartSheet({ initialPartIndex }: { initialPartIndex: number }) {
     return editor.apply(edit);
   }
 
-  function remove() {
-    closeAndApply(current => removePart(current, partIndex));
-    toast.show(`Removed part ${partIndex + 1}`);
+  function removeShownPart() {
+    if (closeAndApply(current => removePart(current, partIndex))) {
+      toast.show(`Removed part ${partIndex + 1}`);
+    }
   }
 
   function playFromHere() {
@@ -176,7 +177,7 @@ export function PartSheet({ initialPartIndex }: { initialPartIndex: number }) {
         }
       />
       <ClosingRule />
-      <ActionRow title="Remove part" isDestructive onPress={remove} />
+      <ActionRow title="Remove part" isDestructive onPress={removeShownPart} />
     </BottomSheet>
   );
 }

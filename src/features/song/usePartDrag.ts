@@ -61,15 +61,21 @@ export function usePartDrag({
     activeOffsetY: ACTIVATION_OFFSET,
     onUpdate: ({ translationY }) => {
       'worklet';
-      const scrollDistance = drag.get()?.scrollDistance ?? 0;
-      drag.set({ fromIndex: index, translationY, scrollDistance });
+      const current = drag.get() ?? { fromIndex: index, scrollDistance: 0 };
+      // A second finger on another handle is ignored.
+      if (current.fromIndex === index) {
+        drag.set({ ...current, translationY });
+      }
     },
     onDeactivate: ({ canceled }) => {
       'worklet';
       const current = drag.get();
-      const offsetY =
-        current && !canceled ? getDragOffset(current, rowCount, rowHeight) : 0;
-      scheduleOnRN(finishDrag, index + Math.round(offsetY / rowHeight));
+      if (current?.fromIndex === index) {
+        const offsetY = canceled
+          ? 0
+          : getDragOffset(current, rowCount, rowHeight);
+        scheduleOnRN(finishDrag, index + Math.round(offsetY / rowHeight));
+      }
     },
   });
 

@@ -120,6 +120,17 @@ describe('Open in Tactus', () => {
     ).toHaveLength(2);
   });
 
+  it('offers the upgrade for a file that arrives while the Paywall is open', async () => {
+    const app = await renderLibrary(FREE_SAMPLE_BEATS);
+    await app.pressButton(/upgrade for unlimited/);
+    await openFromOtherApp(app, BACKUP);
+    await app.pressButton('Upgrade to import');
+    await app.pressButton('Buy');
+    await act(app.waitUntilIdle);
+
+    expect(screen.getByRole('button', { name: 'Import 3 beats' })).toBeTruthy();
+  });
+
   it('waits until the library has loaded', async () => {
     const app = await renderLibrary([NIGHT_BUS], {
       prepareStorage: storage => storage.injectFaults(() => 'fail'),

@@ -1,4 +1,5 @@
-import { type PropsWithChildren, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type PropsWithChildren, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -65,6 +66,8 @@ export function CellTouchSurface({
       onPressChange: positions => pressStore.setState(positions, true),
     }),
   );
+  // A second finger can leave the tab or remove this surface, which then gets no touch end.
+  useFocusEffect(useCallback(() => tracker.cancelAllTouches, [tracker]));
   const gesture = useSimultaneousGestures(
     useTouchTracker(tracker, isInScrollView),
     // Once active, it keeps the scroll view from taking a finger that paints.

@@ -8,7 +8,7 @@ const LONG_PRESS_DELAY_MS = 350;
 /** Shorter than the narrowest cell, so that a fast drag skips none. */
 const PAINT_SAMPLE_DISTANCE = 6;
 
-interface Finger {
+interface Pointer {
   start: Point;
   startPosition: StepPosition;
   /** The last painted point and its cell. */
@@ -28,6 +28,11 @@ interface CellTouchOptions {
   onPressChange(positions: StepPosition[]): void;
 }
 
+interface CellTouchTracker extends TouchTracker {
+  /** Ends every touch without an edit or a long press. */
+  cancelAllTouches(): void;
+}
+
 function isSameCell(a: StepPosition, b: StepPosition | undefined): boolean {
   return a.rowId === b?.rowId && a.column === b.column;
 }
@@ -38,96 +43,103 @@ export function createCellTouchTracker({
   actions,
   findPosition,
   onPressChange,
-}: CellTouchOptions): TouchTracker {
-  const fingers = new Map<number, Finger>();
+}: CellTouchOptions): CellTouchTracker {
+  const pointers = new Map<number, Pointer>();
 
   function reportPresses(): void {
-    const presses = [...fingers.values()].filter(finger => !finger.stroke);
-    onPressChange(presses.map(finger => finger.startPosition));
+    const presses = [...pointers.values()].filter(pointer => !pointer.stroke);
+    onPressChange(presses.map(pointer => pointer.startPosition));
   }
 
-  function removeFinger({ id }: Pick<SurfaceTouch, 'id'>): Finger | undefined {
-    const finger = fingers.get(id);
-    if (finger !== undefined) {
-      finger.cancelLongPress();
-      fingers.delete(id);
+  function removePointer({
+    id,
+  }: Pick<SurfaceTouch, 'id'>): Pointer | undefined {
+    const pointer = pointers.get(id);
+    if (pointer !== undefined) {
+      pointer.cancelLongPress();
+      pointers.delete(id);
       reportPresses();
     }
-    return finger;
+    return pointer;
   }
 
-  function paintTo(finger: Finger, stroke: PaintStroke, end: Point): void {
-    const { x, y } = finger.point;
+  function cancelAllTouches(): void {
+    [...pointers.keys()].forEach(id => removePointer({ id }));
+  }
+
+  function paintTo(pointer: Pointer, stroke: PaintStroke, end: Point): void {
+    const { x, y } = pointer.point;
     const distance = Math.hypot(end.x - x, end.y - y);
     const sampleCount = Math.ceil(distance / PAINT_SAMPLE_DISTANCE);
     for (let index = 1; index <= sampleCount; index += 1) {
       const fraction = index / sampleCount;
       const position = findPosition(
         { x: x + (end.x - x) * fraction, y: y + (end.y - y) * fraction },
-        finger.start,
+        pointer.start,
       );
-      if (position && !isSameCell(finger.position, position)) {
-        finger.position = position;
+      if (position && !isSameCell(pointer.position, position)) {
+        pointer.position = position;
         actions.paintStep(position, stroke);
       }
     }
-    finger.point = end;
+    pointer.point = end;
   }
 
   /** A finger that has left its cell paints if it went sideways, and otherwise does nothing. */
-  function trackPress(finger: Finger, touch: SurfaceTouch): void {
-    const distanceX = Math.abs(touch.x - finger.start.x);
-    const distanceY = Math.abs(touch.y - finger.start.y);
+  function trackPress(pointer: Pointer, touch: SurfaceTouch): void {
+    const distanceX = Math.abs(touch.x - pointer.start.x);
+    const distanceY = Math.abs(touch.y - pointer.start.y);
     if (Math.hypot(distanceX, distanceY) <= MAX_TAP_DISTANCE) {
       return;
     }
-    finger.cancelLongPress();
-    if (isSameCell(finger.startPosition, findPosition(touch))) {
+    pointer.cancelLongPress();
+    if (isSameCell(pointer.startPosition, findPosition(touch))) {
       return;
     }
     if (distanceX > distanceY) {
-      finger.stroke = actions.createStroke(finger.startPosition);
-      actions.paintStep(finger.startPosition, finger.stroke);
+      pointer.stroke = actions.createStroke(pointer.startPosition);
+      actions.paintStep(pointer.startPosition, pointer.stroke);
       reportPresses();
     } else {
-      removeFinger(touch);
+      removePointer(touch);
     }
   }
 
   return {
     startTouch(touch) {
-      removeFinger(touch);
+      removePointer(touch);
       const position = findPosition(touch);
       if (position === undefined) {
         return;
       }
-      fingers.set(touch.id, {
+      pointers.set(touch.id, {
         start: touch,
         startPosition: position,
         point: touch,
         position,
         cancelLongPress: clock.setTimer(() => {
-          [...fingers.keys()].forEach(id => removeFinger({ id }));
+          cancelAllTouches();
           actions.openEditor(position);
         }, LONG_PRESS_DELAY_MS),
       });
       reportPresses();
     },
     moveTouch(touch) {
-      const finger = fingers.get(touch.id);
-      if (finger && !finger.stroke) {
-        trackPress(finger, touch);
+      const pointer = pointers.get(touch.id);
+      if (pointer && !pointer.stroke) {
+        trackPress(pointer, touch);
       }
-      if (finger?.stroke) {
-        paintTo(finger, finger.stroke, touch);
+      if (pointer?.stroke) {
+        paintTo(pointer, pointer.stroke, touch);
       }
     },
     endTouch(touch) {
-      const finger = removeFinger(touch);
-      if (finger && !finger.stroke) {
-        actions.cycleStep(finger.startPosition);
+      const pointer = removePointer(touch);
+      if (pointer && !pointer.stroke) {
+        actions.cycleStep(pointer.startPosition);
       }
     },
-    cancelTouch: removeFinger,
+    cancelTouch: removePointer,
+    cancelAllTouches,
   };
 }

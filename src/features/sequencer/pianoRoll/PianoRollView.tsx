@@ -17,6 +17,7 @@ import type { SequencerLayout } from '../useSequencerLayout';
 import { NoteButtons, NotePicker, NoteValues } from './NoteControls';
 import { RollOverview } from './RollOverview';
 import { RollSurface } from './RollSurface';
+import { useLabelFont } from './useLabelFont';
 import { usePianoRoll } from './usePianoRoll';
 
 /** Fits the note's buttons in one line, beside the roll in landscape. */
@@ -40,6 +41,7 @@ export function PianoRollView({
   const { isShort, isCompact, isNarrow, isScreenReaderEnabled } = screenLayout;
   const rollEditor = usePianoRoll(instrumentId);
   const { roll, selectedNote } = rollEditor;
+  const labelFont = useLabelFont();
   const [size, onLayout] = useElementSize();
   const labelWidth = useLabelWidth();
   const width = Math.max(0, size.width - labelWidth - EDITOR_MARGIN);
@@ -90,6 +92,7 @@ export function PianoRollView({
             <RollSurface
               key={rollEditor.rollKey}
               layout={layout}
+              labelFont={labelFont}
               rollEditor={rollEditor}
               playheadTick={playheadTick}
             />

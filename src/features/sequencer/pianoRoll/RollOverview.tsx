@@ -6,11 +6,11 @@ import { useShallow } from 'zustand/react/shallow';
 import { Touchable } from '../../../components/Touchable';
 import { useBeat } from '../../../context/useBeat';
 import { SPACING } from '../../../theme';
+import { AddRowButton } from '../AddRowButton';
 import { GridRows } from '../grid/GridRows';
 import { DrumSummaryCanvas } from '../grid/RowCanvases';
 import { LabelText } from '../grid/RowLabel';
 import { BarPlayhead, MARKER_HEIGHT } from '../Playhead';
-import { AddRowButton } from '../RowHeader';
 import { getMelodicRowIds } from '../rows';
 import type { CellActions } from '../useCellActions';
 

@@ -1,9 +1,4 @@
-import {
-  Canvas,
-  createPicture,
-  Picture,
-  useFont,
-} from '@shopify/react-native-skia';
+import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
 import isEqual from 'fast-deep-equal';
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,29 +9,24 @@ import { useBeat } from '../../../context/useBeat';
 import type { PitchedNote } from '../../../core/notes';
 import { formatNoteName } from '../../../core/pitch';
 import { startsInSpan, type TickSpan } from '../../../core/rowEdits';
-import {
-  GLYPH_ADVANCE,
-  TYPOGRAPHY,
-  useFontScale,
-  useIsDarkMode,
-} from '../../../theme';
+import { GLYPH_ADVANCE, useIsDarkMode } from '../../../theme';
 import { Playhead } from '../Playhead';
 import { usePaints } from '../usePaints';
 import { useTouchTracker } from '../useTouchTracker';
-import { revealPitch, type RollLayout, type Viewport } from './rollGeometry';
+import { scrollToPitch, type RollLayout, type Viewport } from './rollGeometry';
 import { createRollPicture } from './rollPicture';
 import {
   createRollTouchTracker,
   type RollTouchHandlers,
 } from './rollTouchTracker';
+import type { LabelFont } from './useLabelFont';
 import type { PianoRollEditor } from './usePianoRoll';
 import { useRollViewport } from './useRollViewport';
-
-const LABEL_FONT = require('../../../../assets/fonts/IBMPlexMono-Regular.ttf');
 
 interface RollSurfaceProps {
   layout: RollLayout;
   rollEditor: PianoRollEditor;
+  labelFont: LabelFont;
   playheadTick: SharedValue<number>;
 }
 
@@ -44,12 +34,11 @@ interface RollSurfaceProps {
 export function RollSurface({
   layout,
   rollEditor,
+  labelFont: { font, fontSize },
   playheadTick,
 }: RollSurfaceProps) {
   const { selectedNote } = rollEditor;
   const paints = usePaints();
-  const fontSize = TYPOGRAPHY.smallLabel.fontSize * useFontScale();
-  const font = useFont(LABEL_FONT, fontSize);
   const isDarkMode = useIsDarkMode();
   const scaleLock = useBeat(beat => beat.scaleLock);
   const pitchNames = useMemo(
@@ -97,7 +86,7 @@ export function RollSurface({
       if (!isEqual(draggedNote, dragRef.current?.draggedNote)) {
         dragRef.current = { note, draggedNote };
         rollEditor.playNote(draggedNote);
-        setViewport(revealPitch(layout, getViewport(), draggedNote.midiNote));
+        setViewport(scrollToPitch(layout, getViewport(), draggedNote.midiNote));
         drawRoll();
       }
     },

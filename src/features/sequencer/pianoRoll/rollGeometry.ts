@@ -134,7 +134,7 @@ export function createViewport(
 }
 
 /** Scrolls as little as shows the whole row of `midiNote`. */
-export function revealPitch(
+export function scrollToPitch(
   layout: RollLayout,
   viewport: Viewport,
   midiNote: number,

@@ -1,6 +1,10 @@
 import type { PitchedNote } from '../../../core/notes';
 import { isSamePosition } from '../../../core/pianoRollEdits';
-import { getPitchClass, type ScaleLock } from '../../../core/scales';
+import {
+  getPitchClass,
+  isSharpNote,
+  type ScaleLock,
+} from '../../../core/scales';
 import { TICKS_PER_BAR, TICKS_PER_QUARTER_NOTE } from '../../../core/ticks';
 import type { ColorName } from '../../../theme';
 import type { Point, Rect } from '../grid/gridGeometry';
@@ -16,7 +20,6 @@ import {
 
 // All lengths are in density-independent pixels.
 
-const SHARP_PITCH_CLASSES = [1, 3, 6, 8, 10];
 /** Narrower steps lose their lines. */
 const MIN_STEP_WIDTH = 6;
 /** Lower rows are labeled only on the root. */
@@ -58,7 +61,7 @@ function isRowShaded({ scaleLock, isDarkMode }: RollScene, midiNote: number) {
   const pitchClass = getPitchClass(midiNote);
   return scaleLock
     ? pitchClass === scaleLock.root
-    : SHARP_PITCH_CLASSES.includes(pitchClass) !== isDarkMode;
+    : isSharpNote(midiNote) !== isDarkMode;
 }
 
 function addRows(shapes: RollShapes, scene: RollScene): void {

@@ -42,7 +42,7 @@ export interface RollTouchHandlers {
 /** Returns the handlers of the latest render, which can happen during a drag. */
 type GetHandlers = () => RollTouchHandlers;
 
-interface Finger {
+interface Pointer {
   start: Point;
   point: Point;
 }
@@ -67,11 +67,11 @@ function getMidpoint(a: Point, b: Point): Point {
 
 function createNoteDrag(
   getHandlers: GetHandlers,
-  finger: Finger,
+  pointer: Pointer,
   { note, x, width }: NoteRect,
 ): Drag {
   const isResizing =
-    finger.start.x >= x + width - Math.min(MAX_HANDLE_WIDTH, width / 3);
+    pointer.start.x >= x + width - Math.min(MAX_HANDLE_WIDTH, width / 3);
   let draggedNote = note;
   return {
     update() {
@@ -79,10 +79,10 @@ function createNoteDrag(
       const { tickCount, rowHeight } = getHandlers().getViewport();
       const stepWidth = (layout.width * layout.gridTicks) / tickCount;
       const stepCount = Math.round(
-        (finger.point.x - finger.start.x) / stepWidth,
+        (pointer.point.x - pointer.start.x) / stepWidth,
       );
       const rowCount = Math.round(
-        (finger.point.y - finger.start.y) / rowHeight,
+        (pointer.point.y - pointer.start.y) / rowHeight,
       );
       // Over another note, the dragged one waits at its last free position.
       draggedNote = isResizing
@@ -96,14 +96,14 @@ function createNoteDrag(
 }
 
 /** Scrolls along the axis on which the finger set off. */
-function createScrollDrag(getHandlers: GetHandlers, finger: Finger): Drag {
+function createScrollDrag(getHandlers: GetHandlers, pointer: Pointer): Drag {
   const viewport = getHandlers().getViewport();
-  const from = finger.start;
+  const from = pointer.start;
   const isSideways =
-    Math.abs(finger.point.x - from.x) > Math.abs(finger.point.y - from.y);
+    Math.abs(pointer.point.x - from.x) > Math.abs(pointer.point.y - from.y);
   return {
     update() {
-      const { x, y } = finger.point;
+      const { x, y } = pointer.point;
       const to = isSideways ? { x, y: from.y } : { x: from.x, y };
       const transform = { from, to, scale: { x: 1, y: 1 } };
       getHandlers().moveViewport(
@@ -114,9 +114,13 @@ function createScrollDrag(getHandlers: GetHandlers, finger: Finger): Drag {
   };
 }
 
-function createPinchDrag(getHandlers: GetHandlers, a: Finger, b: Finger): Drag {
+function createPinchDrag(
+  getHandlers: GetHandlers,
+  a: Pointer,
+  b: Pointer,
+): Drag {
   const viewport = getHandlers().getViewport();
-  const getSpan = (time: keyof Finger, axis: keyof Point) =>
+  const getSpan = (time: keyof Pointer, axis: keyof Point) =>
     Math.max(MIN_PINCH_SPAN, Math.abs(a[time][axis] - b[time][axis]));
   const getScale = (axis: keyof Point) =>
     getSpan('point', axis) / getSpan('start', axis);
@@ -137,7 +141,7 @@ function createPinchDrag(getHandlers: GetHandlers, a: Finger, b: Finger): Drag {
 
 /** Tells taps, drags of a note, scrolls and pinches apart. */
 export function createRollTouchTracker(getHandlers: GetHandlers): TouchTracker {
-  const fingers = new Map<number, Finger>();
+  const pointers = new Map<number, Pointer>();
   let drag: Drag | undefined;
 
   function findNoteRect(point: Point, overhang: number): NoteRect | undefined {
@@ -158,15 +162,15 @@ export function createRollTouchTracker(getHandlers: GetHandlers): TouchTracker {
     );
   }
 
-  function createDrag(finger: Finger): Drag {
-    const [firstFinger = finger, secondFinger] = fingers.values();
-    if (secondFinger !== undefined) {
-      return createPinchDrag(getHandlers, firstFinger, secondFinger);
+  function createDrag(pointer: Pointer): Drag {
+    const [firstPointer = pointer, secondPointer] = pointers.values();
+    if (secondPointer !== undefined) {
+      return createPinchDrag(getHandlers, firstPointer, secondPointer);
     }
-    const rect = findNoteRect(finger.start, HANDLE_OVERHANG);
+    const rect = findNoteRect(pointer.start, HANDLE_OVERHANG);
     return rect
-      ? createNoteDrag(getHandlers, finger, rect)
-      : createScrollDrag(getHandlers, finger);
+      ? createNoteDrag(getHandlers, pointer, rect)
+      : createScrollDrag(getHandlers, pointer);
   }
 
   function finishDrag(isCanceled: boolean): void {
@@ -187,42 +191,42 @@ export function createRollTouchTracker(getHandlers: GetHandlers): TouchTracker {
     }
   }
 
-  function removeFinger({ id }: SurfaceTouch, isCanceled: boolean): void {
-    const finger = fingers.get(id);
-    fingers.delete(id);
-    if (finger !== undefined && drag !== undefined) {
+  function removePointer({ id }: SurfaceTouch, isCanceled: boolean): void {
+    const pointer = pointers.get(id);
+    pointers.delete(id);
+    if (pointer !== undefined && drag !== undefined) {
       // The other finger of a pinch must not tap when it lifts.
-      fingers.clear();
+      pointers.clear();
       finishDrag(isCanceled);
-    } else if (finger !== undefined && !isCanceled) {
-      tapPoint(finger.start);
+    } else if (pointer !== undefined && !isCanceled) {
+      tapPoint(pointer.start);
     }
   }
 
   return {
     startTouch(touch) {
-      const finger = { start: touch, point: touch };
-      fingers.set(touch.id, finger);
+      const pointer = { start: touch, point: touch };
+      pointers.set(touch.id, pointer);
       // A second finger turns a drag into a pinch.
       if (drag !== undefined) {
         finishDrag(true);
-        fingers.forEach(other => (other.start = other.point));
-        drag = createDrag(finger);
+        pointers.forEach(other => (other.start = other.point));
+        drag = createDrag(pointer);
       }
     },
     moveTouch(touch) {
-      const finger = fingers.get(touch.id);
-      if (finger === undefined) {
+      const pointer = pointers.get(touch.id);
+      if (pointer === undefined) {
         return;
       }
-      finger.point = touch;
-      const { x, y } = finger.start;
+      pointer.point = touch;
+      const { x, y } = pointer.start;
       if (Math.hypot(touch.x - x, touch.y - y) > MAX_TAP_DISTANCE) {
-        drag ??= createDrag(finger);
+        drag ??= createDrag(pointer);
       }
       drag?.update();
     },
-    endTouch: touch => removeFinger(touch, false),
-    cancelTouch: touch => removeFinger(touch, true),
+    endTouch: touch => removePointer(touch, false),
+    cancelTouch: touch => removePointer(touch, true),
   };
 }

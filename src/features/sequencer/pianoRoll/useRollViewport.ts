@@ -9,7 +9,7 @@ import { useSequencerState } from '../useSequencerState';
 import {
   clampViewport,
   createViewport,
-  revealPitch,
+  scrollToPitch,
   type RollLayout,
   snapToBar,
   type Viewport,
@@ -28,7 +28,7 @@ function containsBar(viewport: Viewport, barIndex: number): boolean {
 }
 
 /** Scrolls to the pitches of the notes in the visible ticks, apart from `ignoredNotes`. */
-function revealNotes(
+function scrollToNotes(
   layout: RollLayout,
   viewport: Viewport,
   ignoredNotes: readonly PitchedNote[] = [],
@@ -40,7 +40,11 @@ function revealNotes(
     ),
   );
   return range
-    ? revealPitch(layout, revealPitch(layout, viewport, range.min), range.max)
+    ? scrollToPitch(
+        layout,
+        scrollToPitch(layout, viewport, range.min),
+        range.max,
+      )
     : viewport;
 }
 
@@ -58,7 +62,7 @@ export function useRollViewport(
   function centerNotes(tick: number): Viewport {
     const { beat, sectionId } = editor.store.getState();
     const pitch = getDefaultPitch(beat, sectionId, layout.instrumentId);
-    return revealNotes(layout, createViewport(layout, tick, pitch));
+    return scrollToNotes(layout, createViewport(layout, tick, pitch));
   }
 
   const viewportRef = useRef<Viewport>(undefined);
@@ -80,7 +84,7 @@ export function useRollViewport(
       !isNoteShown
     ) {
       const { tick } = getBarSpan(barIndex);
-      viewport = revealNotes(
+      viewport = scrollToNotes(
         layout,
         clampViewport(layout, { ...viewport, tick }),
       );
@@ -93,7 +97,7 @@ export function useRollViewport(
       viewport = { ...viewport, topRow, rowHeight };
     }
     if (layout.notes !== previous.layout.notes) {
-      viewport = revealNotes(layout, viewport, previous.layout.notes);
+      viewport = scrollToNotes(layout, viewport, previous.layout.notes);
     }
     viewportRef.current = viewport;
   });

@@ -21,12 +21,8 @@ import type { RootRoutes } from '../../../navigation/routes';
 import { PAGE_MARGIN, SPACING, useWindowLayout } from '../../../theme';
 import { OctaveKeyboard } from '../../keys/OctaveKeyboard';
 import { formatNoteNames } from '../cellValues';
-import {
-  IndexRow,
-  StepperRow,
-  useCellEditor,
-  VelocityRow,
-} from './CellEditorRows';
+import { IndexRow, StepperRow, VelocityRow } from './CellEditorRows';
+import { useCellEditor } from './useCellEditor';
 
 /** The keyboard of the top octave ends on the highest note. */
 const OCTAVE_RANGE = {

@@ -15,7 +15,7 @@ import { formatNoteName } from '../../../core/pitch';
 import { type InstrumentId, isDrumVoiceId } from '../../../core/soundIds';
 import { removeTrack } from '../../../core/trackEdits';
 import type { RootRoutes } from '../../../navigation/routes';
-import { useClearRow } from '../RowHeader';
+import { useClearRow } from '../useClearRow';
 import { useIsRowLocked, useRowName } from '../useSequencerState';
 import { ClipboardRow } from './ClipboardRow';
 import { FillRow, GridRow, ShiftRow, TransposeRows } from './RowEditRows';

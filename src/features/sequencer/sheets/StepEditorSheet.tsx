@@ -12,12 +12,8 @@ import { formatCount } from '../../../core/formatCount';
 import { isDrumNote, PROBABILITY_RANGE } from '../../../core/notes';
 import type { RootRoutes } from '../../../navigation/routes';
 import { type CellValues, formatPercent } from '../cellValues';
-import {
-  IndexRow,
-  SliderRow,
-  useCellEditor,
-  VelocityRow,
-} from './CellEditorRows';
+import { IndexRow, SliderRow, VelocityRow } from './CellEditorRows';
+import { useCellEditor } from './useCellEditor';
 
 const ROLL_OPTIONS = [1, 2, 3, 4].map((value): Option<number> => ({
   value,

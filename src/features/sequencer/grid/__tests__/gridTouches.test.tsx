@@ -35,6 +35,14 @@ describe('a touch on the grid', () => {
     expect(getStepName(4)).toBe('Snare, step 5, on');
   });
 
+  it('opens no editor once another finger has left the tab', async () => {
+    const app = await openSequencer();
+    sendTouch(GRID, 'Down', KICK_STEP_1);
+    pressControl('tab', 'Pads');
+    act(() => app.advanceTo(1000));
+    expect(screen.queryByText('No hit')).toBeNull();
+  });
+
   it('registers while another thumb is down', async () => {
     const app = await openSequencer();
     sendTouch(GRID, 'Down', KICK_STEP_1, 0);

@@ -2,7 +2,7 @@ import type { BillingErrorCode } from './billing';
 import type { Entitlement } from './entitlement';
 
 /** What the user is told: the outcome of a request, or a change at the store. */
-export type PurchaseNotice =
+export type PurchaseEvent =
   | BillingErrorCode
   | 'purchased'
   | 'restored'
@@ -11,10 +11,10 @@ export type PurchaseNotice =
   | 'notApproved'
   | 'lapsed';
 
-export function getChangeNotice(
+export function getChangeEvent(
   previous: Entitlement,
   next: Entitlement,
-): PurchaseNotice | undefined {
+): PurchaseEvent | undefined {
   if (previous.isPro && !next.isPro) {
     return next.suspendedProductId === null ? 'lapsed' : 'suspended';
   }
@@ -26,7 +26,7 @@ export function getChangeNotice(
   return undefined;
 }
 
-export function getRestoreNotice(entitlement: Entitlement): PurchaseNotice {
+export function getRestoreEvent(entitlement: Entitlement): PurchaseEvent {
   if (entitlement.isPro) {
     return 'restored';
   }

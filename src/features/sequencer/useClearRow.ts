@@ -1,0 +1,28 @@
+import { useToast } from '../../components/Toast';
+import { useApplication } from '../../context/ApplicationContext';
+import { useSection } from '../../context/useSection';
+import { getNotes } from '../../core/beat';
+import { clearRow, isInRow } from '../../core/rowEdits';
+import { getRow, type RowId } from '../../core/rows';
+import { useRowName } from './useSequencerState';
+
+/** Empties the row in the selected section, and says so. */
+export function useClearRow(rowId: RowId) {
+  const { editor } = useApplication();
+  const toast = useToast();
+  const row = getRow(rowId);
+  const name = useRowName(rowId);
+  const sectionId = useSection(section => section.id);
+  const isEmpty = useSection(
+    section =>
+      !getNotes(section, row.trackKind).some(note => isInRow(note, row)),
+  );
+
+  function clearNotes() {
+    if (editor.apply(beat => clearRow(beat, sectionId, row))) {
+      toast.show(`${name} row cleared`);
+    }
+  }
+
+  return { isEmpty, clearNotes };
+}
