@@ -120,8 +120,12 @@ export function createBrowserAudio(): {
     voices,
     getCurrentTimeSeconds: () => outputAnalyser?.context.currentTime ?? 0,
     getOutputPeak() {
+      // The analyser of a suspended context keeps its last samples.
+      if (outputAnalyser?.context.state !== 'running') {
+        return 0;
+      }
       const samples = new Float32Array(PEAK_WINDOW_FRAME_COUNT);
-      outputAnalyser?.getFloatTimeDomainData(samples);
+      outputAnalyser.getFloatTimeDomainData(samples);
       return samples.reduce(
         (peak, value) => Math.max(peak, Math.abs(value)),
         0,
