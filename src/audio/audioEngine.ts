@@ -7,7 +7,6 @@ import { getOutputLatencyMs } from '../core/outputLatency';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import { hasSong } from '../core/song';
 import type { InstrumentId, TrackKind } from '../core/soundIds';
-import { throttle } from '../core/throttle';
 import type { Settings } from '../settings/settings';
 import { createAudioOutput, type OutputState } from './audioOutput';
 import type {
@@ -24,6 +23,7 @@ import {
 } from './engineState';
 import { createLiveNotes, type LiveNotes } from './liveNotes';
 import type { MeterChannel } from './mixer/liveMixer';
+import { createMixWriter } from './mixWriter';
 import { createNoteRepeat, type NoteRepeat } from './noteRepeat';
 import type { OrderOptions } from './orderTracker';
 import type { PlaybackOptions } from './playback';
@@ -31,10 +31,6 @@ import { createSampleCache, type SampleReader } from './sampleCache';
 import { createSoundLoader, type SoundState } from './soundLoader';
 import { createTransport, type Transport } from './transport';
 
-/** Limits the parameter events that a fader drag queues on the audio thread. */
-const MIX_WRITE_INTERVAL_MS = 20;
-/** By this time after a mix change, every parameter and filter has settled. */
-const MIX_SETTLE_DELAY_MS = 200;
 /** Outside the editor, the context is suspended this long after the last sound. */
 const IDLE_SUSPEND_DELAY_MS = 2000;
 
@@ -105,18 +101,22 @@ export function createAudioEngine(
   }));
   const output = createAudioOutput(dependencies);
   const sounds = createSoundLoader(createSampleCache(audio));
-  output.store.subscribe(({ status }, previous) => {
-    if (status !== previous.status) {
-      applyMix('immediate');
-    }
+  const { writeMix, requestMixWrite } = createMixWriter(output, clock, () => {
+    const { soloedTracks, previewBeat } = store.getState();
+    return {
+      beat: getBeat(),
+      soloedTracks: previewBeat ? [] : soloedTracks,
+      metronomeVolume: settingsStore.getState().metronomeVolume,
+      startTimeSeconds: transport.getPlayback()?.startTimeSeconds,
+    };
   });
-  const transport = createTransport({
+  const transport: Transport = createTransport({
     output,
     sounds,
     clock,
     createSeed: dependencies.createSeed,
     // A throttled write could still be pending at the first downbeat.
-    applyMix: () => applyMix('smooth'),
+    applyMix: writeMix,
     getLatencyMs,
     getInputs() {
       const { isMetronomeOn, isGuideClickOn, isSongLooping, previewBeat } =
@@ -145,13 +145,7 @@ export function createAudioEngine(
     clock,
     getBeat,
   });
-  const requestMixUpdate = throttle(
-    () => applyMix('smooth'),
-    MIX_WRITE_INTERVAL_MS,
-    clock,
-  );
   let cancelIdleSuspend: CancelTimer | undefined;
-  let cancelNodeRemoval: CancelTimer | undefined;
 
   function getBeat(): Beat {
     return store.getState().previewBeat ?? beatStore.getState().beat;
@@ -162,24 +156,6 @@ export function createAudioEngine(
     return getOutputLatencyMs(
       output.store.getState().route,
       latencyCalibration,
-    );
-  }
-
-  function applyMix(transition: 'smooth' | 'immediate'): void {
-    const { soloedTracks, previewBeat } = store.getState();
-    output.getRunningGraph()?.mixer.applyMix(
-      {
-        beat: getBeat(),
-        soloedTracks: previewBeat ? [] : soloedTracks,
-        metronomeVolume: settingsStore.getState().metronomeVolume,
-        startTimeSeconds: transport.getPlayback()?.startTimeSeconds,
-      },
-      transition,
-    );
-    cancelNodeRemoval?.();
-    cancelNodeRemoval = clock.setTimer(
-      () => output.getRunningGraph()?.mixer.removeUnusedNodes(),
-      MIX_SETTLE_DELAY_MS,
     );
   }
 
@@ -202,7 +178,7 @@ export function createAudioEngine(
 
   function applyChanges(): void {
     sounds.select(getSoundSelection(store.getState(), getBeat()));
-    requestMixUpdate();
+    requestMixWrite();
     transport.refreshInputs();
   }
 
@@ -225,7 +201,7 @@ export function createAudioEngine(
   store.subscribe(applyChanges);
   beatStore.subscribe(endSoloOfRemovedTracks);
   beatStore.subscribe(applyChanges);
-  settingsStore.subscribe(requestMixUpdate);
+  settingsStore.subscribe(requestMixWrite);
   transport.store.subscribe(({ status }, previous) => {
     const isStopped = status === 'stopped';
     if (isStopped !== (previous.status === 'stopped')) {
@@ -233,7 +209,7 @@ export function createAudioEngine(
     }
     if (isStopped) {
       // Fades out the vinyl. The reverb and the echo ring on.
-      applyMix('smooth');
+      writeMix();
     }
     if (isStopped && store.getState().previewBeat !== undefined) {
       store.setState({ previewBeat: undefined });

@@ -3,12 +3,8 @@ import type { CancelTimer, Clock } from '../core/clock';
 import type { DrumNote } from '../core/notes';
 import type { DrumVoiceId } from '../core/soundIds';
 import type { AudioOutput } from './audioOutput';
-import {
-  createPlayback,
-  type Playback,
-  type PlaybackInputs,
-  TICK_INTERVAL_MS,
-} from './playback';
+import { createPlayback, type Playback, TICK_INTERVAL_MS } from './playback';
+import type { PlaybackInputs } from './playbackInputs';
 import type { SoundBank } from './soundBank';
 import type { SoundLoader } from './soundLoader';
 import type { Transport } from './transport';

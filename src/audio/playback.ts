@@ -1,12 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-import {
-  type Beat,
-  findSection,
-  getTickCount,
-  type Section,
-  type SectionId,
-} from '../core/beat';
+import { findSection, getTickCount, type SectionId } from '../core/beat';
 import type { Clock } from '../core/clock';
 import { HUMANIZE_TIME_SECONDS } from '../core/hitTiming';
 import { wrap } from '../core/math';
@@ -30,14 +24,10 @@ import {
 } from '../core/timeline';
 import type { LiveGraph } from './audioOutput';
 import type { PlaybackSource } from './hits';
-import {
-  createOrderTracker,
-  type OrderInputs,
-  type OrderOptions,
-} from './orderTracker';
+import { createOrderTracker, type OrderOptions } from './orderTracker';
+import { hasSameHits, type PlaybackInputs } from './playbackInputs';
 import type { PlayheadAnchor } from './playhead';
 import { createScheduler } from './scheduler';
-import type { SoundBank } from './soundBank';
 import { RENDER_MARGIN_SECONDS } from './voice';
 
 export const TICK_INTERVAL_MS = 25;
@@ -48,12 +38,6 @@ const TICK_SECONDS = TICK_INTERVAL_MS / 1000;
 export const START_DELAY_SECONDS = 0.04;
 /** This close to a bar line, the next bar's first hits can no longer be cancelled. */
 const BAR_COMMIT_SECONDS = RENDER_MARGIN_SECONDS + HUMANIZE_TIME_SECONDS;
-
-export interface PlaybackInputs extends OrderInputs {
-  bank: SoundBank;
-  isMetronomeOn: boolean;
-  repeatSection?: Section;
-}
 
 export interface PlaybackOptions extends OrderOptions {
   countInBars: number;
@@ -113,39 +97,6 @@ interface PlaybackDependencies {
   clock: Clock;
   seed: number;
   getLatencyMs(): number;
-}
-
-/** Volumes and effects act on the mixer's nodes, so they change no hit. */
-function omitMix(beat: Beat) {
-  const tracks = beat.tracks.map(track => ({
-    ...track,
-    volume: 0,
-    pan: 0,
-    tone: 0,
-    reverb: 0,
-    echo: 0,
-    duck: 0,
-  }));
-  return {
-    ...beat,
-    masterVolume: 0,
-    reverbSize: 0,
-    echoTicks: 0,
-    vinyl: 0,
-    tracks,
-  };
-}
-
-function hasSameHits(a: PlaybackInputs, b: PlaybackInputs): boolean {
-  return (
-    a.bank === b.bank &&
-    a.isMetronomeOn === b.isMetronomeOn &&
-    isEqual(a.repeatSection, b.repeatSection) &&
-    a.sectionId === b.sectionId &&
-    a.isSongLooping === b.isSongLooping &&
-    a.beat.arrangement === b.beat.arrangement &&
-    isEqual(omitMix(a.beat), omitMix(b.beat))
-  );
 }
 
 export function createPlayback(

@@ -9,10 +9,10 @@ import type { AudioOutput } from './audioOutput';
 import {
   createPlayback,
   type Playback,
-  type PlaybackInputs,
   type PlaybackOptions,
   type PlaybackPosition,
 } from './playback';
+import type { PlaybackInputs } from './playbackInputs';
 import { getAbsolutePosition, type PlayheadAnchor } from './playhead';
 import type { SoundLoader } from './soundLoader';
 

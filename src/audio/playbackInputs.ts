@@ -1,0 +1,45 @@
+import isEqual from 'fast-deep-equal';
+
+import type { Beat, Section } from '../core/beat';
+import type { OrderInputs } from './orderTracker';
+import type { SoundBank } from './soundBank';
+
+/** What can change during a playback. */
+export interface PlaybackInputs extends OrderInputs {
+  bank: SoundBank;
+  isMetronomeOn: boolean;
+  repeatSection?: Section;
+}
+
+/** Volumes and effects act on the mixer's nodes, so they change no hit. */
+function omitMix(beat: Beat) {
+  const tracks = beat.tracks.map(track => ({
+    ...track,
+    volume: 0,
+    pan: 0,
+    tone: 0,
+    reverb: 0,
+    echo: 0,
+    duck: 0,
+  }));
+  return {
+    ...beat,
+    masterVolume: 0,
+    reverbSize: 0,
+    echoTicks: 0,
+    vinyl: 0,
+    tracks,
+  };
+}
+
+export function hasSameHits(a: PlaybackInputs, b: PlaybackInputs): boolean {
+  return (
+    a.bank === b.bank &&
+    a.isMetronomeOn === b.isMetronomeOn &&
+    isEqual(a.repeatSection, b.repeatSection) &&
+    a.sectionId === b.sectionId &&
+    a.isSongLooping === b.isSongLooping &&
+    a.beat.arrangement === b.beat.arrangement &&
+    isEqual(omitMix(a.beat), omitMix(b.beat))
+  );
+}
