@@ -6,6 +6,7 @@ import {
   selectRow,
   switchTab,
   tapButton,
+  tapTargets,
   touchDown,
   waitForText,
 } from '../support';
@@ -34,6 +35,8 @@ export const SCREENSHOTS: ScreenshotState[] = [
       await openSequencer(page, BEAT_NAME);
       await tapButton(page, 'Section C');
       await selectRow(page, 'synth');
+      const roll = page.getByTestId('piano-roll');
+      await tapTargets(page, await getPoint(roll, 0.9, 0.65));
     },
   },
   {

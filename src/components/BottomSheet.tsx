@@ -149,7 +149,6 @@ export function BottomSheet({
               onLayout={onViewportLayout}
               onContentSizeChange={(_, height) => setContentHeight(height)}
               style={styles.viewport}
-              contentContainerStyle={styles.content}
             >
               {children}
               {!isFooterFixed && footerView}
@@ -201,8 +200,8 @@ const styles = StyleSheet.create({
   insetSheet: { borderLeftWidth: HAIRLINE, borderRightWidth: HAIRLINE },
   closingSheet: { pointerEvents: 'none' },
   scrollEdge: { borderTopWidth: HAIRLINE },
-  viewport: { flexGrow: 0 },
-  content: { paddingTop: SPACING.sm },
+  // The margin keeps scrolled content from passing under the handle.
+  viewport: { flexGrow: 0, marginTop: SPACING.sm },
   footer: {
     gap: SPACING.sm,
     paddingTop: SPACING.lg,
@@ -217,5 +216,5 @@ const styles = StyleSheet.create({
     height: SPACING.xl,
     alignItems: 'center',
   },
-  handle: { top: 6, width: SPACING.xl, height: 2 },
+  handle: { top: SPACING.xs, width: SPACING.xl, height: 2 },
 });

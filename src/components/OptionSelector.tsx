@@ -7,13 +7,15 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { HAIRLINE, SPACING, TOUCH_TARGET } from '../theme';
+import { HAIRLINE, SPACING, TOUCH_TARGET, useWindowLayout } from '../theme';
 import { Icon } from './Icon';
 import { SlidingUnderline } from './SlidingUnderline';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const OPTION_PADDING = 10;
+/** Keeps four short words on one line of a sheet. */
+const NARROW_OPTION_PADDING = 6;
 const UNDERLINE_OFFSET = 11;
 const EDGE_UNDERLINE_THICKNESS = 2;
 const LOCK_SIZE = 12;
@@ -76,11 +78,14 @@ export function OptionSelector<Value extends string | number>({
   size = TOUCH_TARGET,
   role = 'radio',
   isStretched = false,
-  optionPadding = OPTION_PADDING,
+  optionPadding: requestedPadding,
   textVariant = 'label',
   disabled = false,
   style,
 }: OptionSelectorProps<Value>) {
+  const { isNarrow } = useWindowLayout();
+  const optionPadding =
+    requestedPadding ?? (isNarrow ? NARROW_OPTION_PADDING : OPTION_PADDING);
   const [frames, setFrames] = useState<Record<string, LayoutRectangle>>({});
   const [textWidths, setTextWidths] = useState<Record<string, number>>({});
   const frame = frames[String(value)];

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { ClosingRule, LabeledRow } from '../../components/LabeledRow';
+import { LabeledRow } from '../../components/LabeledRow';
 import { TextField } from '../../components/TextField';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
@@ -58,7 +58,6 @@ export function RenameView({
           autoFocus
         />
       </LabeledRow>
-      <ClosingRule />
     </>
   );
 }

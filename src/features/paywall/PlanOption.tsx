@@ -86,8 +86,8 @@ const styles = StyleSheet.create({
   option: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
+    gap: 12,
+    paddingHorizontal: 12,
     paddingVertical: SPACING.xs,
     borderWidth: HAIRLINE,
   },

@@ -7,7 +7,12 @@ import { Text } from '../../components/Text';
 import { useApplication } from '../../context/ApplicationContext';
 import { KIT_IDS } from '../../core/soundIds';
 import { countReadableBeats } from '../../storage/indexEntry';
-import { PAGE_MARGIN, SPACING, useFontScale } from '../../theme';
+import {
+  PAGE_MARGIN,
+  SPACING,
+  useFontScale,
+  useWindowLayout,
+} from '../../theme';
 import { AudioFailureBanner } from '../editor/AudioFailureBanner';
 import { KitPreview } from './KitPreview';
 import { getReasonText } from './reasonText';
@@ -30,6 +35,7 @@ export function ProOverview({ isPro }: { isPro: boolean }) {
   const reason =
     request && !isPro ? getReasonText(request.reason, savedCount) : undefined;
   const title = isPro ? 'You have Pro.' : 'Every sound. No\u00a0limits.';
+  const { isNarrow } = useWindowLayout();
   const metrics = usePaywallMetrics();
   // Grows with the text, so that each label stays level with its first line.
   const benefitHeight = metrics.benefitHeight * useFontScale();
@@ -54,7 +60,7 @@ export function ProOverview({ isPro }: { isPro: boolean }) {
       <View>
         {BENEFITS.map(({ label, text }) => (
           <LabeledRow key={label} label={label} height={benefitHeight}>
-            <Text>{text}</Text>
+            <Text variant={isNarrow ? 'caption' : 'body'}>{text}</Text>
           </LabeledRow>
         ))}
       </View>

@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
   addRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
   wrappingButtons: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
