@@ -5,7 +5,7 @@ import { Checkbox } from '../../components/Checkbox';
 import { OptionSelector } from '../../components/OptionSelector';
 import { TextButton } from '../../components/TextButton';
 import { useApplication } from '../../context/ApplicationContext';
-import { EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
+import { EDITOR_TOUCH_TARGET, SPACING, useWindowLayout } from '../../theme';
 import { useRecorderState } from '../editor/useRecorderState';
 import { KitPicker } from './KitPicker';
 
@@ -42,6 +42,7 @@ interface PadBarProps {
 /** The row above the pads: the kits and Edit or, with Repeat on, its rates. */
 export function PadBar({ isChoosingPad, onChoosingChange }: PadBarProps) {
   const { recorder } = useApplication();
+  const { isNarrow } = useWindowLayout();
   const isRepeatOn = useRecorderState('isRepeatOn');
   if (isChoosingPad) {
     return (
@@ -57,14 +58,13 @@ export function PadBar({ isChoosingPad, onChoosingChange }: PadBarProps) {
       <View style={styles.picker}>
         {isRepeatOn ? <RatePicker /> : <KitPicker />}
       </View>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, isNarrow && styles.narrowButtons]}>
         {!isRepeatOn && (
           <TextButton
             label="Edit"
             aria-label="Edit a pad"
             onPress={() => onChoosingChange(true)}
             size={EDITOR_TOUCH_TARGET}
-            style={styles.editButton}
           />
         )}
         <Checkbox
@@ -81,7 +81,7 @@ export function PadBar({ isChoosingPad, onChoosingChange }: PadBarProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   picker: { flexShrink: 1 },
-  buttons: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
-  editButton: { flexGrow: 1, maxWidth: EDITOR_TOUCH_TARGET + SPACING.lg },
+  buttons: { flexDirection: 'row', gap: SPACING.sm, marginLeft: 'auto' },
+  narrowButtons: { gap: SPACING.xs },
   prompt: { marginBottom: 6 },
 });

@@ -35,10 +35,12 @@ export function ProOverview({ isPro }: { isPro: boolean }) {
   const reason =
     request && !isPro ? getReasonText(request.reason, savedCount) : undefined;
   const title = isPro ? 'You have Pro.' : 'Every sound. No\u00a0limits.';
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, isCompact } = useWindowLayout();
+  const fontScale = useFontScale();
+  const isTight = isNarrow || (isCompact && fontScale > 1);
   const metrics = usePaywallMetrics();
   // Grows with the text, so that each label stays level with its first line.
-  const benefitHeight = metrics.benefitHeight * useFontScale();
+  const benefitHeight = metrics.benefitHeight * fontScale;
   return (
     <View style={{ gap: metrics.gap }}>
       <View style={styles.kits}>
@@ -60,7 +62,7 @@ export function ProOverview({ isPro }: { isPro: boolean }) {
       <View>
         {BENEFITS.map(({ label, text }) => (
           <LabeledRow key={label} label={label} height={benefitHeight}>
-            <Text variant={isNarrow ? 'caption' : 'body'}>{text}</Text>
+            <Text variant={isTight ? 'caption' : 'body'}>{text}</Text>
           </LabeledRow>
         ))}
       </View>

@@ -23,7 +23,7 @@ import { EmptySong } from './EmptySong';
 import { PartList } from './PartList';
 import { SongOverview } from './SongOverview';
 
-const SIDE_PANEL_WIDTH = 264;
+const SIDE_PANEL_WIDTH = 288;
 
 function AddPartRow({ isWrapping }: { isWrapping: boolean }) {
   const { editor } = useApplication();
