@@ -20,7 +20,7 @@ const GRID = 'drum-grid';
 const BUTTONS = 'step-button-surface';
 /** In an empty section. */
 const KICK_STEP_1: Point = [10, 20];
-const SNARE_STEP_5: Point = [90, 100];
+const SNARE_STEP_5: Point = [90, 140];
 
 function listRowIds(): string[] {
   return screen
@@ -57,7 +57,7 @@ describe('a touch on the grid', () => {
 
   it('changes nothing when it moves vertically', async () => {
     const app = await openSequencer();
-    touchSurface(GRID, SNARE_STEP_5, [95, 160], [200, 160]);
+    touchSurface(GRID, SNARE_STEP_5, [95, 210], [200, 210]);
     expect(app.editor.getSection().notes).toEqual({});
   });
 
@@ -106,7 +106,7 @@ describe('a touch on the grid', () => {
 describe('painting', () => {
   it('turns on every cell that a fast drag passes, in its first row only', async () => {
     const app = await openSequencer();
-    touchSurface(GRID, SNARE_STEP_5, [130, 100], [190, 20]);
+    touchSurface(GRID, SNARE_STEP_5, [130, 140], [190, 20]);
     expect(listHitIndexes(app, 'snare')).toEqual([4, 5, 6, 7, 8, 9]);
     expect(listHitIndexes(app, 'kick')).toEqual([]);
   });
