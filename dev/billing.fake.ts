@@ -125,9 +125,9 @@ export function createFakeBilling({ clock }: { clock: Clock }): FakeBilling {
     );
   }
 
-  function updateSubscription(changes: Partial<StoreEntitlement>): void {
+  function updateSubscription(fields: Partial<StoreEntitlement>): void {
     owned = owned.map(item =>
-      item.expiresAt === null ? item : { ...item, ...changes },
+      item.expiresAt === null ? item : { ...item, ...fields },
     );
   }
 

@@ -16,7 +16,6 @@ import { applyGroove, STARTER_GROOVES } from '../../core/grooves';
 import { clearRow } from '../../core/rowEdits';
 import { setSectionBars } from '../../core/sectionEdits';
 import { setTrackMuted, setTrackVolume } from '../../core/trackEdits';
-import { PRODUCT_IDS } from '../billing';
 
 const WEEK_MS = 7 * 86_400_000;
 const CLAP = getCell('A', { trackKind: 'drums', voice: 'clap' }, 2);

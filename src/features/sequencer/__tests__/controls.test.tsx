@@ -3,19 +3,14 @@ import { act, screen } from '@testing-library/react-native';
 import { measurePeak } from '../../../../dev/testing/signal';
 import { listTestSteps } from '../../../../dev/testing/testBeats';
 import { performAction, pressControl } from '../../../app/__tests__/renderApp';
-import { createTrack } from '../../../core/beat';
-import { setPadSound } from '../../../core/padSounds';
-import { setTrackMuted } from '../../../core/trackEdits';
 import {
   closeSheet,
   getStepName,
   listHitIndexes,
   listHitTimesMs,
-  longPressStep,
   openSequencer,
   playUntil,
   selectRow,
-  sendLayout,
   tapStep,
   undo,
 } from './sequencerDriver';
