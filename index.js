@@ -6,8 +6,8 @@ import { AppRegistry } from 'react-native';
 
 import { name as appName } from './app.json';
 import { App } from './src/app/App';
-import { systemClock } from './src/core/clock';
-import { randomIds } from './src/core/randomIds';
+import { systemClock } from './src/core/services/clock';
+import { randomIds } from './src/core/services/randomIds';
 import { audio } from './src/platform/audio';
 import { audioFileDecoder } from './src/platform/audioFileDecoder';
 import { audioSession } from './src/platform/audioSession';

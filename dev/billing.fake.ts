@@ -10,7 +10,7 @@ import {
   type StoreEntitlement,
 } from '../src/billing/billing';
 import { getExpiryTimeMs } from '../src/billing/entitlement';
-import type { Clock } from '../src/core/clock';
+import type { Clock } from '../src/core/services/clock';
 import { createEventEmitter } from '../src/core/eventEmitter';
 
 const DAY_MS = 24 * 60 * 60 * 1000;

@@ -1,4 +1,4 @@
-import type { Clock } from '../src/core/clock';
+import type { Clock } from '../src/core/services/clock';
 import { createEventEmitter } from '../src/core/eventEmitter';
 
 const FAKE_START_TIME_MS = Date.UTC(2027, 0, 10, 9, 0);

@@ -1,8 +1,8 @@
 import type {
   DocumentPicker,
   PickedDocument,
-} from '../src/core/documentPicker';
-import type { FileSystem } from '../src/core/fileSystem';
+} from '../src/core/services/documentPicker';
+import type { FileSystem } from '../src/core/services/fileSystem';
 
 export interface FakeDocumentPicker extends DocumentPicker {
   /** Makes a document readable by `copyDocument`, as when another app opens it here. */

@@ -1,4 +1,4 @@
-import type { ReportError } from '../src/core/errorReporter';
+import type { ReportError } from '../src/core/services/errorReporter';
 
 export interface ReportedError {
   operation: string;

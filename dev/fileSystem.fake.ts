@@ -1,7 +1,10 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
-import { type FileSystem, getParentPath } from '../src/core/fileSystem';
+import {
+  type FileSystem,
+  getParentPath,
+} from '../src/core/services/fileSystem';
 
 const CACHE_DIRECTORY = '/cache';
 const DOCUMENT_DIRECTORY = '/documents';

@@ -6,7 +6,7 @@ import {
   PLANS,
   PRODUCT_IDS,
 } from '../src/billing/billing';
-import type { Clock } from '../src/core/clock';
+import type { Clock } from '../src/core/services/clock';
 import { createEventEmitter } from '../src/core/eventEmitter';
 import type { NativePurchase, Spec } from '../src/platform/specs/NativeBilling';
 import {

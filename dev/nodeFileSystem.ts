@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 
-import type { FileSystem } from '../src/core/fileSystem';
+import type { FileSystem } from '../src/core/services/fileSystem';
 
 /** The computer's disk, with the app's two directories inside `rootDirectory`. */
 export function createNodeFileSystem(rootDirectory: string): FileSystem {

@@ -2,7 +2,7 @@ import type { BarCount, Beat } from '../src/core/beat';
 import { applyGroove, type Groove } from '../src/core/grooves';
 import { LOFI } from '../src/core/grooves/styles/lofi';
 import { SYNTHWAVE } from '../src/core/grooves/styles/synthwave';
-import { makeSong } from '../src/core/makeSong';
+import { makeSong } from '../src/core/arranger/makeSong';
 import { combineHash, convertHashToFraction } from '../src/core/random';
 import {
   type DrumVoiceId,

@@ -1,5 +1,5 @@
 import type { AudioBuffer } from '../../src/audio/webAudio';
-import type { FileSystem } from '../../src/core/fileSystem';
+import type { FileSystem } from '../../src/core/services/fileSystem';
 import {
   type AudioFileDecoder,
   listChannels,

@@ -8,7 +8,7 @@ import {
   Output,
 } from 'mediabunny';
 
-import type { DecodedPcm, PcmFormat } from '../../src/core/audioCodec';
+import type { DecodedPcm, PcmFormat } from '../../src/core/services/audioCodec';
 import { clamp } from '../../src/core/math';
 
 const FULL_SCALE = 32768;

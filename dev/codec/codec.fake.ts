@@ -1,5 +1,5 @@
-import type { AudioCodec } from '../../src/core/audioCodec';
-import type { FileSystem } from '../../src/core/fileSystem';
+import type { AudioCodec } from '../../src/core/services/audioCodec';
+import type { FileSystem } from '../../src/core/services/fileSystem';
 import { createCodecAdapter } from '../../src/platform/codecAdapter';
 import { decodeBase64 } from '../../src/platform/fileEncoding';
 import type { Spec } from '../../src/platform/specs/NativeCodec';

@@ -1,5 +1,5 @@
-import type { DocumentType } from '../../src/core/documentPicker';
-import type { FileSystem } from '../../src/core/fileSystem';
+import type { DocumentType } from '../../src/core/services/documentPicker';
+import type { FileSystem } from '../../src/core/services/fileSystem';
 import {
   createFakeDocumentPicker,
   type FakeDocumentPicker,

@@ -4,7 +4,7 @@ import {
   parseCachedEntitlement,
   removeExpired,
 } from '../../src/billing/entitlement';
-import type { Clock } from '../../src/core/clock';
+import type { Clock } from '../../src/core/services/clock';
 import {
   readEntitlement,
   writeEntitlement,

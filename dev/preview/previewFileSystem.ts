@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
-import { getParentPath } from '../../src/core/fileSystem';
+import { getParentPath } from '../../src/core/services/fileSystem';
 import { decodeBase64, encodeBase64 } from '../../src/platform/fileEncoding';
 import { createFakeFileSystem, type FakeFileSystem } from '../fileSystem.fake';
 import type { Scenario } from './scenarios';

@@ -1,7 +1,7 @@
 import type { Services } from '../../src/app/services';
-import { systemClock } from '../../src/core/clock';
+import { systemClock } from '../../src/core/services/clock';
 import { createEventEmitter } from '../../src/core/eventEmitter';
-import { randomIds } from '../../src/core/randomIds';
+import { randomIds } from '../../src/core/services/randomIds';
 import { lifecycle } from '../../src/platform/lifecycle';
 import { reportError } from '../../src/platform/reportError';
 import { createBytesDecoder } from '../audio/bytesDecoder';

@@ -2,7 +2,7 @@ import { copyFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Beat } from '../../src/core/beat';
-import { setPadSound } from '../../src/core/padSounds';
+import { setPadSound } from '../../src/core/edits/padSounds';
 import type { DrumVoiceId } from '../../src/core/soundIds';
 import type { Task } from '../../src/core/task';
 import { getFailureText } from '../../src/features/padSheet/padSheetText';

@@ -3,9 +3,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { addPadSampleReader } from '../../src/audio/padSampleReader';
-import { systemClock } from '../../src/core/clock';
-import type { FileSystem } from '../../src/core/fileSystem';
-import { listSamplePadSounds } from '../../src/core/padSounds';
+import { systemClock } from '../../src/core/services/clock';
+import type { FileSystem } from '../../src/core/services/fileSystem';
+import { listSamplePadSounds } from '../../src/core/edits/padSounds';
 import { createTask } from '../../src/core/task';
 import { writeExportFiles } from '../../src/export/writeExportFiles';
 import { createSampleStore } from '../../src/samples/sampleStore';

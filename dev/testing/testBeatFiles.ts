@@ -3,7 +3,7 @@ import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 import { strToU8, zipSync } from 'fflate';
 
 import type { Beat } from '../../src/core/beat';
-import { setPadSound } from '../../src/core/padSounds';
+import { setPadSound } from '../../src/core/edits/padSounds';
 import { encodeWavHeader } from '../../src/core/wavHeader';
 
 export type ArchiveEntries = Record<string, Uint8Array | string | object>;

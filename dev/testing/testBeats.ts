@@ -7,14 +7,14 @@ import {
   type SectionId,
 } from '../../src/core/beat';
 import { MAX_CHORD_NOTE_COUNT } from '../../src/core/limits';
-import { putNote } from '../../src/core/noteEdits';
+import { putNote } from '../../src/core/edits/noteEdits';
 import {
   DEFAULT_VELOCITY,
   type DrumNote,
   isDrumNote,
   type PitchedNote,
 } from '../../src/core/notes';
-import { putSection, setSectionBars } from '../../src/core/sectionEdits';
+import { putSection, setSectionBars } from '../../src/core/edits/sectionEdits';
 import type { Sound } from '../../src/core/sound';
 import {
   DRUM_VOICE_IDS,

@@ -1,5 +1,5 @@
 import type { Services } from '../../src/app/services';
-import type { AppLifecycleState } from '../../src/core/appLifecycle';
+import type { AppLifecycleState } from '../../src/core/services/appLifecycle';
 import { createEventEmitter } from '../../src/core/eventEmitter';
 import { createBytesDecoder } from '../audio/bytesDecoder';
 import { createTestAudio } from '../audio/testAudio';

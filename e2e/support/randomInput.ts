@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { parseBeat } from '../../src/core/parseBeat';
+import { parseBeat } from '../../src/core/formats/parseBeat';
 import { combineHash, convertHashToFraction } from '../../src/core/random';
 import { readOutputPeak } from './audio';
 import { reloadApp } from './navigation';

@@ -6,7 +6,7 @@ import { createEntitlementService } from '../billing/entitlementService';
 import { createProAccess } from '../billing/proAccess';
 import type { Application } from '../context/ApplicationContext';
 import { createBeat } from '../core/beat';
-import { listSampleIds } from '../core/padSounds';
+import { listSampleIds } from '../core/edits/padSounds';
 import { createBeatEditor } from '../editor/beatEditor';
 import { createSequencerStore } from '../editor/sequencerStore';
 import { createExportService } from '../export/exportService';

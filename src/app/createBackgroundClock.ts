@@ -1,5 +1,5 @@
-import type { AppLifecycle } from '../core/appLifecycle';
-import type { Clock } from '../core/clock';
+import type { AppLifecycle } from '../core/services/appLifecycle';
+import type { Clock } from '../core/services/clock';
 
 /**
  * `clock`, with timers that fire at once while the app is in the background.

@@ -5,13 +5,13 @@ import type {
   KeepAwake,
 } from '../audio/audioPlatform';
 import type { Billing } from '../billing/billing';
-import type { AppLifecycle } from '../core/appLifecycle';
-import type { AudioCodec } from '../core/audioCodec';
-import type { Clock } from '../core/clock';
-import type { DocumentPicker } from '../core/documentPicker';
-import type { ReportError } from '../core/errorReporter';
-import type { FileSystem } from '../core/fileSystem';
-import type { IncomingFiles } from '../core/incomingFiles';
+import type { AppLifecycle } from '../core/services/appLifecycle';
+import type { AudioCodec } from '../core/services/audioCodec';
+import type { Clock } from '../core/services/clock';
+import type { DocumentPicker } from '../core/services/documentPicker';
+import type { ReportError } from '../core/services/errorReporter';
+import type { FileSystem } from '../core/services/fileSystem';
+import type { IncomingFiles } from '../core/services/incomingFiles';
 import type { ShareSheet } from '../export/exportPlatform';
 import type { Microphone } from '../sampler/microphone';
 import type { AudioFileDecoder } from '../samples/audioFileDecoder';

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import { type Beat, findTrack, type SectionId } from '../core/beat';
-import type { CancelTimer, Clock } from '../core/clock';
-import type { ReportError } from '../core/errorReporter';
+import type { CancelTimer, Clock } from '../core/services/clock';
+import type { ReportError } from '../core/services/errorReporter';
 import { getOutputLatencyMs } from '../core/outputLatency';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import { hasSong } from '../core/song';

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Clock } from '../core/clock';
-import type { ReportError } from '../core/errorReporter';
+import type { Clock } from '../core/services/clock';
+import type { ReportError } from '../core/services/errorReporter';
 import type { OutputConnection } from '../core/outputLatency';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import type { AudioBackend, AudioSession } from './audioPlatform';

@@ -1,4 +1,4 @@
-import type { CancelTimer, Clock } from '../core/clock';
+import type { CancelTimer, Clock } from '../core/services/clock';
 
 const RETRY_DELAY_MS = 5;
 

@@ -1,4 +1,4 @@
-import type { Clock } from '../core/clock';
+import type { Clock } from '../core/services/clock';
 import { rejectAfterTimeout } from '../core/timeout';
 import { CUT_SECONDS, RENDER_MARGIN_SECONDS } from './voice';
 import type { AudioContext } from './webAudio';

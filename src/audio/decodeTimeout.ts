@@ -1,5 +1,5 @@
-import type { Clock } from '../core/clock';
-import type { ReportError } from '../core/errorReporter';
+import type { Clock } from '../core/services/clock';
+import type { ReportError } from '../core/services/errorReporter';
 import { rejectAfterTimeout } from '../core/timeout';
 import type { AudioBackend } from './audioPlatform';
 

@@ -1,12 +1,12 @@
-import { createNoteEvents, type NoteEvent } from '../core/noteEvents';
-import { getEndTick } from '../core/playOrder';
-import type { Sequence } from '../core/sequence';
+import { createNoteEvents, type NoteEvent } from '../core/events/noteEvents';
+import { getEndTick } from '../core/events/playOrder';
+import type { Sequence } from '../core/events/sequence';
 import {
   TICKS_PER_BAR,
   TICKS_PER_QUARTER_NOTE,
   TICKS_PER_STEP,
 } from '../core/ticks';
-import { getTickTimeSeconds } from '../core/timeline';
+import { getTickTimeSeconds } from '../core/events/timeline';
 import type { Metronome } from './metronome';
 import { createVoiceSpec, type SoundBank } from './soundBank';
 import type { VoiceSpec } from './voice';

@@ -1,7 +1,7 @@
 import type { Beat } from '../core/beat';
 import { convertVelocityToGain } from '../core/gain';
 import { DEFAULT_VELOCITY } from '../core/notes';
-import { isSoundMuted } from '../core/sequence';
+import { isSoundMuted } from '../core/events/sequence';
 import type { Sound } from '../core/sound';
 import type { DrumVoiceId } from '../core/soundIds';
 import type { AudioOutput, LiveGraph } from './audioOutput';

@@ -11,7 +11,7 @@ import {
   getMasterEffects,
   getTrackEffect,
   type TrackEffect,
-} from '../core/effects';
+} from '../core/edits/effects';
 import { convertDecibelsToGain, getChannelGain } from '../core/gain';
 import type { Sound } from '../core/sound';
 import {
@@ -20,7 +20,7 @@ import {
   isDrumVoiceId,
   type TrackKind,
 } from '../core/soundIds';
-import { DEFAULT_VOICE_MIX } from '../core/trackEdits';
+import { DEFAULT_VOICE_MIX } from '../core/edits/trackEdits';
 import { KITS } from '../sounds/catalog';
 
 const MAX_DUCK_DB = 12;

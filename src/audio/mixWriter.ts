@@ -1,4 +1,4 @@
-import type { CancelTimer, Clock } from '../core/clock';
+import type { CancelTimer, Clock } from '../core/services/clock';
 import { throttle } from '../core/throttle';
 import type { AudioOutput } from './audioOutput';
 import type { Transition } from './mixer/graphBuilder';

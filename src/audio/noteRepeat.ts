@@ -1,5 +1,5 @@
 import { type Beat, getNotes, getTickCount, type Section } from '../core/beat';
-import type { CancelTimer, Clock } from '../core/clock';
+import type { CancelTimer, Clock } from '../core/services/clock';
 import type { DrumNote } from '../core/notes';
 import type { DrumVoiceId } from '../core/soundIds';
 import type { AudioOutput } from './audioOutput';

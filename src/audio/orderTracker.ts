@@ -1,12 +1,12 @@
 import { type Beat, findSection, type SectionId } from '../core/beat';
-import { createLoopOrder, type PlayOrder } from '../core/playOrder';
+import { createLoopOrder, type PlayOrder } from '../core/events/playOrder';
 import { hasSong } from '../core/song';
 import {
   continueLoop,
   continueSong,
   followPart,
   jumpToPart,
-} from '../core/updatePlayOrder';
+} from '../core/events/updatePlayOrder';
 
 export interface OrderInputs {
   beat: Beat;

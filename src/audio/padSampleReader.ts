@@ -1,4 +1,4 @@
-import type { Clock } from '../core/clock';
+import type { Clock } from '../core/services/clock';
 import { createTask } from '../core/task';
 import { getFrameCount } from '../samples/audioSource';
 import { getCutRange, writeCutFrames } from '../samples/padFrames';

@@ -1,17 +1,17 @@
 import isEqual from 'fast-deep-equal';
 
 import { findSection, getTickCount, type SectionId } from '../core/beat';
-import type { Clock } from '../core/clock';
-import { HUMANIZE_TIME_SECONDS } from '../core/hitTiming';
+import type { Clock } from '../core/services/clock';
+import { HUMANIZE_TIME_SECONDS } from '../core/events/hitTiming';
 import { wrap } from '../core/math';
-import type { NoteEvent } from '../core/noteEvents';
+import type { NoteEvent } from '../core/events/noteEvents';
 import {
   getAbsoluteBar,
   getPlayedBar,
   type PlayedBar,
   type PlayOrder,
-} from '../core/playOrder';
-import { createSequence } from '../core/sequence';
+} from '../core/events/playOrder';
+import { createSequence } from '../core/events/sequence';
 import type { Sound } from '../core/sound';
 import { TICKS_PER_BAR, TICKS_PER_QUARTER_NOTE } from '../core/ticks';
 import {
@@ -21,7 +21,7 @@ import {
   getTickTimeSeconds,
   quantizePosition,
   updateTimeline,
-} from '../core/timeline';
+} from '../core/events/timeline';
 import type { LiveGraph } from './audioOutput';
 import type { PlaybackSource } from './hits';
 import { createOrderTracker, type OrderOptions } from './orderTracker';

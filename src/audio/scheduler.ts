@@ -4,10 +4,10 @@ import {
   createEventKey,
   getChokeTimeSeconds,
   type NoteEvent,
-} from '../core/noteEvents';
+} from '../core/events/noteEvents';
 import { getLaneKey, type Sound } from '../core/sound';
 import { TICKS_PER_STEP } from '../core/ticks';
-import { getTickPosition } from '../core/timeline';
+import { getTickPosition } from '../core/events/timeline';
 import {
   createHitIndex,
   type Hit,

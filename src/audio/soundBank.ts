@@ -1,6 +1,6 @@
 import type { Beat } from '../core/beat';
 import { convertVelocityToGain } from '../core/gain';
-import type { NoteEvent } from '../core/noteEvents';
+import type { NoteEvent } from '../core/events/noteEvents';
 import type { DrumSound, Sound } from '../core/sound';
 import type { PresetId } from '../core/soundIds';
 import { KITS, PRESETS } from '../sounds/catalog';

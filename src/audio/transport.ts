@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { SectionId } from '../core/beat';
-import type { CancelTimer, Clock } from '../core/clock';
+import type { CancelTimer, Clock } from '../core/services/clock';
 import { createEventEmitter } from '../core/eventEmitter';
-import type { NoteEvent } from '../core/noteEvents';
+import type { NoteEvent } from '../core/events/noteEvents';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import type { AudioOutput } from './audioOutput';
 import {

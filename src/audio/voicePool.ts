@@ -1,6 +1,6 @@
-import { type BeatSounds, isChokedBy } from '../core/chokes';
-import type { Clock } from '../core/clock';
-import type { NoteEvent } from '../core/noteEvents';
+import { type BeatSounds, isChokedBy } from '../core/events/chokes';
+import type { Clock } from '../core/services/clock';
+import type { NoteEvent } from '../core/events/noteEvents';
 import { type Sound, TRACK_PROPERTIES } from '../core/sound';
 import { createCallQueue } from './callQueue';
 import type { LiveMixer } from './mixer/liveMixer';

@@ -1,4 +1,4 @@
-import { type FileSystem, hasFreeSpace } from '../core/fileSystem';
+import { type FileSystem, hasFreeSpace } from '../core/services/fileSystem';
 import { isDiskFull, type StorageFailure } from '../storage/storageFailure';
 
 export type BeatFileFailure =

@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import type { Beat } from '../core/beat';
 import { type BinaryFile, getBytes, getText } from '../core/binaryFile';
-import { MAX_FILE_BYTE_COUNT } from '../core/fileSystem';
-import { type BeatParseError, parseBeat } from '../core/parseBeat';
+import { MAX_FILE_BYTE_COUNT } from '../core/services/fileSystem';
+import { type BeatParseError, parseBeat } from '../core/formats/parseBeat';
 import type { Task } from '../core/task';
 import { getUnreadableFields } from '../storage/indexEntry';
 import {

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { DocumentSource } from '../core/documentPicker';
-import type { IncomingFiles } from '../core/incomingFiles';
+import type { DocumentSource } from '../core/services/documentPicker';
+import type { IncomingFiles } from '../core/services/incomingFiles';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import {
   createImportJob,

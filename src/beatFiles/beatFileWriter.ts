@@ -4,7 +4,7 @@ import {
   type FileSystem,
   forEachFileChunk,
   MAX_FILE_BYTE_COUNT,
-} from '../core/fileSystem';
+} from '../core/services/fileSystem';
 import type { Task } from '../core/task';
 import type { SampleStore } from '../samples/sampleStore';
 import { assertFreeSpace, BeatFileError } from './beatFileError';

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Clock } from '../core/clock';
-import type { ReportError } from '../core/errorReporter';
-import type { FileSystem } from '../core/fileSystem';
+import type { Clock } from '../core/services/clock';
+import type { ReportError } from '../core/services/errorReporter';
+import type { FileSystem } from '../core/services/fileSystem';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import { createTask, type Task } from '../core/task';
 import { getExportDirectory } from '../export/exportDirectory';

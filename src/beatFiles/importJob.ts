@@ -1,8 +1,11 @@
 import { getFreeSlotCount } from '../billing/gating';
 import type { Beat } from '../core/beat';
 import { openBinaryFile } from '../core/binaryFile';
-import type { DocumentPicker, DocumentSource } from '../core/documentPicker';
-import { MAX_FILE_BYTE_COUNT } from '../core/fileSystem';
+import type {
+  DocumentPicker,
+  DocumentSource,
+} from '../core/services/documentPicker';
+import { MAX_FILE_BYTE_COUNT } from '../core/services/fileSystem';
 import type { Task } from '../core/task';
 import {
   PARTIAL_FILE_PREFIX,

@@ -1,10 +1,10 @@
 import isEqual from 'fast-deep-equal';
 
 import type { Beat } from '../core/beat';
-import { listSampleIds } from '../core/padSounds';
+import { listSampleIds } from '../core/edits/padSounds';
 import { hashText } from '../core/random';
 import type { Task } from '../core/task';
-import { getVisibleName } from '../core/visibleText';
+import { getVisibleName } from '../core/text/visibleText';
 import { getCopyName, normalizeName } from '../library/beatNames';
 import type { LibraryService } from '../library/library';
 import { getMetadata } from '../library/workingCopy';

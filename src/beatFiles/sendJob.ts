@@ -1,4 +1,4 @@
-import { listSampleIds } from '../core/padSounds';
+import { listSampleIds } from '../core/edits/padSounds';
 import type { Task } from '../core/task';
 import {
   PARTIAL_FILE_PREFIX,

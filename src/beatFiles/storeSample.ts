@@ -1,4 +1,4 @@
-import type { FileSystem } from '../core/fileSystem';
+import type { FileSystem } from '../core/services/fileSystem';
 import type { Task } from '../core/task';
 import { SampleError } from '../samples/sampleError';
 import type { SampleStore } from '../samples/sampleStore';

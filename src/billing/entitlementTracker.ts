@@ -2,9 +2,9 @@ import { Mutex } from 'async-mutex';
 import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 
-import type { AppLifecycle } from '../core/appLifecycle';
-import type { CancelTimer, Clock } from '../core/clock';
-import type { ReportError } from '../core/errorReporter';
+import type { AppLifecycle } from '../core/services/appLifecycle';
+import type { CancelTimer, Clock } from '../core/services/clock';
+import type { ReportError } from '../core/services/errorReporter';
 import { rejectAfterTimeout } from '../core/timeout';
 import {
   readEntitlement,

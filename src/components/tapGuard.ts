@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { CancelTimer, Clock } from '../core/clock';
+import type { CancelTimer, Clock } from '../core/services/clock';
 
 /** Half the side of the guarded square. It leaves the center of an adjacent control free. */
 export const GUARD_RADIUS = 32;

@@ -1,6 +1,6 @@
 import { createContext, useContext, useLayoutEffect, useRef } from 'react';
 
-import { systemClock } from '../core/clock';
+import { systemClock } from '../core/services/clock';
 import { createTapGuard, type TapGuard } from './tapGuard';
 
 /** The default serves controls outside the navigator, such as the error screen's. */

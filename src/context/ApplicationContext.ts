@@ -4,7 +4,7 @@ import type { AudioEngine } from '../audio/audioEngine';
 import type { BeatFileService } from '../beatFiles/beatFileService';
 import type { EntitlementService } from '../billing/entitlementService';
 import type { ProAccess } from '../billing/proAccess';
-import type { Clock } from '../core/clock';
+import type { Clock } from '../core/services/clock';
 import type { BeatEditor } from '../editor/beatEditor';
 import type { SequencerStore } from '../editor/sequencerStore';
 import type { ExportService } from '../export/exportService';

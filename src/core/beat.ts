@@ -1,5 +1,5 @@
 import type { TrackNote } from './notes';
-import type { ScaleLock } from './scales';
+import type { ScaleLock } from './harmony/scales';
 import {
   type DrumVoiceId,
   type InstrumentId,

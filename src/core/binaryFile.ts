@@ -1,4 +1,4 @@
-import type { FileSystem } from './fileSystem';
+import type { FileSystem } from './services/fileSystem';
 
 export interface BinaryFile {
   byteCount: number;

@@ -1,4 +1,4 @@
-import type { Clock } from './clock';
+import type { Clock } from './services/clock';
 
 /** With the longest unit of work added, the JS thread blocks for under 16 ms. */
 const TIME_SLICE_MS = 8;

@@ -1,4 +1,4 @@
-import type { Clock } from './clock';
+import type { Clock } from './services/clock';
 
 /** Runs `action` at once, then at most every `intervalMs`. The last call is never dropped. */
 export function throttle(

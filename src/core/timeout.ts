@@ -1,4 +1,4 @@
-import type { Clock } from './clock';
+import type { Clock } from './services/clock';
 
 export class TimeoutError extends Error {}
 

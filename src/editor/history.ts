@@ -7,7 +7,7 @@ import {
   hasNotes,
   type SectionId,
 } from '../core/beat';
-import { updateSection } from '../core/noteEdits';
+import { updateSection } from '../core/edits/noteEdits';
 
 const MAX_ENTRY_COUNT = 100;
 

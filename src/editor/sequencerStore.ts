@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { findTrack } from '../core/beat';
-import type { NotePosition } from '../core/pianoRollEdits';
-import type { Clip } from '../core/rowEdits';
+import type { NotePosition } from '../core/edits/pianoRollEdits';
+import type { Clip } from '../core/edits/rowEdits';
 import type { RowId } from '../core/rows';
 import { type DrumVoiceId, isDrumVoiceId } from '../core/soundIds';
 import {

@@ -1,8 +1,8 @@
 import type { AudioBackend } from '../audio/audioPlatform';
 import { createSampleCache, type SampleReader } from '../audio/sampleCache';
 import { loadBankForNotes } from '../audio/soundBank';
-import type { AudioCodec } from '../core/audioCodec';
-import type { FileSystem } from '../core/fileSystem';
+import type { AudioCodec } from '../core/services/audioCodec';
+import type { FileSystem } from '../core/services/fileSystem';
 import { convertDecibelsToGain } from '../core/gain';
 import type { Task } from '../core/task';
 import { encodeWavHeader } from '../core/wavHeader';

@@ -1,4 +1,4 @@
-import type { FileSystem } from '../core/fileSystem';
+import type { FileSystem } from '../core/services/fileSystem';
 
 /** A recipient may read a shared file long after the share sheet has closed. */
 const RETENTION_MS = 24 * 60 * 60 * 1000;

@@ -1,6 +1,6 @@
 import { getTailSeconds } from '../audio/mixer/offlineMixer';
 import { SAMPLE_RATE } from '../audio/webAudio';
-import { M4A_BITS_PER_SECOND } from '../core/audioCodec';
+import { M4A_BITS_PER_SECOND } from '../core/services/audioCodec';
 import type { Beat } from '../core/beat';
 import type { Sound } from '../core/sound';
 import {

@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { KeepAwake } from '../audio/audioPlatform';
-import type { AppLifecycle } from '../core/appLifecycle';
+import type { AppLifecycle } from '../core/services/appLifecycle';
 import type { Beat } from '../core/beat';
-import type { Clock } from '../core/clock';
-import type { ReportError } from '../core/errorReporter';
-import { hasFreeSpace } from '../core/fileSystem';
+import type { Clock } from '../core/services/clock';
+import type { ReportError } from '../core/services/errorReporter';
+import { hasFreeSpace } from '../core/services/fileSystem';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import { createTask } from '../core/task';
 import { isDiskFull } from '../storage/storageFailure';

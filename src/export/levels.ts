@@ -1,7 +1,7 @@
 import { convertDecibelsToGain } from '../core/gain';
 import { findPeak } from '../core/math';
 import type { Task } from '../core/task';
-import { updateTrack } from '../core/trackEdits';
+import { updateTrack } from '../core/edits/trackEdits';
 import { type Chunk, listChunkBoundaries } from './chunks';
 import type { StemId } from './exportFiles';
 import { type ExportRequest, listExportParts } from './exportPlan';

@@ -1,11 +1,11 @@
 import { getNotes, getTickCount } from '../core/beat';
-import { createNoteEvents, type NoteEvent } from '../core/noteEvents';
-import { createLoopOrder, createSongOrder } from '../core/playOrder';
-import { createSequence, type SequenceOptions } from '../core/sequence';
+import { createNoteEvents, type NoteEvent } from '../core/events/noteEvents';
+import { createLoopOrder, createSongOrder } from '../core/events/playOrder';
+import { createSequence, type SequenceOptions } from '../core/events/sequence';
 import { getSoundKey } from '../core/sound';
 import type { Task } from '../core/task';
 import { convertTicksToSeconds, TICKS_PER_QUARTER_NOTE } from '../core/ticks';
-import { createTimeline } from '../core/timeline';
+import { createTimeline } from '../core/events/timeline';
 import {
   convertSecondsToFrames,
   type ExportRequest,

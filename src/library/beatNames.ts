@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '../core/beat';
-import { isInvisibleText } from '../core/visibleText';
+import { isInvisibleText } from '../core/text/visibleText';
 
 const COPY_SUFFIX_PATTERN = / copy(?: (\d{1,9}))?$/;
 // Up to 15 digits, so that the next number is an exact integer.

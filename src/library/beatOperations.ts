@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
 
 import { type Beat, createBeat } from '../core/beat';
-import type { Clock } from '../core/clock';
-import type { ReportError } from '../core/errorReporter';
+import type { Clock } from '../core/services/clock';
+import type { ReportError } from '../core/services/errorReporter';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import type { BeatEditor } from '../editor/beatEditor';
 import type { BeatRepository } from '../storage/beatRepository';

@@ -1,4 +1,4 @@
-import type { CancelTimer, Clock } from '../core/clock';
+import type { CancelTimer, Clock } from '../core/services/clock';
 
 /** Counted from the first change, so that continuous editing cannot postpone the write. */
 const AUTOSAVE_DELAY_MS = 500;

@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import type { ProAccess } from '../billing/proAccess';
-import type { Clock } from '../core/clock';
-import type { ReportError } from '../core/errorReporter';
+import type { Clock } from '../core/services/clock';
+import type { ReportError } from '../core/services/errorReporter';
 import type { BeatEditor } from '../editor/beatEditor';
 import { createBeatRepository } from '../storage/beatRepository';
 import { createDraftRepository } from '../storage/draftRepository';

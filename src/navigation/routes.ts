@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { BarCount, SectionId } from '../core/beat';
-import type { DocumentSource } from '../core/documentPicker';
+import type { DocumentSource } from '../core/services/documentPicker';
 import type { RowId } from '../core/rows';
 import type { DrumVoiceId, InstrumentId, TrackKind } from '../core/soundIds';
 

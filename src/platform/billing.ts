@@ -1,5 +1,5 @@
 import type { Billing } from '../billing/billing';
-import type { Clock } from '../core/clock';
+import type { Clock } from '../core/services/clock';
 import { createBillingAdapter } from './billingAdapter';
 import NativeBilling from './specs/NativeBilling';
 

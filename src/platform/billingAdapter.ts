@@ -11,7 +11,7 @@ import {
   type ProductId,
   type StoreEntitlement,
 } from '../billing/billing';
-import type { Clock } from '../core/clock';
+import type { Clock } from '../core/services/clock';
 import type { NativePurchase, Spec } from './specs/NativeBilling';
 
 const DAY_MS = 24 * 60 * 60 * 1000;

@@ -1,4 +1,7 @@
-import { type AudioCodec, M4A_BITS_PER_SECOND } from '../core/audioCodec';
+import {
+  type AudioCodec,
+  M4A_BITS_PER_SECOND,
+} from '../core/services/audioCodec';
 import { encodeBase64 } from './fileEncoding';
 import type { Spec } from './specs/NativeCodec';
 

@@ -6,9 +6,9 @@ import {
   types,
 } from '@react-native-documents/picker';
 
-import type { DocumentPicker } from '../core/documentPicker';
-import { getParentPath } from '../core/fileSystem';
-import { randomIds } from '../core/randomIds';
+import type { DocumentPicker } from '../core/services/documentPicker';
+import { getParentPath } from '../core/services/fileSystem';
+import { randomIds } from '../core/services/randomIds';
 import { decodeFileUrl } from './fileEncoding';
 import { fileSystem } from './fileSystem';
 

@@ -13,7 +13,7 @@ import {
   unlink,
 } from 'react-native-fs';
 
-import type { FileSystem } from '../core/fileSystem';
+import type { FileSystem } from '../core/services/fileSystem';
 import { decodeBase64, encodeBase64 } from './fileEncoding';
 
 export const fileSystem: FileSystem = {

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-import type { IncomingFiles } from '../core/incomingFiles';
+import type { IncomingFiles } from '../core/services/incomingFiles';
 import { reportError } from './reportError';
 
 export const incomingFiles: IncomingFiles = {

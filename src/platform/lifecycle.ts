@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import type { AppLifecycle } from '../core/appLifecycle';
+import type { AppLifecycle } from '../core/services/appLifecycle';
 
 export const lifecycle: AppLifecycle = {
   subscribe(listener) {

@@ -1,4 +1,4 @@
-import type { ReportError } from '../core/errorReporter';
+import type { ReportError } from '../core/services/errorReporter';
 
 /** Writes to logcat or the iOS system log, in release builds too. Sends nothing. */
 export const reportError: ReportError = (operation, cause) => {

@@ -4,7 +4,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { isTrackLocked } from '../billing/gating';
 import type { ProAccess } from '../billing/proAccess';
 import { findSection } from '../core/beat';
-import type { CancelTimer, Clock } from '../core/clock';
+import type { CancelTimer, Clock } from '../core/services/clock';
 import { TRACK_KINDS } from '../core/soundIds';
 import type { BeatEditor } from '../editor/beatEditor';
 import { createCapture } from './capture';

@@ -1,6 +1,6 @@
 import type { TouchPosition } from '../audio/playback';
 import { DEFAULT_VELOCITY } from '../core/notes';
-import { getAbsoluteBar } from '../core/playOrder';
+import { getAbsoluteBar } from '../core/events/playOrder';
 import type { PitchedSound } from '../core/sound';
 import { TICKS_PER_BAR } from '../core/ticks';
 import type { LiveHit, NoteWriter, SetDuration } from './noteWriter';

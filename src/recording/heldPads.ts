@@ -1,7 +1,7 @@
 import type { AudioEngine } from '../audio/audioEngine';
 import type { PadPress, RepeatingPad } from '../audio/noteRepeat';
 import type { DrumVoiceId } from '../core/soundIds';
-import { getSwungPosition } from '../core/timeline';
+import { getSwungPosition } from '../core/events/timeline';
 import type { BeatEditor } from '../editor/beatEditor';
 import type { NoteWriter } from './noteWriter';
 

@@ -4,7 +4,7 @@ import {
   getTickCount,
   type SectionId,
 } from '../core/beat';
-import { putNote } from '../core/noteEdits';
+import { putNote } from '../core/edits/noteEdits';
 import type { Sound } from '../core/sound';
 
 /** A pad hit or a key press during playback, on the grid. */

@@ -1,4 +1,4 @@
-import type { ChordSize } from '../core/chords';
+import type { ChordSize } from '../core/harmony/chords';
 import type { TrackKind } from '../core/soundIds';
 import { TICKS_PER_STEP } from '../core/ticks';
 import type { CountInBars, Settings } from '../settings/settings';

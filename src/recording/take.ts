@@ -5,7 +5,7 @@ import {
   getTickCount,
   type SectionId,
 } from '../core/beat';
-import { clearTrack, findNote } from '../core/noteEdits';
+import { clearTrack, findNote } from '../core/edits/noteEdits';
 import { type BeatEditor, createUndoGroup } from '../editor/beatEditor';
 import { addPerformedNote, type PerformedNote } from './performedNote';
 

@@ -1,9 +1,12 @@
-import type { DocumentPicker, PickedDocument } from '../core/documentPicker';
+import type {
+  DocumentPicker,
+  PickedDocument,
+} from '../core/services/documentPicker';
 import {
   type FileSystem,
   hasFreeSpace,
   MAX_FILE_BYTE_COUNT,
-} from '../core/fileSystem';
+} from '../core/services/fileSystem';
 import {
   type AudioSource,
   type FrameRange,

@@ -1,6 +1,6 @@
 import type { AudioSession, KeepAwake } from '../audio/audioPlatform';
-import type { AppLifecycle } from '../core/appLifecycle';
-import type { ReportError } from '../core/errorReporter';
+import type { AppLifecycle } from '../core/services/appLifecycle';
+import type { ReportError } from '../core/services/errorReporter';
 import type { AudioSource } from '../samples/audioSource';
 import { SampleError } from '../samples/sampleError';
 import { MAX_SAMPLE_SECONDS } from '../samples/sampleLimits';

@@ -1,5 +1,5 @@
 import { type Beat, MAX_NAME_LENGTH } from '../core/beat';
-import { listSamplePadSounds } from '../core/padSounds';
+import { listSamplePadSounds } from '../core/edits/padSounds';
 import { getNameError, normalizeName } from '../library/beatNames';
 
 const DEFAULT_LABEL = 'Sample';

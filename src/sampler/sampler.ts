@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import type { AudioEngine } from '../audio/audioEngine';
-import type { Clock } from '../core/clock';
-import { setPadSound } from '../core/padSounds';
+import type { Clock } from '../core/services/clock';
+import { setPadSound } from '../core/edits/padSounds';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import type { DrumVoiceId } from '../core/soundIds';
 import type { BeatEditor } from '../editor/beatEditor';

@@ -1,4 +1,4 @@
-import type { Clock } from '../core/clock';
+import type { Clock } from '../core/services/clock';
 import { createTask, type Task } from '../core/task';
 import type { SamplerState, WorkingState } from './samplerState';
 

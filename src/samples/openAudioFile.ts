@@ -1,6 +1,6 @@
-import type { AudioCodec } from '../core/audioCodec';
+import type { AudioCodec } from '../core/services/audioCodec';
 import { type BinaryFile, getText, openBinaryFile } from '../core/binaryFile';
-import { FILE_CHUNK_BYTES, type FileSystem } from '../core/fileSystem';
+import { FILE_CHUNK_BYTES, type FileSystem } from '../core/services/fileSystem';
 import type { AudioFileDecoder } from './audioFileDecoder';
 import type { AudioSource } from './audioSource';
 import { openCompressedSource } from './compressedSource';

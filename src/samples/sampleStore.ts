@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { openBinaryFile } from '../core/binaryFile';
 import { createEventEmitter } from '../core/eventEmitter';
-import { FILE_CHUNK_BYTES, type FileSystem } from '../core/fileSystem';
+import { FILE_CHUNK_BYTES, type FileSystem } from '../core/services/fileSystem';
 import type { Task } from '../core/task';
 import { encodeWavHeader } from '../core/wavHeader';
 import type { AudioSource } from './audioSource';

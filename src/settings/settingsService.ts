@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import type { Clock } from '../core/clock';
-import type { ReportError } from '../core/errorReporter';
+import type { Clock } from '../core/services/clock';
+import type { ReportError } from '../core/services/errorReporter';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
 import { createSettingsRepository } from '../storage/settingsRepository';

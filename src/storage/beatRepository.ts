@@ -1,5 +1,5 @@
 import type { Beat } from '../core/beat';
-import type { ReportError } from '../core/errorReporter';
+import type { ReportError } from '../core/services/errorReporter';
 import type { IndexEntry } from './indexEntry';
 import { serializeIndex } from './indexFormat';
 import type { KeyValueStorage, StoredValues } from './keyValueStorage';

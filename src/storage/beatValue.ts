@@ -1,5 +1,5 @@
 import type { Beat } from '../core/beat';
-import { parseBeat } from '../core/parseBeat';
+import { parseBeat } from '../core/formats/parseBeat';
 import { parseJson } from './parseJson';
 
 /** Migrates any released format. Returns undefined when `value` is missing, invalid or of a newer version. */

@@ -1,5 +1,5 @@
 import type { Beat, Section } from '../core/beat';
-import type { ReportError } from '../core/errorReporter';
+import type { ReportError } from '../core/services/errorReporter';
 import { hashText } from '../core/random';
 import { parseBeatValue, replaceBeatId } from './beatValue';
 import type { KeyValueStorage } from './keyValueStorage';

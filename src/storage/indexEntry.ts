@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { type Beat, MAX_NAME_LENGTH } from '../core/beat';
 import { type BeatSummary, summarizeBeat } from '../core/beatSummary';
-import { listSampleIds } from '../core/padSounds';
+import { listSampleIds } from '../core/edits/padSounds';
 import { getSongSeconds } from '../core/song';
-import { getVisibleName } from '../core/visibleText';
+import { getVisibleName } from '../core/text/visibleText';
 import { parseStoredBeat } from './beatValue';
 import { parseJson } from './parseJson';
 

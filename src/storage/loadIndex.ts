@@ -1,4 +1,4 @@
-import type { ReportError } from '../core/errorReporter';
+import type { ReportError } from '../core/services/errorReporter';
 import { createBeatRepository } from './beatRepository';
 import { createStoredEntry, type IndexEntry, sortEntries } from './indexEntry';
 import { parseIndexPage } from './indexFormat';

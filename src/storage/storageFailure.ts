@@ -1,4 +1,4 @@
-import { type FileSystem, hasFreeSpace } from '../core/fileSystem';
+import { type FileSystem, hasFreeSpace } from '../core/services/fileSystem';
 
 export type StorageFailure = 'storageFull' | 'storageFailed';
 

@@ -1,4 +1,4 @@
-import type { Clock } from '../core/clock';
+import type { Clock } from '../core/services/clock';
 import { rejectAfterTimeout, TimeoutError } from '../core/timeout';
 import type { KeyValueStorage } from './keyValueStorage';
 

@@ -2,8 +2,8 @@ import { measureRmsDb } from '../../../dev/testing/signal';
 import { createTestBeat } from '../../../dev/testing/testBeats';
 import type { Beat, SectionId } from '../../../src/core/beat';
 import { applyGroove, STARTER_GROOVES } from '../../../src/core/grooves';
-import { updateNotes } from '../../../src/core/noteEdits';
-import { removeTrack } from '../../../src/core/trackEdits';
+import { updateNotes } from '../../../src/core/edits/noteEdits';
+import { removeTrack } from '../../../src/core/edits/trackEdits';
 import { exportWav } from '../../../src/export/__tests__/testExport';
 
 const TIMEOUT_MS = 120_000;

@@ -14,7 +14,7 @@ import {
 import { startVoice } from '../../../src/audio/voice';
 import { SAMPLE_RATE } from '../../../src/audio/webAudio';
 import type { InstrumentId, PresetId } from '../../../src/core/soundIds';
-import { setPreset } from '../../../src/core/trackEdits';
+import { setPreset } from '../../../src/core/edits/trackEdits';
 import { createHighPass } from '../dsp/filters';
 import { getPowerEnvelope, measureHitLoudness } from '../dsp/loudness';
 import {

@@ -3,10 +3,13 @@ import { createTestBeat, putTestSteps } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
 import type { Beat } from '../../../src/core/beat';
 import { createGrooveSection } from '../../../src/core/grooves';
-import { clearTrack } from '../../../src/core/noteEdits';
-import { putSection, resizeSection } from '../../../src/core/sectionEdits';
+import { clearTrack } from '../../../src/core/edits/noteEdits';
+import {
+  putSection,
+  resizeSection,
+} from '../../../src/core/edits/sectionEdits';
 import { type InstrumentId, KIT_IDS } from '../../../src/core/soundIds';
-import { removeTrack } from '../../../src/core/trackEdits';
+import { removeTrack } from '../../../src/core/edits/trackEdits';
 import { applyKWeighting } from '../dsp/loudness';
 import { convertGainToDb, convertMsToFrames, getMean } from '../dsp/signal';
 

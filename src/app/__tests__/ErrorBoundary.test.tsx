@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { setBpm } from '../../core/beatEdits';
+import { setBpm } from '../../core/edits/beatEdits';
 import * as recorderStateModule from '../../features/editor/useRecorderState';
 import { openNewBeat, pressButton } from './renderApp';
 

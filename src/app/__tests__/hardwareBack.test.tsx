@@ -5,7 +5,7 @@ import { FREE_SAMPLE_BEATS, LAPSED_PRO_BEAT } from '../../../dev/sampleBeats';
 import { createSine } from '../../../dev/testing/testAudioFiles';
 import { encodeEntry } from '../../../dev/testing/testBeatFiles';
 import { getPadSound } from '../../core/beat';
-import { setBpm } from '../../core/beatEdits';
+import { setBpm } from '../../core/edits/beatEdits';
 import { renderLibrary } from '../../features/library/__tests__/renderLibrary';
 
 jest.useFakeTimers();

@@ -2,7 +2,7 @@ import { measurePeak } from '../../../dev/testing/signal';
 import { createTestBeat, fillRow } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
 import { createTestServices } from '../../../dev/testing/testServices';
-import { setTrackMuted } from '../../core/trackEdits';
+import { setTrackMuted } from '../../core/edits/trackEdits';
 
 const SNARE = { trackKind: 'drums', voice: 'snare' };
 

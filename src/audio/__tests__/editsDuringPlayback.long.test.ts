@@ -2,12 +2,12 @@ import fc from 'fast-check';
 
 import { createTestBeat, fillRow } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
-import { setBpm, setHumanize, setSwing } from '../../core/beatEdits';
-import { cycleCell, editCell, getCell } from '../../core/cellEdits';
-import { parseBeat } from '../../core/parseBeat';
-import { clearRow } from '../../core/rowEdits';
-import { setSectionBars } from '../../core/sectionEdits';
-import { setTrackMuted, updateVoiceMix } from '../../core/trackEdits';
+import { setBpm, setHumanize, setSwing } from '../../core/edits/beatEdits';
+import { cycleCell, editCell, getCell } from '../../core/edits/cellEdits';
+import { parseBeat } from '../../core/formats/parseBeat';
+import { clearRow } from '../../core/edits/rowEdits';
+import { setSectionBars } from '../../core/edits/sectionEdits';
+import { setTrackMuted, updateVoiceMix } from '../../core/edits/trackEdits';
 
 const OPTIONS = { seed: 20270110, numRuns: 150 };
 

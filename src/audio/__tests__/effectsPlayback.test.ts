@@ -10,14 +10,18 @@ import {
 } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
 import type { Beat } from '../../core/beat';
-import { setBpm, setMasterVolume, updateBeat } from '../../core/beatEdits';
-import { listTrackEffects, setTrackEffect } from '../../core/effects';
+import {
+  setBpm,
+  setMasterVolume,
+  updateBeat,
+} from '../../core/edits/beatEdits';
+import { listTrackEffects, setTrackEffect } from '../../core/edits/effects';
 import {
   DRUM_VOICE_IDS,
   INSTRUMENT_IDS,
   TRACK_KINDS,
 } from '../../core/soundIds';
-import { updateVoiceMix } from '../../core/trackEdits';
+import { updateVoiceMix } from '../../core/edits/trackEdits';
 
 const RIM = { index: 0, voice: 'rim' };
 const SNARE = { index: 0, voice: 'snare' };

@@ -5,8 +5,8 @@ import {
   putTestSteps,
 } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
-import { togglePartTrack } from '../../core/arrangementEdits';
-import { setPreset, setTrackMuted } from '../../core/trackEdits';
+import { togglePartTrack } from '../../core/edits/arrangementEdits';
+import { setPreset, setTrackMuted } from '../../core/edits/trackEdits';
 
 const FIRST_NOTE = { index: 0, voice: 48, lengthInSteps: 8 };
 const GLIDING_NOTE = { index: 8, voice: 55, lengthInSteps: 6, glide: true };

@@ -1,6 +1,6 @@
 import { createTestBeat } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
-import { updateVoiceMix } from '../../core/trackEdits';
+import { updateVoiceMix } from '../../core/edits/trackEdits';
 
 it('a tap on a muted closed hat starts no voice and leaves the open hat ringing', async () => {
   const beat = createTestBeat([{ index: 0, voice: 'hatOpen' }]);

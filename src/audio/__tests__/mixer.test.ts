@@ -1,14 +1,14 @@
 import { measureLargestJump, measurePeak } from '../../../dev/testing/signal';
 import { createTestBeat } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
-import { setMasterVolume } from '../../core/beatEdits';
+import { setMasterVolume } from '../../core/edits/beatEdits';
 import {
   addTrack,
   removeTrack,
   setTrackMuted,
   setTrackVolume,
   updateVoiceMix,
-} from '../../core/trackEdits';
+} from '../../core/edits/trackEdits';
 
 const KICK = { index: 0, voice: 'kick' };
 const LONG_BASS_NOTE = { index: 0, voice: '36', lengthInSteps: 16 };

@@ -11,7 +11,11 @@ import {
   KIT_IDS,
   PRESET_IDS,
 } from '../../core/soundIds';
-import { setPreset, updateTrack, updateVoiceMix } from '../../core/trackEdits';
+import {
+  setPreset,
+  updateTrack,
+  updateVoiceMix,
+} from '../../core/edits/trackEdits';
 import { exportWav } from '../../export/__tests__/testExport';
 
 /** An error of 0.1 dB in level or pan measures −39 dB. */

@@ -6,9 +6,9 @@ import {
   putTestSteps,
 } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
-import { setBpm, setSwing } from '../../core/beatEdits';
-import { clearTrack } from '../../core/noteEdits';
-import { setSectionBars } from '../../core/sectionEdits';
+import { setBpm, setSwing } from '../../core/edits/beatEdits';
+import { clearTrack } from '../../core/edits/noteEdits';
+import { setSectionBars } from '../../core/edits/sectionEdits';
 import { DRUM_VOICE_IDS } from '../../core/soundIds';
 import { getLoopPosition } from '../playhead';
 

@@ -5,9 +5,9 @@ import {
   createTestBeat,
 } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
-import { togglePartTrack } from '../../core/arrangementEdits';
-import { setBpm } from '../../core/beatEdits';
-import { deleteSection } from '../../core/sectionEdits';
+import { togglePartTrack } from '../../core/edits/arrangementEdits';
+import { setBpm } from '../../core/edits/beatEdits';
+import { deleteSection } from '../../core/edits/sectionEdits';
 
 /** A is one bar with a rim, and B two bars with a clap, each on its downbeat. */
 const BEAT = addTestSection(

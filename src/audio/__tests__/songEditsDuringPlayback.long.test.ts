@@ -15,10 +15,10 @@ import {
   removePart,
   togglePartTrack,
   updatePart,
-} from '../../core/arrangementEdits';
-import { setBpm, setSwing } from '../../core/beatEdits';
-import { parseBeat } from '../../core/parseBeat';
-import { deleteSection, setSectionBars } from '../../core/sectionEdits';
+} from '../../core/edits/arrangementEdits';
+import { setBpm, setSwing } from '../../core/edits/beatEdits';
+import { parseBeat } from '../../core/formats/parseBeat';
+import { deleteSection, setSectionBars } from '../../core/edits/sectionEdits';
 import { getParts } from '../../core/song';
 
 const OPTIONS = { seed: 20270111, numRuns: 100 };

@@ -1,7 +1,7 @@
 import { createTestBeat, fillRow } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
-import { setKit } from '../../core/beatEdits';
-import { setPreset, updateTrack } from '../../core/trackEdits';
+import { setKit } from '../../core/edits/beatEdits';
+import { setPreset, updateTrack } from '../../core/edits/trackEdits';
 
 const BEAT = createTestBeat(fillRow('hatClosed'));
 

@@ -3,7 +3,7 @@ import { measureLargestJump, measureRmsDb } from '../../../dev/testing/signal';
 import { createTestBeat } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
 import type { InstrumentId, PresetId } from '../../core/soundIds';
-import { setPreset } from '../../core/trackEdits';
+import { setPreset } from '../../core/edits/trackEdits';
 import { createSampleCache } from '../sampleCache';
 import { createVoiceSpec, loadBankForNotes } from '../soundBank';
 import { startVoice } from '../voice';

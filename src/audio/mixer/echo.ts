@@ -1,5 +1,5 @@
 import { type Beat, BPM_RANGE } from '../../core/beat';
-import { getMasterEffects } from '../../core/effects';
+import { getMasterEffects } from '../../core/edits/effects';
 import { convertTicksToSeconds } from '../../core/ticks';
 import { type AudioNode, SAMPLE_RATE } from '../webAudio';
 import {

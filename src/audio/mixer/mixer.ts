@@ -1,5 +1,5 @@
 import type { Beat } from '../../core/beat';
-import { getTrackEffect } from '../../core/effects';
+import { getTrackEffect } from '../../core/edits/effects';
 import { convertVolumeToGain } from '../../core/gain';
 import type { Sound } from '../../core/sound';
 import type { DrumVoiceId, InstrumentId, TrackKind } from '../../core/soundIds';

@@ -1,5 +1,5 @@
 import type { Beat } from '../../core/beat';
-import { getMasterEffects, getTrackEffect } from '../../core/effects';
+import { getMasterEffects, getTrackEffect } from '../../core/edits/effects';
 import type { Sound } from '../../core/sound';
 import { TRACK_KINDS, type TrackKind } from '../../core/soundIds';
 import { getVinylGain } from '../mixLevels';

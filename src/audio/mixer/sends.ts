@@ -1,5 +1,5 @@
 import type { Beat, ReverbSize } from '../../core/beat';
-import { getMasterEffects } from '../../core/effects';
+import { getMasterEffects } from '../../core/edits/effects';
 import type { AudioNode, GainNode } from '../webAudio';
 import { createEcho, type Echo, getEchoFrameCount } from './echo';
 import { type GraphBuilder, STEREO, type Transition } from './graphBuilder';

@@ -12,7 +12,7 @@ import {
   createTestBeat,
   listTestSteps,
 } from '../../../dev/testing/testBeats';
-import { setBpm } from '../../core/beatEdits';
+import { setBpm } from '../../core/edits/beatEdits';
 import { launchInstallation } from './testInstallation';
 
 const [NIGHT_BUS, KITCHEN_DISCO, STAIRWELL] = FREE_SAMPLE_BEATS;

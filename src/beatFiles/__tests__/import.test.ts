@@ -10,7 +10,7 @@ import {
   listArchiveEntries,
   setKickSample,
 } from '../../../dev/testing/testBeatFiles';
-import { setBpm } from '../../core/beatEdits';
+import { setBpm } from '../../core/edits/beatEdits';
 import { launchInstallation } from './testInstallation';
 
 const [NIGHT_BUS, KITCHEN_DISCO, STAIRWELL] = FREE_SAMPLE_BEATS;

@@ -1,7 +1,7 @@
 import { Inflate, ZipPassThrough } from 'fflate';
 
 import { type BinaryFile, getBytes } from '../../core/binaryFile';
-import { FILE_CHUNK_BYTES } from '../../core/fileSystem';
+import { FILE_CHUNK_BYTES } from '../../core/services/fileSystem';
 import type { Task } from '../../core/task';
 import { BeatFileError } from '../beatFileError';
 import { readExactView, type ZipEntry } from './zipDirectory';

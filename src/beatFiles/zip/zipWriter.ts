@@ -1,6 +1,6 @@
 import { Zip, ZipPassThrough } from 'fflate';
 
-import { FILE_CHUNK_BYTES } from '../../core/fileSystem';
+import { FILE_CHUNK_BYTES } from '../../core/services/fileSystem';
 import type { Task } from '../../core/task';
 
 type WriteBytes = (bytes: Uint8Array) => Promise<void>;

@@ -7,7 +7,7 @@ import {
   createFakeNativeBilling,
   type StoreName,
 } from '../../../dev/nativeBilling.fake';
-import type { Clock } from '../../core/clock';
+import type { Clock } from '../../core/services/clock';
 import { createBillingAdapter } from '../../platform/billingAdapter';
 import { type Billing, BillingError, PRODUCT_IDS } from '../billing';
 import { flushPromises } from './entitlementFixture';

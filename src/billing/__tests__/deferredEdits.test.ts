@@ -8,12 +8,12 @@ import {
   type TestEditor,
 } from '../../../dev/testing/testEditor';
 import type { Beat, BeatEdit } from '../../core/beat';
-import { setKit } from '../../core/beatEdits';
-import { cycleCell, getCell } from '../../core/cellEdits';
-import { setPadSound } from '../../core/padSounds';
-import { clearRow } from '../../core/rowEdits';
-import { setSectionBars } from '../../core/sectionEdits';
-import { addTrack, setPreset } from '../../core/trackEdits';
+import { setKit } from '../../core/edits/beatEdits';
+import { cycleCell, getCell } from '../../core/edits/cellEdits';
+import { setPadSound } from '../../core/edits/padSounds';
+import { clearRow } from '../../core/edits/rowEdits';
+import { setSectionBars } from '../../core/edits/sectionEdits';
+import { addTrack, setPreset } from '../../core/edits/trackEdits';
 import { PRODUCT_IDS } from '../billing';
 import type { PaywallReason } from '../paywallReason';
 

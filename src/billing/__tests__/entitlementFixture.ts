@@ -1,7 +1,7 @@
 import { createFakeBilling } from '../../../dev/billing.fake';
 import { createFakeClock } from '../../../dev/clock.fake';
 import { createFakeStorage } from '../../../dev/storage.fake';
-import type { AppLifecycleState } from '../../core/appLifecycle';
+import type { AppLifecycleState } from '../../core/services/appLifecycle';
 import { createEventEmitter } from '../../core/eventEmitter';
 import type { Plan } from '../billing';
 import { createEntitlementService } from '../entitlementService';

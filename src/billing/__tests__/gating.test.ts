@@ -1,5 +1,5 @@
 import { LAPSED_PRO_BEAT } from '../../../dev/sampleBeats';
-import { addPart, togglePartTrack } from '../../core/arrangementEdits';
+import { addPart, togglePartTrack } from '../../core/edits/arrangementEdits';
 import { type Beat, type BeatEdit, createBeat } from '../../core/beat';
 import {
   setBpm,
@@ -8,16 +8,16 @@ import {
   setMasterVolume,
   setScaleLock,
   setSwing,
-} from '../../core/beatEdits';
-import { cycleCell, editCell, getCell } from '../../core/cellEdits';
-import { clearTrack } from '../../core/noteEdits';
-import { setPadSound } from '../../core/padSounds';
-import { clearRow } from '../../core/rowEdits';
+} from '../../core/edits/beatEdits';
+import { cycleCell, editCell, getCell } from '../../core/edits/cellEdits';
+import { clearTrack } from '../../core/edits/noteEdits';
+import { setPadSound } from '../../core/edits/padSounds';
+import { clearRow } from '../../core/edits/rowEdits';
 import {
   deleteSection,
   putSection,
   setSectionBars,
-} from '../../core/sectionEdits';
+} from '../../core/edits/sectionEdits';
 import { INSTRUMENT_IDS, KIT_IDS } from '../../core/soundIds';
 import {
   addTrack,
@@ -26,7 +26,7 @@ import {
   setTrackMuted,
   setTrackVolume,
   updateVoiceMix,
-} from '../../core/trackEdits';
+} from '../../core/edits/trackEdits';
 import {
   canAddBeat,
   isInstrumentLocked,

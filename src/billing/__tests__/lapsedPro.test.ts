@@ -10,12 +10,12 @@ import {
 } from '../../../dev/testing/testEditor';
 import { createTestServices } from '../../../dev/testing/testServices';
 import { type Beat, findTrack } from '../../core/beat';
-import { setBpm, setKit } from '../../core/beatEdits';
-import { cycleCell, getCell } from '../../core/cellEdits';
+import { setBpm, setKit } from '../../core/edits/beatEdits';
+import { cycleCell, getCell } from '../../core/edits/cellEdits';
 import { applyGroove, STARTER_GROOVES } from '../../core/grooves';
-import { clearRow } from '../../core/rowEdits';
-import { setSectionBars } from '../../core/sectionEdits';
-import { setTrackMuted, setTrackVolume } from '../../core/trackEdits';
+import { clearRow } from '../../core/edits/rowEdits';
+import { setSectionBars } from '../../core/edits/sectionEdits';
+import { setTrackMuted, setTrackVolume } from '../../core/edits/trackEdits';
 
 const WEEK_MS = 7 * 86_400_000;
 const CLAP = getCell('A', { trackKind: 'drums', voice: 'clap' }, 2);

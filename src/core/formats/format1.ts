@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { type Beat, SCHEMA_VERSION, type Section } from '../beat';
 import { clamp } from '../math';
-import { replaceNotes } from '../noteEdits';
+import { replaceNotes } from '../edits/noteEdits';
 import {
   MIDI_NOTE_RANGE,
   type Note,

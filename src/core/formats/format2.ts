@@ -21,10 +21,10 @@ import {
   TONE_RANGE,
   type Track,
 } from '../beat';
-import { updateBeat } from '../beatEdits';
+import { updateBeat } from '../edits/beatEdits';
 import { omitDefaults } from '../defaults';
 import { findExceededLimit, LIMIT_MESSAGES, MAX_PART_COUNT } from '../limits';
-import { replaceNotes } from '../noteEdits';
+import { replaceNotes } from '../edits/noteEdits';
 import {
   DURATION_TICKS_RANGE,
   getNoteSound,
@@ -38,7 +38,7 @@ import { getParts, hasSong } from '../song';
 import { getLaneKey } from '../sound';
 import { DRUM_VOICE_IDS, KIT_IDS, PRESET_IDS, TRACK_KINDS } from '../soundIds';
 import { TICK_RESOLUTION } from '../ticks';
-import { addMissingTracks } from '../trackEdits';
+import { addMissingTracks } from '../edits/trackEdits';
 import {
   type AddIssue,
   checkTrackKinds,

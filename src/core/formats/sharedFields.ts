@@ -11,7 +11,7 @@ import {
 } from '../beat';
 import { LIMIT_MESSAGES, MAX_NOTE_COUNT } from '../limits';
 import type { Range } from '../math';
-import { SCALE_IDS, SEMITONES_PER_OCTAVE } from '../scales';
+import { SCALE_IDS, SEMITONES_PER_OCTAVE } from '../harmony/scales';
 import { DRUM_VOICE_IDS, KIT_IDS, TRACK_KINDS } from '../soundIds';
 
 export function createNumberSchema({ min, max }: Range): z.ZodNumber {

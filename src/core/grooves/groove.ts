@@ -1,7 +1,7 @@
 import type { Beat, Section, SectionId, Track } from '../beat';
-import { replaceNotes } from '../noteEdits';
+import { replaceNotes } from '../edits/noteEdits';
 import type { PitchedNote } from '../notes';
-import type { ScaleLock } from '../scales';
+import type { ScaleLock } from '../harmony/scales';
 import {
   DRUM_VOICE_IDS,
   type DrumVoiceId,

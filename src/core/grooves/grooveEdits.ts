@@ -7,13 +7,17 @@ import {
   SECTION_IDS,
   type SectionId,
 } from '../beat';
-import { updateBeat } from '../beatEdits';
+import { updateBeat } from '../edits/beatEdits';
 import { wrap } from '../math';
-import { replaceNotes } from '../noteEdits';
-import { getMode, type ScaleLock, SEMITONES_PER_OCTAVE } from '../scales';
-import { putSection } from '../sectionEdits';
+import { replaceNotes } from '../edits/noteEdits';
+import {
+  getMode,
+  type ScaleLock,
+  SEMITONES_PER_OCTAVE,
+} from '../harmony/scales';
+import { putSection } from '../edits/sectionEdits';
 import { INSTRUMENT_IDS, TRACK_KINDS, type TrackKind } from '../soundIds';
-import { removeTrack, updateTrack } from '../trackEdits';
+import { removeTrack, updateTrack } from '../edits/trackEdits';
 import { createGrooveSection, type Groove } from './groove';
 
 /** A minor key has the notes of the major key this far above it. */

@@ -4,8 +4,8 @@ import {
   createTestBeat,
   putTestSteps,
 } from '../../../dev/testing/testBeats';
-import { setBpm } from '../../core/beatEdits';
-import { deleteSection, setSectionBars } from '../../core/sectionEdits';
+import { setBpm } from '../../core/edits/beatEdits';
+import { deleteSection, setSectionBars } from '../../core/edits/sectionEdits';
 import { createBeatEditor, createUndoGroup } from '../beatEditor';
 
 const createEditor = (guard = () => true) =>

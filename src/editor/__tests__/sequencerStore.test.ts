@@ -1,6 +1,6 @@
 import { addTestSection, createTestBeat } from '../../../dev/testing/testBeats';
-import { setSectionBars } from '../../core/sectionEdits';
-import { addTrack } from '../../core/trackEdits';
+import { setSectionBars } from '../../core/edits/sectionEdits';
+import { addTrack } from '../../core/edits/trackEdits';
 import { createBeatEditor } from '../beatEditor';
 import { createSequencerStore } from '../sequencerStore';
 

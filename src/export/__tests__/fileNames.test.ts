@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createTestBeat } from '../../../dev/testing/testBeats';
-import { setPadSound } from '../../core/padSounds';
+import { setPadSound } from '../../core/edits/padSounds';
 import { DRUM_VOICE_IDS } from '../../core/soundIds';
 import { listExportFiles } from '../exportFiles';
 import { DEFAULT_EXPORT_OPTIONS } from '../exportPlan';

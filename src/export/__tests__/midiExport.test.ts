@@ -6,9 +6,9 @@ import {
   fillRow,
 } from '../../../dev/testing/testBeats';
 import type { Beat } from '../../core/beat';
-import { setPadSound } from '../../core/padSounds';
+import { setPadSound } from '../../core/edits/padSounds';
 import { DRUM_VOICE_IDS } from '../../core/soundIds';
-import { setPreset } from '../../core/trackEdits';
+import { setPreset } from '../../core/edits/trackEdits';
 import type { LoopCount } from '../exportPlan';
 import {
   changeTrack,

@@ -1,6 +1,6 @@
 import { createTestBeat } from '../../../dev/testing/testBeats';
 import type { Beat } from '../../core/beat';
-import { setPadSound } from '../../core/padSounds';
+import { setPadSound } from '../../core/edits/padSounds';
 import {
   changeTrack,
   createPulseAudio,

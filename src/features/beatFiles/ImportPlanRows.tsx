@@ -3,7 +3,7 @@ import { FREE_BEAT_LIMIT } from '../../billing/gating';
 import { ActionRow } from '../../components/ActionRow';
 import { TextRow } from '../../components/TextRows';
 import { useApplication } from '../../context/ApplicationContext';
-import { formatCount } from '../../core/formatCount';
+import { formatCount } from '../../core/text/formatCount';
 import { formatContents, formatNames } from './beatFileText';
 
 /** A parser's message can quote any amount of the file. */

@@ -12,7 +12,7 @@ import { AlertRow } from '../../components/TextRows';
 import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
 import { useIsPro } from '../../context/useIsPro';
-import { formatCount } from '../../core/formatCount';
+import { formatCount } from '../../core/text/formatCount';
 import type { RootRoutes } from '../../navigation/routes';
 import { formatDetails } from '../library/libraryText';
 import {

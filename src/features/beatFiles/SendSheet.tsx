@@ -12,7 +12,7 @@ import {
 import { AlertRow, TextRow } from '../../components/TextRows';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useApplication } from '../../context/ApplicationContext';
-import { formatCount } from '../../core/formatCount';
+import { formatCount } from '../../core/text/formatCount';
 import { useEntryHeader } from '../library/useEntryHeader';
 import {
   FILE_FAILURE_TEXT,

@@ -1,5 +1,5 @@
 import type { BeatFileFailure } from '../../beatFiles/beatFileError';
-import { formatCount } from '../../core/formatCount';
+import { formatCount } from '../../core/text/formatCount';
 import { FAILURE_TEXT } from '../library/libraryText';
 
 const MAX_LISTED_NAME_COUNT = 3;

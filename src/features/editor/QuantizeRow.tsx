@@ -4,7 +4,7 @@ import { Text } from '../../components/Text';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { BEAT_DEFAULTS, QUANTIZE_RANGE } from '../../core/beat';
-import { setQuantizeStrength } from '../../core/beatEdits';
+import { setQuantizeStrength } from '../../core/edits/beatEdits';
 
 export function QuantizeRow() {
   const { editor } = useApplication();

@@ -4,8 +4,8 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useApplication } from '../../context/ApplicationContext';
-import { setBpm } from '../../core/beatEdits';
-import { appendTap, getTappedBpm } from '../../core/tempoInput';
+import { setBpm } from '../../core/edits/beatEdits';
+import { appendTap, getTappedBpm } from '../../core/text/tempoInput';
 import { createUndoGroup } from '../../editor/beatEditor';
 import { HAIRLINE, useColors } from '../../theme';
 

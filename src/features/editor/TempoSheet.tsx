@@ -8,7 +8,7 @@ import { SheetHeader } from '../../components/SheetHeader';
 import { TextField } from '../../components/TextField';
 import { useBeatSummary } from '../../context/useBeatSummary';
 import { BPM_RANGE } from '../../core/beat';
-import { parseBpm } from '../../core/tempoInput';
+import { parseBpm } from '../../core/text/tempoInput';
 import { createUndoGroup } from '../../editor/beatEditor';
 import { SPACING, useWindowLayout } from '../../theme';
 import { QuantizeRow } from './QuantizeRow';

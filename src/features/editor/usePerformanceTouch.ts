@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useStableCallback } from '../../components/useStableCallback';
 import { useTapGuard } from '../../components/useTapGuard';
 import { useApplication } from '../../context/ApplicationContext';
-import type { CancelTimer } from '../../core/clock';
+import type { CancelTimer } from '../../core/services/clock';
 
 /** Real pointer ids are never negative. */
 const SCREEN_READER_POINTER_ID = -1;

@@ -2,7 +2,7 @@ import type { Adjustable } from '../../components/adjustable';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { BPM_RANGE } from '../../core/beat';
-import { setBpm } from '../../core/beatEdits';
+import { setBpm } from '../../core/edits/beatEdits';
 
 /** The beat's tempo as the props of an adjustable control. */
 export function useTempo(): Adjustable {

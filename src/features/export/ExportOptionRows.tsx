@@ -4,7 +4,7 @@ import { LabeledRow } from '../../components/LabeledRow';
 import { type Option, OptionSelector } from '../../components/OptionSelector';
 import { useApplication } from '../../context/ApplicationContext';
 import type { Beat, SectionId } from '../../core/beat';
-import { formatCount } from '../../core/formatCount';
+import { formatCount } from '../../core/text/formatCount';
 import { hasSong } from '../../core/song';
 import {
   type ExportFormat,

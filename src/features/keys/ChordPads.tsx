@@ -7,7 +7,10 @@ import { Text } from '../../components/Text';
 import { useElementSize } from '../../components/useElementSize';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
-import { DEFAULT_CHORD_SCALE, listScaleChords } from '../../core/chords';
+import {
+  DEFAULT_CHORD_SCALE,
+  listScaleChords,
+} from '../../core/harmony/chords';
 import { TRACK_PROPERTIES } from '../../core/sound';
 import { convertTicksToSeconds, TICKS_PER_BAR } from '../../core/ticks';
 import { INSTRUMENTS } from '../../sounds/catalog';

@@ -1,12 +1,12 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Text } from '../../components/Text';
-import { formatNoteName } from '../../core/pitch';
+import { formatNoteName } from '../../core/harmony/pitch';
 import {
   getPitchClass,
   isNoteInScale,
   type ScaleLock,
-} from '../../core/scales';
+} from '../../core/harmony/scales';
 import {
   type ColorName,
   HAIRLINE,

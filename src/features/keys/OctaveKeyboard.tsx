@@ -2,8 +2,8 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Touchable } from '../../components/Touchable';
 import { useElementSize } from '../../components/useElementSize';
-import { snapToScale } from '../../core/pitch';
-import type { ScaleLock } from '../../core/scales';
+import { snapToScale } from '../../core/harmony/pitch';
+import type { ScaleLock } from '../../core/harmony/scales';
 import { layoutKeys } from './keyboardLayout';
 import { getKeyStyle, KeyFace } from './KeyFace';
 import { getKeyAccessibleName } from './keyNames';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
-import { formatSignedNumber } from '../../core/signedNumber';
+import { formatSignedNumber } from '../../core/text/signedNumber';
 import { KEYBOARD_OCTAVE_RANGE } from '../../settings/settings';
 import { EDITOR_TOUCH_TARGET } from '../../theme';
 import { useKeyboardOctave } from './useKeyboardOctave';

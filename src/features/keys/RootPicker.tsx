@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatPitchClassName } from '../../core/pitch';
+import { formatPitchClassName } from '../../core/harmony/pitch';
 import {
   isNoteInScale,
   type ScaleLock,
   SEMITONES_PER_OCTAVE,
-} from '../../core/scales';
+} from '../../core/harmony/scales';
 import { HAIRLINE, TOUCH_TARGET, useColors } from '../../theme';
 import { spellAccidentals } from './keyNames';
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatScaleName, type ScaleLock } from '../../core/scales';
+import { formatScaleName, type ScaleLock } from '../../core/harmony/scales';
 import { EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
 import { spellAccidentals } from './keyNames';
 

@@ -9,8 +9,12 @@ import { Text } from '../../components/Text';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { useBeatSummary } from '../../context/useBeatSummary';
-import { setScaleLock } from '../../core/beatEdits';
-import { formatScaleName, SCALE_IDS, type ScaleLock } from '../../core/scales';
+import { setScaleLock } from '../../core/edits/beatEdits';
+import {
+  formatScaleName,
+  SCALE_IDS,
+  type ScaleLock,
+} from '../../core/harmony/scales';
 import { SPACING } from '../../theme';
 import { RootPicker } from './RootPicker';
 

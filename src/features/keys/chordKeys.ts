@@ -1,5 +1,9 @@
 import type { Size } from '../../components/useElementSize';
-import { type Chord, findNoteFrom, voiceChord } from '../../core/chords';
+import {
+  type Chord,
+  findNoteFrom,
+  voiceChord,
+} from '../../core/harmony/chords';
 import type { TouchKey } from './useKeyTouches';
 
 /** Chords are voiced from the G above the keyboard's lowest C, which centers them on its middle C. */

@@ -1,5 +1,5 @@
-import { formatNoteName } from '../../core/pitch';
-import { isNoteInScale, type ScaleLock } from '../../core/scales';
+import { formatNoteName } from '../../core/harmony/pitch';
+import { isNoteInScale, type ScaleLock } from '../../core/harmony/scales';
 import type { ChordKey } from './chordKeys';
 
 /** Screen readers pronounce `#` as "number" and `b` as a letter. */

@@ -1,5 +1,5 @@
 import type { Size } from '../../components/useElementSize';
-import { isSharpNote, SEMITONES_PER_OCTAVE } from '../../core/scales';
+import { isSharpNote, SEMITONES_PER_OCTAVE } from '../../core/harmony/scales';
 
 const NATURALS_PER_OCTAVE = 7;
 /** A sharp's touch area relative to a natural's, which keeps its center line. */

@@ -1,5 +1,5 @@
-import { snapToScale } from '../../core/pitch';
-import type { ScaleLock } from '../../core/scales';
+import { snapToScale } from '../../core/harmony/pitch';
+import type { ScaleLock } from '../../core/harmony/scales';
 import type { KeyFrame } from './keyboardLayout';
 
 interface PlayableKey extends KeyFrame {

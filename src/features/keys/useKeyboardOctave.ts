@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useApplication } from '../../context/ApplicationContext';
-import { SEMITONES_PER_OCTAVE } from '../../core/scales';
+import { SEMITONES_PER_OCTAVE } from '../../core/harmony/scales';
 import { getKeyboardOctave } from '../../settings/settings';
 import { useKeyboardInstrument } from './useKeyboardInstrument';
 

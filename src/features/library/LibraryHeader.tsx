@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { formatCount } from '../../core/formatCount';
+import { formatCount } from '../../core/text/formatCount';
 import { PAGE_MARGIN, SPACING } from '../../theme';
 import { ProBadge } from '../paywall/ProBadge';
 

@@ -1,5 +1,5 @@
-import { formatCount } from '../../core/formatCount';
-import { formatDuration } from '../../core/formatDuration';
+import { formatCount } from '../../core/text/formatCount';
+import { formatDuration } from '../../core/text/formatDuration';
 import type { LibraryFailure } from '../../library/libraryError';
 import { KITS } from '../../sounds/catalog';
 import type { BeatDetails } from '../../storage/indexEntry';

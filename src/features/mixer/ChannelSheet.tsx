@@ -13,7 +13,7 @@ import {
   setTrackEffect,
   TRACK_EFFECT_RANGES,
   type TrackEffect,
-} from '../../core/effects';
+} from '../../core/edits/effects';
 import type { TrackKind } from '../../core/soundIds';
 import type { UndoGroup } from '../../editor/beatEditor';
 import { AUDITION_SOUNDS } from '../../sounds/auditionSounds';

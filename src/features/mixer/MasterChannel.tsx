@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useBeat } from '../../context/useBeat';
-import { getMasterEffects } from '../../core/effects';
+import { getMasterEffects } from '../../core/edits/effects';
 import { ChannelHead, HeadText } from './ChannelHead';
 import { ChannelStrip } from './ChannelStrip';
 import type { DragGroups } from './dragGroups';

@@ -6,8 +6,8 @@ import { OptionSelector } from '../../components/OptionSelector';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { ECHO_TICKS, EFFECT_AMOUNT_RANGE, REVERB_SIZES } from '../../core/beat';
-import { updateBeat } from '../../core/beatEdits';
-import { getMasterEffects, type MasterEffects } from '../../core/effects';
+import { updateBeat } from '../../core/edits/beatEdits';
+import { getMasterEffects, type MasterEffects } from '../../core/edits/effects';
 import type { UndoGroup } from '../../editor/beatEditor';
 import {
   ECHO_TIME_LABELS,

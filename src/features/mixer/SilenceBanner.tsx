@@ -6,7 +6,7 @@ import { Banner } from '../../components/Banner';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import type { TrackKind } from '../../core/soundIds';
-import { setTrackMuted } from '../../core/trackEdits';
+import { setTrackMuted } from '../../core/edits/trackEdits';
 import { getTrackName } from '../../sounds/catalog';
 import { useSilenceCause } from './useSilenceCause';
 

@@ -6,7 +6,7 @@ import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { useIsPro } from '../../context/useIsPro';
 import type { Track } from '../../core/beat';
-import { setTrackMuted } from '../../core/trackEdits';
+import { setTrackMuted } from '../../core/edits/trackEdits';
 import { getTrackName } from '../../sounds/catalog';
 import { ChannelHead, SendBar } from './ChannelHead';
 import { ChannelStrip } from './ChannelStrip';

@@ -1,6 +1,6 @@
 import { useBeat } from '../../context/useBeat';
 import { DRUM_VOLUME_RANGE, PAN_RANGE, TUNE_RANGE } from '../../core/beat';
-import { formatSignedNumber } from '../../core/signedNumber';
+import { formatSignedNumber } from '../../core/text/signedNumber';
 import type { DrumVoiceId } from '../../core/soundIds';
 import { getPadLabel } from '../../sounds/padLabel';
 import { formatPan } from './effectText';

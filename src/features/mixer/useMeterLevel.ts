@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import type { MeterChannel } from '../../audio/mixer/liveMixer';
 import { useApplication } from '../../context/ApplicationContext';
-import type { CancelTimer } from '../../core/clock';
+import type { CancelTimer } from '../../core/services/clock';
 import { getNextMeterLevel } from './meterLevel';
 
 /** Shorter than the 46 ms that one reading covers, so that no peak is missed. */

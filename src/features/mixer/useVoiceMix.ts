@@ -7,7 +7,7 @@ import { useBeat } from '../../context/useBeat';
 import { useSection } from '../../context/useSection';
 import { type BeatEdit, getNotes, type VoiceMix } from '../../core/beat';
 import type { DrumVoiceId } from '../../core/soundIds';
-import { resetVoiceMix, updateVoiceMix } from '../../core/trackEdits';
+import { resetVoiceMix, updateVoiceMix } from '../../core/edits/trackEdits';
 import type { UndoGroup } from '../../editor/beatEditor';
 import { useMixAudition } from './useMixAudition';
 

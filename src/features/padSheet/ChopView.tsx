@@ -6,7 +6,7 @@ import { OptionSelector } from '../../components/OptionSelector';
 import { Text } from '../../components/Text';
 import { useApplication } from '../../context/ApplicationContext';
 import type { SamplePadSound } from '../../core/beat';
-import { chopPad } from '../../core/padSounds';
+import { chopPad } from '../../core/edits/padSounds';
 import { PAD_VOICES } from '../../core/soundIds';
 import type { Task } from '../../core/task';
 import {

@@ -6,7 +6,7 @@ import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { getPadSound } from '../../core/beat';
 import { DEFAULT_VELOCITY } from '../../core/notes';
-import { setPadSound } from '../../core/padSounds';
+import { setPadSound } from '../../core/edits/padSounds';
 import { type DrumVoiceId, PAD_VOICES } from '../../core/soundIds';
 import { createUndoGroup } from '../../editor/beatEditor';
 import { getPadLabel } from '../../sounds/padLabel';

@@ -13,8 +13,8 @@ import {
   isPadReplaced,
   setPadSound,
   updatePadSample,
-} from '../../core/padSounds';
-import { updateVoiceMix } from '../../core/trackEdits';
+} from '../../core/edits/padSounds';
+import { updateVoiceMix } from '../../core/edits/trackEdits';
 import type { LoadedSample } from '../../samples/loadSample';
 import { KITS } from '../../sounds/catalog';
 import { getPadLabel } from '../../sounds/padLabel';

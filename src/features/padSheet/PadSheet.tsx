@@ -6,7 +6,7 @@ import { useTapGuardOnChange } from '../../components/useTapGuard';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { getPadSound } from '../../core/beat';
-import { isPadReplaced } from '../../core/padSounds';
+import { isPadReplaced } from '../../core/edits/padSounds';
 import type { Task } from '../../core/task';
 import type { SamplerState } from '../../sampler/samplerState';
 import { loadSample } from '../../samples/loadSample';

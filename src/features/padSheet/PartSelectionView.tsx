@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { ClosingRule, LabeledRow } from '../../components/LabeledRow';
 import { RowText } from '../../components/RowText';
 import { AlertRow } from '../../components/TextRows';
-import { formatDuration } from '../../core/formatDuration';
+import { formatDuration } from '../../core/text/formatDuration';
 import type { PartSelectionState } from '../../sampler/samplerState';
 import { getFrameCount, getFullRange } from '../../samples/audioSource';
 import { MAX_SAMPLE_SECONDS } from '../../samples/sampleLimits';

@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useElementSize } from '../../components/useElementSize';
 import { useApplication } from '../../context/ApplicationContext';
-import { formatDuration } from '../../core/formatDuration';
+import { formatDuration } from '../../core/text/formatDuration';
 import type { RecordingState } from '../../sampler/samplerState';
 import { MAX_SAMPLE_SECONDS } from '../../samples/sampleLimits';
 import { PAGE_MARGIN, SPACING, useColors, useWindowLayout } from '../../theme';

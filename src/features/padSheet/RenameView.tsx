@@ -5,7 +5,7 @@ import { TextField } from '../../components/TextField';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { MAX_NAME_LENGTH } from '../../core/beat';
-import { updatePadSample } from '../../core/padSounds';
+import { updatePadSample } from '../../core/edits/padSounds';
 import { createUndoGroup } from '../../editor/beatEditor';
 import {
   getNameError,

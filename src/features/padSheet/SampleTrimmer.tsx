@@ -1,6 +1,6 @@
 import { useApplication } from '../../context/ApplicationContext';
 import type { SamplePadSound } from '../../core/beat';
-import { updatePadSample } from '../../core/padSounds';
+import { updatePadSample } from '../../core/edits/padSounds';
 import { getFullRange } from '../../samples/audioSource';
 import type { LoadedSample } from '../../samples/loadSample';
 import { getCutRange } from '../../samples/padFrames';

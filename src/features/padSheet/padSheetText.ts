@@ -1,6 +1,6 @@
 import { type Beat, getNotes } from '../../core/beat';
-import { MAX_FILE_BYTE_COUNT } from '../../core/fileSystem';
-import { formatDuration } from '../../core/formatDuration';
+import { MAX_FILE_BYTE_COUNT } from '../../core/services/fileSystem';
+import { formatDuration } from '../../core/text/formatDuration';
 import { PAD_VOICES } from '../../core/soundIds';
 import type { AudioDimensions } from '../../samples/audioSource';
 import type { SampleFailure } from '../../samples/sampleError';

@@ -3,7 +3,7 @@ import { OptionSelector } from '../../components/OptionSelector';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { useIsPro } from '../../context/useIsPro';
-import { setKit } from '../../core/beatEdits';
+import { setKit } from '../../core/edits/beatEdits';
 import { KIT_IDS, type KitId } from '../../core/soundIds';
 import { KITS } from '../../sounds/catalog';
 import { EDITOR_TOUCH_TARGET } from '../../theme';

@@ -3,7 +3,7 @@ import { getSampleKey } from '../../audio/sampleCache';
 import type { SoundBank } from '../../audio/soundBank';
 import type { AudioBuffer } from '../../audio/webAudio';
 import { type Beat, getPadSound } from '../../core/beat';
-import { isPadReplaced } from '../../core/padSounds';
+import { isPadReplaced } from '../../core/edits/padSounds';
 import type { DrumVoiceId, KitId } from '../../core/soundIds';
 import { KITS } from '../../sounds/catalog';
 import { getWaveformPeaks } from '../../sounds/waveformPeaks';

@@ -1,6 +1,6 @@
 import { type Beat, createBeat } from '../../core/beat';
 import { applyGroove, STARTER_GROOVES } from '../../core/grooves';
-import { deleteSection, setSectionBars } from '../../core/sectionEdits';
+import { deleteSection, setSectionBars } from '../../core/edits/sectionEdits';
 import type { KitId } from '../../core/soundIds';
 
 /** Two bars of a starter groove's hook, which plays a kit and three presets. */

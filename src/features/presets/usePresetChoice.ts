@@ -11,7 +11,7 @@ import {
   PRESET_IDS,
   type PresetId,
 } from '../../core/soundIds';
-import { setPreset } from '../../core/trackEdits';
+import { setPreset } from '../../core/edits/trackEdits';
 import { AUDITION_SOUNDS } from '../../sounds/auditionSounds';
 import { PRESETS } from '../../sounds/catalog';
 import { useIsPresetLoading } from './useIsPresetLoading';

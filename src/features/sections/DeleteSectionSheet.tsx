@@ -5,8 +5,8 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { useApplication } from '../../context/ApplicationContext';
 import { type Beat, countNotes, type Section } from '../../core/beat';
 import { summarizeSection } from '../../core/beatSummary';
-import { formatCount } from '../../core/formatCount';
-import { deleteSection } from '../../core/sectionEdits';
+import { formatCount } from '../../core/text/formatCount';
+import { deleteSection } from '../../core/edits/sectionEdits';
 import { getParts } from '../../core/song';
 
 function formatLosses(beat: Beat, section: Section): string {

@@ -1,6 +1,6 @@
 import { useApplication } from '../../context/ApplicationContext';
 import type { Beat, Section } from '../../core/beat';
-import { findFreeSectionId, putSection } from '../../core/sectionEdits';
+import { findFreeSectionId, putSection } from '../../core/edits/sectionEdits';
 
 type SectionVariation = (section: Section, beat: Beat) => Section;
 

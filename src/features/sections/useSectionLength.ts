@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useApplication } from '../../context/ApplicationContext';
 import type { BarCount } from '../../core/beat';
-import { setSectionBars } from '../../core/sectionEdits';
+import { setSectionBars } from '../../core/edits/sectionEdits';
 import { useSectionLock } from './useSectionLock';
 
 /** Changes the selected section's length. Shortening asks first. */

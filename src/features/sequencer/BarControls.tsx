@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { useElementSize } from '../../components/useElementSize';
 import { useSection } from '../../context/useSection';
 import { BAR_COUNTS, type BarCount } from '../../core/beat';
-import { formatCount } from '../../core/formatCount';
+import { formatCount } from '../../core/text/formatCount';
 import { EDITOR_TOUCH_TARGET, MAX_FONT_SCALE, useFontScale } from '../../theme';
 import { useSectionLength } from '../sections/useSectionLength';
 import { BarTabs } from './BarTabs';

@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { SWING_RANGE } from '../../core/beat';
-import { setHumanize, setSwing } from '../../core/beatEdits';
+import { setHumanize, setSwing } from '../../core/edits/beatEdits';
 import { EDITOR_TOUCH_TARGET, SPACING, useFontScale } from '../../theme';
 import { formatPercent } from './cellValues';
 

@@ -1,8 +1,8 @@
 import type { Section } from '../../core/beat';
-import { type CellState, getCellState } from '../../core/cellEdits';
-import { formatChordName } from '../../core/chords';
-import { formatCount } from '../../core/formatCount';
-import { findHeldNotes } from '../../core/heldNotes';
+import { type CellState, getCellState } from '../../core/edits/cellEdits';
+import { formatChordName } from '../../core/harmony/chords';
+import { formatCount } from '../../core/text/formatCount';
+import { findHeldNotes } from '../../core/edits/heldNotes';
 import {
   DEFAULT_VELOCITY,
   getDurationTicks,
@@ -12,10 +12,14 @@ import {
   type PitchedNote,
   PROBABILITY_RANGE,
 } from '../../core/notes';
-import { formatNoteName, formatPitchClassName } from '../../core/pitch';
-import { getRowNotes, startsInSpan, type TickSpan } from '../../core/rowEdits';
+import { formatNoteName, formatPitchClassName } from '../../core/harmony/pitch';
+import {
+  getRowNotes,
+  startsInSpan,
+  type TickSpan,
+} from '../../core/edits/rowEdits';
 import type { Row } from '../../core/rows';
-import type { ScaleLock } from '../../core/scales';
+import type { ScaleLock } from '../../core/harmony/scales';
 import { TICKS_PER_BAR } from '../../core/ticks';
 import { spellAccidentals } from '../keys/keyNames';
 

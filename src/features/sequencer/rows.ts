@@ -1,6 +1,6 @@
 import { type Beat, countNotes, getNotes, type Section } from '../../core/beat';
 import type { DrumNote } from '../../core/notes';
-import { startsInSpan } from '../../core/rowEdits';
+import { startsInSpan } from '../../core/edits/rowEdits';
 import {
   type DrumVoiceId,
   type InstrumentId,

@@ -13,7 +13,7 @@ import {
   getCellNotes,
   getCellState,
   getDefaultSound,
-} from '../../core/cellEdits';
+} from '../../core/edits/cellEdits';
 import { isDrumNote } from '../../core/notes';
 import { getRow, type RowId } from '../../core/rows';
 import { isDrumVoiceId } from '../../core/soundIds';

@@ -2,7 +2,7 @@ import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
 import { useSection } from '../../context/useSection';
 import { getNotes } from '../../core/beat';
-import { clearRow, isInRow } from '../../core/rowEdits';
+import { clearRow, isInRow } from '../../core/edits/rowEdits';
 import { getRow, type RowId } from '../../core/rows';
 import { useRowName } from './useSequencerState';
 

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useApplication } from '../../context/ApplicationContext';
 import { findSection, getNotes, type Section } from '../../core/beat';
-import { startsInSpan } from '../../core/rowEdits';
+import { startsInSpan } from '../../core/edits/rowEdits';
 import { TRACK_KINDS } from '../../core/soundIds';
 import { getSelectedSection } from '../../editor/beatEditor';
 import { getBarSpan } from './cellValues';

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 
 import type { LiveNote } from '../../audio/liveNotes';
 import { useApplication } from '../../context/ApplicationContext';
-import { type Cell, getCellNotes } from '../../core/cellEdits';
+import { type Cell, getCellNotes } from '../../core/edits/cellEdits';
 import { GHOST_VELOCITY_RATIO } from '../../core/gain';
 import { clamp } from '../../core/math';
 import {

@@ -8,9 +8,9 @@ import { TextButton } from '../../components/TextButton';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { useIsPro } from '../../context/useIsPro';
-import { addPart } from '../../core/arrangementEdits';
+import { addPart } from '../../core/edits/arrangementEdits';
 import { hasNotes } from '../../core/beat';
-import { makeSong } from '../../core/makeSong';
+import { makeSong } from '../../core/arranger/makeSong';
 import { hasSong } from '../../core/song';
 import {
   EDITOR_MARGIN,

@@ -7,7 +7,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { Text } from '../../components/Text';
 import { useBeat } from '../../context/useBeat';
 import { hasNotes } from '../../core/beat';
-import { formatCount } from '../../core/formatCount';
+import { formatCount } from '../../core/text/formatCount';
 import { getParts } from '../../core/song';
 import { TRACK_KINDS, type TrackKind } from '../../core/soundIds';
 import {

@@ -14,10 +14,10 @@ import {
   isMutedInPart,
   movePart,
   togglePartTrack,
-} from '../../core/arrangementEdits';
+} from '../../core/edits/arrangementEdits';
 import { type ArrangementEntry, findSection } from '../../core/beat';
-import { formatCount } from '../../core/formatCount';
-import { formatDuration } from '../../core/formatDuration';
+import { formatCount } from '../../core/text/formatCount';
+import { formatDuration } from '../../core/text/formatDuration';
 import { getPartTitle, getSongSeconds } from '../../core/song';
 import type { TrackKind } from '../../core/soundIds';
 import { getTrackName } from '../../sounds/catalog';

@@ -18,7 +18,7 @@ import {
   removePart,
   setPartName,
   updatePart,
-} from '../../core/arrangementEdits';
+} from '../../core/edits/arrangementEdits';
 import {
   type Beat,
   type BeatEdit,
@@ -28,8 +28,8 @@ import {
   type SectionId,
 } from '../../core/beat';
 import { summarizeSection } from '../../core/beatSummary';
-import { formatCount } from '../../core/formatCount';
-import { formatDuration } from '../../core/formatDuration';
+import { formatCount } from '../../core/text/formatCount';
+import { formatDuration } from '../../core/text/formatDuration';
 import {
   countPartBars,
   getParts,

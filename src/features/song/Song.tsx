@@ -8,7 +8,7 @@ import { TextButton } from '../../components/TextButton';
 import { useApplication } from '../../context/ApplicationContext';
 import { useTabVisibility } from '../../context/TabVisibility';
 import { useBeat } from '../../context/useBeat';
-import { addPart, clearSong } from '../../core/arrangementEdits';
+import { addPart, clearSong } from '../../core/edits/arrangementEdits';
 import { hasSong } from '../../core/song';
 import {
   EDITOR_MARGIN,

@@ -11,8 +11,8 @@ import { useElementSize } from '../../components/useElementSize';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { usePlayhead } from '../../context/usePlayhead';
-import { formatCount } from '../../core/formatCount';
-import { formatDuration } from '../../core/formatDuration';
+import { formatCount } from '../../core/text/formatCount';
+import { formatDuration } from '../../core/text/formatDuration';
 import {
   countPartBars,
   countSongBars,

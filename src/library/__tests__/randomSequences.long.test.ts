@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { FREE_SAMPLE_BEATS } from '../../../dev/sampleBeats';
 import type { StorageFault } from '../../../dev/storage.fake';
 import type { Beat } from '../../core/beat';
-import { parseBeat } from '../../core/parseBeat';
+import { parseBeat } from '../../core/formats/parseBeat';
 import { getCopyName } from '../beatNames';
 import { getFailure, launchWithBeats, type TestLibrary } from './testLibrary';
 

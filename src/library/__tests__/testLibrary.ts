@@ -6,7 +6,7 @@ import { seedBeats } from '../../../dev/sampleBeats';
 import { createFakeStorage } from '../../../dev/storage.fake';
 import { createTestBeat } from '../../../dev/testing/testBeats';
 import type { Beat } from '../../core/beat';
-import { setBpm } from '../../core/beatEdits';
+import { setBpm } from '../../core/edits/beatEdits';
 import { createBeatEditor } from '../../editor/beatEditor';
 import type { StoredValues } from '../../storage/keyValueStorage';
 import { getLibraryFailure } from '../libraryError';

@@ -1,6 +1,6 @@
 import { createFakeCodec } from '../../../dev/codec/codec.fake';
 import { createFakeFileSystem } from '../../../dev/fileSystem.fake';
-import type { PcmFormat } from '../../core/audioCodec';
+import type { PcmFormat } from '../../core/services/audioCodec';
 
 const M4A_PATH = '/cache/tone.m4a';
 const PCM_PATH = '/cache/tone.pcm';

@@ -4,7 +4,7 @@ import {
   listTestSteps,
 } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
-import { deleteSection, setSectionBars } from '../../core/sectionEdits';
+import { deleteSection, setSectionBars } from '../../core/edits/sectionEdits';
 import {
   hitPadAt,
   listIndexes,

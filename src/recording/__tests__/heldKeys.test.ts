@@ -1,7 +1,7 @@
 import { measurePeak } from '../../../dev/testing/signal';
 import { createTestBeat } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
-import { setPreset } from '../../core/trackEdits';
+import { setPreset } from '../../core/edits/trackEdits';
 import {
   listNotes,
   listSteps,

@@ -1,7 +1,7 @@
 import { measurePeak } from '../../../dev/testing/signal';
 import { createTestBeat } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
-import { setBpm } from '../../core/beatEdits';
+import { setBpm } from '../../core/edits/beatEdits';
 import {
   listNotes,
   listSteps,

@@ -5,7 +5,7 @@ import {
   fillRow,
 } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
-import { togglePartTrack } from '../../core/arrangementEdits';
+import { togglePartTrack } from '../../core/edits/arrangementEdits';
 import { listSteps, startRecording } from './recordingSupport';
 
 const THIRTY_SECOND_TICKS = 120;

@@ -1,7 +1,7 @@
 import { findOnsetsMs } from '../../../dev/testing/signal';
 import { createTestBeat } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
-import { setQuantizeStrength } from '../../core/beatEdits';
+import { setQuantizeStrength } from '../../core/edits/beatEdits';
 import {
   hitPadAt,
   isRecording,

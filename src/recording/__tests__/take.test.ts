@@ -6,9 +6,9 @@ import {
   listTestSteps,
 } from '../../../dev/testing/testBeats';
 import { openTestEditor } from '../../../dev/testing/testEditor';
-import { setBpm } from '../../core/beatEdits';
-import { clearTrack } from '../../core/noteEdits';
-import { deleteSection } from '../../core/sectionEdits';
+import { setBpm } from '../../core/edits/beatEdits';
+import { clearTrack } from '../../core/edits/noteEdits';
+import { deleteSection } from '../../core/edits/sectionEdits';
 import {
   hitPadAt,
   isRecording,

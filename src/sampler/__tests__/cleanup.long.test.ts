@@ -4,7 +4,7 @@ import {
   createApplication,
   startApplication,
 } from '../../app/createApplication';
-import { listSampleIds } from '../../core/padSounds';
+import { listSampleIds } from '../../core/edits/padSounds';
 import { createTone, saveBeatWithSample } from './savedSample';
 import { importFile, restartApp } from './testSampler';
 

@@ -1,10 +1,10 @@
 import { parseMidi } from 'midi-file';
 
 import { createTestBeat } from '../../../dev/testing/testBeats';
-import { setKit } from '../../core/beatEdits';
+import { setKit } from '../../core/edits/beatEdits';
 import { applyGroove, type Groove, STARTER_GROOVES } from '../../core/grooves';
 import { INSTRUMENT_IDS, KIT_IDS, type KitId } from '../../core/soundIds';
-import { removeTrack } from '../../core/trackEdits';
+import { removeTrack } from '../../core/edits/trackEdits';
 import { exportFiles } from '../../export/__tests__/testExport';
 import { getFullRange } from '../audioSource';
 import { listHitMarkers } from '../chop';

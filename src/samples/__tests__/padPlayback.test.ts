@@ -11,7 +11,11 @@ import {
 import { putTestSteps, type TestStep } from '../../../dev/testing/testBeats';
 import type { TestEditor } from '../../../dev/testing/testEditor';
 import type { BeatEdit } from '../../core/beat';
-import { chopPad, listSampleIds, updatePadSample } from '../../core/padSounds';
+import {
+  chopPad,
+  listSampleIds,
+  updatePadSample,
+} from '../../core/edits/padSounds';
 import { readWav } from '../../export/__tests__/testExport';
 import {
   importFile,

@@ -1,6 +1,6 @@
 import { findOnsetsMs, measurePeak } from '../../../../dev/testing/signal';
-import { setPadSound } from '../../../core/padSounds';
-import { updateVoiceMix } from '../../../core/trackEdits';
+import { setPadSound } from '../../../core/edits/padSounds';
+import { updateVoiceMix } from '../../../core/edits/trackEdits';
 import {
   CLICK,
   createConstant,

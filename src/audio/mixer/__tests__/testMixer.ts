@@ -8,7 +8,7 @@ import type { Beat, Track } from '../../../core/beat';
 import { combineHash, convertHashToFraction } from '../../../core/random';
 import type { Sound } from '../../../core/sound';
 import { TRACK_KINDS, type TrackKind } from '../../../core/soundIds';
-import { updateTrack } from '../../../core/trackEdits';
+import { updateTrack } from '../../../core/edits/trackEdits';
 import { isDuckTrigger } from '../../mixLevels';
 import { alignToFrame } from '../../voice';
 import {

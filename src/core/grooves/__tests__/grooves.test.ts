@@ -4,10 +4,10 @@ import {
   listTestSteps,
 } from '../../../../dev/testing/testBeats';
 import { type Beat, countNotes, getNotes } from '../../beat';
-import { parseBeat } from '../../parseBeat';
-import { isNoteInScale } from '../../scales';
+import { parseBeat } from '../../formats/parseBeat';
+import { isNoteInScale } from '../../harmony/scales';
 import { INSTRUMENT_IDS } from '../../soundIds';
-import { addTrack, setPreset, updateVoiceMix } from '../../trackEdits';
+import { addTrack, setPreset, updateVoiceMix } from '../../edits/trackEdits';
 import {
   applyGroove,
   type Groove,

@@ -1,4 +1,4 @@
-import { parsePitchClass } from '../../scales';
+import { parsePitchClass } from '../../harmony/scales';
 import type { Groove } from '../groove';
 
 // prettier-ignore

@@ -7,7 +7,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../app/__tests__/renderApp';
-import { setKit } from '../../../core/beatEdits';
+import { setKit } from '../../../core/edits/beatEdits';
 
 function typeTempo(text: string) {
   performAction('Tempo', 'activate');

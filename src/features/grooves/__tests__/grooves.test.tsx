@@ -11,7 +11,7 @@ import {
   pressControl,
 } from '../../../app/__tests__/renderApp';
 import { hasNotes } from '../../../core/beat';
-import { addTrack } from '../../../core/trackEdits';
+import { addTrack } from '../../../core/edits/trackEdits';
 
 jest.useFakeTimers();
 

@@ -1,4 +1,4 @@
-import type { ScaleLock } from '../../../core/scales';
+import type { ScaleLock } from '../../../core/harmony/scales';
 import { layoutKeys } from '../keyboardLayout';
 import { createPlayableKeys } from '../playableKeys';
 

@@ -4,7 +4,7 @@ import { seedBeats } from '../../../../dev/sampleBeats';
 import { createTestServices } from '../../../../dev/testing/testServices';
 import { renderApp } from '../../../app/__tests__/renderApp';
 import type { Beat } from '../../../core/beat';
-import { setBpm } from '../../../core/beatEdits';
+import { setBpm } from '../../../core/edits/beatEdits';
 
 interface RenderOptions {
   isPro?: boolean;

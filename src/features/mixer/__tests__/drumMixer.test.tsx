@@ -8,7 +8,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../app/__tests__/renderApp';
-import { setPadSound } from '../../../core/padSounds';
+import { setPadSound } from '../../../core/edits/padSounds';
 
 jest.useFakeTimers();
 

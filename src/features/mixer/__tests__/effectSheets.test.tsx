@@ -8,7 +8,7 @@ import {
   pressControl,
 } from '../../../app/__tests__/renderApp';
 import { findTrack } from '../../../core/beat';
-import { setTrackEffect } from '../../../core/effects';
+import { setTrackEffect } from '../../../core/edits/effects';
 
 jest.useFakeTimers();
 

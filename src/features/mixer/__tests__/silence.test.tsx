@@ -6,7 +6,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../app/__tests__/renderApp';
-import { setMasterVolume } from '../../../core/beatEdits';
+import { setMasterVolume } from '../../../core/edits/beatEdits';
 
 jest.useFakeTimers();
 

@@ -13,7 +13,7 @@ import {
   pressControl,
 } from '../../../app/__tests__/renderApp';
 import { getPadSound } from '../../../core/beat';
-import { setPadSound } from '../../../core/padSounds';
+import { setPadSound } from '../../../core/edits/padSounds';
 
 /** Three hits, 0.2 s apart. */
 const LOOP = encodeWav([

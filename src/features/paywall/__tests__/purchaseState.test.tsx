@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { addTrack } from '../../../core/trackEdits';
+import { addTrack } from '../../../core/edits/trackEdits';
 import { renderWithPlan } from './paywallDriver';
 
 jest.useFakeTimers();

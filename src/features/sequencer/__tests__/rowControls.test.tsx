@@ -3,8 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { listTestSteps } from '../../../../dev/testing/testBeats';
 import { pressControl } from '../../../app/__tests__/renderApp';
 import { createTrack } from '../../../core/beat';
-import { setPadSound } from '../../../core/padSounds';
-import { setTrackMuted } from '../../../core/trackEdits';
+import { setPadSound } from '../../../core/edits/padSounds';
+import { setTrackMuted } from '../../../core/edits/trackEdits';
 import {
   closeSheet,
   getStepName,

@@ -11,9 +11,9 @@ import { shallow } from 'zustand/shallow';
 
 import { useSection } from '../../../context/useSection';
 import { getNotes, getTickCount } from '../../../core/beat';
-import { listNoteSegments } from '../../../core/heldNotes';
+import { listNoteSegments } from '../../../core/edits/heldNotes';
 import type { DrumNote, PitchedNote } from '../../../core/notes';
-import { getPitchRange, startsInSpan } from '../../../core/rowEdits';
+import { getPitchRange, startsInSpan } from '../../../core/edits/rowEdits';
 import type { DrumVoiceId, InstrumentId } from '../../../core/soundIds';
 import { TICKS_PER_STEP } from '../../../core/ticks';
 import { getBarSpan } from '../cellValues';

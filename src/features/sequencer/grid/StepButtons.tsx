@@ -9,7 +9,7 @@ import { useBeat } from '../../../context/useBeat';
 import { useSection } from '../../../context/useSection';
 import { PROBABILITY_RANGE } from '../../../core/notes';
 import { getRow, type RowId } from '../../../core/rows';
-import type { ScaleLock } from '../../../core/scales';
+import type { ScaleLock } from '../../../core/harmony/scales';
 import { STEPS_PER_BAR, TICKS_PER_BAR } from '../../../core/ticks';
 import {
   type ColorName,

@@ -1,5 +1,5 @@
 import type { SurfaceTouch } from '../../../components/useTouchSurface';
-import type { CancelTimer, Clock } from '../../../core/clock';
+import type { CancelTimer, Clock } from '../../../core/services/clock';
 import type { CellActions, PaintStroke, StepPosition } from '../useCellActions';
 import { MAX_TAP_DISTANCE, type TouchTracker } from '../useTouchTracker';
 import type { Point } from './gridGeometry';

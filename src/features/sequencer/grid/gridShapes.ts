@@ -1,4 +1,4 @@
-import type { NoteSegment } from '../../../core/heldNotes';
+import type { NoteSegment } from '../../../core/edits/heldNotes';
 import type { Range } from '../../../core/math';
 import {
   type DrumNote,

@@ -20,7 +20,7 @@ import {
   type PianoRoll,
   resizeNote,
   setNoteGlide,
-} from '../../../core/pianoRollEdits';
+} from '../../../core/edits/pianoRollEdits';
 import { TRACK_PROPERTIES } from '../../../core/sound';
 import type { UndoGroup } from '../../../editor/beatEditor';
 import {

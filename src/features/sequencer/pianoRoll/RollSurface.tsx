@@ -7,8 +7,8 @@ import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import { useBeat } from '../../../context/useBeat';
 import type { PitchedNote } from '../../../core/notes';
-import { formatNoteName } from '../../../core/pitch';
-import { startsInSpan, type TickSpan } from '../../../core/rowEdits';
+import { formatNoteName } from '../../../core/harmony/pitch';
+import { startsInSpan, type TickSpan } from '../../../core/edits/rowEdits';
 import { GLYPH_ADVANCE, useIsDarkMode } from '../../../theme';
 import { Playhead } from '../Playhead';
 import { usePaints } from '../usePaints';

@@ -1,8 +1,14 @@
-import { listNoteSegments, type NoteSegment } from '../../../core/heldNotes';
+import {
+  listNoteSegments,
+  type NoteSegment,
+} from '../../../core/edits/heldNotes';
 import { clamp } from '../../../core/math';
 import type { PitchedNote } from '../../../core/notes';
-import type { NotePosition, PianoRoll } from '../../../core/pianoRollEdits';
-import { getPitchRange, type TickSpan } from '../../../core/rowEdits';
+import type {
+  NotePosition,
+  PianoRoll,
+} from '../../../core/edits/pianoRollEdits';
+import { getPitchRange, type TickSpan } from '../../../core/edits/rowEdits';
 import { TICKS_PER_BAR, TICKS_PER_QUARTER_NOTE } from '../../../core/ticks';
 import type { Point, Rect } from '../grid/gridGeometry';
 

@@ -1,10 +1,10 @@
 import type { PitchedNote } from '../../../core/notes';
-import { isSamePosition } from '../../../core/pianoRollEdits';
+import { isSamePosition } from '../../../core/edits/pianoRollEdits';
 import {
   getPitchClass,
   isSharpNote,
   type ScaleLock,
-} from '../../../core/scales';
+} from '../../../core/harmony/scales';
 import { TICKS_PER_BAR, TICKS_PER_QUARTER_NOTE } from '../../../core/ticks';
 import type { ColorName } from '../../../theme';
 import type { Point, Rect } from '../grid/gridGeometry';

@@ -5,7 +5,7 @@ import {
   moveNote,
   type NotePosition,
   resizeNote,
-} from '../../../core/pianoRollEdits';
+} from '../../../core/edits/pianoRollEdits';
 import type { Point } from '../grid/gridGeometry';
 import { MAX_TAP_DISTANCE, type TouchTracker } from '../useTouchTracker';
 import {

@@ -4,7 +4,7 @@ import { useApplication } from '../../../context/ApplicationContext';
 import { useBeat } from '../../../context/useBeat';
 import { useSection } from '../../../context/useSection';
 import { getNotes, getTickCount } from '../../../core/beat';
-import { removeNote } from '../../../core/noteEdits';
+import { removeNote } from '../../../core/edits/noteEdits';
 import type { PitchedNote } from '../../../core/notes';
 import {
   createRollNote,
@@ -13,7 +13,7 @@ import {
   type NotePosition,
   type PianoRoll,
   replaceNote,
-} from '../../../core/pianoRollEdits';
+} from '../../../core/edits/pianoRollEdits';
 import type { InstrumentId } from '../../../core/soundIds';
 import type { UndoGroup } from '../../../editor/beatEditor';
 import { getBarIndex } from '../cellValues';

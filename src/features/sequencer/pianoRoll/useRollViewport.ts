@@ -1,9 +1,9 @@
 import { useLayoutEffect, useRef } from 'react';
 
 import { useApplication } from '../../../context/ApplicationContext';
-import { getDefaultPitch } from '../../../core/cellEdits';
+import { getDefaultPitch } from '../../../core/edits/cellEdits';
 import type { PitchedNote } from '../../../core/notes';
-import { getPitchRange, startsInSpan } from '../../../core/rowEdits';
+import { getPitchRange, startsInSpan } from '../../../core/edits/rowEdits';
 import { getBarIndex, getBarSpan } from '../cellValues';
 import { useSequencerState } from '../useSequencerState';
 import {

@@ -9,7 +9,7 @@ import { useApplication } from '../../../context/ApplicationContext';
 import { useBeatSummary } from '../../../context/useBeatSummary';
 import { findTrack } from '../../../core/beat';
 import { INSTRUMENT_IDS, type InstrumentId } from '../../../core/soundIds';
-import { addTrack } from '../../../core/trackEdits';
+import { addTrack } from '../../../core/edits/trackEdits';
 import { getTrackName } from '../../../sounds/catalog';
 import { useIsRowLocked } from '../useSequencerState';
 

@@ -13,7 +13,7 @@ import {
   getRowNotes,
   getSectionSpan,
   pasteClip,
-} from '../../../core/rowEdits';
+} from '../../../core/edits/rowEdits';
 import { getRow, type RowId } from '../../../core/rows';
 import { DRUM_VOICE_IDS, INSTRUMENT_IDS } from '../../../core/soundIds';
 import type { ClipScope } from '../../../editor/sequencerStore';

@@ -8,22 +8,22 @@ import {
 import { useApplication } from '../../../context/ApplicationContext';
 import { useSection } from '../../../context/useSection';
 import { getNotes, getTickCount } from '../../../core/beat';
-import { formatCount } from '../../../core/formatCount';
+import { formatCount } from '../../../core/text/formatCount';
 import {
   fillRow,
   getRowNotes,
   getTranspositionRange,
   shiftRow,
   transposeRow,
-} from '../../../core/rowEdits';
+} from '../../../core/edits/rowEdits';
 import {
   getRow,
   GRID_TICKS,
   type RowGrid,
   type RowId,
 } from '../../../core/rows';
-import { SEMITONES_PER_OCTAVE } from '../../../core/scales';
-import { formatSignedNumber } from '../../../core/signedNumber';
+import { SEMITONES_PER_OCTAVE } from '../../../core/harmony/scales';
+import { formatSignedNumber } from '../../../core/text/signedNumber';
 import type { DrumVoiceId, InstrumentId } from '../../../core/soundIds';
 import type { UndoGroup } from '../../../editor/beatEditor';
 import { useNoteAudition } from '../useNoteAudition';

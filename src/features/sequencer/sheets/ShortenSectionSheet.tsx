@@ -5,11 +5,11 @@ import { ConfirmationSheet } from '../../../components/ConfirmationSheet';
 import { useApplication } from '../../../context/ApplicationContext';
 import { useBeatSummary } from '../../../context/useBeatSummary';
 import { type BarCount, findSection, type Section } from '../../../core/beat';
-import { formatCount } from '../../../core/formatCount';
+import { formatCount } from '../../../core/text/formatCount';
 import {
   countShorteningLosses,
   setSectionBars,
-} from '../../../core/sectionEdits';
+} from '../../../core/edits/sectionEdits';
 import type { RootRoutes } from '../../../navigation/routes';
 
 const CONFIRM_LABELS: Record<BarCount, string> = {

@@ -7,8 +7,8 @@ import {
 } from '../../../components/OptionSelector';
 import { SheetHeader } from '../../../components/SheetHeader';
 import { useBeatSummary } from '../../../context/useBeatSummary';
-import type { CellChanges } from '../../../core/cellEdits';
-import { formatCount } from '../../../core/formatCount';
+import type { CellChanges } from '../../../core/edits/cellEdits';
+import { formatCount } from '../../../core/text/formatCount';
 import { isDrumNote, PROBABILITY_RANGE } from '../../../core/notes';
 import type { RootRoutes } from '../../../navigation/routes';
 import { type CellValues, formatPercent } from '../cellValues';

@@ -13,9 +13,9 @@ import {
   editCell,
   getCell,
   getCellNotes,
-} from '../../../core/cellEdits';
-import { findHeldNotes } from '../../../core/heldNotes';
-import { getRowNotes } from '../../../core/rowEdits';
+} from '../../../core/edits/cellEdits';
+import { findHeldNotes } from '../../../core/edits/heldNotes';
+import { getRowNotes } from '../../../core/edits/rowEdits';
 import { getRowKey, type Row } from '../../../core/rows';
 import type { UndoGroup } from '../../../editor/beatEditor';
 import { getCellValues } from '../cellValues';

@@ -11,7 +11,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../app/__tests__/renderApp';
-import { setBpm } from '../../../core/beatEdits';
+import { setBpm } from '../../../core/edits/beatEdits';
 
 jest.useFakeTimers();
 

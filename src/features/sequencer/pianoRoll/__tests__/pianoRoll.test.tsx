@@ -11,7 +11,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../../app/__tests__/renderApp';
-import { transposeRow } from '../../../../core/rowEdits';
+import { transposeRow } from '../../../../core/edits/rowEdits';
 import {
   openSequencer,
   playUntil,

@@ -1,0 +1,53 @@
+import { type Beat, getPadSound } from '../beat';
+import { getLaneKey, type Sound } from '../sound';
+import type { DrumVoiceId, KitId } from '../soundIds';
+
+/** A hit ends the sounding hits whose `endedBy` equals its `ends`. */
+interface ChokeGroups {
+  ends?: string;
+  endedBy?: string;
+}
+
+export type BeatSounds = Pick<Beat, 'kitId' | 'tracks'>;
+
+const HAT_CHOKE_GROUPS: Partial<Record<DrumVoiceId, ChokeGroups>> = {
+  hatOpen: { endedBy: 'hats' },
+  hatClosed: { ends: 'hats' },
+  hatPedal: { ends: 'hats' },
+};
+
+/** These ring long enough to overlap their own next hit. */
+const SELF_CHOKING_VOICES: Partial<Record<KitId, readonly DrumVoiceId[]>> = {
+  electro808: ['kick', 'kickAlt'],
+  trap: ['kick', 'kickAlt'],
+};
+
+function createMutualGroup(group: string): ChokeGroups {
+  return { ends: group, endedBy: group };
+}
+
+function getChokeGroups(sound: Sound, beat: BeatSounds): ChokeGroups {
+  if (sound.trackKind !== 'drums') {
+    return createMutualGroup(getLaneKey(sound));
+  }
+  const pad = getPadSound(beat, sound.voice);
+  if (pad.kind === 'sample') {
+    return createMutualGroup(`pads:${pad.chokeGroup ?? sound.voice}`);
+  }
+  return SELF_CHOKING_VOICES[pad.kitId]?.includes(pad.voice)
+    ? createMutualGroup(getLaneKey(sound))
+    : (HAT_CHOKE_GROUPS[pad.voice] ?? {});
+}
+
+/** Whether starting `later` ends `earlier` if it is still sounding. */
+export function isChokedBy(
+  earlier: Sound,
+  later: Sound,
+  beat: BeatSounds,
+): boolean {
+  if (earlier.trackKind !== later.trackKind) {
+    return false;
+  }
+  const { endedBy } = getChokeGroups(earlier, beat);
+  return endedBy !== undefined && endedBy === getChokeGroups(later, beat).ends;
+}
