@@ -127,7 +127,7 @@ async function writeM4a(
   }
 }
 
-/** Writes the mix, or each stem, to its `path`. Memory does not grow with their length. */
+/** Writes the mix, or each stem, to its `path`. It holds only a few seconds of audio at a time. */
 export async function exportAudio(
   request: ExportRequest,
   score: Score,
