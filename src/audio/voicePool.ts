@@ -1,4 +1,5 @@
-import { type BeatSounds, isChokedBy } from '../core/events/chokes';
+import type { BeatSounds } from '../core/beat';
+import { isChokedBy } from '../core/events/chokes';
 import type { Clock } from '../core/services/clock';
 import type { NoteEvent } from '../core/events/noteEvents';
 import { type Sound, TRACK_PROPERTIES } from '../core/sound';

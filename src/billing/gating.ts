@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import {
   type Beat,
+  type BeatSounds,
   findTrack,
   getPresetId,
   hasNotes,
@@ -26,8 +27,6 @@ export interface GatedChange {
   /** `history` is an undo or a redo. */
   origin: 'edit' | 'history';
 }
-
-type BeatSounds = Pick<Beat, 'kitId' | 'tracks'>;
 
 export function isKitLocked(kitId: KitId, isPro: boolean): boolean {
   return !isPro && KITS[kitId].proOnly;

@@ -151,6 +151,9 @@ export type BeatMetadata = Pick<
   'id' | 'name' | 'createdAt' | 'updatedAt'
 >;
 
+/** The fields that decide what each pad and instrument plays. */
+export type BeatSounds = Pick<Beat, 'kitId' | 'tracks'>;
+
 /** A pure function from one version of a beat to the next. */
 export type BeatEdit = (beat: Beat) => Beat;
 
@@ -189,10 +192,7 @@ export function getPresetId(
 }
 
 /** What the pad `voice` plays: its own sound, or else that voice of the beat's kit. */
-export function getPadSound(
-  beat: Pick<Beat, 'kitId' | 'tracks'>,
-  voice: DrumVoiceId,
-): PadSound {
+export function getPadSound(beat: BeatSounds, voice: DrumVoiceId): PadSound {
   const padSound = findTrack(beat, 'drums')?.padSounds?.[voice];
   return padSound ?? { kind: 'kit', kitId: beat.kitId, voice };
 }

@@ -1,4 +1,4 @@
-import { type Beat, getPadSound } from '../beat';
+import { type BeatSounds, getPadSound } from '../beat';
 import { getLaneKey, type Sound } from '../sound';
 import type { DrumVoiceId, KitId } from '../soundIds';
 
@@ -7,8 +7,6 @@ interface ChokeGroups {
   ends?: string;
   endedBy?: string;
 }
-
-export type BeatSounds = Pick<Beat, 'kitId' | 'tracks'>;
 
 const HAT_CHOKE_GROUPS: Partial<Record<DrumVoiceId, ChokeGroups>> = {
   hatOpen: { endedBy: 'hats' },
