@@ -9,7 +9,7 @@ import type { DrumVoiceId, InstrumentId, TrackKind } from '../core/soundIds';
 export type LegalDocumentId = 'privacy' | 'terms' | 'credits';
 
 export type EditorTabRoutes = {
-  Studio: undefined;
+  Pads: undefined;
   Keys: undefined;
   Sequencer: undefined;
   Mixer: undefined;

@@ -43,7 +43,7 @@ export function performAction(
   });
 }
 
-/** Renders the whole app and opens the Studio of a new beat. */
+/** Renders the whole app and opens a new beat in the editor. */
 export async function openNewBeat(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options);
   // The test editor's beat would otherwise count as a draft.

@@ -5,7 +5,7 @@ import type { EditorTab } from '../../navigation/routes';
 import { EDITOR_TOUCH_TARGET, SPACING, useWindowLayout } from '../../theme';
 
 const TABS: { value: EditorTab; label: string }[] = [
-  { value: 'Studio', label: 'Pads' },
+  { value: 'Pads', label: 'Pads' },
   { value: 'Keys', label: 'Keys' },
   { value: 'Sequencer', label: 'Sequencer' },
   { value: 'Mixer', label: 'Mixer' },

@@ -73,7 +73,7 @@ function useLeaveOnRecord(): void {
     () =>
       recorder.store.subscribe(({ isRecording }, previous) => {
         if (isRecording && !previous.isRecording && visibility.getState()) {
-          navigation.navigate('Editor', { screen: 'Studio' });
+          navigation.navigate('Editor', { screen: 'Pads' });
         }
       }),
     [recorder, navigation, visibility],

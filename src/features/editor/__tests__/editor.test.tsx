@@ -20,7 +20,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('a new beat', () => {
-  it('acceptance check 1: opens from the empty Library in the Studio at 120 BPM, 1 bar, Core kit', async () => {
+  it('acceptance check 1: opens from the empty Library on Pads at 120 BPM, 1 bar, Core kit', async () => {
     const app = await renderApp({ isPro: false });
     expect(screen.getByText('No beats yet')).toBeOnTheScreen();
     act(() => app.library.startNewBeat());

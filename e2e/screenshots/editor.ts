@@ -11,13 +11,13 @@ import {
   touchDown,
 } from '../support';
 
-async function openStudio(page: Page): Promise<void> {
+async function openPads(page: Page): Promise<void> {
   await startNewBeat(page);
   await expect(page.getByTestId('editor-status')).not.toHaveText('Loading');
 }
 
 async function openTempoSheet(page: Page): Promise<void> {
-  await openStudio(page);
+  await openPads(page);
   await tapTargets(page, page.getByTestId('bpm-value'));
   await expect(page.getByLabel('Tempo in BPM')).toBeVisible();
 }
@@ -63,7 +63,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
     name: 'recording',
     scenario: 'pro',
     async setUp(page) {
-      await openStudio(page);
+      await openPads(page);
       await tapButton(page, 'Play');
       await tapButton(page, 'Record');
       await touchDown(
@@ -76,14 +76,14 @@ export const SCREENSHOTS: ScreenshotState[] = [
   {
     name: 'capture-offer',
     async setUp(page) {
-      await openStudio(page);
+      await openPads(page);
       await playAlong(page);
     },
   },
   {
     name: 'capture-discarded',
     async setUp(page) {
-      await openStudio(page);
+      await openPads(page);
       await playAlong(page);
       await tapButton(page, 'Discard what I played');
       await expect(getButton(page, 'Undo discard')).toBeVisible();
@@ -92,7 +92,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
   {
     name: 'capture-sheet',
     async setUp(page) {
-      await openStudio(page);
+      await openPads(page);
       await playAlong(page);
       await tapButton(page, 'Back');
       await expect(page.getByRole('dialog')).toBeVisible();
@@ -102,7 +102,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
     name: 'capture-locked',
     scenario: 'pro',
     async setUp(page) {
-      await openStudio(page);
+      await openPads(page);
       await page.getByTestId('kit-trap').tap();
       await page.evaluate(() => window.preview.billing.expireSubscription());
       await expect(getButton(page, 'Record, locked')).toBeVisible();
@@ -112,7 +112,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
   {
     name: 'repeat',
     async setUp(page) {
-      await openStudio(page);
+      await openPads(page);
       await page.getByRole('checkbox', { name: 'Repeat' }).tap();
       await touchDown(page, page.getByTestId('pad-hatClosed'));
     },
@@ -120,7 +120,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
   {
     name: 'long-name',
     async setUp(page) {
-      await openStudio(page);
+      await openPads(page);
       await tapButton(page, 'Save');
       const sheet = page.getByRole('dialog');
       await sheet
@@ -153,7 +153,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
     name: 'draft-not-saved',
     scenario: 'storage-full',
     async setUp(page) {
-      await openStudio(page);
+      await openPads(page);
       await tapButton(page, 'Increase tempo');
       await expect(page.getByTestId('editor-status')).toHaveText('Not saved');
     },

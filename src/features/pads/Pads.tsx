@@ -48,7 +48,7 @@ function PadMessage() {
 }
 
 /** The pads, with their controls above them, or beside them in a compact window. */
-export function Studio() {
+export function Pads() {
   const { isCompact } = useWindowLayout();
   const isLoading = useIsLoadingSounds();
   const navigation = useNavigation();
@@ -65,7 +65,7 @@ export function Studio() {
   }
 
   return (
-    <View style={[styles.studio, isCompact && styles.compactStudio]}>
+    <View style={[styles.tab, isCompact && styles.compactTab]}>
       <ScrollView
         scrollEnabled={isCompact}
         alwaysBounceVertical={false}
@@ -105,8 +105,8 @@ export function Studio() {
 }
 
 const styles = StyleSheet.create({
-  studio: { flex: 1, paddingBottom: SPACING.sm },
-  compactStudio: { flexDirection: 'row', paddingTop: SPACING.sm },
+  tab: { flex: 1, paddingBottom: SPACING.sm },
+  compactTab: { flexDirection: 'row', paddingTop: SPACING.sm },
   controls: { flexGrow: 0 },
   controlsContent: { flexGrow: 1, paddingHorizontal: EDITOR_MARGIN },
   sidePanel: { width: SIDE_PANEL_WIDTH, maxWidth: '50%' },

@@ -1,0 +1,5 @@
+import { Pads } from '../features/pads/Pads';
+
+export function PadsScreen() {
+  return <Pads />;
+}

@@ -1,5 +1,0 @@
-import { Studio } from '../features/pads/Studio';
-
-export function StudioScreen() {
-  return <Studio />;
-}
