@@ -8,6 +8,8 @@ export const DISK_FULL_MESSAGES = {
   browser: 'The quota has been exceeded.',
 };
 const IO_ERROR_MESSAGE = 'disk I/O error (code 10 SQLITE_IOERR)';
+/** Android reads a row through a window of this size, but writes a row of any size. */
+const CURSOR_WINDOW_BYTE_COUNT = 2 * 1024 * 1024;
 
 /**
  * - `fail`: the call rejects and changes nothing.
@@ -88,7 +90,13 @@ export function createFakeStorage(
     return execute();
   }
 
-  const getValue = (key: string) => values.get(key) ?? null;
+  function getValue(key: string): string | null {
+    const value = values.get(key) ?? null;
+    if (value !== null && value.length > CURSOR_WINDOW_BYTE_COUNT) {
+      throw new Error('Row too big to fit into CursorWindow');
+    }
+    return value;
+  }
 
   return {
     getItem: key => runCall('getItem', [key], () => getValue(key)),

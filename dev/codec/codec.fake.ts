@@ -1,7 +1,7 @@
 import type { AudioCodec } from '../../src/core/services/audioCodec';
 import type { FileSystem } from '../../src/core/services/fileSystem';
 import { createCodecAdapter } from '../../src/platform/codecAdapter';
-import { decodeBase64 } from '../../src/platform/fileEncoding';
+import { decodeBase64 } from '../../src/core/encoding';
 import type { Spec } from '../../src/platform/specs/NativeCodec';
 import type { AacEncoder } from './aac';
 

@@ -1,7 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import { getParentPath } from '../../src/core/services/fileSystem';
-import { decodeBase64, encodeBase64 } from '../../src/platform/fileEncoding';
+import { decodeBase64, encodeBase64 } from '../../src/core/encoding';
 import { createFakeFileSystem, type FakeFileSystem } from '../fileSystem.fake';
 import type { Scenario } from './scenarios';
 

@@ -1,8 +1,8 @@
-import { strFromU8 } from 'fflate';
 import { z } from 'zod';
 
 import type { Beat } from '../core/beat';
 import { type BinaryFile, getBytes, getText } from '../core/binaryFile';
+import { decodeUtf8 } from '../core/encoding';
 import { MAX_FILE_BYTE_COUNT } from '../core/services/fileSystem';
 import { type BeatParseError, parseBeat } from '../core/formats/parseBeat';
 import type { Task } from '../core/task';
@@ -22,7 +22,6 @@ import {
 import { readZipDirectory, type ZipEntry } from './zip/zipDirectory';
 import { isEntrySupported, readZipEntry, streamZipEntry } from './zip/zipEntry';
 
-const UTF8_BYTE_ORDER_MARK = /^\xef\xbb\xbf/;
 const JSON_OBJECT_START = /^(?:\xef\xbb\xbf)?\s*(?:\{|$)/;
 const UTF16_BYTE_ORDER_MARK = /^(?:\xff\xfe|\xfe\xff)/;
 
@@ -63,13 +62,6 @@ export interface BeatFile {
   /** Never empty. */
   beats: BeatSource[];
   samples: Map<string, SampleSource>;
-}
-
-/** Throws a URIError for bytes that are not UTF-8. Hermes has no TextDecoder. */
-function decodeUtf8(bytes: Uint8Array): string {
-  return decodeURIComponent(
-    escape(strFromU8(bytes, true).replace(UTF8_BYTE_ORDER_MARK, '')),
-  );
 }
 
 function parseFileBeat(bytes: Uint8Array, fallbackName: string): FileBeat {

@@ -3,7 +3,6 @@ import type { Note } from './notes';
 import { countSongBars, getParts } from './song';
 import { INSTRUMENT_IDS } from './soundIds';
 
-/** Keeps a stored beat below 2 MB, which Android can still read. */
 export const MAX_NOTE_COUNT = 16_000;
 export const MAX_PART_COUNT = 64;
 export const MAX_SONG_BAR_COUNT = 400;

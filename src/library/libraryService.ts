@@ -13,6 +13,7 @@ import { loadIndex } from '../storage/loadIndex';
 import { getStorageFailure } from '../storage/storageFailure';
 import { listBeatIds } from '../storage/storageKeys';
 import { addStorageTimeout, type LateWrite } from '../storage/storageTimeout';
+import { addValueCompression } from '../storage/valueCompression';
 import { createBeatOperations } from './beatOperations';
 import { createDraftAutosave } from './draftAutosave';
 import type { LibraryService, LibraryState, SaveStatus } from './library';
@@ -44,7 +45,7 @@ export function createLibraryService(
     hasSkippedDraft: false,
   }));
   const storage = addStorageTimeout(
-    dependencies.storage,
+    addValueCompression(dependencies.storage),
     clock,
     handleLateWrite,
   );

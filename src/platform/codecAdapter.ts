@@ -2,7 +2,7 @@ import {
   type AudioCodec,
   M4A_BITS_PER_SECOND,
 } from '../core/services/audioCodec';
-import { encodeBase64 } from './fileEncoding';
+import { encodeBase64 } from '../core/encoding';
 import type { Spec } from './specs/NativeCodec';
 
 export function createCodecAdapter(nativeCodec: Spec): AudioCodec {

@@ -14,7 +14,7 @@ import {
 } from 'react-native-fs';
 
 import type { FileSystem } from '../core/services/fileSystem';
-import { decodeBase64, encodeBase64 } from './fileEncoding';
+import { decodeBase64, encodeBase64 } from '../core/encoding';
 
 export const fileSystem: FileSystem = {
   cacheDirectory: CachesDirectoryPath,
