@@ -5,7 +5,7 @@ import { useAnnouncement } from './useAnnouncement';
 interface AlertRowProps {
   label?: string;
   title: string;
-  detail: string;
+  detail?: string;
 }
 
 /** A labelled row that only shows text. */
@@ -19,7 +19,7 @@ export function TextRow({ label, ...text }: RowTextProps & { label?: string }) {
 
 /** A labelled row for a failure or an outcome, which it announces. */
 export function AlertRow({ label, title, detail }: AlertRowProps) {
-  useAnnouncement(`${title}. ${detail}`);
+  useAnnouncement(detail === undefined ? title : `${title}. ${detail}`);
   return (
     <LabeledRow label={label}>
       <RowText role="alert" variant="action" title={title} detail={detail} />

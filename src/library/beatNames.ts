@@ -38,13 +38,20 @@ export function getDefaultName(beats: readonly { name: string }[]): string {
   return `Beat ${highestNumber + 1}`;
 }
 
-/** Shortens `name` so that the result fits `MAX_NAME_LENGTH`. */
-export function appendNameSuffix(name: string, suffix: string): string {
-  const shortenedName = [...name]
-    .slice(0, MAX_NAME_LENGTH - suffix.length)
+/** The first `maxLength` code points of `name`. */
+export function truncateName(
+  name: string,
+  maxLength = MAX_NAME_LENGTH,
+): string {
+  return [...name]
+    .slice(0, maxLength)
     .join('')
     .replace(TRAILING_SEPARATOR_PATTERN, '');
-  return shortenedName + suffix;
+}
+
+/** Shortens `name` so that the result fits `MAX_NAME_LENGTH`. */
+export function appendNameSuffix(name: string, suffix: string): string {
+  return truncateName(name, MAX_NAME_LENGTH - suffix.length) + suffix;
 }
 
 /** The next of "<name> copy", "<name> copy 2", … that is not in `usedNames`. */

@@ -21,7 +21,7 @@ export function BeatActionsSheet({
   const toast = useToast();
   const isPro = useIsPro();
   const header = useEntryHeader(beatId);
-  const { isBusy, failure, run } = useLibraryOperation();
+  const { isBusy, failure, runOperation } = useLibraryOperation();
   const detail =
     library.getDraft()?.id === beatId
       ? 'Without your unsaved changes'
@@ -34,7 +34,7 @@ export function BeatActionsSheet({
   }
 
   function duplicateBeat(): void {
-    void run(
+    void runOperation(
       () => library.duplicateBeat(beatId),
       () => {
         navigation.goBack();

@@ -13,11 +13,11 @@ export function DeleteBeatSheet({ beatId }: { beatId: string }) {
   const navigation = useNavigation();
   const { reportDeletion } = useUndoOffer();
   const { title: name, summary } = useEntryHeader(beatId);
-  const { isBusy, failure, run } = useLibraryOperation();
+  const { isBusy, failure, runOperation } = useLibraryOperation();
   const [hasDraft] = useState(() => library.getDraft()?.id === beatId);
 
   function deleteBeat(): void {
-    void run(
+    void runOperation(
       () => library.deleteBeat(beatId).then(reportDeletion),
       () => navigation.goBack(),
     );

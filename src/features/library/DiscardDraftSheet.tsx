@@ -11,7 +11,7 @@ import { useUndoOffer } from './useUndoOffer';
 export function DiscardDraftSheet() {
   const { editor, library } = useApplication();
   const navigation = useNavigation();
-  const { run } = useLibraryOperation();
+  const { runOperation } = useLibraryOperation();
   const { reportDiscard } = useUndoOffer();
   // The editor holds a new beat before this sheet has left the screen.
   const [draft] = useState(editor.getBeat);
@@ -30,7 +30,7 @@ export function DiscardDraftSheet() {
       message={isSaved ? 'Discard your unsaved changes?' : 'Discard this beat?'}
       note={isSaved ? 'The saved version stays.' : 'It was never saved.'}
       confirmLabel="Discard"
-      onConfirm={() => run(discardDraft, () => navigation.goBack())}
+      onConfirm={() => runOperation(discardDraft, () => navigation.goBack())}
     />
   );
 }

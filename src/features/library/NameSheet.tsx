@@ -11,12 +11,15 @@ import {
 } from '../../components/SheetHeader';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { AlertRow } from '../../components/TextRows';
 import { useToast } from '../../components/Toast';
+import { useDiscardPrompt } from '../../components/useDiscardPrompt';
 import { MAX_NAME_LENGTH } from '../../core/beat';
 import {
   getNameError,
   getNameLength,
   type NameError,
+  normalizeName,
 } from '../../library/beatNames';
 import { SPACING } from '../../theme';
 import { FailureRow } from './FailureRow';
@@ -30,7 +33,8 @@ const NAME_ERROR_TEXT: Record<NameError, string> = {
 export interface NameAction {
   label: string;
   submitName(name: string): Promise<void>;
-  onSuccess(): void;
+  /** Called as the sheet closes. */
+  onSuccess?(): void;
 }
 
 interface NameSheetProps {
@@ -56,7 +60,7 @@ export function NameSheet({
   action,
   secondaryAction,
 }: NameSheetProps) {
-  const { isBusy, failure, run } = useLibraryOperation();
+  const { isBusy, failure, runOperation } = useLibraryOperation();
   const [name, setName] = useState(initialName);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [lastActionLabel, setLastActionLabel] = useState<string>();
@@ -64,6 +68,12 @@ export function NameSheet({
   // An empty field is a normal step in retyping a name, so it is reported on submit.
   const visibleError =
     isSubmitted || nameError === 'tooLong' ? nameError : undefined;
+  const { isPromptVisible, hidePrompt, handleBack, closeSheet } =
+    useDiscardPrompt(
+      nameError !== 'empty' &&
+        normalizeName(name) !== normalizeName(initialName) &&
+        !isBusy,
+    );
 
   // An earlier toast would cover the field.
   const toast = useToast();
@@ -74,12 +84,18 @@ export function NameSheet({
     setIsSubmitted(false);
   }
 
-  function submit({ label, submitName, onSuccess }: NameAction): void {
+  function submitAction({ label, submitName, onSuccess }: NameAction): void {
     setIsSubmitted(true);
     if (nameError === undefined && !isBusy) {
       setLastActionLabel(label);
       Keyboard.dismiss();
-      void run(() => submitName(name), onSuccess);
+      void runOperation(
+        () => submitName(name),
+        () => {
+          closeSheet();
+          onSuccess?.();
+        },
+      );
     }
   }
 
@@ -90,21 +106,25 @@ export function NameSheet({
         label={failure && isLastAction ? 'Try again' : shown.label}
         variant={variant}
         isBusy={isBusy && isLastAction}
-        onPress={() => submit(shown)}
+        onPress={() => submitAction(shown)}
       />
     );
   }
 
   return (
     <BottomSheet
+      onBack={handleBack}
       pinnedContent={
-        failure && (
+        (failure || isPromptVisible) && (
           <>
-            <FailureRow
-              label={failureLabel}
-              failure={failure}
-              reassurance={reassurance}
-            />
+            {failure && (
+              <FailureRow
+                label={failureLabel}
+                failure={failure}
+                reassurance={reassurance}
+              />
+            )}
+            {isPromptVisible && <AlertRow title="Keep the name you typed?" />}
             <ClosingRule />
           </>
         )
@@ -113,6 +133,14 @@ export function NameSheet({
         <ButtonGroup>
           {secondaryAction && renderButton(secondaryAction, 'outlined')}
           {renderButton(action, 'primary')}
+          {isPromptVisible && (
+            <Button
+              label="Discard name"
+              variant="outlined"
+              disabled={isBusy}
+              onPress={closeSheet}
+            />
+          )}
         </ButtonGroup>
       }
     >
@@ -123,7 +151,8 @@ export function NameSheet({
           label="Name"
           value={name}
           onChangeText={handleChangeText}
-          onSubmitEditing={() => submit(action)}
+          onFocus={hidePrompt}
+          onSubmitEditing={() => submitAction(action)}
           suffix={`${getNameLength(name)}/${MAX_NAME_LENGTH}`}
           error={visibleError && NAME_ERROR_TEXT[visibleError]}
           autoFocus={autoFocus}

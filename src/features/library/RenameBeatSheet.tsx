@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { useApplication } from '../../context/ApplicationContext';
 import { NameSheet } from './NameSheet';
 import { useEntryHeader } from './useEntryHeader';
 
 export function RenameBeatSheet({ beatId }: { beatId: string }) {
   const { library } = useApplication();
-  const navigation = useNavigation();
   const { title: name, summary } = useEntryHeader(beatId);
 
   return (
@@ -19,7 +16,6 @@ export function RenameBeatSheet({ beatId }: { beatId: string }) {
       action={{
         label: 'Rename',
         submitName: newName => library.renameBeat(beatId, newName),
-        onSuccess: () => navigation.goBack(),
       }}
     />
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useToast } from '../../components/Toast';
@@ -9,7 +8,6 @@ import { useIsBeatSaved } from './useIsBeatSaved';
 
 export function SaveSheet() {
   const { editor, library, recorder } = useApplication();
-  const navigation = useNavigation();
   const toast = useToast();
   const summary = useBeatSummary();
   // Saving changes both while the sheet is still closing.
@@ -22,15 +20,10 @@ export function SaveSheet() {
     isSaved && `Save replaces “${name}”. A copy leaves it as is.`,
   ].filter(Boolean);
 
-  function closeSheet(message: string): void {
-    navigation.goBack();
-    toast.show(message);
-  }
-
   const copyAction: NameAction = {
     label: 'Save as a copy',
     submitName: library.saveCopy,
-    onSuccess: () => closeSheet(`Saved as ${editor.getBeat().name}`),
+    onSuccess: () => toast.show(`Saved as ${editor.getBeat().name}`),
   };
 
   return (
@@ -44,7 +37,7 @@ export function SaveSheet() {
       action={{
         label: 'Save',
         submitName: library.saveBeat,
-        onSuccess: () => closeSheet('Beat saved'),
+        onSuccess: () => toast.show('Beat saved'),
       }}
       secondaryAction={isSaved ? copyAction : undefined}
     />

@@ -14,7 +14,7 @@ export function UnsavedChangesSheet({
 }: RootRoutes['UnsavedChanges']) {
   const { editor, library } = useApplication();
   const navigation = useNavigation();
-  const { isBusy, failure, run } = useLibraryOperation();
+  const { isBusy, failure, runOperation } = useLibraryOperation();
   const { reportDiscard } = useUndoOffer();
   // The editor holds the next beat before this sheet has left the screen.
   const [draft] = useState(editor.getBeat);
@@ -53,11 +53,11 @@ export function UnsavedChangesSheet({
           : 'Save your changes before you open another beat?'
       }
       confirmLabel="Save"
-      onConfirm={() => run(saveDraft, showEditor)}
+      onConfirm={() => runOperation(saveDraft, showEditor)}
       isBusy={isBusy}
       alternative={{
         label: 'Discard',
-        onPress: () => run(discardDraft, showEditor),
+        onPress: () => runOperation(discardDraft, showEditor),
       }}
     >
       {failure && (

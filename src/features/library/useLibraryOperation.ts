@@ -13,7 +13,10 @@ interface LibraryOperation {
   /** The failure of the last run. */
   failure: OperationFailure | undefined;
   /** `onSuccess` must close the sheet: after a success, further runs are ignored. */
-  run(operation: () => Promise<void>, onSuccess: () => void): Promise<void>;
+  runOperation(
+    operation: () => Promise<void>,
+    onSuccess: () => void,
+  ): Promise<void>;
 }
 
 /**
@@ -38,11 +41,16 @@ export function useLibraryOperation(): LibraryOperation {
     [navigation],
   );
 
-  async function run(operation: () => Promise<void>, onSuccess: () => void) {
+  async function runOperation(
+    operation: () => Promise<void>,
+    onSuccess: () => void,
+  ) {
     if (isRunningRef.current) {
       return;
     }
     isRunningRef.current = true;
+    // An earlier attempt to close may have left the sheet open.
+    isClosingRef.current = false;
     setIsBusy(true);
     try {
       await operation();
@@ -53,7 +61,7 @@ export function useLibraryOperation(): LibraryOperation {
       if (newFailure === 'beatLimit') {
         proAccess.requirePro(
           { kind: 'beatLimit' },
-          () => void run(operation, onSuccess),
+          () => void runOperation(operation, onSuccess),
         );
       } else if (isClosingRef.current) {
         toast.show(FAILURE_TEXT[newFailure].title);
@@ -68,5 +76,5 @@ export function useLibraryOperation(): LibraryOperation {
     }
   }
 
-  return { isBusy, failure, run };
+  return { isBusy, failure, runOperation };
 }

@@ -11,6 +11,7 @@ import {
   getNameError,
   getNameLength,
   normalizeName,
+  truncateName,
 } from '../../library/beatNames';
 import { getPadLabel } from '../../sounds/padLabel';
 import { PadHeader, type PadViewProps } from './PadSheetParts';
@@ -20,7 +21,7 @@ const ERROR_TEXT = {
   tooLong: `Use ${MAX_NAME_LENGTH} characters or fewer.`,
 };
 
-/** Applies each valid text at once, so that closing the sheet loses nothing. */
+/** Applies each text at once, as far as it fits, so that closing the sheet loses nothing. */
 export function RenameView({
   voice,
   onDone,
@@ -34,13 +35,13 @@ export function RenameView({
 
   function changeText(nextText: string) {
     setText(nextText);
-    const nextError = getNameError(nextText);
-    if (nextError !== 'tooLong') {
-      const changes = {
-        label: nextError ? initialLabel : normalizeName(nextText),
-      };
-      editor.apply(beat => updatePadSample(beat, voice, changes), group);
-    }
+    const changes = {
+      label:
+        getNameError(nextText) === 'empty'
+          ? initialLabel
+          : truncateName(normalizeName(nextText)),
+    };
+    editor.apply(beat => updatePadSample(beat, voice, changes), group);
   }
 
   return (

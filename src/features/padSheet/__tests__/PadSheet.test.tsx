@@ -120,6 +120,15 @@ it('keeps a typed name when the view is left', async () => {
   expect(screen.getByRole('heading', { name: 'Break' })).toBeOnTheScreen();
 });
 
+it('keeps the first 40 characters of a longer pasted name', async () => {
+  const app = await importLoop();
+  await app.press('Rename');
+  fireEvent.changeText(screen.getByLabelText('Sound name'), 'a'.repeat(41));
+  await act(app.waitUntilIdle);
+
+  expect(app.getSound()).toMatchObject({ label: 'a'.repeat(40) });
+});
+
 it("offers to undo the return to the kit's sound", async () => {
   const app = await importLoop();
   await app.press('Use the kit’s sound');
