@@ -197,10 +197,11 @@ export function createPlayback(
       const nowSeconds = context.currentTime;
       // Only imminent notes choke live hits, since an edit may remove later ones.
       pool.chokeBySequencedHits(
-        scheduler.listNotesBetween(
-          nowSeconds - TICK_SECONDS,
-          nowSeconds + 1.5 * TICK_SECONDS,
-        ),
+        () =>
+          scheduler.listNotesBetween(
+            nowSeconds - TICK_SECONDS,
+            nowSeconds + 1.5 * TICK_SECONDS,
+          ),
         inputs.beat,
       );
 

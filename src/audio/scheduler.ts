@@ -80,7 +80,7 @@ export function createScheduler(pool: VoicePool): Scheduler {
   const startedHits = new Map<string, StartedHit>();
   /** Absolute tick by key. */
   const skippedKeys = new Map<string, number>();
-  /** Hits of the steps before `nextStep` that have not started yet. */
+  /** Hits of the steps before `nextStep` that have not started yet, in time order. */
   let queue: Hit[] = [];
   let nextStep = -Infinity;
   let currentSource: PlaybackSource | undefined;
@@ -205,7 +205,8 @@ export function createScheduler(pool: VoicePool): Scheduler {
       queue.sort((a, b) => a.spec.timeSeconds - b.spec.timeSeconds);
     }
     hasBacklog = false;
-    if (queue.length > 0) {
+    const nextHit = queue[0];
+    if (nextHit && nextHit.spec.timeSeconds - nowSeconds <= LOOKAHEAD_SECONDS) {
       startQueuedHits(nowSeconds);
     }
   }

@@ -22,7 +22,6 @@ interface PoolEntry {
   /** Undefined for a metronome click. */
   sound: Sound | undefined;
   isDrum: boolean;
-  origin: VoiceOrigin;
 }
 
 export type VoiceOrigin = 'live' | 'sequenced';
@@ -38,8 +37,11 @@ export interface VoicePool {
   release(liveVoice: Voice, sound: Sound): void;
   /** Ends the other sounding voices that `liveVoice`, playing `sound`, chokes. */
   chokeByLiveHit(liveVoice: Voice, sound: Sound, beat: BeatSounds): void;
-  /** Ends the live drum hits that sequenced `notes` choke. Held keys keep sounding. */
-  chokeBySequencedHits(notes: readonly NoteEvent[], beat: BeatSounds): void;
+  /**
+   * Ends the live drum hits that sequenced notes choke. Held keys keep sounding.
+   * `listNotes` is called only while there is such a hit.
+   */
+  chokeBySequencedHits(listNotes: () => NoteEvent[], beat: BeatSounds): void;
   cutAll(): void;
   cancelAll(): void;
 }
@@ -64,6 +66,8 @@ export function createVoicePool(
   clock: Clock,
 ): VoicePool {
   let entries: PoolEntry[] = [];
+  /** The entries that a pad or a key started. */
+  let liveEntries: PoolEntry[] = [];
   let callbackTimeSeconds = -1;
   let startCount = 0;
 
@@ -75,11 +79,11 @@ export function createVoicePool(
     }
     callbackTimeSeconds = nowSeconds;
     startCount = 0;
-    entries = entries.filter(
-      ({ voice }) =>
-        voice.spec.timeSeconds > nowSeconds ||
-        voice.sustainEndTimeSeconds + voice.spec.releaseSeconds > nowSeconds,
-    );
+    const isUnfinished = ({ voice }: PoolEntry) =>
+      voice.spec.timeSeconds > nowSeconds ||
+      voice.sustainEndTimeSeconds + voice.spec.releaseSeconds > nowSeconds;
+    entries = entries.filter(isUnfinished);
+    liveEntries = liveEntries.filter(isUnfinished);
   }
 
   function getStartBudget(): number {
@@ -96,7 +100,7 @@ export function createVoicePool(
     return hasBudget;
   });
 
-  /** Runs for every voice that starts, so it makes one pass and allocates nothing. */
+  /** Runs for every voice that starts, so it allocates nothing and inlines `isSounding`. */
   function limitPolyphony(timeSeconds: number): void {
     const { length } = entries;
     if (length < MAX_POLYPHONY) {
@@ -106,7 +110,11 @@ export function createVoicePool(
     let firstToCut: PoolEntry | undefined;
     for (let index = 0; index < length; index += 1) {
       const entry = entries[index]!;
-      if (isSounding(entry.voice, timeSeconds)) {
+      const { voice } = entry;
+      if (
+        voice.sustainEndTimeSeconds > timeSeconds &&
+        voice.spec.timeSeconds <= timeSeconds
+      ) {
         soundingCount += 1;
         if (firstToCut === undefined || isCutBefore(entry, firstToCut)) {
           firstToCut = entry;
@@ -136,11 +144,8 @@ export function createVoicePool(
     if (!TRACK_PROPERTIES[sound.trackKind].isMonophonic) {
       return;
     }
-    const endTimesSeconds = entries
-      .filter(
-        entry =>
-          entry.origin === 'live' && entry.sound?.trackKind === sound.trackKind,
-      )
+    const endTimesSeconds = liveEntries
+      .filter(entry => entry.sound?.trackKind === sound.trackKind)
       .map(({ voice }) => voice.sustainEndTimeSeconds);
     mixer.getGate(sound).closeUntil(Math.max(0, ...endTimesSeconds));
   }
@@ -179,8 +184,11 @@ export function createVoicePool(
         }),
       );
       limitPolyphony(spec.timeSeconds);
-      const isDrum = sound?.trackKind === 'drums';
-      entries.push({ voice, sound, isDrum, origin });
+      const entry = { voice, sound, isDrum: sound?.trackKind === 'drums' };
+      entries.push(entry);
+      if (origin === 'live') {
+        liveEntries.push(entry);
+      }
       startCount += 1;
       return voice;
     },
@@ -196,14 +204,12 @@ export function createVoicePool(
       cutChokedVoices(others, later, timeSeconds, beat);
       updateGate(later);
     },
-    chokeBySequencedHits(notes, beat) {
-      if (notes.length === 0) {
+    chokeBySequencedHits(listNotes, beat) {
+      const liveDrums = liveEntries.filter(({ isDrum }) => isDrum);
+      if (liveDrums.length === 0) {
         return;
       }
-      const liveDrums = entries.filter(
-        ({ origin, isDrum }) => origin === 'live' && isDrum,
-      );
-      for (const note of notes) {
+      for (const note of listNotes()) {
         const earlier = liveDrums.filter(
           ({ voice }) => voice.spec.timeSeconds < note.timeSeconds,
         );
@@ -220,6 +226,7 @@ export function createVoicePool(
       entries.forEach(({ voice }) => voice.cancel());
       endings.flush();
       entries = [];
+      liveEntries = [];
     },
   };
 }
