@@ -50,11 +50,36 @@ const optionsSchema = z.object({
 
 export type RenderOptions = z.infer<typeof optionsSchema>;
 
-function getDefaultFormat(outputPath: string): ExportFormat {
-  if (/\.midi?$/i.test(outputPath)) {
-    return 'midi';
+const FORMATS_BY_EXTENSION: Record<string, ExportFormat> = {
+  '.wav': 'wav',
+  '.wave': 'wav',
+  '.m4a': 'm4a',
+  '.mid': 'midi',
+  '.midi': 'midi',
+};
+
+/** In lower case. Undefined without one, as for "out" or "take.2". */
+function getExtension(filePath: string): string | undefined {
+  return /\.[a-z][a-z0-9]*$/.exec(filePath.toLowerCase())?.[0];
+}
+
+/** Throws when the extension of `outputPath` would misname the file. Stems go into a directory of any name. */
+export function checkExtension(outputPath: string, format: ExportFormat): void {
+  const extension = getExtension(outputPath);
+  if (extension === undefined || format === 'stems') {
+    return;
   }
-  return /\.m4a$/i.test(outputPath) ? 'm4a' : 'wav';
+  const namedFormat = FORMATS_BY_EXTENSION[extension];
+  if (namedFormat === undefined) {
+    throw new Error(
+      `The output path "${outputPath}": ${extension} is not supported; expected .wav, .m4a or .mid`,
+    );
+  }
+  if (namedFormat !== format) {
+    throw new Error(
+      `The output path "${outputPath}": ${extension} does not match --format ${format}`,
+    );
+  }
 }
 
 function parseSample(text: string): SampleArgument {
@@ -93,7 +118,7 @@ export function parseArguments(args: string[]) {
     );
   }
   const { data: options, error } = optionsSchema.safeParse({
-    format: getDefaultFormat(outputPath),
+    format: FORMATS_BY_EXTENSION[getExtension(outputPath) ?? ''] ?? 'wav',
     ...values,
   });
   if (error !== undefined) {

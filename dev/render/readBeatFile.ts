@@ -10,6 +10,9 @@ import { listSampleIds } from '../../src/core/edits/padSounds';
 import { createTask } from '../../src/core/task';
 import type { SampleStore } from '../../src/samples/sampleStore';
 import { describeFileError } from './describeFileError';
+import { findUnknownFields } from './findUnknownFields';
+
+const MAX_REPORTED_FIELD_COUNT = 10;
 
 async function openInput(inputPath: string): Promise<BinaryFile> {
   const contents = await readFile(inputPath);
@@ -22,6 +25,14 @@ async function openInput(inputPath: string): Promise<BinaryFile> {
   };
 }
 
+function describeUnknownFields(paths: readonly string[]): string {
+  const lines = paths.slice(0, MAX_REPORTED_FIELD_COUNT);
+  if (paths.length > lines.length) {
+    lines.push(`and ${paths.length - lines.length} more`);
+  }
+  return `These fields are unknown and have no effect; check their spelling:\n${lines.join('\n')}`;
+}
+
 /** Reads a beat JSON, or the first beat of a `.tactus` file, whose samples it adds to `sampleStore`. */
 export async function readBeatFile(
   inputPath: string,
@@ -29,6 +40,7 @@ export async function readBeatFile(
     fileSystem,
     sampleStore,
   }: { fileSystem: FileSystem; sampleStore: SampleStore },
+  logWarning: (message: string) => void,
 ): Promise<Beat> {
   const task = createTask({ clock: systemClock });
   const file = await openInput(inputPath)
@@ -41,9 +53,13 @@ export async function readBeatFile(
         },
       );
     });
-  const { beat, error } = await file.beats[0]!.readBeat(task);
+  const { beat, json, error } = await file.beats[0]!.readBeat(task);
   if (error !== undefined) {
     throw new Error(`"${inputPath}" is not a valid beat:\n${error.message}`);
+  }
+  const unknownPaths = findUnknownFields(json);
+  if (unknownPaths.length > 0) {
+    logWarning(describeUnknownFields(unknownPaths));
   }
   const temporaryPath = `${fileSystem.cacheDirectory}/sample`;
   for (const sampleId of listSampleIds(beat)) {

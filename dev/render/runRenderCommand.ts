@@ -18,7 +18,11 @@ import { nativeDecoder } from '../engine/nativeDecoder';
 import { createNodeFileSystem } from '../nodeFileSystem';
 import { addSamples, type SampleArgument } from './addSamples';
 import { createRequest } from './createRequest';
-import { parseArguments, type RenderOptions } from './parseArguments';
+import {
+  checkExtension,
+  parseArguments,
+  type RenderOptions,
+} from './parseArguments';
 import { readBeatFile } from './readBeatFile';
 import { writeOutputFiles } from './writeOutputFiles';
 
@@ -50,7 +54,7 @@ async function renderFiles(
     task: createTask({ clock: systemClock }),
   };
   const beat = await addSamples(
-    await readBeatFile(inputPath, services),
+    await readBeatFile(inputPath, services, logWarning),
     samples,
     services,
   );
@@ -81,6 +85,7 @@ export async function runRenderCommand(
   if (input === output || samples.some(({ filePath }) => filePath === output)) {
     throw new Error(`The output path "${outputPath}" is the input file`);
   }
+  checkExtension(outputPath, options.format);
 
   // Stands in for the app's storage, so a failure leaves no partial file at `output`.
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'tactus-'));

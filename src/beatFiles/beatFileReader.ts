@@ -37,7 +37,7 @@ export interface UnreadableBeat extends BeatParseError {
 
 export type FileBeat =
   | { beat: Beat; json: string; error?: undefined }
-  | { beat?: undefined; error: UnreadableBeat };
+  | { beat?: undefined; json?: undefined; error: UnreadableBeat };
 
 export interface BeatSource {
   byteCount: number;

@@ -72,6 +72,24 @@ describe('the render command', () => {
     ]);
   });
 
+  it('names each unknown field, and no default that is spelled out', async () => {
+    const note = { tick: 0, voice: 'kick', velocity: 100, ghost: false };
+    const notes = { drums: [{ ...note, probabilty: 50 }] };
+    writeInput({
+      ...BEAT,
+      vinil: 30,
+      vinyl: 0,
+      sections: [{ id: 'A', bars: 1, notes }],
+    });
+    const logWarning = jest.fn();
+    await runRenderCommand(['beat.json', 'out.mid'], directory, logWarning);
+
+    expect(logWarning.mock.calls[0][0].split('\n').slice(1)).toEqual([
+      'sections[0].notes.drums[0].probabilty',
+      'vinil',
+    ]);
+  });
+
   it('leaves no stem when a later one cannot be written', async () => {
     const blockedName = `${BEAT.name} - Bass.wav`;
     mkdirSync(path.join(directory, 'stems', blockedName), { recursive: true });
@@ -185,6 +203,9 @@ describe('the render command', () => {
   it.each([
     ['--loops "3"', ['out.wav', '--loops', '3']],
     ['--seed "1.5"', ['out.wav', '--seed', '1.5']],
+    ['.mp3 is not supported', ['out.mp3']],
+    ['.flac is not supported', ['out.FLAC', '--format', 'wav']],
+    ['.wav does not match --format midi', ['out.wav', '--format', 'midi']],
     ['--format "mp3"', ['out.wav', '--format', 'mp3']],
     ['--level "max"', ['out.wav', '--level', 'max']],
     ['--engine "phone"', ['out.wav', '--engine', 'phone']],

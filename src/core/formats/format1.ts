@@ -40,7 +40,8 @@ const stepSchema = z.object({
   probability: createNumberSchema(PROBABILITY_RANGE).optional(),
 });
 
-const fieldsSchema = z.object({
+/** The fields as they are stored, without the checks between them. */
+export const format1FieldsSchema = z.object({
   ...SHARED_BEAT_FIELDS,
   bars: z.literal([1, 2]),
   tracks: createListSchema(
@@ -53,7 +54,7 @@ const fieldsSchema = z.object({
   schemaVersion: z.literal(1),
 });
 
-type Format1Beat = z.infer<typeof fieldsSchema>;
+type Format1Beat = z.infer<typeof format1FieldsSchema>;
 type Format1Step = z.infer<typeof stepSchema>;
 
 function isMidiNote(voice: string): boolean {
@@ -127,6 +128,6 @@ function migrateBeat({ bars, tracks, ...fields }: Format1Beat): Beat {
 }
 
 /** Validates a format 1 beat, one loop of steps, and returns it as section A of the current format. */
-export const format1Schema: z.ZodType<Beat> = fieldsSchema
+export const format1Schema: z.ZodType<Beat> = format1FieldsSchema
   .superRefine(checkTracks, { when: ({ issues }) => issues.length === 0 })
   .transform(migrateBeat);
