@@ -93,10 +93,29 @@ export interface Track {
 /** A track without notes has no entry. Notes are in the order in which they were added. */
 export type SectionNotes = { [Kind in TrackKind]?: TrackNote<Kind>[] };
 
+export const VARIATION_KINDS = [
+  'hook',
+  'crash',
+  'fill',
+  'break',
+  'excerpt',
+  'soft',
+  'ending',
+] as const;
+export type VariationKind = (typeof VARIATION_KINDS)[number];
+
+/** How Make a song derived a section from another. */
+export interface Variation {
+  sourceId: SectionId;
+  kind: VariationKind;
+}
+
 export interface Section {
   id: SectionId;
   bars: BarCount;
   notes: SectionNotes;
+  /** While it is set, edits of the source update this section. Editing this section removes it. */
+  variation?: Variation;
 }
 
 /** A part of the song. */

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 
+import { updateVariations } from '../core/arranger/variationLinks';
 import {
   type Beat,
   type BeatEdit,
@@ -102,14 +103,17 @@ function findNearestSectionId(beat: Beat, sectionId: SectionId): SectionId {
   return (findSection(beat, sectionId) ?? earlier ?? beat.sections[0]).id;
 }
 
-/** The section that differs between the versions, when exactly one does. */
+/** The section that differs between the versions, when exactly one does. A variation that followed its source does not count. */
 function findChangedSectionId(
   before: Beat,
   after: Beat,
 ): SectionId | undefined {
-  const changed = after.sections.filter(
-    section => !isEqual(section, findSection(before, section.id)),
-  );
+  const changed = after.sections.filter(section => {
+    const previous = findSection(before, section.id);
+    return (
+      !(section.variation && previous?.variation) && !isEqual(section, previous)
+    );
+  });
   return changed.length === 1 ? changed[0]?.id : undefined;
 }
 
@@ -157,7 +161,7 @@ export function createBeatEditor(
     isInOpenEntry = false,
   ): boolean {
     const before = getBeat();
-    const after = edit(before);
+    const after = updateVariations(before, edit(before));
     if (isEqual(before, after)) {
       return true;
     }

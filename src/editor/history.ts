@@ -1,12 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-import {
-  type Beat,
-  findSection,
-  findTrack,
-  hasNotes,
-  type SectionId,
-} from '../core/beat';
+import { type Beat, findTrack, hasNotes, type SectionId } from '../core/beat';
 import { updateSection } from '../core/edits/noteEdits';
 
 const MAX_ENTRY_COUNT = 100;
@@ -38,13 +32,17 @@ export function addEntry(
   };
 }
 
-/** `beat` with one section as it was in `original`, less the tracks that only its notes added. */
+/** `beat` with one section and its variations as they were in `original`, less the tracks that only their notes added. */
 function revertSection(beat: Beat, original: Beat, sectionId: SectionId): Beat {
-  const reverted = updateSection(
-    beat,
-    sectionId,
-    section => findSection(original, sectionId) ?? section,
-  );
+  const reverted = original.sections
+    .filter(
+      ({ id, variation }) =>
+        id === sectionId || variation?.sourceId === sectionId,
+    )
+    .reduce(
+      (result, section) => updateSection(result, section.id, () => section),
+      beat,
+    );
   const tracks = reverted.tracks.filter(
     ({ kind }) =>
       findTrack(original, kind) ||

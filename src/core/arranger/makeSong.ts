@@ -6,10 +6,9 @@ import {
   countNotes,
   findSection,
   type Section,
+  type VariationKind,
 } from '../beat';
-import { getChannelGain } from '../gain';
 import { findExceededLimit } from '../limits';
-import { replaceNotes } from '../edits/noteEdits';
 import {
   findFreeSectionId,
   putSection,
@@ -18,10 +17,9 @@ import {
 import {
   addCrash,
   addFill,
-  createEnding,
-  intensifyDrums,
-  softenInstruments,
-  thinDrums,
+  createVariation,
+  hasChords,
+  listTracks,
 } from './sectionVariations';
 import {
   canFitParts,
@@ -29,26 +27,19 @@ import {
   getPhraseBars,
   type PartPlan,
 } from './songLength';
+import { removeVariations } from './variationLinks';
 import { TRACK_KINDS, type TrackKind } from '../soundIds';
 
-/** The beat's section with the notes of `variation`, added if needed. Undefined when the beat has no room for it. */
-type AddVariation = (variation: Section) => Section | undefined;
+/** The beat's section with the notes of that variation of `source`, added if needed. Undefined when the beat has no room for it. */
+type AddVariation = (
+  source: Section,
+  kind: VariationKind,
+  bars?: BarCount,
+) => Section | undefined;
 
 interface SongPlan {
   inSongOrder: PartPlan[];
   byImportance: PartPlan[];
-}
-
-/** The tracks that are heard in `section`, in `TRACK_KINDS` order. */
-function listTracks(beat: Beat, section: Section): TrackKind[] {
-  return beat.tracks
-    .filter(track => section.notes[track.kind] && getChannelGain(track) > 0)
-    .map(track => track.kind)
-    .sort((a, b) => TRACK_KINDS.indexOf(a) - TRACK_KINDS.indexOf(b));
-}
-
-function hasChords(tracks: readonly TrackKind[]): boolean {
-  return tracks.includes('synth') || tracks.includes('epiano');
 }
 
 /** The first section that is heard is the verse, and the busiest other one the hook. */
@@ -65,27 +56,6 @@ function assignRoles(beat: Beat) {
   return { verse, hook, others: others.filter(section => section !== hook) };
 }
 
-/** A hook that gets its crash here is lengthened to a phrase, so that the crash does not sound in every bar. */
-function createHook(beat: Beat, verse: Section, hook: Section): Section {
-  if (hook !== verse && addCrash(hook, beat) === hook) {
-    return hook;
-  }
-  const bars = Math.max(hook.bars, getPhraseBars(beat.bpm)) as BarCount;
-  const section = resizeSection(hook, bars);
-  return addCrash(
-    hook === verse ? intensifyDrums(section, beat) : section,
-    beat,
-  );
-}
-
-function createBreak(beat: Beat, verse: Section): Section {
-  const phrase = resizeSection(verse, getPhraseBars(beat.bpm));
-  const section = hasChords(listTracks(beat, phrase))
-    ? replaceNotes(phrase, 'bass', [])
-    : softenInstruments(phrase);
-  return addFill(thinDrums(section), beat);
-}
-
 /** The intro has only the chords, or else one track played softly. The outro drops the drums or the bass. */
 function planOuterParts(
   beat: Beat,
@@ -93,7 +63,7 @@ function planOuterParts(
   addVariation: AddVariation,
 ): [intro: PartPlan, outro: PartPlan] {
   const bars = Math.min(verse.bars, getPhraseBars(beat.bpm)) as BarCount;
-  const section = addVariation(resizeSection(verse, bars)) ?? verse;
+  const section = addVariation(verse, 'excerpt', bars) ?? verse;
   const tracks = listTracks(beat, section);
   if (tracks.length > 1 && hasChords(tracks)) {
     return [
@@ -101,7 +71,7 @@ function planOuterParts(
       { name: 'Outro', weight: 1, section, mutedTracks: tracks.slice(0, 1) },
     ];
   }
-  const soft = addVariation(softenInstruments(thinDrums(section))) ?? section;
+  const soft = addVariation(verse, 'soft', section.bars) ?? section;
   const mutedTracks = tracks.slice(1);
   return [
     { name: 'Intro', weight: 1, section: soft, mutedTracks },
@@ -117,12 +87,17 @@ function planOuterParts(
 /** Every part that the song could have. Variations are added most important first, since letters may run out. */
 function planParts(beat: Beat, addVariation: AddVariation): SongPlan {
   const roles = assignRoles(beat);
-  const hookSection =
-    addVariation(createHook(beat, roles.verse, roles.hook)) ?? roles.hook;
-  const fillSection = addVariation(addFill(roles.verse, beat));
-  const breakSection = addVariation(createBreak(beat, roles.verse));
+  const phraseBars = getPhraseBars(beat.bpm);
+  const hookKind = roles.hook === roles.verse ? 'hook' : 'crash';
+  const isHookComplete =
+    hookKind === 'crash' && addCrash(roles.hook, beat) === roles.hook;
+  const hookSection = isHookComplete
+    ? roles.hook
+    : (addVariation(roles.hook, hookKind, phraseBars) ?? roles.hook);
+  const fillSection = addVariation(roles.verse, 'fill');
+  const breakSection = addVariation(roles.verse, 'break', phraseBars);
   const [intro, outro] = planOuterParts(beat, roles.verse, addVariation);
-  const endSection = addVariation(createEnding(roles.verse, beat));
+  const endSection = addVariation(roles.verse, 'ending');
 
   const tracks = listTracks(beat, roles.verse);
   // The verse leaves one instrument to the hook if it has all, or if nothing else sets them apart.
@@ -133,7 +108,7 @@ function planParts(beat: Beat, addVariation: AddVariation): SongPlan {
     mutedTracks = tracks.slice(1).slice(-1);
   }
   // A long verse has no time for a second pass, so its only one has the fill.
-  const isLong = roles.verse.bars > getPhraseBars(beat.bpm);
+  const isLong = roles.verse.bars > phraseBars;
   const verseSection = (isLong && fillSection) || roles.verse;
   const verse = {
     name: 'Verse',
@@ -208,11 +183,22 @@ function selectParts(
   );
 }
 
-/** Arranges the beat's sections into a song of about two minutes. Variations become new sections. */
-export function makeSong(original: Beat): Beat {
+/** Arranges the beat's sections into a song of about two minutes. Variations become new sections, and replace those of an earlier song. */
+export function makeSong(input: Beat): Beat {
+  const original = removeVariations(input);
   let beat = original;
 
-  function addVariation({ bars, notes }: Section): Section | undefined {
+  const addVariation: AddVariation = (
+    source,
+    kind,
+    requestedBars = source.bars,
+  ) => {
+    const { bars, notes } = createVariation(
+      kind,
+      source,
+      requestedBars,
+      original,
+    );
     const existing = beat.sections.find(
       section => section.bars === bars && isEqual(section.notes, notes),
     );
@@ -220,12 +206,17 @@ export function makeSong(original: Beat): Beat {
     if (existing !== undefined || id === undefined) {
       return existing;
     }
-    const extended = putSection(beat, { id, bars, notes });
+    const extended = putSection(beat, {
+      id,
+      bars,
+      notes,
+      variation: { sourceId: source.id, kind },
+    });
     if (findExceededLimit(extended) === undefined) {
       beat = extended;
     }
     return findSection(beat, id);
-  }
+  };
 
   const plan = planParts(original, addVariation);
   const parts = selectParts(beat, plan);

@@ -1,14 +1,23 @@
 import {
+  type BarCount,
   type Beat,
   getNotes,
   getPadSound,
   getTickCount,
   type Section,
+  type VariationKind,
 } from '../beat';
 import { findNote, mergeNotes, replaceNotes } from '../edits/noteEdits';
+import { resizeSection } from '../edits/sectionEdits';
+import { getChannelGain } from '../gain';
 import type { DrumNote, Note } from '../notes';
 import { isDrumMuted } from '../events/sequence';
-import { type DrumVoiceId, INSTRUMENT_IDS } from '../soundIds';
+import {
+  type DrumVoiceId,
+  INSTRUMENT_IDS,
+  TRACK_KINDS,
+  type TrackKind,
+} from '../soundIds';
 import {
   TICKS_PER_BAR,
   TICKS_PER_QUARTER_NOTE,
@@ -97,7 +106,7 @@ function listOpeningNotes<AnyNote extends Note>(notes: readonly AnyNote[]) {
 }
 
 /** One bar that holds the section's opening notes under a crash, which ends a song on its home chord. */
-export function createEnding(section: Section, beat: Beat): Section {
+function createEnding(section: Section, beat: Beat): Section {
   const drums = listOpeningNotes(getNotes(section, 'drums')).map(
     ({ voice, velocity }) => ({ tick: 0, voice, velocity }),
   );
@@ -121,7 +130,7 @@ export function createEnding(section: Section, beat: Beat): Section {
 }
 
 /** Doubles the backbeat and adds a cymbal on the quarter notes. */
-export function intensifyDrums(section: Section, beat: Beat): Section {
+function intensifyDrums(section: Section, beat: Beat): Section {
   const notes = getNotes(section, 'drums');
   const isUsed = (voice: DrumVoiceId) =>
     notes.some(note => note.voice === voice);
@@ -159,7 +168,7 @@ function softenNotes<AnyNote extends { velocity: number }>(
 }
 
 /** Keeps the drums that keep time, and of the main ones only each bar's first hit, softly. */
-export function thinDrums(section: Section): Section {
+function thinDrums(section: Section): Section {
   const notes = getNotes(section, 'drums');
   const isMain = (note: DrumNote) => MAIN_VOICES.includes(note.voice);
   const timekeeping = notes.filter(note => !isMain(note));
@@ -174,10 +183,59 @@ export function thinDrums(section: Section): Section {
   ]);
 }
 
-export function softenInstruments(section: Section): Section {
+function softenInstruments(section: Section): Section {
   return INSTRUMENT_IDS.reduce(
     (result, kind) =>
       replaceNotes(result, kind, softenNotes(getNotes(section, kind))),
     section,
   );
+}
+
+/** The tracks that are heard in `section`, in `TRACK_KINDS` order. */
+export function listTracks(beat: Beat, section: Section): TrackKind[] {
+  return beat.tracks
+    .filter(track => section.notes[track.kind] && getChannelGain(track) > 0)
+    .map(track => track.kind)
+    .sort((a, b) => TRACK_KINDS.indexOf(a) - TRACK_KINDS.indexOf(b));
+}
+
+export function hasChords(tracks: readonly TrackKind[]): boolean {
+  return tracks.includes('synth') || tracks.includes('epiano');
+}
+
+function createBreak(phrase: Section, beat: Beat): Section {
+  const section = hasChords(listTracks(beat, phrase))
+    ? replaceNotes(phrase, 'bass', [])
+    : softenInstruments(phrase);
+  return addFill(thinDrums(section), beat);
+}
+
+/** A fill keeps the length of `source`, an ending has one bar, and the other kinds have `bars`. */
+export function createVariation(
+  kind: VariationKind,
+  source: Section,
+  bars: BarCount,
+  beat: Beat,
+): Section {
+  // A hook is never shorter than its source. It is lengthened so that its crash does not sound in every bar.
+  const hookBars = Math.max(source.bars, bars) as BarCount;
+  switch (kind) {
+    case 'hook':
+      return addCrash(
+        intensifyDrums(resizeSection(source, hookBars), beat),
+        beat,
+      );
+    case 'crash':
+      return addCrash(resizeSection(source, hookBars), beat);
+    case 'fill':
+      return addFill(source, beat);
+    case 'break':
+      return createBreak(resizeSection(source, bars), beat);
+    case 'excerpt':
+      return resizeSection(source, bars);
+    case 'soft':
+      return softenInstruments(thinDrums(resizeSection(source, bars)));
+    case 'ending':
+      return createEnding(source, beat);
+  }
 }

@@ -20,6 +20,7 @@ import {
   SECTION_IDS,
   TONE_RANGE,
   type Track,
+  VARIATION_KINDS,
 } from '../beat';
 import { updateBeat } from '../edits/beatEdits';
 import { omitDefaults } from '../defaults';
@@ -90,6 +91,9 @@ const sectionSchema = z.object({
     synth: pitchedNotesSchema.optional(),
     epiano: pitchedNotesSchema.optional(),
   }),
+  variation: z
+    .object({ sourceId: z.enum(SECTION_IDS), kind: z.enum(VARIATION_KINDS) })
+    .optional(),
 });
 
 const padSoundSchema = z.discriminatedUnion('kind', [
@@ -226,29 +230,31 @@ function normalizeBeat(beat: Beat): Beat {
   );
 }
 
-export const format2Schema: z.ZodType<Beat> = z
-  .object({
-    ...SHARED_BEAT_FIELDS,
-    tracks: createListSchema(trackSchema, TRACK_KINDS.length),
-    sections: z
-      .array(z.any(), {
-        error: ({ input }) =>
-          input === undefined ? MISSING_SECTIONS_MESSAGE : undefined,
-      })
-      .min(1, { abort: true })
-      .max(SECTION_IDS.length, { abort: true })
-      .pipe(z.array(sectionSchema))
-      .transform(sections => sections as Beat['sections']),
-    arrangement: createListSchema(
-      partSchema,
-      MAX_PART_COUNT,
-      LIMIT_MESSAGES.parts,
-    ).optional(),
-    quantizeStrength: createNumberSchema(QUANTIZE_RANGE).optional(),
-    reverbSize: z.enum(REVERB_SIZES).optional(),
-    echoTicks: z.literal(ECHO_TICKS).optional(),
-    vinyl: effectAmountSchema,
-    schemaVersion: z.literal(SCHEMA_VERSION),
-  })
+/** The fields as they are stored, without the checks between them. */
+export const format2FieldsSchema = z.object({
+  ...SHARED_BEAT_FIELDS,
+  tracks: createListSchema(trackSchema, TRACK_KINDS.length),
+  sections: z
+    .array(z.any(), {
+      error: ({ input }) =>
+        input === undefined ? MISSING_SECTIONS_MESSAGE : undefined,
+    })
+    .min(1, { abort: true })
+    .max(SECTION_IDS.length, { abort: true })
+    .pipe(z.array(sectionSchema))
+    .transform(sections => sections as Beat['sections']),
+  arrangement: createListSchema(
+    partSchema,
+    MAX_PART_COUNT,
+    LIMIT_MESSAGES.parts,
+  ).optional(),
+  quantizeStrength: createNumberSchema(QUANTIZE_RANGE).optional(),
+  reverbSize: z.enum(REVERB_SIZES).optional(),
+  echoTicks: z.literal(ECHO_TICKS).optional(),
+  vinyl: effectAmountSchema,
+  schemaVersion: z.literal(SCHEMA_VERSION),
+});
+
+export const format2Schema: z.ZodType<Beat> = format2FieldsSchema
   .superRefine(checkBeat, { when: ({ issues }) => issues.length === 0 })
   .transform(normalizeBeat);

@@ -6,6 +6,7 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { ClosingRule, LabeledRow } from '../../components/LabeledRow';
 import { OptionSelector } from '../../components/OptionSelector';
 import { SheetHeader } from '../../components/SheetHeader';
+import { TextRow } from '../../components/TextRows';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { BAR_COUNTS, findSection, SECTION_IDS } from '../../core/beat';
@@ -30,6 +31,7 @@ export function SectionSheet() {
     beat => findSection(beat, initialSection.id) ?? initialSection,
   );
 
+  const sourceId = section.variation?.sourceId;
   const isFull = sectionCount === SECTION_IDS.length;
   const icon = isLocked ? 'lock' : undefined;
 
@@ -48,6 +50,13 @@ export function SectionSheet() {
         summary={summarizeSection(section)}
         closeLabel="Done"
       />
+      {sourceId !== undefined && (
+        <TextRow
+          label="Follows"
+          title={`Section ${sourceId}`}
+          detail={`Edits to ${sourceId} reach ${section.id}, until you edit ${section.id} itself.`}
+        />
+      )}
       <LabeledRow label="Bars">
         <OptionSelector
           label="Length"

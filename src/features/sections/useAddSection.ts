@@ -1,4 +1,5 @@
 import { useApplication } from '../../context/ApplicationContext';
+import { unlinkVariation } from '../../core/arranger/variationLinks';
 import type { Beat, Section } from '../../core/beat';
 import { findFreeSectionId, putSection } from '../../core/edits/sectionEdits';
 
@@ -9,7 +10,7 @@ export function useAddSection(): (vary?: SectionVariation) => void {
   const { editor } = useApplication();
   return (vary = section => section) => {
     const id = findFreeSectionId(editor.getBeat());
-    const source = editor.getSection();
+    const source = unlinkVariation(editor.getSection());
     if (
       id &&
       editor.apply(beat => putSection(beat, { ...vary(source, beat), id }))
