@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,6 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
 import { useBeatSummary } from '../../context/useBeatSummary';
+import { VisibilityProvider } from '../../context/VisibilityProvider';
 import { SPACING, useColors } from '../../theme';
 import { BEAT_ROW_HEIGHT } from './BeatRow';
 import { useIsBeatSaved } from './useIsBeatSaved';
@@ -17,7 +18,7 @@ import { useIsBeatSaved } from './useIsBeatSaved';
 const THUMBNAIL_SIZE = 52;
 const INSET = 12;
 
-export function DraftCard() {
+function DraftCardContent() {
   const { library } = useApplication();
   const navigation = useNavigation();
   const colors = useColors();
@@ -54,6 +55,15 @@ export function DraftCard() {
         onPress={() => navigation.navigate('DiscardDraft')}
       />
     </View>
+  );
+}
+
+/** The Library stays mounted below the editor, whose edits must not render the card. */
+export function DraftCard() {
+  return (
+    <VisibilityProvider isVisible={useIsFocused()}>
+      <DraftCardContent />
+    </VisibilityProvider>
   );
 }
 

@@ -1,10 +1,11 @@
 import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
 import isEqual from 'fast-deep-equal';
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
+import { useApplication } from '../../../context/ApplicationContext';
 import { useBeat } from '../../../context/useBeat';
 import type { PitchedNote } from '../../../core/notes';
 import { formatNoteName } from '../../../core/harmony/pitch';
@@ -37,6 +38,7 @@ export function RollSurface({
   labelFont: { font, fontSize },
   playheadTick,
 }: RollSurfaceProps) {
+  const { editor } = useApplication();
   const { selectedNote } = rollEditor;
   const paints = usePaints();
   const isDarkMode = useIsDarkMode();
@@ -120,6 +122,11 @@ export function RollSurface({
   });
   const [tracker] = useState(() =>
     createRollTouchTracker(() => handlersRef.current),
+  );
+  // Another finger's undo or change of section replaces the notes that the drag started on.
+  useEffect(
+    () => editor.store.subscribe(tracker.cancelDrag),
+    [editor, tracker],
   );
 
   return (

@@ -42,6 +42,11 @@ export interface RollTouchHandlers {
 /** Returns the handlers of the latest render, which can happen during a drag. */
 type GetHandlers = () => RollTouchHandlers;
 
+interface RollTouchTracker extends TouchTracker {
+  /** Ends a drag without an edit, and ignores its fingers from then on. */
+  cancelDrag(): void;
+}
+
 interface Pointer {
   start: Point;
   point: Point;
@@ -140,7 +145,9 @@ function createPinchDrag(
 }
 
 /** Tells taps, drags of a note, scrolls and pinches apart. */
-export function createRollTouchTracker(getHandlers: GetHandlers): TouchTracker {
+export function createRollTouchTracker(
+  getHandlers: GetHandlers,
+): RollTouchTracker {
   const pointers = new Map<number, Pointer>();
   let drag: Drag | undefined;
 
@@ -174,8 +181,10 @@ export function createRollTouchTracker(getHandlers: GetHandlers): TouchTracker {
   }
 
   function finishDrag(isCanceled: boolean): void {
-    drag?.finish(isCanceled);
+    // Cleared first, because the edit that a drop makes calls `cancelDrag`.
+    const finishedDrag = drag;
     drag = undefined;
+    finishedDrag?.finish(isCanceled);
   }
 
   function tapPoint(point: Point): void {
@@ -228,5 +237,11 @@ export function createRollTouchTracker(getHandlers: GetHandlers): TouchTracker {
     },
     endTouch: touch => removePointer(touch, false),
     cancelTouch: touch => removePointer(touch, true),
+    cancelDrag() {
+      if (drag !== undefined) {
+        pointers.clear();
+        finishDrag(true);
+      }
+    },
   };
 }

@@ -131,6 +131,18 @@ describe('a drag', () => {
     expect(app.listNotes()).toMatchObject([{ index: 4, voice: '36' }]);
   });
 
+  it('ends without an edit when another finger undoes', async () => {
+    const app = await openBassRoll();
+    touchSurface(ROLL, getPoint(10, 2));
+    sendTouch(ROLL, 'Down', getPoint(10, 2));
+    sendTouch(ROLL, 'Move', getPoint(9, 1));
+    undo(app);
+    sendTouch(ROLL, 'Move', getPoint(9, 3));
+    sendTouch(ROLL, 'Up', getPoint(9, 3));
+    expect(app.listNotes()).toMatchObject([{ index: 4, voice: '36' }]);
+    expect(screen.getByRole('button', { name: 'Redo' })).toBeEnabled();
+  });
+
   it('scrolls the pitches from an empty cell', async () => {
     const app = await openBassRoll();
     touchSurface(ROLL, getPoint(0, 3), getPoint(0));
