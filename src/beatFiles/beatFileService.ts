@@ -8,7 +8,12 @@ import {
   type ImportDependencies,
   type ImportJob,
 } from './importJob';
-import { createSendJob, type SendDependencies, type SendJob } from './sendJob';
+import {
+  createSendJob,
+  type SendDependencies,
+  type SendJob,
+  type SendSource,
+} from './sendJob';
 
 export interface BeatFileService {
   /** Resolves to undefined when the user cancels. */
@@ -19,8 +24,7 @@ export interface BeatFileService {
   queueIncomingFiles(): () => void;
   dequeueIncomingFile(): string | undefined;
   createImportJob(source: DocumentSource): ImportJob;
-  /** For the saved beat `beatId` or, without it, for every beat and the draft. */
-  createSendJob(beatId?: string): SendJob;
+  createSendJob(source?: SendSource): SendJob;
 }
 
 interface BeatFileDependencies extends ImportDependencies, SendDependencies {
@@ -56,6 +60,6 @@ export function createBeatFileService(
       return uri;
     },
     createImportJob: source => createImportJob(source, dependencies),
-    createSendJob: beatId => createSendJob(beatId, dependencies),
+    createSendJob: source => createSendJob(source, dependencies),
   };
 }

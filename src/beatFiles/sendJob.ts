@@ -1,3 +1,4 @@
+import type { Beat } from '../core/beat';
 import { listSampleIds } from '../core/edits/padSounds';
 import type { Task } from '../core/task';
 import {
@@ -35,6 +36,9 @@ export interface SendJob extends Pick<FileJob<WrittenFile>, 'store'> {
   close(): Promise<void>;
 }
 
+/** A beat, the id of a saved one, or undefined for every beat and the draft. */
+export type SendSource = Beat | string | undefined;
+
 export interface SendDependencies extends FileJobDependencies {
   library: LibraryService;
   sampleStore: SampleStore;
@@ -47,9 +51,13 @@ function getBackupName(date: Date): string {
   return `Tactus backup ${fields.map(field => String(field).padStart(2, '0')).join('-')}`;
 }
 
-/** Sends the saved beat `beatId` or, without it, every beat and the draft. */
+function createUnsavedBeat(beat: Beat): OutgoingBeat {
+  const readJson = async () => JSON.stringify(beat);
+  return { id: beat.id, sampleIds: listSampleIds(beat), readJson };
+}
+
 export function createSendJob(
-  beatId: string | undefined,
+  source: SendSource,
   dependencies: SendDependencies,
 ): SendJob {
   const { clock, fileSystem, library, sampleStore, share } = dependencies;
@@ -69,16 +77,21 @@ export function createSendJob(
 
   function selectContents(date: Date) {
     const { entries } = library.store.getState();
-    if (beatId !== undefined) {
-      const selected = entries.filter(({ id }) => id === beatId);
+    if (typeof source === 'object') {
+      return {
+        name: sanitizeBeatName(source.name),
+        beats: [createUnsavedBeat(source)],
+      };
+    }
+    if (source !== undefined) {
+      const selected = entries.filter(({ id }) => id === source);
       const name = sanitizeBeatName(selected[0]?.name ?? '');
       return { name, beats: selected.map(createOutgoingBeat) };
     }
     const beats = entries.map(createOutgoingBeat);
     const draft = getBackupDraft(library);
     if (draft !== undefined) {
-      const readJson = async () => JSON.stringify(draft);
-      beats.push({ id: draft.id, sampleIds: listSampleIds(draft), readJson });
+      beats.push(createUnsavedBeat(draft));
     }
     return { name: getBackupName(date), beats, draftId: draft?.id };
   }

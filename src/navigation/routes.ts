@@ -25,7 +25,8 @@ export type RootRoutes = {
   RenameBeat: { beatId: string };
   DeleteBeat: { beatId: string };
   DiscardDraft: undefined;
-  SendBeat: { beatId: string };
+  /** Without `beatId`, sends the beat in the editor. */
+  SendBeat: { beatId: string } | undefined;
   Backup: undefined;
   Import: DocumentSource;
   /** Asks about the draft, then opens `nextBeatId` or, without it, a new beat. */

@@ -1,6 +1,13 @@
-import { SendBeatSheet } from '../features/beatFiles/SendSheet';
+import {
+  EditorSendSheet,
+  LibrarySendSheet,
+} from '../features/beatFiles/SendSheet';
 import type { RootScreenProps } from '../navigation/routes';
 
 export function SendBeatScreen({ route }: RootScreenProps<'SendBeat'>) {
-  return <SendBeatSheet {...route.params} />;
+  return route.params === undefined ? (
+    <EditorSendSheet />
+  ) : (
+    <LibrarySendSheet beatId={route.params.beatId} />
+  );
 }

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { BeatFileContents } from '../../beatFiles/beatFileWriter';
+import type { SendSource } from '../../beatFiles/sendJob';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { ClosingRule } from '../../components/LabeledRow';
@@ -13,13 +14,15 @@ import { AlertRow, TextRow } from '../../components/TextRows';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useApplication } from '../../context/ApplicationContext';
 import { formatCount } from '../../core/text/formatCount';
-import { useEntryHeader } from '../library/useEntryHeader';
+import { useBeatHeader, useEntryHeader } from '../library/useEntryHeader';
 import {
   FILE_FAILURE_TEXT,
   formatContents,
   formatCreationDate,
 } from './beatFileText';
 import { ProgressRow } from './ProgressRow';
+
+const SEND_ADVICE = 'Anyone with Tactus can open and change it.';
 
 function ContentsRows({
   contents,
@@ -53,16 +56,16 @@ function ContentsRows({
 }
 
 interface FileSheetProps {
-  beatId?: string;
+  source?: SendSource;
   header: SheetHeaderProps;
   /** What to do with the finished file. */
   advice: string;
 }
 
 /** Writes a beat file and opens the share sheet at once. Closing the sheet cancels. */
-function FileSheet({ beatId, header, advice }: FileSheetProps) {
+function FileSheet({ source, header, advice }: FileSheetProps) {
   const { beatFiles } = useApplication();
-  const [job] = useState(() => beatFiles.createSendJob(beatId));
+  const [job] = useState(() => beatFiles.createSendJob(source));
   const { progress, failure, result } = useStore(job.store);
   const failureText = failure && FILE_FAILURE_TEXT[failure];
 
@@ -108,14 +111,16 @@ function FileSheet({ beatId, header, advice }: FileSheetProps) {
   );
 }
 
-export function SendBeatSheet({ beatId }: { beatId: string }) {
-  return (
-    <FileSheet
-      beatId={beatId}
-      header={{ label: 'Send beat', ...useEntryHeader(beatId) }}
-      advice="Anyone with Tactus can open and change it."
-    />
-  );
+export function LibrarySendSheet({ beatId }: { beatId: string }) {
+  const header = { label: 'Send beat', ...useEntryHeader(beatId) };
+  return <FileSheet source={beatId} header={header} advice={SEND_ADVICE} />;
+}
+
+/** Sends the beat in the editor as it is now, saved or not. */
+export function EditorSendSheet() {
+  const [beat] = useState(useApplication().editor.getBeat);
+  const header = { label: 'Send beat', ...useBeatHeader(beat) };
+  return <FileSheet source={beat} header={header} advice={SEND_ADVICE} />;
 }
 
 export function BackupSheet() {

@@ -6,25 +6,14 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useApplication } from '../../context/ApplicationContext';
-import { hasNotes } from '../../core/beat';
 import { EDITOR_MARGIN, EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
 
 /** Undo, Redo, Export and Save, at the end of the header. */
 export function EditorActions() {
   const navigation = useNavigation();
-  const { editor, proAccess } = useApplication();
+  const { editor } = useApplication();
   const canUndo = useStore(editor.history, state => state.past.length > 0);
   const canRedo = useStore(editor.history, state => state.future.length > 0);
-
-  function openExport() {
-    const openSheet = () => navigation.navigate('Export');
-    // An empty beat goes to the sheet, which says why it cannot be exported.
-    if (hasNotes(editor.getBeat())) {
-      proAccess.requirePro({ kind: 'export' }, openSheet);
-    } else {
-      openSheet();
-    }
-  }
 
   return (
     <>
@@ -46,7 +35,7 @@ export function EditorActions() {
         icon="export"
         label="Export"
         size={EDITOR_TOUCH_TARGET}
-        onPress={openExport}
+        onPress={() => navigation.navigate('Export')}
       />
       <Touchable
         onPress={() => navigation.navigate('Save')}

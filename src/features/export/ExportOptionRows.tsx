@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 
 import { LabeledRow } from '../../components/LabeledRow';
 import { type Option, OptionSelector } from '../../components/OptionSelector';
+import { Text } from '../../components/Text';
 import { useApplication } from '../../context/ApplicationContext';
 import type { Beat, SectionId } from '../../core/beat';
 import { formatCount } from '../../core/text/formatCount';
@@ -67,6 +68,17 @@ export function OptionRow<Value extends string | number>({
   );
 }
 
+/** Replaces an option that does not apply. The sheet keeps its height, so no row moves under the finger. */
+function FixedValueRow({ label, value }: { label: string; value: string }) {
+  return (
+    <LabeledRow label={label}>
+      <Text color="textSecondary" numberOfLines={1}>
+        {value}
+      </Text>
+    </LabeledRow>
+  );
+}
+
 function listSourceOptions(
   beat: Beat,
   sectionIds: SectionId[],
@@ -126,7 +138,12 @@ export function ExportOptionRows({ beat, sectionIds }: ExportOptionRowsProps) {
           onChange={stemSplit => exporter.setOptions({ stemSplit })}
         />
       )}
-      {plan.source !== 'song' && (
+      {plan.format === 'midi' && (
+        <FixedValueRow label="Level" value="None in MIDI" />
+      )}
+      {plan.source === 'song' ? (
+        <FixedValueRow label="Loops" value="Plays once" />
+      ) : (
         <OptionRow
           label="Loops"
           options={LOOP_OPTIONS}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { BottomSheet } from '../../components/BottomSheet';
@@ -8,13 +8,13 @@ import type { Option } from '../../components/OptionSelector';
 import { SheetHeader } from '../../components/SheetHeader';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
+import { useIsPro } from '../../context/useIsPro';
 import type { Beat } from '../../core/beat';
-import { getBeatDetails } from '../../storage/indexEntry';
 import { FailureRow } from '../library/FailureRow';
-import { formatDetails } from '../library/libraryText';
-import { useEntryHeader } from '../library/useEntryHeader';
+import { useBeatHeader, useEntryHeader } from '../library/useEntryHeader';
 import { ExportFooter } from './ExportFooter';
 import { ExportOptionRows, OptionRow } from './ExportOptionRows';
+import { SendBeatRow } from './SendBeatRow';
 import { useSavedBeat } from './useSavedBeat';
 
 type Version = 'draft' | 'saved';
@@ -25,15 +25,7 @@ const VERSION_OPTIONS: Option<Version>[] = [
 ];
 
 function BeatHeader({ beat }: { beat: Beat }) {
-  const details = useMemo(() => getBeatDetails(beat), [beat]);
-  return (
-    <SheetHeader
-      label="Export"
-      title={beat.name}
-      detail={formatDetails(details)}
-      summary={details.summary}
-    />
-  );
+  return <SheetHeader label="Export" {...useBeatHeader(beat)} />;
 }
 
 /** Exports the beat in the editor, saved or not: its song or the selected section. */
@@ -43,10 +35,14 @@ export function EditorExportSheet() {
     useApplication().editor.store,
     state => state.sectionId,
   );
+  // What the user can do comes first, since the rows scroll on a small screen.
+  const isPro = useIsPro();
   return (
     <BottomSheet pinnedContent={<ExportFooter beat={beat} />}>
       <BeatHeader beat={beat} />
+      {!isPro && <SendBeatRow label="Free" />}
       <ExportOptionRows beat={beat} sectionIds={[sectionId]} />
+      {isPro && <SendBeatRow label="Or" />}
     </BottomSheet>
   );
 }

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,7 +10,7 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { useApplication } from '../../context/ApplicationContext';
 import { useIsPro } from '../../context/useIsPro';
 import type { ExportBlocker, ExportPlan } from '../../export/exportPlan';
-import { useWindowLayout } from '../../theme';
+import { useFontScale, useWindowLayout } from '../../theme';
 import {
   BLOCKER_TEXT,
   describeContents,
@@ -22,14 +23,23 @@ import { FileRow } from './FileRow';
 /** Fits a title and two lines of detail, so the sheet keeps its height between states. */
 const MIN_HEIGHT = 86;
 
+function StatusContent({
+  label,
+  children,
+}: PropsWithChildren<{ label: string }>) {
+  return (
+    <LabeledRow label={label}>
+      <View style={{ minHeight: MIN_HEIGHT * useFontScale() }}>{children}</View>
+    </LabeledRow>
+  );
+}
+
 function StatusRow({ label, title, detail }: StatusText) {
   useAnnouncement(`${title}. ${detail}`);
   return (
-    <LabeledRow label={label}>
-      <View style={styles.content}>
-        <RowText variant="action" title={title} detail={detail} />
-      </View>
-    </LabeledRow>
+    <StatusContent label={label}>
+      <RowText variant="action" title={title} detail={detail} />
+    </StatusContent>
   );
 }
 
@@ -47,11 +57,11 @@ export function ExportStatus({ plan, blocker }: ExportStatusProps) {
   switch (job.state) {
     case 'rendering':
       return (
-        <LabeledRow label="Rendering">
-          <View style={[styles.content, styles.firstLine]}>
+        <StatusContent label="Rendering">
+          <View style={styles.firstLine}>
             <ProgressBar label="Rendering" progress={job.progress} />
           </View>
-        </LabeledRow>
+        </StatusContent>
       );
     case 'failed':
       return <StatusRow {...EXPORT_FAILURE_TEXT[job.failure]} />;
@@ -70,15 +80,14 @@ export function ExportStatus({ plan, blocker }: ExportStatusProps) {
     return <FileRow plan={plan} />;
   }
   return (
-    <LabeledRow label="Contains">
-      <View style={[styles.content, styles.firstLine]}>
+    <StatusContent label="Contains">
+      <View style={styles.firstLine}>
         <Text color="textSecondary">{describeContents(plan)}</Text>
       </View>
-    </LabeledRow>
+    </StatusContent>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { minHeight: MIN_HEIGHT },
   firstLine: { paddingTop: 12 },
 });

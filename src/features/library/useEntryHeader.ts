@@ -1,8 +1,10 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { SheetHeaderProps } from '../../components/SheetHeader';
 import { useApplication } from '../../context/ApplicationContext';
+import type { Beat } from '../../core/beat';
 import { EMPTY_SUMMARY } from '../../core/beatSummary';
+import { getBeatDetails } from '../../storage/indexEntry';
 import { formatDetails } from './libraryText';
 
 /**
@@ -20,5 +22,15 @@ export function useEntryHeader(
     title: entry?.name ?? '',
     detail: entry?.details && formatDetails(entry.details),
     summary: entry?.details?.summary ?? EMPTY_SUMMARY,
+  };
+}
+
+/** The same header for a beat in memory. */
+export function useBeatHeader(beat: Beat): Omit<SheetHeaderProps, 'label'> {
+  const details = useMemo(() => getBeatDetails(beat), [beat]);
+  return {
+    title: beat.name,
+    detail: formatDetails(details),
+    summary: details.summary,
   };
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { strFromU8, unzipSync } from 'fflate';
 
 import { FREE_SAMPLE_BEATS } from '../../../../dev/sampleBeats';
 import {
@@ -182,6 +183,31 @@ describe('the Export sheet', () => {
       await app.waitUntilIdle();
     });
     await runExport(app, 'Export with Pro');
+    expect(screen.getByText('Tactus Pro')).toBeTruthy();
+    expect(listSharedNames(app)).toEqual([]);
+  });
+});
+
+describe('Send beat in the editor', () => {
+  it.each([
+    ['a free user', false],
+    ['Pro', true],
+  ])('shares the unsaved beat for %s', async (_, isPro) => {
+    const app = await openSheet(SONG, isPro);
+    pressControl('Send beat');
+    await act(app.waitUntilIdle);
+
+    expect(listSharedNames(app)).toEqual([['Test beat.tactus']]);
+    const entries = unzipSync(app.services.share.shares[0][0].bytes);
+    expect(JSON.parse(strFromU8(entries['beats/test-beat.json']))).toEqual(
+      SONG,
+    );
+  });
+
+  it('leaves audio export to Pro', async () => {
+    const app = await openSheet(BEAT, false);
+    await runExport(app, 'Export with Pro');
+
     expect(screen.getByText('Tactus Pro')).toBeTruthy();
     expect(listSharedNames(app)).toEqual([]);
   });
