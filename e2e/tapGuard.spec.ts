@@ -107,7 +107,7 @@ test("a second tap on a toast's Undo presses nothing below it", async ({
   await tapButton(page, 'Discard');
   await waitForSheetToClose(page);
 
-  await tapTwice(page, getButton(page, 'Undo'), 450);
+  await tapTwice(page, getButton(page, 'Changes discarded. Undo'), 450);
 
   await expect(page.getByTestId('bpm-value')).toHaveText('121');
   await expect(page.getByRole('dialog')).toHaveCount(0);

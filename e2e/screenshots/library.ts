@@ -182,7 +182,7 @@ export const SCREENSHOTS: ScreenshotState[] = [
       await createDraft(page);
       await tapButton(page, 'New Beat');
       await tapButton(page, 'Discard');
-      await waitForText(page, 'Changes to Kitchen Disco discarded');
+      await waitForText(page, 'Changes discarded');
     },
   },
   {

@@ -5,7 +5,7 @@ import {
 import type { PropsWithChildren } from 'react';
 
 import { TapGuardLayer } from '../components/TapGuardLayer';
-import { ToastOutlet } from '../components/Toast';
+import { ToastOutlet } from '../components/ToastOutlet';
 import { usePaywallRequests } from '../features/paywall/usePaywallRequests';
 import { usePurchaseToasts } from '../features/paywall/usePurchaseToasts';
 import type { RootRoutes } from '../navigation/routes';
@@ -60,15 +60,24 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: 'transparent' },
 };
 
+/** These have controls at the top, so they draw the toast in place of their title. */
+const ROUTES_WITH_TOAST_SLOT = ['Library', 'Editor'];
+
 function renderScreenLayout({
   children,
   options,
-}: PropsWithChildren<{ options: NativeStackNavigationOptions }>) {
+  route,
+}: PropsWithChildren<{
+  options: NativeStackNavigationOptions;
+  route: { name: string };
+}>) {
   const isSheet = options.presentation === SHEET_OPTIONS.presentation;
   return (
     <TapGuardLayer>
       {children}
-      <ToastOutlet isOverSheet={isSheet} />
+      {!ROUTES_WITH_TOAST_SLOT.includes(route.name) && (
+        <ToastOutlet isOverSheet={isSheet} />
+      )}
     </TapGuardLayer>
   );
 }

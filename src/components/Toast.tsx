@@ -7,32 +7,23 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo } from 'react-native';
 
-import {
-  HAIRLINE,
-  PAGE_MARGIN,
-  useColors,
-  SPACING,
-  TOUCH_TARGET,
-  useWindowLayout,
-} from '../theme';
-import { Banner, type BannerAction } from './Banner';
+import type { BannerAction } from './Banner';
 
 const DURATION_MS = 3500;
 const ACTION_DURATION_MS = 8000;
-/** Clears the primary button at the bottom of a page. */
-const BOTTOM_OFFSET = 80;
 
-interface Toast {
+export interface Toast {
   message: string;
   action?: BannerAction;
+  /** Calls `listener` when `message` is no longer true. Returns the function that unsubscribes. */
+  subscribeToExpiry?(listener: () => void): () => void;
 }
 
 interface ToastController {
   /** Replaces the visible toast, and announces it once however many routes draw it. */
-  show(message: string, action?: BannerAction): void;
+  show(message: string, options?: Omit<Toast, 'message'>): void;
   hide(): void;
 }
 
@@ -43,9 +34,17 @@ export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<Toast>();
   const controller = useMemo<ToastController>(
     () => ({
-      show(message, action) {
+      show(message, { action, subscribeToExpiry } = {}) {
+        function runAction() {
+          setToast(undefined);
+          action?.onPress();
+        }
         AccessibilityInfo.announceForAccessibility(message);
-        setToast({ message, action });
+        setToast({
+          message,
+          action: action && { label: action.label, onPress: runAction },
+          subscribeToExpiry,
+        });
       },
       hide: () => setToast(undefined),
     }),
@@ -56,7 +55,11 @@ export function ToastProvider({ children }: PropsWithChildren) {
     if (toast !== undefined) {
       const durationMs = toast.action ? ACTION_DURATION_MS : DURATION_MS;
       const timer = setTimeout(controller.hide, durationMs);
-      return () => clearTimeout(timer);
+      const unsubscribe = toast.subscribeToExpiry?.(controller.hide);
+      return () => {
+        clearTimeout(timer);
+        unsubscribe?.();
+      };
     }
   }, [toast, controller]);
 
@@ -75,76 +78,11 @@ export function useToast(): ToastController {
   return controller;
 }
 
-interface ToastOutletProps {
-  isOverSheet?: boolean;
-}
-
 /**
- * Draws the toast over the focused route. Every route has an outlet, because
- * iOS presents sheets above any view outside the navigator.
+ * The toast that the current route should draw. Each route draws it itself,
+ * because iOS presents sheets above any view outside the navigator.
  */
-export function ToastOutlet({ isOverSheet = false }: ToastOutletProps) {
+export function useRouteToast(): Toast | undefined {
   const toast = useContext(ToastContext);
-  const { hide } = useToast();
-  const colors = useColors();
-  const isFocused = useIsFocused();
-  const insets = useSafeAreaInsets();
-  const { isCompact } = useWindowLayout();
-  const bottomOffset = isCompact ? SPACING.sm : BOTTOM_OFFSET;
-  // The action of an earlier toast could replace the beat that this sheet edits.
-  const [earlierToast] = useState(toast);
-  const isWithheld =
-    isOverSheet && toast === earlierToast && toast?.action !== undefined;
-
-  if (toast === undefined || !isFocused || isWithheld) {
-    return null;
-  }
-
-  const { message, action } = toast;
-  // The bottom holds a sheet's controls, and the pads and rows whose taps an action would take.
-  const position =
-    isOverSheet || action !== undefined
-      ? [
-          { top: insets.top, marginLeft: insets.left },
-          isCompact && styles.leadingOutlet,
-        ]
-      : { bottom: insets.bottom + bottomOffset };
-  function runAction() {
-    hide();
-    action?.onPress();
-  }
-
-  return (
-    <View style={[styles.outlet, position]}>
-      <Banner
-        message={message}
-        isAnnounced={false}
-        action={action && { label: action.label, onPress: runAction }}
-        style={[
-          styles.toast,
-          { borderColor: colors.background },
-          action === undefined && styles.passiveToast,
-        ]}
-      />
-    </View>
-  );
+  return useIsFocused() ? toast : undefined;
 }
-
-const styles = StyleSheet.create({
-  outlet: {
-    position: 'absolute',
-    left: PAGE_MARGIN,
-    right: PAGE_MARGIN,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  // In landscape, Play and Record are at the top center.
-  leadingOutlet: { alignItems: 'flex-start' },
-  toast: {
-    maxWidth: '100%',
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: SPACING.xs,
-    borderWidth: HAIRLINE,
-  },
-  passiveToast: { pointerEvents: 'none' },
-});

@@ -9,7 +9,8 @@ import type { PropsWithChildren } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { ToastOutlet, ToastProvider, useToast } from '../Toast';
+import { ToastProvider, useToast } from '../Toast';
+import { ToastOutlet } from '../ToastOutlet';
 
 const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
@@ -54,7 +55,7 @@ it('hides a message after 3.5 s', () => {
 it('runs its action and hides', () => {
   const toast = renderToast();
   const onPress = jest.fn();
-  act(() => toast.show('Row cleared', { label: 'Undo', onPress }));
+  act(() => toast.show('Row cleared', { action: { label: 'Undo', onPress } }));
 
   fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
 

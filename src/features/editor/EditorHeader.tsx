@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
+import { ToastBanner } from '../../components/ToastOutlet';
 import {
   EDITOR_TOUCH_TARGET,
   TOUCH_TARGET,
@@ -13,6 +14,7 @@ import { BeatTitle } from './BeatTitle';
 import { CaptureOfferSlot } from './CaptureOffer';
 import { EditorActions } from './EditorActions';
 import { EditorTabs, type EditorTabsProps } from './EditorTabs';
+import { TitleToastSlot, useEditorToast } from './EditorToast';
 import { TempoDisplay } from './TempoDisplay';
 import { TransportButtons } from './TransportButtons';
 
@@ -26,6 +28,7 @@ export function EditorHeader(tabs: EditorTabsProps) {
   const insets = useSafeAreaInsets();
   const { width, isCompact, isShort } = useWindowLayout();
   const fontScale = useFontScale();
+  const { titleToast, rowToast, moveToRow } = useEditorToast();
   const isOneRow =
     isCompact &&
     width - insets.left - insets.right >=
@@ -40,7 +43,9 @@ export function EditorHeader(tabs: EditorTabsProps) {
           onPress={() => navigation.goBack()}
         />
         <CaptureOfferSlot>
-          <BeatTitle />
+          <TitleToastSlot toast={titleToast} onOverflow={moveToRow}>
+            <BeatTitle />
+          </TitleToastSlot>
         </CaptureOfferSlot>
         {isOneRow && <EditorTabs {...tabs} isInline />}
         {isCompact && (
@@ -58,6 +63,7 @@ export function EditorHeader(tabs: EditorTabsProps) {
         <EditorActions />
       </View>
       {!isOneRow && <EditorTabs {...tabs} isInline={false} />}
+      {rowToast && <ToastBanner toast={rowToast} />}
     </>
   );
 }

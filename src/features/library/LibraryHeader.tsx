@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { ToastSlot } from '../../components/ToastOutlet';
 import { formatCount } from '../../core/text/formatCount';
 import { PAGE_MARGIN, SPACING } from '../../theme';
 import { ProBadge } from '../paywall/ProBadge';
@@ -29,14 +30,16 @@ export function LibraryHeader({ beatCount, children }: LibraryHeaderProps) {
             style={styles.settingsButton}
           />
         </View>
-        <Text variant="display" role="heading">
-          Beats
-        </Text>
-        {beatCount > 0 && (
-          <Text variant="label" color="textSecondary" style={styles.count}>
-            {formatCount(beatCount, 'beat')}
+        <ToastSlot>
+          <Text variant="display" role="heading">
+            Beats
           </Text>
-        )}
+          {beatCount > 0 && (
+            <Text variant="label" color="textSecondary" style={styles.count}>
+              {formatCount(beatCount, 'beat')}
+            </Text>
+          )}
+        </ToastSlot>{' '}
       </View>
       {children}
     </View>

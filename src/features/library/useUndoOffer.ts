@@ -22,21 +22,19 @@ export function useUndoOffer() {
       }
     } catch (error) {
       toast.show(FAILURE_TEXT[getStorageFailure(error)].title, {
-        label: 'Try again',
-        onPress: () => restoreWork(work),
+        action: { label: 'Try again', onPress: () => restoreWork(work) },
       });
     }
   }
 
   function showToast(message: string, work: RemovedWork | undefined): void {
-    toast.show(
-      message,
-      work && { label: 'Undo', onPress: () => restoreWork(work) },
-    );
+    toast.show(message, {
+      action: work && { label: 'Undo', onPress: () => restoreWork(work) },
+    });
   }
 
   function reportDiscard(draft: Beat): void {
-    showToast(`Changes to ${draft.name} discarded`, { draft });
+    showToast('Changes discarded', { draft });
   }
 
   return {

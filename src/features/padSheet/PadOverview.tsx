@@ -8,6 +8,7 @@ import { AlertRow } from '../../components/TextRows';
 import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
+import { useEditToast } from '../../context/useEditToast';
 import { getPadSound, type PadSound } from '../../core/beat';
 import {
   isPadReplaced,
@@ -44,6 +45,7 @@ export function PadOverview({
   const { editor } = useApplication();
   const beat = useBeat(current => current);
   const toast = useToast();
+  const showEditToast = useEditToast();
   // Its Undo must not reach another beat.
   useEffect(() => toast.hide, [toast]);
   const audition = useAudition(voice);
@@ -64,7 +66,7 @@ export function PadOverview({
       editor.apply(edited => setPadSound(edited, voice, next));
     audition.stop();
     if (putSound(undefined)) {
-      toast.show(`${getPadLabel(beat, voice)} removed`, {
+      showEditToast(`${getPadLabel(beat, voice)} removed`, {
         label: 'Undo',
         onPress: () => putSound(sound),
       });

@@ -11,10 +11,10 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { IconButton } from '../../components/IconButton';
-import { useToast } from '../../components/Toast';
 import { useElementSize } from '../../components/useElementSize';
 import { useStableCallback } from '../../components/useStableCallback';
 import { useApplication } from '../../context/ApplicationContext';
+import { useEditToast } from '../../context/useEditToast';
 import { useTabVisibility } from '../../context/TabVisibility';
 import { useBeat } from '../../context/useBeat';
 import { useSection } from '../../context/useSection';
@@ -108,7 +108,7 @@ function Letters({
 
 function StripContent({ width }: { width: number }) {
   const { editor, engine } = useApplication();
-  const toast = useToast();
+  const showEditToast = useEditToast();
   const addSection = useAddSection();
   const sectionIds = useBeat(
     useShallow(beat => beat.sections.map(({ id }) => id)),
@@ -127,7 +127,7 @@ function StripContent({ width }: { width: number }) {
     addSection();
     const copyId = editor.getSection().id;
     if (sectionIds.length === 1 && copyId !== sourceId) {
-      toast.show(
+      showEditToast(
         `${copyId} is a copy of ${sourceId}. Tap ${copyId} for its options.`,
       );
     }

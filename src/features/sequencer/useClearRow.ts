@@ -1,5 +1,5 @@
-import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
+import { useEditToast } from '../../context/useEditToast';
 import { useSection } from '../../context/useSection';
 import { getNotes } from '../../core/beat';
 import { clearRow, isInRow } from '../../core/edits/rowEdits';
@@ -9,7 +9,7 @@ import { useRowName } from './useSequencerState';
 /** Empties the row in the selected section, and says so. */
 export function useClearRow(rowId: RowId) {
   const { editor } = useApplication();
-  const toast = useToast();
+  const showEditToast = useEditToast();
   const row = getRow(rowId);
   const name = useRowName(rowId);
   const sectionId = useSection(section => section.id);
@@ -20,7 +20,7 @@ export function useClearRow(rowId: RowId) {
 
   function clearNotes() {
     if (editor.apply(beat => clearRow(beat, sectionId, row))) {
-      toast.show(`${name} row cleared`);
+      showEditToast(`${name} row cleared`);
     }
   }
 

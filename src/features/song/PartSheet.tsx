@@ -9,9 +9,9 @@ import { OptionSelector } from '../../components/OptionSelector';
 import { SheetHeader } from '../../components/SheetHeader';
 import { Stepper } from '../../components/Stepper';
 import { TextField } from '../../components/TextField';
-import { useToast } from '../../components/Toast';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
+import { useEditToast } from '../../context/useEditToast';
 import {
   duplicatePart,
   movePart,
@@ -65,7 +65,7 @@ function NameField({ partIndex, name }: { partIndex: number; name?: string }) {
 export function PartSheet({ initialPartIndex }: { initialPartIndex: number }) {
   const { editor, engine } = useApplication();
   const navigation = useNavigation();
-  const toast = useToast();
+  const showEditToast = useEditToast();
   const [partIndex, setPartIndex] = useState(initialPartIndex);
   // The last version stays, so that the sheet keeps its part while it closes.
   const [closingBeat, setClosingBeat] = useState<Beat>();
@@ -85,7 +85,7 @@ export function PartSheet({ initialPartIndex }: { initialPartIndex: number }) {
 
   function removeShownPart() {
     if (closeAndApply(current => removePart(current, partIndex))) {
-      toast.show(`Removed part ${partIndex + 1}`);
+      showEditToast(`Removed part ${partIndex + 1}`);
     }
   }
 

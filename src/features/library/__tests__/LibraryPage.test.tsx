@@ -192,7 +192,7 @@ describe('the draft', () => {
     await app.createDraft();
     await app.pressButton(/^Stairwell,/);
     await app.pressButton('Discard');
-    await app.pressButton('Undo');
+    await app.pressButton('Changes discarded. Undo');
 
     expect(app.editor.getBeat()).toMatchObject({ name: 'Beat 1', bpm: 97 });
   });
@@ -248,4 +248,18 @@ it('restores a deleted beat on Undo', async () => {
 
   await app.pressButton('Undo');
   expect(app.listNames()).toEqual(['Night Bus', 'Kitchen Disco', 'Stairwell']);
+});
+
+it('renders the draft card again only after the editor has closed', async () => {
+  const app = await renderLibrary([]);
+  await app.pressButton('New Beat');
+  await app.createDraft();
+  const getCard = () =>
+    screen.getByTestId('draft-card', { includeHiddenElements: true });
+
+  await act(async () => app.editor.setMetadata({ name: 'Renamed' }));
+  expect(getCard()).toHaveTextContent(/Continue Beat 1/);
+
+  await app.pressButton('Back');
+  expect(getCard()).toHaveTextContent(/Continue Renamed/);
 });

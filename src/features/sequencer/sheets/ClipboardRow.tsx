@@ -4,6 +4,7 @@ import { LabeledRow } from '../../../components/LabeledRow';
 import { TextButton } from '../../../components/TextButton';
 import { useToast } from '../../../components/Toast';
 import { useApplication } from '../../../context/ApplicationContext';
+import { useEditToast } from '../../../context/useEditToast';
 import { useSection } from '../../../context/useSection';
 import type { Beat } from '../../../core/beat';
 import {
@@ -34,6 +35,7 @@ export function ClipboardRow({
 }) {
   const { editor, sequencerStore } = useApplication();
   const toast = useToast();
+  const showEditToast = useEditToast();
   const section = useSection(selected => selected);
   const barIndex = useSequencerState(state => state.barIndex);
   const clips = useSequencerState(state => state.clipboard[scope]);
@@ -66,13 +68,13 @@ export function ClipboardRow({
         beat,
       );
     if (editor.apply(pasteClips)) {
-      toast.show(`${name}: pasted`);
+      showEditToast(`${name}: pasted`);
     }
   }
 
   function clearSpan() {
     if (editor.apply(beat => clearRow(beat, section.id, getRow(rowId), span))) {
-      toast.show(`${name}: cleared`);
+      showEditToast(`${name}: cleared`);
     }
   }
 

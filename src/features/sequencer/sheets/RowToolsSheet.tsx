@@ -5,9 +5,9 @@ import { ActionRow } from '../../../components/ActionRow';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { ClosingRule } from '../../../components/LabeledRow';
 import { SheetHeader } from '../../../components/SheetHeader';
-import { useToast } from '../../../components/Toast';
 import { useApplication } from '../../../context/ApplicationContext';
 import { useBeatSummary } from '../../../context/useBeatSummary';
+import { useEditToast } from '../../../context/useEditToast';
 import { useSection } from '../../../context/useSection';
 import { hasNotes } from '../../../core/beat';
 import { MIDI_NOTE_RANGE } from '../../../core/notes';
@@ -26,13 +26,13 @@ const PITCH_LIMITS = `Plays ${formatNoteName(MIDI_NOTE_RANGE.min)} to ${formatNo
 function RemoveRowAction({ instrumentId }: { instrumentId: InstrumentId }) {
   const { editor } = useApplication();
   const navigation = useNavigation();
-  const toast = useToast();
+  const showEditToast = useEditToast();
   const name = useRowName(instrumentId);
 
   function removeRow() {
     navigation.goBack();
     if (editor.apply(beat => removeTrack(beat, instrumentId))) {
-      toast.show(`${name} row removed`);
+      showEditToast(`${name} row removed`);
     }
   }
 

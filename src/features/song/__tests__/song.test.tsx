@@ -43,6 +43,7 @@ describe('without a song', () => {
   it('one undo reverts Make a song', async () => {
     const app = await openSongTab(BEAT);
     pressButton('Make a song');
+    await act(app.waitUntilIdle);
     pressButton('Undo');
     expect(app.editor.getBeat()).toEqual(BEAT);
   });
@@ -57,6 +58,7 @@ describe('without a song', () => {
   it('Arrange it myself lists each section once', async () => {
     const app = await openSongTab(BEAT);
     pressButton('Arrange it myself');
+    await act(app.waitUntilIdle);
     expect(formatParts(app)).toBe('AB');
   });
 
@@ -173,6 +175,18 @@ describe("the second part's sheet", () => {
     const app = await openSheet();
     pressButton(label);
     expect(formatParts(app)).toBe(expectedParts);
+  });
+
+  it('ends the toast of its removal when that is undone', async () => {
+    const app = await openSheet();
+    pressButton('Remove part');
+    await act(() => jest.advanceTimersByTimeAsync(500));
+    act(() => void app.editor.apply(beat => setBpm(beat, 90)));
+
+    pressButton('Undo');
+    expect(screen.getByText('Removed part 2')).toBeOnTheScreen();
+    pressButton('Undo');
+    expect(screen.queryByText('Removed part 2')).toBeNull();
   });
 
   it('opens its section in the Sequencer', async () => {
