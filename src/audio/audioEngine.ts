@@ -182,7 +182,7 @@ export function createAudioEngine(
     transport.refreshInputs();
   }
 
-  function start(options: PlaybackOptions): void {
+  function startPlayback(options: PlaybackOptions): void {
     output.refreshRoute();
     transport.start(options);
   }
@@ -190,7 +190,7 @@ export function createAudioEngine(
   function startPreview(previewBeat: Beat, options: OrderOptions): void {
     transport.stop();
     store.setState({ previewBeat });
-    start({ ...options, countInBars: 0 });
+    startPlayback({ ...options, countInBars: 0 });
   }
 
   function interrupt(): void {
@@ -239,7 +239,7 @@ export function createAudioEngine(
     },
     openEditor() {
       store.setState({ isEditorOpen: true });
-      output.run();
+      output.requestGraph();
       dependencies.haptics.prepare();
     },
     closeEditor() {
@@ -252,11 +252,12 @@ export function createAudioEngine(
       if (sounds.store.getState().status === 'failed') {
         sounds.retry();
       }
-      output.run();
+      output.requestGraph();
     },
-    play: (countInBars = 0) => start({ countInBars }),
-    playForRecording: countInBars => start({ countInBars, skipsLoading: true }),
-    playSong: (partIndex = 0) => start({ countInBars: 0, partIndex }),
+    play: (countInBars = 0) => startPlayback({ countInBars }),
+    playForRecording: countInBars =>
+      startPlayback({ countInBars, skipsLoading: true }),
+    playSong: (partIndex = 0) => startPlayback({ countInBars: 0, partIndex }),
     setSongLooping: isSongLooping => store.setState({ isSongLooping }),
     stop: transport.stop,
     interrupt,

@@ -36,7 +36,7 @@ export interface AudioOutput {
   store: ReadonlyStore<OutputState>;
   getRunningGraph(): LiveGraph | undefined;
   /** Calls `action` synchronously if the context is running, or else after resuming it. */
-  run(action?: (graph: LiveGraph) => void): void;
+  requestGraph(action?: (graph: LiveGraph) => void): void;
   /** Fades out every voice, drops the waiting actions, and then suspends the context. */
   suspend(): void;
   refreshRoute(): void;
@@ -170,7 +170,7 @@ export function createAudioOutput({
     store,
     getRunningGraph,
     refreshRoute,
-    run(action) {
+    requestGraph(action) {
       const runningGraph = getRunningGraph();
       if (runningGraph !== undefined) {
         action?.(runningGraph);

@@ -53,7 +53,7 @@ export function createLiveNotes(
     const graph = output.getRunningGraph();
     waitingStarts.clear();
     if (graph !== undefined) {
-      starts.forEach(start => start(graph));
+      starts.forEach(startNote => startNote(graph));
     }
   });
 
@@ -68,7 +68,7 @@ export function createLiveNotes(
     let voice: Voice | undefined;
     let isReleased = false;
 
-    function start({ context, pool }: LiveGraph): void {
+    function startNote({ context, pool }: LiveGraph): void {
       if (isReleased || isSoundMuted(getBeat(), sound)) {
         return;
       }
@@ -81,11 +81,11 @@ export function createLiveNotes(
         voice = pool.start(spec, sound, 'live');
         pool.chokeByLiveHit(voice, sound, getBeat());
       } else if (!spec && status === 'loading' && sound.trackKind !== 'drums') {
-        waitingStarts.add(start);
+        waitingStarts.add(startNote);
       }
     }
 
-    output.run(start);
+    output.requestGraph(startNote);
     return {
       release() {
         isReleased = true;
@@ -111,7 +111,7 @@ export function createLiveNotes(
         } else {
           sound = { ...sound, midiNote };
           voice = undefined;
-          output.run(start);
+          output.requestGraph(startNote);
         }
       },
     };
@@ -123,7 +123,7 @@ export function createLiveNotes(
       const sound = { trackKind: 'drums', voice } as const;
       let started: Voice | undefined;
       let isReleased = false;
-      output.run(({ context, pool }) => {
+      output.requestGraph(({ context, pool }) => {
         if (
           isReleased ||
           isSoundMuted(getBeat(), sound) ||
@@ -158,7 +158,7 @@ export function createLiveNotes(
       };
     },
     playClick() {
-      output.run(({ context, pool, metronome }) => {
+      output.requestGraph(({ context, pool, metronome }) => {
         if (pool.getStartBudget() > 0) {
           const spec = metronome.createClickSpec(context.currentTime, false);
           pool.start(spec, undefined, 'live');

@@ -171,7 +171,7 @@ export function createNoteRepeat({
         playback.schedule();
       } else if (press !== undefined) {
         // After an interruption, the press first has to resume the context.
-        output.run(() => updateOwnLoop(press));
+        output.requestGraph(() => updateOwnLoop(press));
       } else {
         updateOwnLoop();
       }

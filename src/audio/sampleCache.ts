@@ -33,7 +33,7 @@ export function getSampleKey(source: SampleSource): string {
 export function createSampleCache(reader: SampleReader): SampleCache {
   let decodings = new Map<string, Promise<AudioBuffer | undefined>>();
 
-  async function decode(key: string, source: SampleSource) {
+  async function decodeSource(key: string, source: SampleSource) {
     let buffer: AudioBuffer | undefined;
     try {
       buffer = await (typeof source === 'string'
@@ -59,7 +59,7 @@ export function createSampleCache(reader: SampleReader): SampleCache {
       decodings = new Map(
         Array.from(sourcesByKey, ([key, source]) => [
           key,
-          cached.get(key) ?? decode(key, source),
+          cached.get(key) ?? decodeSource(key, source),
         ]),
       );
       const entries = Array.from(decodings, async ([key, decoding]) => {

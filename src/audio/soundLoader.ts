@@ -31,7 +31,9 @@ export function createSoundLoader(cache: SampleCache): SoundLoader {
     return { ...selection, samples };
   }
 
-  async function load(selection: SoundSelection | undefined): Promise<void> {
+  async function loadSelection(
+    selection: SoundSelection | undefined,
+  ): Promise<void> {
     currentSelection = selection;
     if (selection === undefined) {
       store.setState({ status: 'idle', bank: undefined });
@@ -65,9 +67,9 @@ export function createSoundLoader(cache: SampleCache): SoundLoader {
     store,
     select(selection) {
       if (!isEqual(selection, currentSelection)) {
-        void load(selection);
+        void loadSelection(selection);
       }
     },
-    retry: () => void load(currentSelection),
+    retry: () => void loadSelection(currentSelection),
   };
 }

@@ -94,7 +94,7 @@ export function createTransport({
   let cancelTick: CancelTimer | undefined;
 
   /** Ends playback and lets the sounding voices ring out. */
-  function finish(): void {
+  function finishPlayback(): void {
     cancelTick?.();
     requestedOptions = undefined;
     playback = undefined;
@@ -105,7 +105,7 @@ export function createTransport({
 
   function stop(): void {
     output.getRunningGraph()?.pool.cutAll();
-    finish();
+    finishPlayback();
   }
 
   function storePosition({ anchor, bar }: PlaybackPosition): void {
@@ -132,7 +132,7 @@ export function createTransport({
     const position = current.getPosition();
     // The system can stop the context without reporting an interruption.
     if (position.bar === undefined || output.getRunningGraph() === undefined) {
-      finish();
+      finishPlayback();
       return;
     }
     const notes = current.tick();
@@ -181,7 +181,7 @@ export function createTransport({
   output.store.subscribe(({ status }) => {
     // A playback belongs to one context, which may be about to be replaced.
     if (playback !== undefined && status !== 'running') {
-      finish();
+      finishPlayback();
     }
     startWhenReady();
   });
@@ -198,7 +198,7 @@ export function createTransport({
         playback.switchTo(options.partIndex);
         return;
       }
-      output.run();
+      output.requestGraph();
       requestedOptions = options;
       store.setState({ status: 'starting' });
       startWhenReady();

@@ -30,12 +30,12 @@ export function createSamplerJob(
     publishState,
     waitFor: start =>
       new Promise((resolve, reject) => {
-        const cancel = () => reject(new Error('The job was cancelled'));
+        const rejectJob = () => reject(new Error('The job was cancelled'));
         if (signal.aborted) {
-          cancel();
+          rejectJob();
           return;
         }
-        signal.addEventListener('abort', cancel);
+        signal.addEventListener('abort', rejectJob);
         start(resolve);
       }),
     startStage(stage, label) {

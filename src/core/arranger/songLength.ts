@@ -34,13 +34,13 @@ export function getPhraseBars(bpm: number): BarCount {
   ).at(-1)!;
 }
 
-function sum(values: readonly number[]): number {
+function sumValues(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
 /** Whether one pass of each part is within the longest song. */
 export function canFitParts(parts: readonly PartPlan[], bpm: number): boolean {
-  const barCount = sum(parts.map(part => part.section.bars));
+  const barCount = sumValues(parts.map(part => part.section.bars));
   return barCount * getBarSeconds(bpm) <= SONG_SECONDS.max;
 }
 
@@ -67,7 +67,7 @@ function distributeBars(parts: readonly PartPlan[], bpm: number): number[] {
   }
 
   function findGrowth() {
-    const seconds = sum(barCounts) * getBarSeconds(bpm);
+    const seconds = sumValues(barCounts) * getBarSeconds(bpm);
     const isTooShort = seconds < SONG_SECONDS.min;
     return parts
       .map(getGrowth)

@@ -73,7 +73,7 @@ export function createLatencyCalibrator({
   }));
   let unsubscribers: (() => void)[] = [];
 
-  function finish(status: CalibrationStatus): void {
+  function finishCalibration(status: CalibrationStatus): void {
     unsubscribers.splice(0).forEach(unsubscribe => unsubscribe());
     engine.stopPreview();
     store.setState({ status });
@@ -88,7 +88,7 @@ export function createLatencyCalibrator({
   }
 
   function cancel(): void {
-    finish('idle');
+    finishCalibration('idle');
     store.setState({ offsetsMs: [] });
   }
 
@@ -101,7 +101,7 @@ export function createLatencyCalibrator({
       unsubscribers = [
         engine.transport.store.subscribe(({ status }, previous) => {
           if (status === 'stopped') {
-            finish(
+            finishCalibration(
               previous.status === 'starting' ? 'audioFailed' : 'interrupted',
             );
           }
@@ -133,7 +133,7 @@ export function createLatencyCalibrator({
       store.setState({ offsetsMs });
       if (offsetsMs.length === CALIBRATION_TAP_COUNT) {
         const estimate = estimateLatency(offsetsMs);
-        finish(estimate.outcome);
+        finishCalibration(estimate.outcome);
         if (estimate.outcome === 'measured') {
           storeLatency(estimate.latencyMs);
         }

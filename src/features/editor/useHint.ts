@@ -12,11 +12,11 @@ export function useHint(id: HintId) {
   );
   const isVisible = !dismissedHints.includes(id);
 
-  function dismiss() {
+  function dismissHint() {
     if (isVisible) {
       settings.update({ dismissedHints: [...dismissedHints, id] });
     }
   }
 
-  return { isVisible, dismiss };
+  return { isVisible, dismissHint };
 }

@@ -7,27 +7,29 @@ type TaskResult<Value> =
   | { status: 'pending' | 'failed'; value?: undefined }
   | { status: 'done'; value: Value };
 
-/** Runs `run` in time slices, and again when its identity changes. */
+/** Runs `computeValue` in time slices, and again when its identity changes. */
 export function useTaskResult<Value>(
-  run: (task: Task) => Promise<Value>,
+  computeValue: (task: Task) => Promise<Value>,
 ): TaskResult<Value> {
   const { clock } = useApplication();
   const [settled, setSettled] = useState<{
-    run: typeof run;
+    computeValue: typeof computeValue;
     result: TaskResult<Value>;
   }>();
   useEffect(() => {
     const controller = new AbortController();
     function storeResult(result: TaskResult<Value>) {
       if (!controller.signal.aborted) {
-        setSettled({ run, result });
+        setSettled({ computeValue, result });
       }
     }
-    run(createTask({ clock, signal: controller.signal })).then(
+    computeValue(createTask({ clock, signal: controller.signal })).then(
       value => storeResult({ status: 'done', value }),
       () => storeResult({ status: 'failed' }),
     );
     return () => controller.abort();
-  }, [clock, run]);
-  return settled?.run === run ? settled.result : { status: 'pending' };
+  }, [clock, computeValue]);
+  return settled?.computeValue === computeValue
+    ? settled.result
+    : { status: 'pending' };
 }

@@ -40,7 +40,7 @@ function PadMessage() {
     hasSound && (
       <Hint
         message="Tap high on a pad for loud, low for soft."
-        onDismiss={hint.dismiss}
+        onDismiss={hint.dismissHint}
         style={styles.hint}
       />
     )

@@ -71,7 +71,7 @@ function GridView({
       {hint.isVisible && !isCompact && (
         <Hint
           message="Drag to paint. Hold a step for rolls and pitch."
-          onDismiss={hint.dismiss}
+          onDismiss={hint.dismissHint}
           style={styles.hint}
         />
       )}

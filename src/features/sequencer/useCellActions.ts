@@ -115,7 +115,7 @@ export function useCellActions(): CellActions {
         ? navigation.navigate('StepEditor', { voice: rowId, index })
         : navigation.navigate('NoteEditor', { instrumentId: rowId, index });
     selectRow(rowId);
-    hint.dismiss();
+    hint.dismissHint();
     if (isTrackLocked(editor.getBeat(), row.trackKind, proAccess.isPro())) {
       proAccess.requirePro({ kind: 'lockedTrack' }, navigate);
     } else {
