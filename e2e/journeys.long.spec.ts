@@ -141,10 +141,10 @@ test('a free user buys Pro and exports the stems of a starter groove', async ({
   await tapButton(page, 'Use House');
 
   await tapButton(page, 'Export');
-  await tapButton(page, 'Buy');
   await page.getByRole('radio', { name: 'Stems' }).tap();
   await page.getByRole('radio', { name: '1 loop' }).tap();
-  await page.getByRole('dialog').getByRole('button', { name: 'Export' }).tap();
+  await tapButton(page, 'Export with Pro');
+  await tapButton(page, 'Buy');
 
   await expect
     .poll(() => downloads.map(file => file.suggestedFilename()).sort())

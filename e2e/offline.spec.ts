@@ -28,9 +28,9 @@ test('requests nothing but its own files while a beat is made, saved, unlocked a
   await tapButton(page.getByRole('dialog'), 'Save');
   await expect(page.getByRole('dialog')).toBeHidden();
   await tapButton(page, 'Export');
-  await tapButton(page, 'Buy');
+  await tapButton(page, 'Export with Pro');
   const download = page.waitForEvent('download');
-  await tapButton(page.getByRole('dialog'), 'Export');
+  await tapButton(page, 'Buy');
   await download;
 
   const otherRequests = requests.filter(request => {

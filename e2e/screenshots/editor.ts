@@ -139,6 +139,15 @@ export const SCREENSHOTS: ScreenshotState[] = [
       await tapButton(page, 'Set tempo');
     },
   },
+  {
+    name: 'tempo-prompt',
+    async setUp(page) {
+      await openTempoSheet(page);
+      await expect(page.getByLabel('Tempo in BPM')).toBeFocused();
+      await page.keyboard.type('97');
+      await tapButton(page, 'Close');
+    },
+  },
   { name: 'audio-failure', scenario: 'audio-failure', setUp: waitForFailure },
   { name: 'sample-failure', scenario: 'sample-failure', setUp: waitForFailure },
   { name: 'loading', setUp: openWhileLoading },

@@ -116,6 +116,14 @@ export const SCREENSHOTS: ScreenshotState[] = [
     page.evaluate(() => window.preview.billing.expireSubscription()),
   ),
   {
+    name: 'free',
+    scenario: 'save-limit',
+    async setUp(page) {
+      await tapButton(page, /^Night Bus,/);
+      await openSheet(page);
+    },
+  },
+  {
     name: 'empty',
     async setUp(page) {
       await startNewBeat(page);

@@ -171,6 +171,17 @@ export const SCREENSHOTS: ScreenshotState[] = [
     },
   },
   {
+    name: 'rename-prompt',
+    scenario: 'save-limit',
+    async setUp(page) {
+      await openAction(page, 'Rename');
+      await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
+      await page.keyboard.type('Hallway Disco');
+      await tapButton(page, 'Close');
+      await waitForText(page, 'Keep the name you typed?');
+    },
+  },
+  {
     name: 'delete',
     scenario: 'save-limit',
     setUp: page => openAction(page, 'Delete'),

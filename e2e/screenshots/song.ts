@@ -77,6 +77,18 @@ export const SCREENSHOTS: ScreenshotState[] = [
   },
   { name: 'section', scenario, setUp: openSectionSheet },
   {
+    name: 'variation',
+    scenario,
+    async setUp(page) {
+      await makeSong(page);
+      await tapButton(page, 'Stop');
+      await switchTab(page, 'Pads');
+      await tapButton(page, 'Section C');
+      await tapButton(page, 'Section C');
+      await waitForText(page, 'Follows');
+    },
+  },
+  {
     name: 'delete-section',
     scenario,
     async setUp(page) {

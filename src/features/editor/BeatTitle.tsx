@@ -28,6 +28,10 @@ function useStatusLabel(): string {
   const playingPart = useBeat(beat =>
     partIndex === undefined ? undefined : getParts(beat)[partIndex],
   );
+  if (isRecording && playingPart) {
+    // The take starts at the bar line, where the loop replaces the song.
+    return 'Get ready';
+  }
   if (isRecording) {
     return isCountingIn ? 'Count-in' : 'Recording';
   }

@@ -50,7 +50,9 @@ export function TempoSheet() {
       onBack={handleBack}
       pinnedContent={
         <>
-          {isPromptVisible && <AlertRow title="Keep the tempo you typed?" />}
+          {isPromptVisible && (
+            <AlertRow label="Unsaved" title="Keep the tempo you typed?" />
+          )}
           <ClosingRule />
         </>
       }

@@ -124,7 +124,9 @@ export function NameSheet({
                 reassurance={reassurance}
               />
             )}
-            {isPromptVisible && <AlertRow title="Keep the name you typed?" />}
+            {isPromptVisible && (
+              <AlertRow label="Unsaved" title="Keep the name you typed?" />
+            )}
             <ClosingRule />
           </>
         )

@@ -131,6 +131,17 @@ describe('with the song A B A', () => {
     expect(screen.getByRole('tab', { name: 'Pads' })).toBeSelected();
   });
 
+  it('says Recording only from the bar line at which Record leaves the song', async () => {
+    const app = await openSongTab(SONG);
+    pressControl('button', 'Play');
+    act(() => app.advanceTo(2500));
+    pressControl('button', 'Record');
+    expect(screen.getByTestId('editor-status')).toHaveTextContent('Get ready');
+
+    act(() => app.advanceTo(4100));
+    expect(screen.getByTestId('editor-status')).toHaveTextContent('Recording');
+  });
+
   it('shows an edit that was made while the tab was hidden', async () => {
     const app = await openSongTab(SONG);
     pressControl('tab', 'Pads');
