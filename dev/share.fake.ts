@@ -1,4 +1,4 @@
-import type { ShareRequest, ShareSheet } from '../src/export/exportPlatform';
+import type { ShareRequest, ShareSheet } from '../src/core/services/shareSheet';
 import { type FakeFileSystem, getBaseName } from './fileSystem.fake';
 
 export interface SharedFile {

@@ -1,4 +1,4 @@
-import type { ShareSheet } from '../../src/export/exportPlatform';
+import type { ShareSheet } from '../../src/core/services/shareSheet';
 import type { FakeFileSystem } from '../fileSystem.fake';
 import { readSharedFiles, type SharedFile } from '../share.fake';
 

@@ -12,7 +12,7 @@ import type { DocumentPicker } from '../core/services/documentPicker';
 import type { ReportError } from '../core/services/errorReporter';
 import type { FileSystem } from '../core/services/fileSystem';
 import type { IncomingFiles } from '../core/services/incomingFiles';
-import type { ShareSheet } from '../export/exportPlatform';
+import type { ShareSheet } from '../core/services/shareSheet';
 import type { Microphone } from '../sampler/microphone';
 import type { AudioFileDecoder } from '../samples/audioFileDecoder';
 import type { KeyValueStorage } from '../storage/keyValueStorage';

@@ -5,7 +5,7 @@ import {
   PARTIAL_FILE_PREFIX,
   removeExportDirectory,
 } from '../export/exportDirectory';
-import type { ShareSheet } from '../export/exportPlatform';
+import type { ShareSheet } from '../core/services/shareSheet';
 import { sanitizeBeatName } from '../export/fileNames';
 import type { LibraryService } from '../library/library';
 import type { SampleStore } from '../samples/sampleStore';

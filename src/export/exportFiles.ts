@@ -19,7 +19,7 @@ import {
   listAudibleSounds,
 } from './exportPlan';
 import { sanitizeBeatName } from './fileNames';
-import { PCM_BYTES_PER_FRAME } from './pcm';
+import { PCM_BYTES_PER_FRAME } from './audio/pcm';
 
 /** In code points. With the beat's name, a file name then stays within 255 bytes. */
 const MAX_STEM_NAME_LENGTH = 20;

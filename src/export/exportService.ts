@@ -9,7 +9,7 @@ import { hasFreeSpace } from '../core/services/fileSystem';
 import type { ReadonlyStore } from '../core/readonlyStore';
 import { createTask } from '../core/task';
 import { isDiskFull } from '../storage/storageFailure';
-import type { AudioExportServices } from './audioExport';
+import type { AudioExportServices } from './audio/audioExport';
 import {
   getExportDirectory,
   removeExpiredDirectories,
@@ -23,7 +23,7 @@ import {
   type ExportSource,
   SilentExportError,
 } from './exportPlan';
-import type { ShareSheet } from './exportPlatform';
+import type { ShareSheet } from '../core/services/shareSheet';
 import { writeExportFiles } from './writeExportFiles';
 
 /** `interrupted`: the app went to the background, where the system may freeze or end it. */
@@ -161,6 +161,8 @@ export function createExportService(
     }
     // After a cancel the store may already hold the next job.
     if (!signal.aborted) {
+      // Stops the renders that were queued behind a failure.
+      abortController.abort();
       setJob(result);
       await shareFiles();
     }

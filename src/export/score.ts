@@ -1,11 +1,15 @@
-import { getNotes, getTickCount } from '../core/beat';
+import { getNotes, getTickCount, type Section } from '../core/beat';
 import { createNoteEvents, type NoteEvent } from '../core/events/noteEvents';
 import { createLoopOrder, createSongOrder } from '../core/events/playOrder';
 import { createSequence, type SequenceOptions } from '../core/events/sequence';
+import { createTimeline } from '../core/events/timeline';
 import { getSoundKey } from '../core/sound';
 import type { Task } from '../core/task';
-import { convertTicksToSeconds, TICKS_PER_QUARTER_NOTE } from '../core/ticks';
-import { createTimeline } from '../core/events/timeline';
+import {
+  convertTicksToSeconds,
+  TICKS_PER_BAR,
+  TICKS_PER_STEP,
+} from '../core/ticks';
 import {
   convertSecondsToFrames,
   type ExportRequest,
@@ -13,14 +17,15 @@ import {
   listExportParts,
 } from './exportPlan';
 
-/** One repeat of one section. */
+/** The longest section. Export holds the notes of one pass at a time. */
+const MAX_PASS_TICKS = 8 * TICKS_PER_BAR;
+
+/** One repeat of a section, or several where no two would sound the same. */
 export interface Pass {
   startTick: number;
+  endTick: number;
   startFrame: number;
-  /** Humanize or chance makes this pass differ from the section's others. */
-  isRandom: boolean;
-  /** Times count from the start of the pass, so that equal passes have equal notes. */
-  notes: NoteEvent[];
+  endFrame: number;
 }
 
 /** The audible notes of one export. */
@@ -31,36 +36,45 @@ export interface Score {
   frameCount: number;
   /** The length of one loop. Undefined for a song. */
   loopFrameCount?: number;
+  /** Times count from the start of the pass, so that equal passes have equal notes. */
+  listNotes(pass: Pass): Promise<NoteEvent[]>;
 }
 
-async function listPassNotes(
-  { beat }: ExportRequest,
-  options: SequenceOptions,
-  startTick: number,
-  endTick: number,
-  task: Task,
-): Promise<NoteEvent[]> {
-  const timeline = createTimeline(beat, 0, startTick);
-  const sequence = createSequence(beat, { ...options, timeline });
-  const notes: NoteEvent[] = [];
-  for (let tick = startTick; tick < endTick; tick += TICKS_PER_QUARTER_NOTE) {
-    const events = createNoteEvents(
-      sequence,
-      tick,
-      tick + TICKS_PER_QUARTER_NOTE,
-    );
-    notes.push(...events.filter(event => isAudible(beat, event)));
-    await task.advance();
-  }
-  return notes;
+function hasChance(section: Section): boolean {
+  return getNotes(section, 'drums').some(
+    ({ probability = 100 }) => probability < 100,
+  );
 }
 
-export async function createScore(
+function listPasses(
   request: ExportRequest,
-  task: Task,
-): Promise<Score> {
+  getFrame: (tick: number) => number,
+): Pass[] {
+  const passes: Pass[] = [];
+  let startTick = 0;
+  for (const { section, repeatCount } of listExportParts(request)) {
+    const isRandom = request.beat.humanize || hasChance(section);
+    const passTicks =
+      isRandom && request.source === 'song'
+        ? MAX_PASS_TICKS
+        : getTickCount(section);
+    const partEndTick = startTick + repeatCount * getTickCount(section);
+    while (startTick < partEndTick) {
+      const endTick = Math.min(startTick + passTicks, partEndTick);
+      passes.push({
+        startTick,
+        endTick,
+        startFrame: getFrame(startTick),
+        endFrame: getFrame(endTick),
+      });
+      startTick = endTick;
+    }
+  }
+  return passes;
+}
+
+export function createScore(request: ExportRequest, task: Task): Score {
   const { beat, seed, loops } = request;
-  const parts = listExportParts(request);
   const convertTicksToFrames = (tickCount: number) =>
     convertSecondsToFrames(convertTicksToSeconds(tickCount, beat.bpm));
 
@@ -68,7 +82,7 @@ export async function createScore(
   let getFrame = convertTicksToFrames;
   let loopFrameCount: number | undefined;
   if (request.source !== 'song') {
-    const { section } = parts[0]!;
+    const { section } = listExportParts(request)[0]!;
     const loopTicks = getTickCount(section);
     const order = createLoopOrder(section);
     options = { seed, order, periodTicks: loops * loopTicks };
@@ -77,34 +91,21 @@ export async function createScore(
     loopFrameCount = getFrame(loopTicks);
   }
 
-  const passes: Pass[] = [];
-  let startTick = 0;
-  for (const { section, repeatCount } of parts) {
-    const isRandom =
-      beat.humanize ||
-      getNotes(section, 'drums').some(
-        ({ probability = 100 }) => probability < 100,
-      );
-    for (let repeat = 0; repeat < repeatCount; repeat += 1) {
-      const endTick = startTick + getTickCount(section);
-      const notes = await listPassNotes(
-        request,
-        options,
-        startTick,
-        endTick,
-        task,
-      );
-      passes.push({
-        startTick,
-        startFrame: getFrame(startTick),
-        isRandom,
-        notes,
-      });
-      startTick = endTick;
+  async function listNotes({ startTick, endTick }: Pass) {
+    const timeline = createTimeline(beat, 0, startTick);
+    const sequence = createSequence(beat, { ...options, timeline });
+    const notes: NoteEvent[] = [];
+    for (let tick = startTick; tick < endTick; tick += TICKS_PER_STEP) {
+      const events = createNoteEvents(sequence, tick, tick + TICKS_PER_STEP);
+      notes.push(...events.filter(event => isAudible(beat, event)));
+      await task.advance();
     }
+    return notes;
   }
-  const frameCount = getFrame(startTick);
-  return { passes, tickCount: startTick, frameCount, loopFrameCount };
+
+  const passes = listPasses(request, getFrame);
+  const { endTick: tickCount, endFrame: frameCount } = passes.at(-1)!;
+  return { passes, tickCount, frameCount, loopFrameCount, listNotes };
 }
 
 /** One note for each sound and whole velocity, which together select a sample. */
@@ -114,7 +115,7 @@ export async function listDistinctNotes(
 ): Promise<NoteEvent[]> {
   const notesByKey = new Map<string, NoteEvent>();
   for (const pass of score.passes) {
-    for (const note of pass.notes) {
+    for (const note of await score.listNotes(pass)) {
       notesByKey.set(`${getSoundKey(note)} ${Math.floor(note.velocity)}`, note);
       await task.advance();
     }
@@ -122,24 +123,30 @@ export async function listDistinctNotes(
   return [...notesByKey.values()];
 }
 
+/** Swing, humanize and a played offset move a note less far than this from its pass. */
+export const MAX_DISPLACEMENT_FRAME_COUNT = convertSecondsToFrames(0.6);
+
 /**
- * The frames to add to a position in `score` to find each of its occurrences
- * from `startFrame` to `endFrame`. A loop repeats in both directions without
- * end, which is how its tails reach its start.
+ * The passes in which a note may start between the two frames, in order. A loop
+ * repeats in both directions without end, which is how its tails reach its
+ * start; `startFrame` is that of the repetition.
  */
-export function listRepeatOffsets(
-  { frameCount, loopFrameCount }: Score,
+export function listPassesInRange(
+  { passes, frameCount, loopFrameCount }: Score,
   startFrame: number,
   endFrame: number,
-): number[] {
-  if (loopFrameCount === undefined) {
-    return [0];
-  }
-  // One more on each side, for notes that are played early or late.
-  const first = Math.floor(startFrame / frameCount) - 1;
-  const last = Math.floor(endFrame / frameCount) + 1;
-  return Array.from(
-    { length: last - first + 1 },
-    (_, index) => (first + index) * frameCount,
-  );
+): { pass: Pass; startFrame: number }[] {
+  const from = startFrame - MAX_DISPLACEMENT_FRAME_COUNT;
+  const to = endFrame + MAX_DISPLACEMENT_FRAME_COUNT;
+  const isLoop = loopFrameCount !== undefined;
+  const first = isLoop ? Math.floor(from / frameCount) : 0;
+  const last = isLoop ? Math.floor(to / frameCount) : 0;
+  return Array.from({ length: last - first + 1 }).flatMap((_, index) => {
+    const offset = (first + index) * frameCount;
+    return passes
+      .filter(
+        pass => pass.endFrame + offset > from && pass.startFrame + offset < to,
+      )
+      .map(pass => ({ pass, startFrame: pass.startFrame + offset }));
+  });
 }

@@ -1,8 +1,8 @@
-import { type AudioExportServices, exportAudio } from './audioExport';
+import { type AudioExportServices, exportAudio } from './audio/audioExport';
 import { PARTIAL_FILE_PREFIX } from './exportDirectory';
 import { FILE_TYPES, listExportFiles } from './exportFiles';
-import { type ExportRequest, SilentExportError } from './exportPlan';
-import { exportMidi } from './midiExport';
+import type { ExportRequest } from './exportPlan';
+import { exportMidi } from './midi/midiExport';
 import { createScore } from './score';
 
 /** Writes the files of `request` into `directory`, and returns their paths. */
@@ -12,10 +12,7 @@ export async function writeExportFiles(
   services: AudioExportServices,
 ): Promise<string[]> {
   const { fileSystem, task } = services;
-  const score = await createScore(request, task);
-  if (score.passes.every(pass => pass.notes.length === 0)) {
-    throw new SilentExportError();
-  }
+  const score = createScore(request, task);
   const { extension } = FILE_TYPES[request.format];
   const files = listExportFiles(request).map((file, index) => ({
     ...file,

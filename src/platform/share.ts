@@ -1,6 +1,6 @@
 import Share from 'react-native-share';
 
-import type { ShareSheet } from '../export/exportPlatform';
+import type { ShareSheet } from '../core/services/shareSheet';
 import { encodeFileUrl } from './fileEncoding';
 
 export const share: ShareSheet = {

@@ -2,15 +2,18 @@ import type { Beat } from '../../core/beat';
 import { getMasterEffects, getTrackEffect } from '../../core/edits/effects';
 import type { Sound } from '../../core/sound';
 import { TRACK_KINDS, type TrackKind } from '../../core/soundIds';
+import type { Task } from '../../core/task';
 import { getVinylGain } from '../mixLevels';
 import {
+  type AudioBuffer,
+  type AudioBufferSourceNode,
   type AudioNode,
   type BaseAudioContext,
   SAMPLE_RATE,
 } from '../webAudio';
 import { getDip } from './duck';
 import { ECHO_REPEAT_COUNT, getEchoFrameCount } from './echo';
-import { createGraphBuilder, STEREO } from './graphBuilder';
+import { createGraphBuilder, MONO, STEREO } from './graphBuilder';
 import { createMixer } from './mixer';
 import { getReverbTailSeconds } from './reverb';
 import { TONE_TAIL_SECONDS } from './tone';
@@ -53,19 +56,28 @@ export function getTailSeconds(beat: Beat, kind?: TrackKind): number {
   );
 }
 
-/** The sum of one dip for each kick, from frame 0 to the end of the last. */
-function createDuckEnvelope(
+/**
+ * The sum of one dip for each kick, from frame 0 to the end of the last.
+ * `kickTimesSeconds` lists the duck triggers on the context's clock, whether or
+ * not it plays them. A negative time is a dip that is already under way.
+ */
+export async function createDuckEnvelope(
+  context: BaseAudioContext,
   bpm: number,
   kickTimesSeconds: readonly number[],
-): Float32Array {
+  task?: Task,
+): Promise<AudioBuffer> {
   const dip = getDip(bpm);
   const dipFrameCount = dip.length;
   const startFrames = kickTimesSeconds.map(time =>
     Math.round(time * SAMPLE_RATE),
   );
-  const envelope = new Float32Array(
+  const buffer = context.createBuffer(
+    MONO,
     startFrames.reduce((end, start) => Math.max(end, start + dipFrameCount), 1),
+    SAMPLE_RATE,
   );
+  const envelope = buffer.getChannelData(0);
   let filledFrameCount = 0;
   for (const startFrame of startFrames) {
     // Only an overlap needs adding. The rest is copied, which is far faster on Hermes.
@@ -77,32 +89,30 @@ function createDuckEnvelope(
     }
     envelope.set(dip.subarray(frame - startFrame), frame);
     filledFrameCount = Math.max(filledFrameCount, endFrame);
+    await task?.advance();
   }
-  return envelope;
+  return buffer;
 }
 
-/**
- * `kickTimesSeconds` lists the duck triggers on the context's clock, whether or
- * not it plays them. A negative time is a dip that is already under way.
- */
 export function createOfflineMixer(
   context: BaseAudioContext,
   destination: AudioNode,
   beat: Beat,
-  kickTimesSeconds: readonly number[] = [],
+  duckEnvelope: AudioBuffer,
 ): OfflineMixer {
   const builder = createGraphBuilder(context, false);
   const mixer = createMixer(builder, { beat, soloedTracks: [] }, destination);
-  let isEnvelopePlaying = false;
+  let envelopeSource: AudioBufferSourceNode | undefined;
 
   return {
     getInput(sound) {
       const input = mixer.getInput(sound);
       const duckInput = mixer.ducker.getInput();
-      if (duckInput !== undefined && !isEnvelopePlaying) {
-        isEnvelopePlaying = true;
-        const envelope = createDuckEnvelope(beat.bpm, kickTimesSeconds);
-        builder.createSource([envelope], duckInput).start(0);
+      if (duckInput !== undefined && envelopeSource === undefined) {
+        envelopeSource = context.createBufferSource();
+        envelopeSource.buffer = duckEnvelope;
+        envelopeSource.connect(duckInput);
+        envelopeSource.start(0);
       }
       return input;
     },

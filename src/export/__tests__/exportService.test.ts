@@ -1,6 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { createTestBeat, fillRow } from '../../../dev/testing/testBeats';
+import {
+  addTestSong,
+  createTestBeat,
+  fillRow,
+} from '../../../dev/testing/testBeats';
+import { SECTION_IDS } from '../../core/beat';
 import { EXPORT_FORMATS, type ExportFormat } from '../exportPlan';
 import type { ExportDependencies } from '../exportService';
 import { createPulseAudio, createTestExporter } from './testExport';
@@ -149,6 +154,39 @@ describe('the export job', () => {
       'Test beat.wav',
     ]);
     expect(operations).toEqual([]);
+  });
+
+  it('starts no further render once it has failed', async () => {
+    const audio = createPulseAudio();
+    const renders = [];
+    function createOfflineContext(frameCount: number) {
+      const context = audio.createOfflineContext(frameCount);
+      const buffer = context.createBuffer(2, frameCount, 44100);
+      context.startRendering = () =>
+        new Promise((resolve, reject) =>
+          renders.push({ finish: () => resolve(buffer), fail: reject }),
+        );
+      return context;
+    }
+    const { exporter } = setUp('wav', {
+      audio: { ...audio, createOfflineContext },
+    });
+    const sections = SECTION_IDS.map((id, index) => ({
+      ...createTestBeat([{ voice: 'kick', velocity: 50 + index }]).sections[0],
+      id,
+    }));
+    exporter.selectSource('song');
+    const exporting = exporter.startExport(
+      addTestSong({ ...BEAT, sections }, 'ABCDEFGH'),
+    );
+    await setImmediate();
+    renders[0].fail(new Error('Injected failure'));
+    await exporting;
+    await setImmediate();
+    const renderCount = renders.length;
+    renders.forEach(render => render.finish());
+    await setImmediate();
+    expect(renders).toHaveLength(renderCount);
   });
 
   it('keeps the screen awake while it renders', async () => {

@@ -1,13 +1,17 @@
 import fc from 'fast-check';
 
 import { wrap } from '../../core/math';
-import { createChunk, listChunkBoundaries, measureBlockPeaks } from '../chunks';
+import {
+  createChunk,
+  listChunkBoundaries,
+  measureBlockPeaks,
+} from '../audio/chunks';
 import {
   createLimiter,
   RELEASE_CHUNK_COUNT,
   SAMPLE_PEAK_CEILING,
-} from '../limiter';
-import { encodePcm } from '../pcm';
+} from '../audio/limiter';
+import { encodePcm } from '../audio/pcm';
 import { getLargestDifference, getPeak } from './testExport';
 
 /** One frame longer than a whole number of blocks. */

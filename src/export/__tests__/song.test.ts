@@ -17,6 +17,7 @@ import {
   getLargestDifference,
   getPeak,
   listPulses,
+  readWav,
 } from './testExport';
 
 const audio = createPulseAudio();
@@ -105,6 +106,49 @@ describe('a song', () => {
     );
     expect(errors).toHaveLength(512);
     expect(getPeak(errors)).toBeLessThanOrEqual(1);
+  });
+
+  it('keeps an early hit that precedes a late hit of the part before', async () => {
+    const late = { index: 15, voice: 'kick', offsetTicks: 240 };
+    const early = { index: 0, voice: 'kick', offsetTicks: -240 };
+    const beat = addTestSection(
+      createTestBeat([late], { bpm: 40, swing: 100, quantizeStrength: 0 }),
+      'B',
+      [early],
+    );
+    const { left } = await exportWav(addTestSong(beat, 'AB'), {
+      audio,
+      source,
+    });
+    // A bar is 6 s and a step 0.375 s: B's hit is at 5.625 s, and A's at 6.1875 s.
+    expect(listPulses(left).map(pulse => pulse.frame)).toEqual([
+      248063, 272869,
+    ]);
+  });
+
+  it('has one unbroken vinyl bed, however its parts are divided', async () => {
+    const beat = createTestBeat([{ voice: 'kick' }], { vinyl: 100 });
+    const [repeated, humanized] = await Promise.all(
+      [false, true].map(humanize =>
+        exportFiles(repeatSection({ ...beat, humanize }, [3, 9]), {
+          audio,
+          source,
+          format: 'stems',
+        }),
+      ),
+    );
+    const { left } = readWav(repeated[1].bytes);
+    const loopFrameCount = 317520;
+    expect(getPeak(left)).toBeGreaterThan(1000);
+    expect(
+      getLargestDifference(
+        left.subarray(loopFrameCount, 3 * loopFrameCount),
+        left.subarray(0, 2 * loopFrameCount),
+      ),
+    ).toBe(0);
+    expect(getLargestDifference(readWav(humanized[1].bytes).left, left)).toBe(
+      0,
+    );
   });
 
   it('glides from the last note of one part into the first of the next', async () => {

@@ -18,7 +18,7 @@ import {
   SAMPLE_RATE,
 } from '../../webAudio';
 import { createLiveMixer, type MixSettings } from '../liveMixer';
-import { createOfflineMixer } from '../offlineMixer';
+import { createDuckEnvelope, createOfflineMixer } from '../offlineMixer';
 
 export const KICK: Sound = { trackKind: 'drums', voice: 'kick' };
 export const SNARE: Sound = { trackKind: 'drums', voice: 'snare' };
@@ -130,7 +130,7 @@ export async function renderOffline(
     context,
     context.destination,
     beat,
-    kickTimesSeconds,
+    await createDuckEnvelope(context, beat.bpm, kickTimesSeconds),
   );
   for (const { sound, samples, timeSeconds = 0 } of hits) {
     startHit(context, mixer.getInput(sound), samples, timeSeconds);

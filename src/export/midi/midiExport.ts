@@ -1,22 +1,27 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { type MidiEvent, writeMidi } from 'midi-file';
 
-import { getTrackGain } from '../audio/mixLevels';
-import { type Beat, getPresetId, getTickCount } from '../core/beat';
-import { convertVolumeToGain } from '../core/gain';
-import { getPartTitle } from '../core/song';
-import { isInstrumentId, TRACK_KINDS, type TrackKind } from '../core/soundIds';
-import type { Task } from '../core/task';
-import { TICKS_PER_QUARTER_NOTE } from '../core/ticks';
-import { getTrackName } from '../sounds/catalog';
+import { getTrackGain } from '../../audio/mixLevels';
+import { type Beat, getPresetId, getTickCount } from '../../core/beat';
+import { convertVolumeToGain } from '../../core/gain';
+import { getPartTitle } from '../../core/song';
+import {
+  isInstrumentId,
+  TRACK_KINDS,
+  type TrackKind,
+} from '../../core/soundIds';
+import type { Task } from '../../core/task';
+import { TICKS_PER_QUARTER_NOTE } from '../../core/ticks';
+import { getTrackName } from '../../sounds/catalog';
 import {
   type ExportPlan,
   listAudibleSounds,
   listExportParts,
-} from './exportPlan';
+  SilentExportError,
+} from '../exportPlan';
 import { MIDI_CHANNELS, MIDI_PROGRAMS } from './generalMidi';
 import { createNoteMessages } from './midiNotes';
-import type { Score } from './score';
+import type { Score } from '../score';
 
 /** Hermes has it, but React Native's types omit it. */
 declare const TextEncoder: new () => { encode(text: string): Uint8Array };
@@ -136,9 +141,14 @@ export async function exportMidi(
   const kinds = TRACK_KINDS.filter(kind =>
     sounds.some(sound => sound.trackKind === kind),
   );
-  task.setTotalWork(
-    score.passes.reduce((sum, pass) => sum + pass.notes.length, 0),
-  );
+  let noteCount = 0;
+  for (const pass of score.passes) {
+    noteCount += (await score.listNotes(pass)).length;
+  }
+  if (noteCount === 0) {
+    throw new SilentExportError();
+  }
+  task.setTotalWork(noteCount);
 
   const emptyTracks = [[], ...kinds.map(() => [])];
   await appendBytes(

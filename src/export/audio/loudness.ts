@@ -1,5 +1,5 @@
-import { convertDecibelsToGain } from '../core/gain';
-import type { Task } from '../core/task';
+import { convertDecibelsToGain } from '../../core/gain';
+import type { Task } from '../../core/task';
 import {
   BLOCKS_PER_CHUNK,
   type Chunk,

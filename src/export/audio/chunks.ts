@@ -1,4 +1,4 @@
-import { findPeak } from '../core/math';
+import { findPeak } from '../../core/math';
 
 /** The most frames processed between two yields: about 2 ms a pass on Hermes. */
 export const MAX_CHUNK_FRAME_COUNT = 16384;

@@ -1,30 +1,31 @@
-import type { AudioBackend } from '../audio/audioPlatform';
-import { createSampleCache, type SampleReader } from '../audio/sampleCache';
-import { loadBankForNotes } from '../audio/soundBank';
-import type { AudioCodec } from '../core/services/audioCodec';
-import type { FileSystem } from '../core/services/fileSystem';
-import { convertDecibelsToGain } from '../core/gain';
-import type { Task } from '../core/task';
-import { encodeWavHeader } from '../core/wavHeader';
-import { createBatches } from './batches';
+import type { AudioBackend } from '../../audio/audioPlatform';
+import { createSampleCache, type SampleReader } from '../../audio/sampleCache';
+import { loadBankForNotes } from '../../audio/soundBank';
+import type { AudioCodec } from '../../core/services/audioCodec';
+import type { FileSystem } from '../../core/services/fileSystem';
+import { convertDecibelsToGain } from '../../core/gain';
+import type { Task } from '../../core/task';
+import { encodeWavHeader } from '../../core/wavHeader';
+import { createBatchLister } from './batches';
 import { createBatchRenderer } from './batchRenderer';
 import {
   type Chunk,
   getBlockStart,
   listChunkBoundaries,
+  MAX_CHUNK_FRAME_COUNT,
   measureBlockPeaks,
 } from './chunks';
-import type { ExportFile } from './exportFiles';
+import type { ExportFile, StemId } from '../exportFiles';
 import {
   convertSecondsToFrames,
   type ExportRequest,
   SilentExportError,
-} from './exportPlan';
-import { createLevelSearch, type CreateMixdown, type Level } from './levels';
+} from '../exportPlan';
+import { findLevel, type Level, listExcerpts } from './levels';
 import { createLimiter, RELEASE_CHUNK_COUNT } from './limiter';
-import { type Mixdown, streamMixdown } from './mixdown';
+import { createMixdown, type Mixdown } from './mixdown';
 import { encodePcm, PCM_FORMAT } from './pcm';
-import { listDistinctNotes, type Score } from './score';
+import { listDistinctNotes, type Score } from '../score';
 import { createTruePeakMeter } from './truePeak';
 
 const SILENCE_GAIN = convertDecibelsToGain(-60);
@@ -41,21 +42,18 @@ export interface AudioExportServices {
 type AppendPcm = (pcm: Uint8Array) => Promise<void>;
 
 /** A song ends after its last bar and its last audible tail. A WAV header needs that first. */
-async function findFrameCount(mix: Mixdown, gain: number, task: Task) {
-  const { frameCount, loopFrameCount } = mix.score;
-  const tailFrameCount = mix.batches.reduce(
-    (longest, { startFrame, batch }) =>
-      Math.max(longest, startFrame + batch.frameCount - frameCount),
-    0,
-  );
-  if (loopFrameCount !== undefined || tailFrameCount === 0) {
+async function findFrameCount(mixdown: Mixdown, gain: number) {
+  const { frameCount, loopFrameCount } = mixdown.score;
+  if (loopFrameCount !== undefined) {
     return frameCount;
   }
-  const boundaries = listChunkBoundaries({ frameCount: tailFrameCount }).map(
-    frame => frameCount + frame,
+  const chunkCount = Math.ceil(mixdown.tailFrameCount / MAX_CHUNK_FRAME_COUNT);
+  const boundaries = Array.from(
+    { length: chunkCount + 1 },
+    (_, index) => frameCount + index * MAX_CHUNK_FRAME_COUNT,
   );
   let endFrame = frameCount;
-  await streamMixdown(mix, boundaries, task, chunk => {
+  await mixdown.streamChunks(boundaries, undefined, chunk => {
     measureBlockPeaks(chunk).forEach((peak, block) => {
       if (peak * gain >= SILENCE_GAIN) {
         endFrame =
@@ -71,6 +69,7 @@ async function findFrameCount(mix: Mixdown, gain: number, task: Task) {
 /** The limiter also sees the audio around the file, so its gain is continuous across a loop's seam. */
 async function streamPcm(
   mixdown: Mixdown,
+  stemId: StemId | undefined,
   frameCount: number,
   level: Level,
   task: Task,
@@ -87,7 +86,7 @@ async function streamPcm(
     : measureBlockPeaks;
   const limit = createLimiter(level);
   let previousChunk: Chunk | undefined;
-  await streamMixdown(mixdown, boundaries, task, async chunk => {
+  await mixdown.streamChunks(boundaries, stemId, async chunk => {
     const gains = limit(await measurePeaks(chunk));
     if (previousChunk !== undefined && previousChunk.startFrame >= 0) {
       await task.advance();
@@ -141,37 +140,33 @@ export async function exportAudio(
     beat,
     await listDistinctNotes(score, task),
   );
-  const renderer = createBatchRenderer(audio, beat, task);
-  const createMixdown: CreateMixdown = async (mixedScore, stemId) => ({
-    score: mixedScore,
-    renderer,
-    batches: await createBatches(
-      { beat, bank, score: mixedScore },
-      stemId,
+  const requestRender = createBatchRenderer(audio, beat, task);
+  const mixScore = (each: Score) =>
+    createMixdown(
+      each,
+      createBatchLister(beat, bank, each, task),
+      requestRender,
       task,
-    ),
-  });
+    );
 
-  const mix = await createMixdown(score);
-  if (mix.batches.every(({ batch }) => batch.vinyl !== undefined)) {
+  const mixdown = await mixScore(score);
+  if (!mixdown.hasVoices) {
     throw new SilentExportError();
   }
   const stemIds = files.flatMap(file => file.stemId ?? []);
-  const search = await createLevelSearch(
-    request,
-    score,
-    stemIds,
-    createMixdown,
-    task,
-  );
-  task.setTotalWork(search.work + files.length * score.frameCount);
-  const level = await search.findLevel();
-  const frameCount = await findFrameCount(mix, level.gain, task);
+  const excerpts = [];
+  let totalWork = files.length * score.frameCount;
+  for (const excerpt of listExcerpts(request, task)) {
+    excerpts.push({ ...excerpt, mixdown: await mixScore(excerpt.score) });
+    totalWork += (1 + stemIds.length) * excerpt.score.frameCount;
+  }
+  task.setTotalWork(totalWork);
+  const level = await findLevel(request, excerpts, stemIds, task);
+  const frameCount = await findFrameCount(mixdown, level.gain);
 
   for (const { path, stemId } of files) {
-    const mixdown = stemId ? await createMixdown(score, stemId) : mix;
     const writePcm = (appendPcm: AppendPcm) =>
-      streamPcm(mixdown, frameCount, level, task, appendPcm);
+      streamPcm(mixdown, stemId, frameCount, level, task, appendPcm);
     await (format === 'm4a'
       ? writeM4a(path, services, writePcm)
       : writeWav(path, frameCount, services, writePcm));

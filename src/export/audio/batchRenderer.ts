@@ -1,19 +1,25 @@
-import type { AudioBackend } from '../audio/audioPlatform';
-import { createOfflineMixer } from '../audio/mixer/offlineMixer';
-import { startVoice } from '../audio/voice';
+import { Mutex, Semaphore } from 'async-mutex';
+
+import type { AudioBackend } from '../../audio/audioPlatform';
+import { STEREO } from '../../audio/mixer/graphBuilder';
+import {
+  createDuckEnvelope,
+  createOfflineMixer,
+} from '../../audio/mixer/offlineMixer';
+import { startVoice } from '../../audio/voice';
 import {
   type AudioBuffer,
   type OfflineAudioContext,
   SAMPLE_RATE,
-} from '../audio/webAudio';
-import type { Beat } from '../core/beat';
-import type { Task } from '../core/task';
+} from '../../audio/webAudio';
+import type { Beat } from '../../core/beat';
+import type { Task } from '../../core/task';
 import type { Batch } from './batches';
 
 /** The phone distorts output above full scale. A power of two divides out exactly. */
 export const HEADROOM = 128;
 
-/** Each context renders on a thread of its own. */
+/** Each context renders on a thread of its own, and holds about 9 MB. */
 export const MAX_CONCURRENT_RENDERS = 3;
 
 /** 21 MB of rendered batches, which holds the longest section at a usual tempo. */
@@ -22,59 +28,57 @@ const CACHE_FRAME_COUNT = 60 * SAMPLE_RATE;
 /** The phone's render thread does not retain its context. */
 const renderingContexts = new Set<OfflineAudioContext>();
 
-interface Render {
+export interface Render {
   frameCount: number;
   /** The batch's audio, divided by `HEADROOM`. */
   result: Promise<AudioBuffer>;
 }
 
-export interface BatchRenderer {
-  /** Resolves once `batch` is rendering. A recently used equal batch is not rendered again. */
-  startRender(batch: Batch): Promise<Render>;
-  /** Frees the render of a batch that does not occur again. */
-  release(batch: Batch): void;
-}
+/** Queues `batch`, or returns the render of a recently used equal one. */
+export type RequestRender = (batch: Batch) => Render;
 
 export function createBatchRenderer(
   audio: AudioBackend,
   beat: Beat,
   task: Task,
-): BatchRenderer {
+): RequestRender {
+  const threads = new Semaphore(MAX_CONCURRENT_RENDERS);
+  const graphBuilding = new Mutex();
   /** By batch key, the least recently used first. */
   const renders = new Map<string, Render>();
 
   async function createContext(batch: Batch): Promise<OfflineAudioContext> {
     await task.advance();
     const context = audio.createOfflineContext(batch.frameCount);
-    const attenuator = context.createGain();
-    attenuator.gain.value = 1 / HEADROOM;
+    const attenuator = context.createExplicitGain(STEREO, 1 / HEADROOM);
     attenuator.connect(context.destination);
     const { kickTimesSeconds, vinyl } = batch;
     const mixer = createOfflineMixer(
       context,
       attenuator,
       beat,
-      kickTimesSeconds,
+      await createDuckEnvelope(context, beat.bpm, kickTimesSeconds, task),
     );
     if (vinyl !== undefined) {
       mixer.playVinyl(...vinyl);
     }
-    for (const { note, spec } of batch.listVoices()) {
+    for (const { note, spec } of batch.voices) {
       startVoice(context, mixer.getInput(note), spec);
       await task.advance();
     }
     return context;
   }
 
-  function renderContext(context: OfflineAudioContext): Promise<AudioBuffer> {
+  async function renderBatch(batch: Batch): Promise<AudioBuffer> {
+    // One graph at a time, so that the first renders while the second is built.
+    const context = await graphBuilding.runExclusive(() =>
+      createContext(batch),
+    );
     renderingContexts.add(context);
-    const result = context.startRendering().finally(() => {
+    return context.startRendering().finally(() => {
       renderingContexts.delete(context);
       task.restartTimeSlice();
     });
-    // After a cancel or an earlier failure, nothing awaits the result.
-    result.catch(() => {});
-    return result;
   }
 
   function evictOldRenders(): void {
@@ -93,19 +97,16 @@ export function createBatchRenderer(
     }
   }
 
-  return {
-    async startRender(batch) {
-      const render = renders.get(batch.key) ?? {
-        frameCount: batch.frameCount,
-        result: renderContext(await createContext(batch)),
-      };
-      renders.delete(batch.key);
-      renders.set(batch.key, render);
-      evictOldRenders();
-      return render;
-    },
-    release(batch) {
-      renders.delete(batch.key);
-    },
+  return batch => {
+    const render = renders.get(batch.key) ?? {
+      frameCount: batch.frameCount,
+      result: threads.runExclusive(() => renderBatch(batch)),
+    };
+    // After a cancel or an earlier failure, nothing awaits the result.
+    render.result.catch(() => {});
+    renders.delete(batch.key);
+    renders.set(batch.key, render);
+    evictOldRenders();
+    return render;
   };
 }

@@ -1,4 +1,4 @@
-import type { DrumVoiceId, PresetId, TrackKind } from '../core/soundIds';
+import type { DrumVoiceId, PresetId, TrackKind } from '../../core/soundIds';
 
 /** Zero-based: General MIDI plays drums on channel 10. */
 export const MIDI_CHANNELS: Record<TrackKind, number> = {

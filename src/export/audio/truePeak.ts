@@ -1,4 +1,4 @@
-import type { Task } from '../core/task';
+import type { Task } from '../../core/task';
 import {
   BLOCKS_PER_CHUNK,
   type Chunk,

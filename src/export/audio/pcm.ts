@@ -1,5 +1,5 @@
-import { SAMPLE_RATE } from '../audio/webAudio';
-import type { PcmFormat } from '../core/services/audioCodec';
+import { SAMPLE_RATE } from '../../audio/webAudio';
+import type { PcmFormat } from '../../core/services/audioCodec';
 import { BLOCKS_PER_CHUNK, type Chunk, getBlockStart } from './chunks';
 
 export const PCM_FORMAT: PcmFormat = {

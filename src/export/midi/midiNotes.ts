@@ -1,16 +1,16 @@
 import type { MidiEvent } from 'midi-file';
 
-import { getBusLevels } from '../audio/mixLevels';
-import { type Beat, getPadSound } from '../core/beat';
-import { clamp } from '../core/math';
-import type { NoteEvent } from '../core/events/noteEvents';
-import { VELOCITY_RANGE } from '../core/notes';
-import type { TrackKind } from '../core/soundIds';
-import type { Task } from '../core/task';
-import { TICKS_PER_STEP } from '../core/ticks';
-import { createTimeline, getTickPosition } from '../core/events/timeline';
+import { getBusLevels } from '../../audio/mixLevels';
+import { type Beat, getPadSound } from '../../core/beat';
+import { clamp } from '../../core/math';
+import type { NoteEvent } from '../../core/events/noteEvents';
+import { VELOCITY_RANGE } from '../../core/notes';
+import type { TrackKind } from '../../core/soundIds';
+import type { Task } from '../../core/task';
+import { TICKS_PER_STEP } from '../../core/ticks';
+import { createTimeline, getTickPosition } from '../../core/events/timeline';
 import { MIDI_CHANNELS, MIDI_DRUM_NOTES } from './generalMidi';
-import type { Pass, Score } from './score';
+import type { Pass, Score } from '../score';
 
 interface MidiNote {
   noteNumber: number;
@@ -78,7 +78,8 @@ async function groupByStartTick(
 ): Promise<Map<number, MidiNote[]>> {
   const notesByTick = new Map<number, MidiNote[]>();
   for (const pass of score.passes) {
-    for (const note of pass.notes.filter(each => each.trackKind === kind)) {
+    const notes = await score.listNotes(pass);
+    for (const note of notes.filter(each => each.trackKind === kind)) {
       for (const midiNote of convertNote(beat, score, pass, note)) {
         const fitted = fitNote(midiNote, score.tickCount);
         const { startTick } = fitted;
