@@ -15,5 +15,7 @@ Dimensions.addEventListener('change', ({ window }) => {
 export function setFontScale(fontScale: number): void {
   currentFontScale = fontScale;
   document.body.style.setProperty('text-size-adjust', `${fontScale * 100}%`);
+  // The first read resets the scale, so it must precede the event.
+  Dimensions.get('window');
   visualViewport?.dispatchEvent(new Event('resize'));
 }

@@ -9,13 +9,14 @@ import { Touchable } from '../../components/Touchable';
 import { useApplication } from '../../context/ApplicationContext';
 import {
   EDITOR_TOUCH_TARGET,
-  MAX_FONT_SCALE,
   SPACING,
   useColors,
+  useFontScale,
+  useWindowLayout,
 } from '../../theme';
 
-/** Three lines of normal text fit the shortest header, and two of large text. */
 const LINE_HEIGHT = 14;
+const MAX_LINE_COUNT = 3;
 
 /**
  * The beat's title is the only area of the editor that is not a control, so a
@@ -39,10 +40,16 @@ export function useEditorToast() {
   };
 }
 
-function ToastText({ message, action }: Toast) {
+function ToastText({
+  toast: { message, action },
+  fontScale,
+}: {
+  toast: Toast;
+  fontScale: number;
+}) {
   const textProps = {
     color: 'background',
-    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    maxFontSizeMultiplier: Math.max(1, fontScale),
   } as const;
   return (
     <View style={styles.text}>
@@ -70,6 +77,13 @@ export function TitleToastSlot({
   children,
 }: TitleToastSlotProps) {
   const colors = useColors();
+  const systemFontScale = useFontScale();
+  // A short window's header has no room for larger text, as with the title.
+  const fontScale = useWindowLayout().isShort ? 1 : systemFontScale;
+  const maxHeight = Math.max(
+    EDITOR_TOUCH_TARGET,
+    Math.ceil(MAX_LINE_COUNT * LINE_HEIGHT * fontScale),
+  );
   return (
     <View style={styles.slot}>
       <View style={[styles.title, toast && styles.coveredTitle]}>
@@ -79,8 +93,7 @@ export function TitleToastSlot({
         <FadeIn
           role="status"
           onLayout={({ nativeEvent }) =>
-            Math.round(nativeEvent.layout.height) > EDITOR_TOUCH_TARGET &&
-            onOverflow()
+            Math.round(nativeEvent.layout.height) > maxHeight && onOverflow()
           }
           style={[styles.toast, { backgroundColor: colors.foreground }]}
         >
@@ -89,10 +102,10 @@ export function TitleToastSlot({
               aria-label={`${toast.message}. ${toast.action.label}`}
               onPress={toast.action.onPress}
             >
-              <ToastText {...toast} />
+              <ToastText toast={toast} fontScale={fontScale} />
             </Touchable>
           ) : (
-            <ToastText {...toast} />
+            <ToastText toast={toast} fontScale={fontScale} />
           )}
         </FadeIn>
       )}
