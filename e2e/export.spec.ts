@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import {
   expect,
+  getPoint,
   openApp,
   parseWav,
   readDownload,
@@ -97,5 +98,35 @@ for (const [viewport, fontScale] of [
     await expect(
       page.getByRole('button', { name: 'Try again' }),
     ).toBeInViewport({ ratio: 1 });
+  });
+}
+
+for (const [viewport, fontScale] of [
+  [{ width: 390, height: 844 }, 1],
+  [{ width: 430, height: 932 }, 1.3],
+] as const) {
+  test(`no option moves the Format row at ${viewport.width}×${viewport.height}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await openApp(page, `pro,sample-library&fontScale=${fontScale}`);
+    await tapButton(page, /^Sunday Tape,/);
+    await tapButton(page, 'Export');
+    const getOption = (name: string) =>
+      page.getByRole('radio', { name, exact: true });
+    const { y } = await getPoint(getOption('WAV'));
+
+    for (const name of [
+      'M4A',
+      'Stems',
+      'A file for each drum',
+      'MIDI',
+      'Section A',
+      'WAV',
+    ]) {
+      await getOption(name).tap();
+      await expect(getOption(name)).toBeChecked();
+      expect((await getPoint(getOption('WAV'))).y, name).toBe(y);
+    }
   });
 }

@@ -8,7 +8,6 @@ import type { Option } from '../../components/OptionSelector';
 import { SheetHeader } from '../../components/SheetHeader';
 import { useApplication } from '../../context/ApplicationContext';
 import { useBeat } from '../../context/useBeat';
-import { useIsPro } from '../../context/useIsPro';
 import type { Beat } from '../../core/beat';
 import { FailureRow } from '../library/FailureRow';
 import { useBeatHeader, useEntryHeader } from '../library/useEntryHeader';
@@ -35,14 +34,11 @@ export function EditorExportSheet() {
     useApplication().editor.store,
     state => state.sectionId,
   );
-  // What the user can do comes first, since the rows scroll on a small screen.
-  const isPro = useIsPro();
   return (
     <BottomSheet pinnedContent={<ExportFooter beat={beat} />}>
       <BeatHeader beat={beat} />
-      {!isPro && <SendBeatRow label="Free" />}
+      <SendBeatRow />
       <ExportOptionRows beat={beat} sectionIds={[sectionId]} />
-      {isPro && <SendBeatRow label="Or" />}
     </BottomSheet>
   );
 }

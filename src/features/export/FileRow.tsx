@@ -1,12 +1,28 @@
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { TextRow } from '../../components/TextRows';
+import { LabeledRow } from '../../components/LabeledRow';
+import { Text } from '../../components/Text';
 import type { ExportPlan } from '../../export/exportPlan';
 import { describeFiles } from './exportText';
 
-/** One line for any name, so that a change of format moves no row. */
+/** Its text never wraps, so that a change of format moves no row. */
 export function FileRow({ plan }: { plan: ExportPlan }) {
-  const files = useMemo(() => describeFiles(plan), [plan]);
-  const label = plan.format === 'stems' ? 'Files' : 'File';
-  return <TextRow label={label} detailVariant="smallLabel" {...files} />;
+  const { title, detail } = useMemo(() => describeFiles(plan), [plan]);
+  return (
+    <LabeledRow label={plan.format === 'stems' ? 'Files' : 'File'}>
+      <View style={styles.text}>
+        <Text numberOfLines={1} ellipsizeMode="middle">
+          {title}
+        </Text>
+        <Text variant="smallLabel" color="textSecondary" numberOfLines={1}>
+          {detail}
+        </Text>
+      </View>
+    </LabeledRow>
+  );
 }
+
+const styles = StyleSheet.create({
+  text: { gap: 2, paddingVertical: 12 },
+});

@@ -3,17 +3,19 @@ import { useStore } from 'zustand';
 
 import { ActionRow } from '../../components/ActionRow';
 import { useApplication } from '../../context/ApplicationContext';
+import { useIsPro } from '../../context/useIsPro';
 
 /** Leads from the editor's Export sheet to the one way of sharing that is free. */
-export function SendBeatRow({ label }: { label: string }) {
+export function SendBeatRow() {
   const navigation = useNavigation();
+  const isPro = useIsPro();
   const isRendering = useStore(
     useApplication().exporter.store,
     ({ job }) => job.state === 'rendering',
   );
   return (
     <ActionRow
-      label={label}
+      label={isPro ? 'Editable' : 'Free'}
       title="Send beat"
       detail="To open in Tactus"
       icon="chevronRight"
