@@ -8,13 +8,8 @@ import {
   type PitchedNote,
 } from '../notes';
 import { snapToScale } from '../harmony/pitch';
-import {
-  clearRow,
-  getRowNotes,
-  isInRow,
-  startsInSpan,
-  type TickSpan,
-} from './rowEdits';
+import { clearRow, getRowNotes, isInRow } from './rowEdits';
+import { startsInSpan, type TickSpan } from './spanNotes';
 import type { Row } from '../rows';
 import { type Sound, TRACK_PROPERTIES } from '../sound';
 import type { InstrumentId } from '../soundIds';

@@ -1,7 +1,7 @@
 import { getNotes, getTickCount, type Section } from '../beat';
 import { wrap } from '../math';
 import { getDurationTicks, type PitchedNote } from '../notes';
-import type { TickSpan } from './rowEdits';
+import type { TickSpan } from './spanNotes';
 import { getLaneKey } from '../sound';
 import type { InstrumentId } from '../soundIds';
 

@@ -25,12 +25,7 @@ import {
 import type { Row } from '../rows';
 import { type DrumSound, TRACK_PROPERTIES } from '../sound';
 import type { InstrumentId } from '../soundIds';
-
-/** The ticks from `tick` up to, and without, `tick + tickCount`. */
-export interface TickSpan {
-  tick: number;
-  tickCount: number;
-}
+import { getSpanNotes, startsInSpan, type TickSpan } from './spanNotes';
 
 /** Copied notes of one row, with ticks counted from the start of the copy. */
 export interface Clip {
@@ -43,10 +38,6 @@ export function getSectionSpan(section: Section): TickSpan {
   return { tick: 0, tickCount: getTickCount(section) };
 }
 
-export function startsInSpan(note: Note, span: TickSpan): boolean {
-  return note.tick >= span.tick && note.tick < span.tick + span.tickCount;
-}
-
 export function isInRow(note: Note, row: Row): boolean {
   return row.trackKind !== 'drums' || (note as DrumNote).voice === row.voice;
 }
@@ -57,8 +48,8 @@ export function getRowNotes(
   row: Row,
   span = getSectionSpan(section),
 ): Note[] {
-  return getNotes(section, row.trackKind).filter(
-    note => startsInSpan(note, span) && isInRow(note, row),
+  return getSpanNotes(getNotes(section, row.trackKind), span).filter(note =>
+    isInRow(note, row),
   );
 }
 

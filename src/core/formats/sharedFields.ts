@@ -42,10 +42,8 @@ export function createListSchema<Item extends z.ZodType>(
 
 /** Compiled, because a beat's thousands of notes take most of the time to read it. */
 export function createNoteListSchema<Item extends z.ZodType>(note: Item) {
-  return createListSchema(
-    z.compile(note),
-    MAX_NOTE_COUNT,
-    LIMIT_MESSAGES.notes,
+  return z.compile(
+    createListSchema(note, MAX_NOTE_COUNT, LIMIT_MESSAGES.notes),
   );
 }
 

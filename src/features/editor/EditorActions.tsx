@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,7 +10,7 @@ import { useApplication } from '../../context/ApplicationContext';
 import { EDITOR_MARGIN, EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
 
 /** Undo, Redo, Export and Save, at the end of the header. */
-export function EditorActions() {
+export const EditorActions = memo(function EditorActionsView() {
   const navigation = useNavigation();
   const { editor } = useApplication();
   const canUndo = useStore(editor.history, state => state.past.length > 0);
@@ -45,7 +46,7 @@ export function EditorActions() {
       </Touchable>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   saveButton: {

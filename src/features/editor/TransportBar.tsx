@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StepButton } from '../../components/StepButton';
@@ -19,26 +20,31 @@ const SMALL_BUTTON_SIZE = { width: 46, height: EDITOR_TOUCH_TARGET };
 /** Fits three digits, so that − and + stay under the finger while the tempo changes. */
 const TEMPO_WIDTH = 92;
 
-export function TransportBar({ activeTab }: { activeTab: EditorTab }) {
-  const tempo = useTempo();
-  const { width, isShort } = useWindowLayout();
-  const isSmall = isShort || width < MIN_REGULAR_WIDTH;
-  const buttonSize = isSmall ? SMALL_BUTTON_SIZE : REGULAR_BUTTON_SIZE;
+const TempoRow = memo(function TempoRowView() {
   const stepProps = {
-    ...tempo,
+    ...useTempo(),
     size: EDITOR_TOUCH_TARGET,
     color: 'textSecondary',
   } as const;
   return (
+    <View style={styles.tempoRow}>
+      <StepButton {...stepProps} direction={-1} />
+      <View style={styles.tempo}>
+        <TempoDisplay />
+      </View>
+      <StepButton {...stepProps} direction={1} />
+    </View>
+  );
+});
+
+export function TransportBar({ activeTab }: { activeTab: EditorTab }) {
+  const { width, isShort } = useWindowLayout();
+  const isSmall = isShort || width < MIN_REGULAR_WIDTH;
+  const buttonSize = isSmall ? SMALL_BUTTON_SIZE : REGULAR_BUTTON_SIZE;
+  return (
     <View style={[styles.bar, isSmall && styles.smallBar]}>
       <TransportButtons {...buttonSize} activeTab={activeTab} />
-      <View style={styles.tempoRow}>
-        <StepButton {...stepProps} direction={-1} />
-        <View style={styles.tempo}>
-          <TempoDisplay />
-        </View>
-        <StepButton {...stepProps} direction={1} />
-      </View>
+      <TempoRow />
       <TapTempoButton label="Tap" style={buttonSize} />
     </View>
   );

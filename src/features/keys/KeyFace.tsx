@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Text } from '../../components/Text';
@@ -59,18 +60,26 @@ function getRestingState(isSharp: boolean, isInScale: boolean): KeyState {
   return isSharp ? 'dimmedSharp' : 'dimmedNatural';
 }
 
-interface KeyFaceProps {
-  frame: KeyFrame;
+/** Without the key's position, so that a layout renders no face again. */
+interface KeyFaceProps extends Pick<
+  KeyFrame,
+  'midiNote' | 'isSharp' | 'rowIndex'
+> {
   scaleLock: ScaleLock | undefined;
   /** Draws the key as pressed or selected, labeled with this MIDI note. */
   activeNote?: number;
 }
 
 /** Fills a key's view. Every C is labeled; with a scale lock, every note of the scale is. */
-export function KeyFace({ frame, scaleLock, activeNote }: KeyFaceProps) {
+export const KeyFace = memo(function KeyFaceView({
+  midiNote,
+  isSharp,
+  rowIndex,
+  scaleLock,
+  activeNote,
+}: KeyFaceProps) {
   const colors = useColors();
   const appearances = useIsDarkMode() ? DARK_APPEARANCES : LIGHT_APPEARANCES;
-  const { midiNote, isSharp, rowIndex } = frame;
   const pitchClass = getPitchClass(midiNote);
   const isActive = activeNote !== undefined;
   const isInScale = isNoteInScale(midiNote, scaleLock);
@@ -104,7 +113,7 @@ export function KeyFace({ frame, scaleLock, activeNote }: KeyFaceProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   gap: { flex: 1, paddingHorizontal: KEY_GAP / 2 },

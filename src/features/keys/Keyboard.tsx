@@ -49,7 +49,9 @@ export function Keyboard() {
             touchedKeys={touchedKeys}
             renderFace={isActive => (
               <KeyFace
-                frame={key}
+                midiNote={key.midiNote}
+                isSharp={key.isSharp}
+                rowIndex={key.rowIndex}
                 scaleLock={scaleLock}
                 activeNote={isActive ? key.soundId : undefined}
               />

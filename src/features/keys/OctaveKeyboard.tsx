@@ -52,7 +52,9 @@ export function OctaveKeyboard({
             style={getKeyStyle(frame)}
           >
             <KeyFace
-              frame={frame}
+              midiNote={frame.midiNote}
+              isSharp={frame.isSharp}
+              rowIndex={frame.rowIndex}
               scaleLock={scaleLock}
               activeNote={isSelected ? midiNote : undefined}
             />

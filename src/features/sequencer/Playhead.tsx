@@ -7,7 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import type { TickSpan } from '../../core/edits/rowEdits';
+import type { TickSpan } from '../../core/edits/spanNotes';
 import { useColors } from '../../theme';
 import { getBarSpan } from './cellValues';
 import { useSequencerState } from './useSequencerState';

@@ -13,11 +13,8 @@ import {
   PROBABILITY_RANGE,
 } from '../../core/notes';
 import { formatNoteName, formatPitchClassName } from '../../core/harmony/pitch';
-import {
-  getRowNotes,
-  startsInSpan,
-  type TickSpan,
-} from '../../core/edits/rowEdits';
+import { getRowNotes } from '../../core/edits/rowEdits';
+import { startsInSpan, type TickSpan } from '../../core/edits/spanNotes';
 import type { Row } from '../../core/rows';
 import type { ScaleLock } from '../../core/harmony/scales';
 import { TICKS_PER_BAR } from '../../core/ticks';

@@ -1,6 +1,6 @@
 import { type Beat, countNotes, getNotes, type Section } from '../../core/beat';
 import type { DrumNote } from '../../core/notes';
-import { startsInSpan } from '../../core/edits/rowEdits';
+import { getSpanNotes } from '../../core/edits/spanNotes';
 import {
   type DrumVoiceId,
   type InstrumentId,
@@ -60,12 +60,9 @@ export function listShownVoices(
 
 /** Those of `hits` that are in one bar. */
 export function groupHitsByVoice(hits: readonly DrumNote[], barIndex: number) {
-  const bar = getBarSpan(barIndex);
   const hitsByVoice: Partial<Record<DrumVoiceId, DrumNote[]>> = {};
-  hits.forEach(hit => {
-    if (startsInSpan(hit, bar)) {
-      (hitsByVoice[hit.voice] ??= []).push(hit);
-    }
-  });
+  getSpanNotes(hits, getBarSpan(barIndex)).forEach(hit =>
+    (hitsByVoice[hit.voice] ??= []).push(hit),
+  );
   return hitsByVoice;
 }

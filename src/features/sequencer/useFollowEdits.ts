@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useApplication } from '../../context/ApplicationContext';
 import { findSection, getNotes, type Section } from '../../core/beat';
-import { startsInSpan } from '../../core/edits/rowEdits';
+import { getSpanNotes } from '../../core/edits/spanNotes';
 import { TRACK_KINDS } from '../../core/soundIds';
 import { getSelectedSection } from '../../editor/beatEditor';
 import { getBarSpan } from './cellValues';
@@ -13,7 +13,7 @@ function isBarChanged(before: Section, after: Section, barIndex: number) {
   const bar = getBarSpan(barIndex);
   return TRACK_KINDS.some(kind => {
     const listBarNotes = (section: Section) =>
-      getNotes(section, kind).filter(note => startsInSpan(note, bar));
+      getSpanNotes(getNotes(section, kind), bar);
     return (
       before.notes[kind] !== after.notes[kind] &&
       !isEqual(listBarNotes(before), listBarNotes(after))

@@ -13,7 +13,8 @@ import { useSection } from '../../../context/useSection';
 import { getNotes, getTickCount } from '../../../core/beat';
 import { listNoteSegments } from '../../../core/edits/heldNotes';
 import type { DrumNote, PitchedNote } from '../../../core/notes';
-import { getPitchRange, startsInSpan } from '../../../core/edits/rowEdits';
+import { getPitchRange } from '../../../core/edits/rowEdits';
+import { getSpanNotes } from '../../../core/edits/spanNotes';
 import type { DrumVoiceId, InstrumentId } from '../../../core/soundIds';
 import { TICKS_PER_STEP } from '../../../core/ticks';
 import { getBarSpan } from '../cellValues';
@@ -168,8 +169,9 @@ export const DrumSummaryCanvas = memo(function DrumSummaryCanvasView({
 }) {
   const paints = usePaints();
   const bar = getBarSpan(useSequencerState(state => state.barIndex));
-  const hits = useSection(section => getNotes(section, 'drums')).filter(hit =>
-    startsInSpan(hit, bar),
+  const hits = getSpanNotes(
+    useSection(section => getNotes(section, 'drums')),
+    bar,
   );
   return (
     <Canvas style={getCanvasSize(geometry, 1)}>

@@ -9,7 +9,7 @@ import { useApplication } from '../../../context/ApplicationContext';
 import { useBeat } from '../../../context/useBeat';
 import type { PitchedNote } from '../../../core/notes';
 import { formatNoteName } from '../../../core/harmony/pitch';
-import { startsInSpan, type TickSpan } from '../../../core/edits/rowEdits';
+import { startsInSpan, type TickSpan } from '../../../core/edits/spanNotes';
 import { GLYPH_ADVANCE, useIsDarkMode } from '../../../theme';
 import { Playhead } from '../Playhead';
 import { usePaints } from '../usePaints';

@@ -8,7 +8,8 @@ import type {
   NotePosition,
   PianoRoll,
 } from '../../../core/edits/pianoRollEdits';
-import { getPitchRange, type TickSpan } from '../../../core/edits/rowEdits';
+import { getPitchRange } from '../../../core/edits/rowEdits';
+import { type TickSpan } from '../../../core/edits/spanNotes';
 import { TICKS_PER_BAR, TICKS_PER_QUARTER_NOTE } from '../../../core/ticks';
 import type { Point, Rect } from '../grid/gridGeometry';
 

@@ -3,7 +3,8 @@ import { useLayoutEffect, useRef } from 'react';
 import { useApplication } from '../../../context/ApplicationContext';
 import { getDefaultPitch } from '../../../core/edits/cellEdits';
 import type { PitchedNote } from '../../../core/notes';
-import { getPitchRange, startsInSpan } from '../../../core/edits/rowEdits';
+import { getPitchRange } from '../../../core/edits/rowEdits';
+import { startsInSpan } from '../../../core/edits/spanNotes';
 import { getBarIndex, getBarSpan } from '../cellValues';
 import { useSequencerState } from '../useSequencerState';
 import {

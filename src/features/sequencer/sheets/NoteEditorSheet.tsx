@@ -13,7 +13,7 @@ import { formatCount } from '../../../core/text/formatCount';
 import { clamp } from '../../../core/math';
 import { MIDI_NOTE_RANGE, type Note } from '../../../core/notes';
 import { getMidiNote, getOctave } from '../../../core/harmony/pitch';
-import { startsInSpan } from '../../../core/edits/rowEdits';
+import { startsInSpan } from '../../../core/edits/spanNotes';
 import { SEMITONES_PER_OCTAVE } from '../../../core/harmony/scales';
 import { TRACK_PROPERTIES } from '../../../core/sound';
 import type { UndoGroup } from '../../../editor/beatEditor';
