@@ -20,6 +20,9 @@ const sandboxInjectedGlobals = ['Array', 'Math', 'Number', 'Object', 'Symbol'];
 module.exports = {
   // Tests that render audio take several seconds on a two-core machine.
   testTimeout: 60000,
+  // The main process only prints, so it needs no core of its own.
+  maxWorkers: '100%',
+  testSequencer: '<rootDir>/dev/testing/testSequencer.js',
   projects: [
     {
       displayName: 'node',
@@ -38,6 +41,11 @@ module.exports = {
       testMatch: ['**/__tests__/**/*.test.tsx'],
       transform: {
         '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+      },
+      // Gesture Handler imports from src/, which would load Reanimated a second time.
+      moduleNameMapper: {
+        '^react-native-reanimated/src/(.*)':
+          'react-native-reanimated/lib/module/$1',
       },
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: [
