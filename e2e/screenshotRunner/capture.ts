@@ -14,31 +14,33 @@ const LAYOUT_FRAME_COUNT = 4;
 
 const sizeNames = parseSizeNames(process.env.SCREENSHOT_SIZES ?? 'phone');
 
-async function capturePage(page: Page, filePath: string): Promise<void> {
+async function waitForLayout(page: Page): Promise<void> {
   await page.evaluate(async frameCount => {
     for (let index = 0; index < frameCount; index++) {
       await new Promise(requestAnimationFrame);
     }
   }, LAYOUT_FRAME_COUNT);
-  await page.screenshot({ path: filePath, caret: 'initial' });
 }
 
-/**
- * Resizes and recolors one loaded page, which is faster than reloading it.
- * Colors do not depend on the size, so only the first size is captured dark.
- */
+/** Resizes and recolors one loaded page, which is faster than reloading it. */
 async function captureVariants(page: Page, pathPrefix: string): Promise<void> {
+  const colorSchemes: ('light' | 'dark')[] = ['light', 'dark'];
   for (const sizeName of sizeNames) {
     const { width, height, fontScale } = SIZES[sizeName];
     await page.setViewportSize({ width, height });
     await page.evaluate(scale => window.preview.setFontScale(scale), fontScale);
+    await waitForLayout(page);
     await page.waitForTimeout(TRANSITION_MS);
-    await capturePage(page, `${pathPrefix}.${sizeName}.light.png`);
-    if (sizeName === sizeNames[0]) {
-      await page.emulateMedia({ colorScheme: 'dark' });
-      await capturePage(page, `${pathPrefix}.${sizeName}.dark.png`);
-      await page.emulateMedia({ colorScheme: 'light' });
+    for (const colorScheme of colorSchemes) {
+      await page.emulateMedia({ colorScheme });
+      await waitForLayout(page);
+      await page.screenshot({
+        path: `${pathPrefix}.${sizeName}.${colorScheme}.png`,
+        caret: 'initial',
+      });
     }
+    // The next size starts in the current scheme, which saves one render.
+    colorSchemes.reverse();
   }
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -23,10 +23,13 @@ import {
   PAGE_MARGIN,
   SPACING,
   useColors,
+  useFontScale,
   useWindowLayout,
 } from '../theme';
+import { OverflowIndicator } from './OverflowIndicator';
 import { useElementSize } from './useElementSize';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useScrollOverflow } from './useScrollOverflow';
 import { useSheetDrag } from './useSheetDrag';
 import { useSheetTransition } from './useSheetTransition';
 import { useStableCallback } from './useStableCallback';
@@ -57,6 +60,10 @@ export function BottomSheet({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const window = useWindowLayout();
+  const width = Math.min(
+    MAX_CONTENT_WIDTH * useFontScale(),
+    window.width - insets.left - insets.right,
+  );
   const dragOffset = useSharedValue(0);
   const { openFraction, isClosing } = useSheetTransition(
     useStableCallback(() => {
@@ -69,9 +76,7 @@ export function BottomSheet({
   );
   useTapGuardOnChange(isClosing);
   const [sheetSize, onSheetLayout] = useElementSize();
-  const [viewportSize, onViewportLayout] = useElementSize();
-  const [contentHeight, setContentHeight] = useState(0);
-  const isScrollable = contentHeight > viewportSize.height + 1;
+  const { scrollProps, isScrollable, hasMoreBelow } = useScrollOverflow();
   const closeSheet = useStableCallback(() => navigation.goBack());
 
   // When the content scrolls, only the handle drags the sheet.
@@ -133,10 +138,11 @@ export function BottomSheet({
             onLayout={onSheetLayout}
             style={[
               styles.sheet,
-              window.width > MAX_CONTENT_WIDTH && styles.insetSheet,
+              width < window.width && styles.insetSheet,
               isClosing && styles.closingSheet,
               fill,
               {
+                width,
                 borderColor: colors.foreground,
                 paddingBottom,
               },
@@ -144,25 +150,15 @@ export function BottomSheet({
             ]}
           >
             <ScrollView
+              {...scrollProps}
               scrollEnabled={isScrollable}
               keyboardShouldPersistTaps="handled"
-              onLayout={onViewportLayout}
-              onContentSizeChange={(_, height) => setContentHeight(height)}
               style={styles.viewport}
             >
               {children}
               {!isFooterFixed && footerView}
             </ScrollView>
-            {pinnedContent && (
-              <View
-                style={
-                  isScrollable && [
-                    styles.scrollEdge,
-                    { borderColor: colors.border },
-                  ]
-                }
-              />
-            )}
+            {hasMoreBelow && <OverflowIndicator />}
             {isFooterFixed && footerView}
             {isScrollable && (
               <GestureDetector gesture={handleDrag}>
@@ -192,14 +188,11 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   sheet: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
     flexShrink: 1,
     borderTopWidth: HAIRLINE,
   },
   insetSheet: { borderLeftWidth: HAIRLINE, borderRightWidth: HAIRLINE },
   closingSheet: { pointerEvents: 'none' },
-  scrollEdge: { borderTopWidth: HAIRLINE },
   // The margin keeps scrolled content from passing under the handle.
   viewport: { flexGrow: 0, marginTop: SPACING.sm },
   footer: {

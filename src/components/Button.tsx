@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: BUTTON_HEIGHT,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderWidth: HAIRLINE,
   },

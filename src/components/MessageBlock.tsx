@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { SPACING, useColors } from '../theme';
+import { SPACING, useColors, useWindowLayout } from '../theme';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import { useAnnouncement } from './useAnnouncement';
@@ -26,6 +26,8 @@ export function MessageBlock({
   style,
 }: MessageBlockProps) {
   const colors = useColors();
+  const { isNarrow } = useWindowLayout();
+  const titleVariant = isNarrow ? 'heading' : 'title';
   const isError = variant === 'error';
   useAnnouncement(isError ? title : undefined);
   return (
@@ -34,12 +36,13 @@ export function MessageBlock({
       style={[
         styles.block,
         isError && { backgroundColor: colors.surface },
+        isNarrow && styles.narrowBlock,
         style,
       ]}
     >
       {illustration && <View style={styles.illustration}>{illustration}</View>}
       <Text
-        variant={isError ? 'action' : 'title'}
+        variant={isError ? 'action' : titleVariant}
         role="heading"
         style={styles.text}
       >
@@ -66,6 +69,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.lg,
   },
+  narrowBlock: { padding: SPACING.md },
   illustration: { marginBottom: SPACING.lg },
   text: { textAlign: 'center' },
 });

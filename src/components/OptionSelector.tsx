@@ -14,8 +14,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const OPTION_PADDING = 10;
-/** Keeps four short words on one line of a sheet. */
-const NARROW_OPTION_PADDING = 6;
+/** With small labels, this keeps four short words on one line of a sheet. */
+const NARROW_OPTION_PADDING = 8;
 const UNDERLINE_OFFSET = 11;
 const EDGE_UNDERLINE_THICKNESS = 2;
 const LOCK_SIZE = 12;
@@ -79,13 +79,16 @@ export function OptionSelector<Value extends string | number>({
   role = 'radio',
   isStretched = false,
   optionPadding: requestedPadding,
-  textVariant = 'label',
+  textVariant: requestedVariant,
   disabled = false,
   style,
 }: OptionSelectorProps<Value>) {
-  const { isNarrow } = useWindowLayout();
+  const { hasLimitedWidth } = useWindowLayout();
   const optionPadding =
-    requestedPadding ?? (isNarrow ? NARROW_OPTION_PADDING : OPTION_PADDING);
+    requestedPadding ??
+    (hasLimitedWidth ? NARROW_OPTION_PADDING : OPTION_PADDING);
+  const textVariant =
+    requestedVariant ?? (hasLimitedWidth ? 'smallLabel' : 'label');
   const [frames, setFrames] = useState<Record<string, LayoutRectangle>>({});
   const [textWidths, setTextWidths] = useState<Record<string, number>>({});
   const frame = frames[String(value)];

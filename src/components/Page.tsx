@@ -2,15 +2,16 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, useColors } from '../theme';
+import { MAX_CONTENT_WIDTH, useColors, useFontScale } from '../theme';
 
 interface PageProps extends PropsWithChildren {
   maxWidth?: number;
 }
 
 /** A full screen inside the safe area, centered in wide windows. It adds no margins. */
-export function Page({ maxWidth = MAX_CONTENT_WIDTH, children }: PageProps) {
+export function Page({ maxWidth, children }: PageProps) {
   const colors = useColors();
+  const defaultWidth = MAX_CONTENT_WIDTH * useFontScale();
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -25,7 +26,9 @@ export function Page({ maxWidth = MAX_CONTENT_WIDTH, children }: PageProps) {
         },
       ]}
     >
-      <View style={[styles.content, { maxWidth }]}>{children}</View>
+      <View style={[styles.content, { maxWidth: maxWidth ?? defaultWidth }]}>
+        {children}
+      </View>
     </View>
   );
 }

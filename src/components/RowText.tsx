@@ -1,6 +1,11 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { type ColorName, TOUCH_TARGET, TYPOGRAPHY } from '../theme';
+import {
+  type ColorName,
+  TOUCH_TARGET,
+  TYPOGRAPHY,
+  useFontScale,
+} from '../theme';
 import { Text } from './Text';
 
 export interface RowTextProps {
@@ -19,7 +24,8 @@ export function RowText({
   color,
   ...props
 }: RowTextProps & { color?: ColorName } & Omit<ViewProps, 'style'>) {
-  const paddingVertical = (TOUCH_TARGET - TYPOGRAPHY[variant].lineHeight) / 2;
+  const lineHeight = TYPOGRAPHY[variant].lineHeight * useFontScale();
+  const paddingVertical = (TOUCH_TARGET - lineHeight) / 2;
   return (
     <View {...props} style={[styles.column, { paddingVertical }]}>
       <Text variant={variant} color={color}>

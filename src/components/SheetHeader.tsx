@@ -2,7 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import type { BeatSummary } from '../core/beatSummary';
-import { PAGE_MARGIN, SPACING, TOUCH_TARGET, useWindowLayout } from '../theme';
+import { keepFactsWhole } from '../core/text/keepFactsWhole';
+import {
+  PAGE_MARGIN,
+  SPACING,
+  TOUCH_TARGET,
+  TYPOGRAPHY,
+  useFontScale,
+  useWindowLayout,
+} from '../theme';
 import { BeatThumbnail } from './BeatThumbnail';
 import { LabeledRow, useLabelColumnWidth } from './LabeledRow';
 import { Text } from './Text';
@@ -37,22 +45,31 @@ export function SheetHeader({
   onClose,
 }: SheetHeaderProps) {
   const navigation = useNavigation();
-  const { isCompact, isNarrow } = useWindowLayout();
+  const { isCompact, isNarrow, hasLimitedWidth } = useWindowLayout();
   const thumbnailSize = isCompact ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
   const left = useLabelColumnWidth() - thumbnailSize - 12;
+  // Keeps the close button level with the label, whose line grows downwards.
+  const top = (TYPOGRAPHY.label.lineHeight * (useFontScale() - 1)) / 2;
   return (
     <View style={styles.header}>
       <LabeledRow height={thumbnailSize}>
         <View style={[styles.text, isCompact && styles.compactText]}>
-          <Text variant="label" color="textSecondary" style={styles.label}>
+          <Text
+            variant={hasLimitedWidth ? 'smallLabel' : 'label'}
+            color="textSecondary"
+            style={styles.label}
+          >
             {label}
           </Text>
-          <Text variant={isNarrow ? 'heading' : 'title'} role="heading">
+          <Text
+            variant={isNarrow || isCompact ? 'heading' : 'title'}
+            role="heading"
+          >
             {title}
           </Text>
           {detail !== undefined && (
             <Text variant="smallLabel" color="textSecondary">
-              {detail}
+              {keepFactsWhole(detail)}
             </Text>
           )}
         </View>
@@ -64,7 +81,7 @@ export function SheetHeader({
         <TextButton
           label={closeLabel}
           onPress={() => (onClose ?? navigation.goBack)()}
-          style={styles.closeButton}
+          style={[styles.closeButton, { top }]}
         />
       )}
     </View>
@@ -84,7 +101,6 @@ const styles = StyleSheet.create({
   thumbnail: { position: 'absolute', top: TOP_OVERHANG },
   closeButton: {
     position: 'absolute',
-    top: 0,
     right: 0,
     paddingHorizontal: PAGE_MARGIN,
   },

@@ -10,5 +10,5 @@ export const EDITOR_TOUCH_TARGET = 44;
 
 export const HAIRLINE = 1;
 
-/** Pages and sheets are centered at this width in wider windows. */
+/** Pages and sheets are centered at this width in wider windows, at normal text size. */
 export const MAX_CONTENT_WIDTH = 560;

@@ -53,3 +53,18 @@ export function getLetterSpacing(
     LETTER_SPACING_PER_SCALE * Math.max(0, fontScale - 1)
   );
 }
+
+/**
+ * The `fontSize` of a `smallLabel` that grows with the system's text only as
+ * far as `characterCount` characters fit in `width`.
+ */
+export function getFittingLabelSize(
+  width: number,
+  characterCount: number,
+  fontScale: number,
+): number {
+  const { fontSize } = TYPOGRAPHY.smallLabel;
+  const letterSpacing = getLetterSpacing('smallLabel', fontScale);
+  const fittingSize = (width / characterCount - letterSpacing) / GLYPH_ADVANCE;
+  return Math.min(fontSize, Math.max(fontSize, fittingSize) / fontScale);
+}

@@ -3,9 +3,11 @@ import { useWindowDimensions } from 'react-native';
 import { MAX_FONT_SCALE } from './typography';
 
 const SHORT_HEIGHT_LIMIT = 700;
+const MIN_TALL_HEIGHT = 1000;
 const MIN_WIDE_WIDTH = 600;
-/** At normal text size. */
+// These two are at normal text size.
 const NARROW_WIDTH_LIMIT = 360;
+const MIN_REGULAR_WIDTH = 390;
 
 interface WindowLayout {
   width: number;
@@ -13,6 +15,10 @@ interface WindowLayout {
   isLandscape: boolean;
   /** A small phone in portrait, or any phone in landscape. */
   isShort: boolean;
+  /** A tablet in portrait. */
+  isTall: boolean;
+  /** A small phone in portrait, or any `isNarrow` window. */
+  hasLimitedWidth: boolean;
   /** A phone in portrait with large text, where width is scarce. */
   isNarrow: boolean;
   /** A tablet, or a phone in landscape. */
@@ -23,12 +29,15 @@ interface WindowLayout {
 
 export function useWindowLayout(): WindowLayout {
   const { width, height, fontScale } = useWindowDimensions();
+  const textWidth = width / Math.min(fontScale, MAX_FONT_SCALE);
   return {
     width,
     height,
     isLandscape: width > height,
     isShort: height < SHORT_HEIGHT_LIMIT,
-    isNarrow: width < NARROW_WIDTH_LIMIT * Math.min(fontScale, MAX_FONT_SCALE),
+    isTall: height >= MIN_TALL_HEIGHT,
+    hasLimitedWidth: textWidth < MIN_REGULAR_WIDTH,
+    isNarrow: textWidth < NARROW_WIDTH_LIMIT,
     isWide: width >= MIN_WIDE_WIDTH,
     isCompact: width > height && height < SHORT_HEIGHT_LIMIT,
   };

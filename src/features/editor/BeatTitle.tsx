@@ -48,14 +48,15 @@ export function BeatTitle() {
   const name = useBeat(beat => beat.name);
   const statusLabel = useStatusLabel();
   const isLoading = useIsLoadingSounds();
-  const { isShort } = useWindowLayout();
+  const { isShort, isNarrow } = useWindowLayout();
+  const isSmall = isShort || isNarrow;
   return (
     <View style={styles.title}>
       <Text
-        variant={isShort ? 'action' : 'heading'}
+        variant={isSmall ? 'action' : 'heading'}
         role="heading"
         numberOfLines={1}
-        maxFontSizeMultiplier={isShort ? 1 : MAX_FONT_SCALE}
+        maxFontSizeMultiplier={isSmall ? 1 : MAX_FONT_SCALE}
         style={styles.name}
       >
         {name}

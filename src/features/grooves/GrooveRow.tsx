@@ -86,7 +86,7 @@ export function GrooveRow({
 const styles = StyleSheet.create({
   row: { justifyContent: 'center' },
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  text: { flex: 1, paddingVertical: SPACING.xs },
+  text: { flex: 1, paddingVertical: 6 },
   useButton: { position: 'absolute', right: SPACING.xxl + SPACING.md },
   thumbnail: { position: 'absolute' },
 });

@@ -14,12 +14,15 @@ import { listSoundingNames } from './keyNames';
 
 /** Half the gap between two pads. */
 export const CHORD_PAD_INSET = 3;
-/** The pad's padding and the numeral. */
-const NAME_MARGINS = 52;
+const NAME_PADDING = 26;
+/** At normal text size. */
+const NUMERAL_WIDTH = 30;
 /** The average width of a character of a chord's name, as a ratio of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.58;
 /** At normal text size, a shorter pad leaves out its notes. */
 const MIN_TWO_LINE_HEIGHT = 58;
+/** A tablet's pad, which has a larger name. */
+const MIN_LARGE_HEIGHT = 160;
 
 export function ChordFace({
   chordKey,
@@ -31,11 +34,13 @@ export function ChordFace({
   const colors = useColors();
   const fontScale = useFontScale();
   const { chord, width, height } = chordKey;
+  const variant = height >= MIN_LARGE_HEIGHT ? 'display' : 'title';
   const fittingSize =
-    (width - NAME_MARGINS) / (chord.name.length * CHARACTER_WIDTH_RATIO);
+    (width - NAME_PADDING - NUMERAL_WIDTH * fontScale) /
+    (chord.name.length * CHARACTER_WIDTH_RATIO);
   const fontSize = clamp(fittingSize / fontScale, {
     min: TYPOGRAPHY.smallLabel.fontSize,
-    max: TYPOGRAPHY.title.fontSize,
+    max: TYPOGRAPHY[variant].fontSize,
   });
   const detailColor = isActive ? 'background' : 'textSecondary';
   return (
@@ -50,7 +55,7 @@ export function ChordFace({
       ]}
     >
       <Text
-        variant="title"
+        variant={variant}
         color={isActive ? 'background' : 'foreground'}
         numberOfLines={1}
         style={{ fontSize }}

@@ -105,10 +105,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
   surface: { flex: 1, margin: -CHORD_PAD_INSET },
   note: { paddingVertical: 13 },
-  noteColumn: { width: 72, alignSelf: 'center' },
+  noteColumn: { width: 88, alignSelf: 'center' },
   sizeColumn: {
     flexDirection: 'column',
     flexWrap: 'nowrap',
-    justifyContent: 'center',
+    alignSelf: 'center',
   },
 });

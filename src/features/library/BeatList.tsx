@@ -5,7 +5,9 @@ import { useStore } from 'zustand';
 
 import { canAddBeat, FREE_BEAT_LIMIT } from '../../billing/gating';
 import { MessageBlock } from '../../components/MessageBlock';
+import { OverflowIndicator } from '../../components/OverflowIndicator';
 import { Text } from '../../components/Text';
+import { useScrollOverflow } from '../../components/useScrollOverflow';
 import { useStableCallback } from '../../components/useStableCallback';
 import { useApplication } from '../../context/ApplicationContext';
 import { useIsPro } from '../../context/useIsPro';
@@ -60,6 +62,8 @@ export function BeatList({ entries, query, onOpen }: BeatListProps) {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [newestTimeMs, hasDraft, query]);
 
+  const { scrollProps, hasMoreBelow } = useScrollOverflow();
+
   const showActions = useStableCallback(({ id, details }: IndexEntry) => {
     Keyboard.dismiss();
     navigation.navigate('BeatActions', { beatId: id, isUnreadable: !details });
@@ -111,30 +115,34 @@ export function BeatList({ entries, query, onOpen }: BeatListProps) {
   }
 
   return (
-    <FlatList
-      ref={listRef}
-      testID="beat-list"
-      data={matches}
-      keyExtractor={entry => entry.id}
-      renderItem={({ item }) => (
-        <BeatRow
-          entry={item}
-          editedDate={formatEditedDate(item.updatedAtMs)}
-          isPlaying={item.id === playingId}
-          onOpen={onOpen}
-          onTogglePlayback={togglePreview}
-          onShowActions={showActions}
-        />
-      )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={renderEmptyState()}
-      ListFooterComponent={footer}
-      initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={RENDER_WINDOW_SIZE}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <FlatList
+        {...scrollProps}
+        ref={listRef}
+        testID="beat-list"
+        data={matches}
+        keyExtractor={entry => entry.id}
+        renderItem={({ item }) => (
+          <BeatRow
+            entry={item}
+            editedDate={formatEditedDate(item.updatedAtMs)}
+            isPlaying={item.id === playingId}
+            onOpen={onOpen}
+            onTogglePlayback={togglePreview}
+            onShowActions={showActions}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={renderEmptyState()}
+        ListFooterComponent={footer}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={RENDER_WINDOW_SIZE}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {hasMoreBelow && <OverflowIndicator />}
+    </>
   );
 }
 

@@ -19,6 +19,8 @@ import { ThumbnailHand } from './ThumbnailHand';
 
 export const BEAT_ROW_HEIGHT = 92;
 const PLAY_ICON_SIZE = 18;
+/** Aligns the last icon, rather than its touch target, with the page margin. */
+const BUTTON_OVERHANG = 15;
 
 interface BeatRowProps {
   entry: IndexEntry;
@@ -38,7 +40,7 @@ export const BeatRow = memo(function BeatRowView({
   onShowActions,
 }: BeatRowProps) {
   const colors = useColors();
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, hasLimitedWidth } = useWindowLayout();
   const { id, name, details } = entry;
   const detailsText = details && formatDetails(details);
   const caption = details ? editedDate : FAILURE_TEXT.unreadableBeat.title;
@@ -68,30 +70,35 @@ export const BeatRow = memo(function BeatRowView({
               {detailsText}
             </Text>
           )}
-          <Text variant="caption" color="textSecondary">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            style={hasLimitedWidth && styles.cornerCaption}
+          >
             {caption}
           </Text>
         </View>
       </Touchable>
-      {details && (
-        <Touchable
-          aria-label={`${isPlaying ? 'Stop' : 'Play'} ${name}`}
-          onPress={() => onTogglePlayback(id)}
-          style={styles.playButton}
-        >
-          <Icon
-            name={isPlaying ? 'stop' : 'play'}
-            size={PLAY_ICON_SIZE}
-            color={isPlaying ? 'foreground' : 'textSecondary'}
-          />
-        </Touchable>
-      )}
-      <IconButton
-        icon="more"
-        label={`Actions for ${name}`}
-        onPress={() => onShowActions(entry)}
-        style={styles.actions}
-      />
+      <View style={[styles.buttons, hasLimitedWidth && styles.cornerButtons]}>
+        {details && (
+          <Touchable
+            aria-label={`${isPlaying ? 'Stop' : 'Play'} ${name}`}
+            onPress={() => onTogglePlayback(id)}
+            style={styles.playButton}
+          >
+            <Icon
+              name={isPlaying ? 'stop' : 'play'}
+              size={PLAY_ICON_SIZE}
+              color={isPlaying ? 'foreground' : 'textSecondary'}
+            />
+          </Touchable>
+        )}
+        <IconButton
+          icon="more"
+          label={`Actions for ${name}`}
+          onPress={() => onShowActions(entry)}
+        />
+      </View>
     </View>
   );
 });
@@ -122,6 +129,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  // Aligns the icon, rather than its touch target, with the page margin.
-  actions: { marginRight: -15 },
+  buttons: {
+    flexDirection: 'row',
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    marginRight: -BUTTON_OVERHANG,
+  },
+  // Beside the date, the buttons leave the row's width to the name and the details.
+  cornerButtons: { position: 'absolute', right: 0, bottom: 0 },
+  cornerCaption: { marginRight: 2 * TOUCH_TARGET - BUTTON_OVERHANG },
 });

@@ -7,8 +7,9 @@ import { Touchable } from '../../components/Touchable';
 import { EFFECT_AMOUNT_RANGE } from '../../core/beat';
 import { HAIRLINE, SPACING, useColors, useWindowLayout } from '../../theme';
 
-const MAX_WIDTH = 96;
-const SEND_LABEL_WIDTH = 34;
+const MAX_WIDTH = 132;
+/** Fits "Echo" at 130 % text. */
+const SEND_LABEL_WIDTH = 36;
 const LOCK_SIZE = 10;
 
 interface ChannelHeadProps extends PropsWithChildren {

@@ -12,7 +12,7 @@ import type { DragGroups } from './dragGroups';
 import { Fader } from './Fader';
 
 const BUTTON_GAP = 6;
-const MAX_BUTTON_WIDTH = 100;
+const MAX_BUTTON_WIDTH = 136;
 const COMPACT_COLUMN_WIDTH = 72;
 
 interface ChannelStripProps {

@@ -2,7 +2,6 @@ import { useCallback, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { ClosingRule, LabeledRow } from '../../components/LabeledRow';
-import { OptionSelector } from '../../components/OptionSelector';
 import { Text } from '../../components/Text';
 import { useApplication } from '../../context/ApplicationContext';
 import type { SamplePadSound } from '../../core/beat';
@@ -14,12 +13,12 @@ import {
   listHitMarkers,
   listSlices,
   MIN_REGION_FRAME_COUNT,
-  SLICE_COUNTS,
-  type SliceCount,
 } from '../../samples/chop';
 import { findHits } from '../../samples/hitDetection';
 import type { LoadedSample } from '../../samples/loadSample';
 import { getCutRange } from '../../samples/padFrames';
+import { TOUCH_TARGET, useWindowLayout } from '../../theme';
+import { ChopOptionRows, type ChopOptions } from './ChopOptionRows';
 import { createOrderedMove } from './markerMoves';
 import { PadHeader, type PadViewProps, ViewFooter } from './PadSheetParts';
 import { describeReplacedPads } from './padSheetText';
@@ -28,19 +27,7 @@ import { useTaskResult } from './useTaskResult';
 import { WaveformEditor } from './WaveformEditor';
 import { SliceMarkers } from './WaveformMarkers';
 
-const METHODS = [
-  { value: 'hits', label: 'At hits' },
-  { value: 'even', label: 'Evenly' },
-] as const;
-const SLICE_OPTIONS = SLICE_COUNTS.map(value => ({
-  value,
-  label: String(value),
-  accessibleName: `${value} slices`,
-}));
-
-interface ChopSettings {
-  method: (typeof METHODS)[number]['value'];
-  sliceCount: SliceCount;
+interface ChopSettings extends ChopOptions {
   /** Replaces the computed markers once one has been dragged. */
   movedMarkers?: readonly number[];
 }
@@ -53,6 +40,7 @@ interface ChopViewProps extends PadViewProps {
 
 export function ChopView({ voice, sound, sample, onChopped }: ChopViewProps) {
   const { editor } = useApplication();
+  const { isCompact } = useWindowLayout();
   const audition = useAudition(voice);
   const [range] = useState(() => getCutRange(sound, sample.source.frameCount));
   const [settings, setSettings] = useState<ChopSettings>({
@@ -129,23 +117,8 @@ export function ChopView({ voice, sound, sample, onChopped }: ChopViewProps) {
         onPlay={playSlice}
         audition={audition}
       />
-      <LabeledRow label="Cut">
-        <OptionSelector
-          label="Cut"
-          options={METHODS}
-          value={method}
-          onChange={value => setSettings({ method: value, sliceCount })}
-        />
-      </LabeledRow>
-      <LabeledRow label="Slices">
-        <OptionSelector
-          label="Slices"
-          options={SLICE_OPTIONS}
-          value={sliceCount}
-          onChange={value => setSettings({ method, sliceCount: value })}
-        />
-      </LabeledRow>
-      <LabeledRow>
+      <ChopOptionRows options={{ method, sliceCount }} onChange={setSettings} />
+      <LabeledRow height={isCompact ? 0 : TOUCH_TARGET}>
         <Text variant="caption" color="textSecondary" aria-live="polite">
           {getExplanation()}
         </Text>

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import { getVoiceMix } from '../../audio/mixLevels';
 import { ActionRow } from '../../components/ActionRow';
@@ -20,6 +21,7 @@ import type { LoadedSample } from '../../samples/loadSample';
 import { KITS } from '../../sounds/catalog';
 import { getPadLabel } from '../../sounds/padLabel';
 import { getWaveformPeaks } from '../../sounds/waveformPeaks';
+import { useWindowLayout } from '../../theme';
 import { VoiceMixRows } from '../mixer/VoiceMixRows';
 import { KitSoundPreview, LoadingPreview } from './PadPreview';
 import { PadHeader, type PadViewProps } from './PadSheetParts';
@@ -42,7 +44,9 @@ export function PadOverview({
   isMissing,
   onOpenTool,
 }: PadOverviewProps) {
-  const { editor } = useApplication();
+  const { editor, sampler } = useApplication();
+  const { isCompact } = useWindowLayout();
+  const hasFailed = useStore(sampler.store, state => state.status === 'failed');
   const beat = useBeat(current => current);
   const toast = useToast();
   const showEditToast = useEditToast();
@@ -75,11 +79,14 @@ export function PadOverview({
 
   function renderSound() {
     if (sound.kind === 'kit') {
+      // In a compact window, a failure and its remedy need the preview's room.
       return (
-        <KitSoundPreview
-          voice={voice}
-          peaks={getWaveformPeaks(sound.kitId, sound.voice)}
-        />
+        !(isCompact && hasFailed) && (
+          <KitSoundPreview
+            voice={voice}
+            peaks={getWaveformPeaks(sound.kitId, sound.voice)}
+          />
+        )
       );
     }
     if (isMissing) {

@@ -5,9 +5,11 @@ import { Checkbox } from '../../components/Checkbox';
 import { OptionSelector } from '../../components/OptionSelector';
 import { TextButton } from '../../components/TextButton';
 import { useApplication } from '../../context/ApplicationContext';
-import { EDITOR_TOUCH_TARGET, SPACING, useWindowLayout } from '../../theme';
+import { EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
 import { useRecorderState } from '../editor/useRecorderState';
 import { KitPicker } from './KitPicker';
+
+const PROMPT_GAP = 6;
 
 /** The values are intervals in ticks. */
 const RATE_OPTIONS = [
@@ -42,12 +44,11 @@ interface PadBarProps {
 /** The row above the pads: the kits and Edit or, with Repeat on, its rates. */
 export function PadBar({ isChoosingPad, onChoosingChange }: PadBarProps) {
   const { recorder } = useApplication();
-  const { isNarrow } = useWindowLayout();
   const isRepeatOn = useRecorderState('isRepeatOn');
   if (isChoosingPad) {
     return (
       <Banner
-        message="Tap a pad to change its sound."
+        message="Tap a pad to edit it."
         action={{ label: 'Cancel', onPress: () => onChoosingChange(false) }}
         style={styles.prompt}
       />
@@ -58,13 +59,14 @@ export function PadBar({ isChoosingPad, onChoosingChange }: PadBarProps) {
       <View style={styles.picker}>
         {isRepeatOn ? <RatePicker /> : <KitPicker />}
       </View>
-      <View style={[styles.buttons, isNarrow && styles.narrowButtons]}>
+      <View style={styles.buttons}>
         {!isRepeatOn && (
           <TextButton
             label="Edit"
             aria-label="Edit a pad"
             onPress={() => onChoosingChange(true)}
             size={EDITOR_TOUCH_TARGET}
+            style={styles.editButton}
           />
         )}
         <Checkbox
@@ -81,7 +83,18 @@ export function PadBar({ isChoosingPad, onChoosingChange }: PadBarProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   picker: { flexShrink: 1 },
-  buttons: { flexDirection: 'row', gap: SPACING.sm, marginLeft: 'auto' },
-  narrowButtons: { gap: SPACING.xs },
-  prompt: { marginBottom: 6 },
+  buttons: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+  },
+  // Spare width separates Edit from the checkbox of Repeat.
+  editButton: { flexGrow: 1, maxWidth: EDITOR_TOUCH_TARGET + SPACING.lg },
+  // As high as the row that it replaces, so that the pads stay in position.
+  prompt: {
+    minHeight: 0,
+    height: EDITOR_TOUCH_TARGET - PROMPT_GAP,
+    marginBottom: PROMPT_GAP,
+  },
 });

@@ -4,13 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Text } from '../../components/Text';
 import type { Size } from '../../components/useElementSize';
-import {
-  type ColorName,
-  getLetterSpacing,
-  GLYPH_ADVANCE,
-  TYPOGRAPHY,
-  useFontScale,
-} from '../../theme';
+import { type ColorName, getFittingLabelSize, useFontScale } from '../../theme';
 import { getPadInset } from './padArtwork';
 import type { PadFace } from './padFaces';
 import type { PadHighlight } from './padHighlights';
@@ -43,14 +37,7 @@ export function PadLabels({ gridSize, faces, highlights }: PadLabelsProps) {
   const padSize = getPadFrame(gridSize, 0);
   const inset = getPadInset(padSize);
   const width = Math.max(0, padSize.width - 1.25 * inset);
-  // Larger text grows only as far as the kit's labels still fit.
-  const baseSize = TYPOGRAPHY.smallLabel.fontSize;
-  const letterSpacing = getLetterSpacing('smallLabel', fontScale);
-  const fittingSize = (width / LABEL_LENGTH - letterSpacing) / GLYPH_ADVANCE;
-  const fontSize = Math.min(
-    baseSize,
-    Math.max(baseSize, fittingSize) / fontScale,
-  );
+  const fontSize = getFittingLabelSize(width, LABEL_LENGTH, fontScale);
 
   return faces.map(({ label, silence }, padIndex) => {
     const { x, y, height } = getPadFrame(gridSize, padIndex);

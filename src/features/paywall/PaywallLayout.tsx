@@ -1,13 +1,9 @@
-import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { Page } from '../../components/Page';
-import {
-  MAX_CONTENT_WIDTH,
-  PAGE_MARGIN,
-  SPACING,
-  useWindowLayout,
-} from '../../theme';
+import { ScrollArea } from '../../components/ScrollArea';
+import { PAGE_MARGIN, SPACING, useWindowLayout } from '../../theme';
 import { ModalHeader } from './ModalHeader';
 import { usePaywallMetrics } from './usePaywallMetrics';
 
@@ -36,7 +32,7 @@ export function PaywallLayout({
   const { gap } = usePaywallMetrics();
   const offerBlock = <View style={[styles.margins, { gap }]}>{offer}</View>;
 
-  const offerScrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const offerScrollRef = useRef<ScrollView>(null);
   function revealOutcome() {
     if (hasStatus && hasTwoColumns) {
       offerScrollRef.current?.scrollTo({ y: 0, animated: false });
@@ -52,9 +48,9 @@ export function PaywallLayout({
   };
 
   const mainColumn = (
-    <ScrollView
+    <ScrollArea
+      key={String(hasTwoColumns)}
       {...(!hasTwoColumns && offerScrollProps)}
-      style={styles.column}
       contentContainerStyle={styles.content}
     >
       <View style={{ gap, paddingTop: gap - SPACING.sm }}>
@@ -62,18 +58,16 @@ export function PaywallLayout({
         {!hasTwoColumns && offerBlock}
       </View>
       <View style={styles.margins}>{links}</View>
-    </ScrollView>
+    </ScrollArea>
   );
 
   return (
-    <Page maxWidth={hasTwoColumns ? TWO_COLUMN_MAX_WIDTH : MAX_CONTENT_WIDTH}>
+    <Page maxWidth={hasTwoColumns ? TWO_COLUMN_MAX_WIDTH : undefined}>
       <ModalHeader label="Tactus Pro" />
       <View style={styles.columns}>
         {mainColumn}
         {hasTwoColumns && (
-          <ScrollView {...offerScrollProps} style={styles.column}>
-            {offerBlock}
-          </ScrollView>
+          <ScrollArea {...offerScrollProps}>{offerBlock}</ScrollArea>
         )}
       </View>
     </Page>
@@ -83,6 +77,5 @@ export function PaywallLayout({
 const styles = StyleSheet.create({
   margins: { paddingHorizontal: PAGE_MARGIN },
   columns: { flex: 1, flexDirection: 'row' },
-  column: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'space-between' },
 });

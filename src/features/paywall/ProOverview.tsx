@@ -19,7 +19,7 @@ import { getReasonText } from './reasonText';
 import { usePaywallMetrics } from './usePaywallMetrics';
 
 const BENEFITS = [
-  { label: 'Kits', text: 'Electro 808, Lo-Fi and Trap' },
+  { label: 'Kits', text: 'Electro 808, Lo-Fi, Trap' },
   { label: 'Keys', text: 'Synths, pianos, 808 bass' },
   { label: 'Beats', text: 'As many as you like' },
   { label: 'Export', text: 'WAV, M4A, stems, MIDI' },

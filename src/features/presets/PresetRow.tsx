@@ -95,7 +95,7 @@ export function PresetRow({
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'center' },
-  text: { paddingVertical: SPACING.xs },
+  text: { paddingVertical: 6 },
   lockedText: { paddingRight: TOUCH_TARGET },
   mark: { position: 'absolute' },
   demoButton: {

@@ -43,17 +43,18 @@ export function SectionLetter({
 export function SectionButton({
   sectionId,
   appearance,
+  width,
   ...props
-}: SectionLetterProps & TouchableProps) {
+}: SectionLetterProps & TouchableProps & { width?: number }) {
   return (
-    <Touchable {...props} style={styles.target}>
+    <Touchable {...props} style={[styles.target, { width }]}>
       <SectionLetter sectionId={sectionId} appearance={appearance} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { padding: LETTER_INSET },
+  target: { alignItems: 'center', padding: LETTER_INSET },
   box: {
     width: LETTER_SIZE,
     height: LETTER_SIZE,

@@ -1,18 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
-import {
-  ScrollView,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { IconButton } from '../../components/IconButton';
+import { ScrollingRow } from '../../components/ScrollingRow';
 import { useElementSize } from '../../components/useElementSize';
-import { useStableCallback } from '../../components/useStableCallback';
 import { useApplication } from '../../context/ApplicationContext';
 import { useEditToast } from '../../context/useEditToast';
 import { useTabVisibility } from '../../context/TabVisibility';
@@ -28,7 +21,13 @@ import { useAddSection } from './useAddSection';
 /** With less room than this beside the letters, the position runs below them. */
 const MIN_SCALE_WIDTH = 56;
 
-function StripButton({ sectionId }: { sectionId: SectionId }) {
+function StripButton({
+  sectionId,
+  width,
+}: {
+  sectionId: SectionId;
+  width: number;
+}) {
   const { editor, engine } = useApplication();
   const navigation = useNavigation();
   const isSelected = useSection(section => section.id === sectionId);
@@ -55,6 +54,7 @@ function StripButton({ sectionId }: { sectionId: SectionId }) {
   return (
     <SectionButton
       sectionId={sectionId}
+      width={width}
       appearance={isSelected ? selectedAppearance : otherAppearance}
       testID={`section-${sectionId}`}
       aria-label={`Section ${sectionId}${isQueued ? ', starts at the next bar' : ''}`}
@@ -67,45 +67,6 @@ function StripButton({ sectionId }: { sectionId: SectionId }) {
   );
 }
 
-/** Letters that overflow show their end while the last one is selected, and their start for the first. */
-function Letters({
-  sectionIds,
-  hasScale,
-}: {
-  sectionIds: readonly SectionId[];
-  hasScale: boolean;
-}) {
-  const scrollRef = useRef<ScrollView>(null);
-  const selectedId = useSection(section => section.id);
-  const isFirstSelected = selectedId === sectionIds[0];
-  const isLastSelected = selectedId === sectionIds.at(-1);
-
-  const showSelectedLetter = useStableCallback(() => {
-    if (isFirstSelected) {
-      scrollRef.current?.scrollTo({ x: 0 });
-    } else if (isLastSelected) {
-      scrollRef.current?.scrollToEnd();
-    }
-  });
-  useEffect(showSelectedLetter, [showSelectedLetter, selectedId]);
-
-  return (
-    <ScrollView
-      horizontal
-      ref={scrollRef}
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      onLayout={showSelectedLetter}
-      onContentSizeChange={showSelectedLetter}
-      style={hasScale && styles.fittingLetters}
-    >
-      {sectionIds.map(id => (
-        <StripButton key={id} sectionId={id} />
-      ))}
-    </ScrollView>
-  );
-}
-
 function StripContent({ width }: { width: number }) {
   const { editor, engine } = useApplication();
   const showEditToast = useEditToast();
@@ -113,6 +74,7 @@ function StripContent({ width }: { width: number }) {
   const sectionIds = useBeat(
     useShallow(beat => beat.sections.map(({ id }) => id)),
   );
+  const selectedId = useSection(section => section.id);
   const isCountingIn = useStore(
     engine.transport.store,
     state => state.status === 'countIn',
@@ -142,7 +104,20 @@ function StripContent({ width }: { width: number }) {
   }
   return (
     <>
-      <Letters sectionIds={sectionIds} hasScale={hasScale} />
+      <ScrollingRow
+        itemCount={sectionIds.length}
+        selectedIndex={sectionIds.indexOf(selectedId)}
+        renderItems={itemWidth =>
+          sectionIds.map(id => (
+            <StripButton key={id} sectionId={id} width={itemWidth} />
+          ))
+        }
+        style={
+          hasScale
+            ? { width: sectionIds.length * EDITOR_TOUCH_TARGET }
+            : styles.letters
+        }
+      />
       <LoopIndicator
         hasScale={hasScale}
         style={hasScale ? styles.scale : styles.line}
@@ -179,7 +154,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginHorizontal: -LETTER_INSET,
   },
-  fittingLetters: { flexGrow: 0, flexShrink: 0 },
+  letters: { flex: 1 },
   scale: { flex: 1, marginLeft: SPACING.sm, marginRight: SPACING.xs },
   line: {
     position: 'absolute',

@@ -15,6 +15,7 @@ import { BarTabs } from './BarTabs';
 /** At 100 % text size. */
 const BAR_LABEL_WIDTH = 26;
 const LENGTH_LABEL_WIDTH = 50;
+const LABELS_WIDTH = BAR_LABEL_WIDTH + LENGTH_LABEL_WIDTH;
 /** The length's buttons and value, without the part that overhangs the margin. */
 const STEPPER_WIDTH = 90;
 
@@ -76,15 +77,15 @@ export function BarControls(props: { playheadTick: SharedValue<number> }) {
   const bars = useSection(section => section.bars);
   const fontScale = useFontScale();
   const [{ width }, onLayout] = useElementSize();
-  const freeLabelWidth =
-    (width - bars * EDITOR_TOUCH_TARGET - STEPPER_WIDTH) / fontScale;
+  const controlWidth = bars * EDITOR_TOUCH_TARGET + STEPPER_WIDTH;
+  const freeLabelWidth = (width - controlWidth) / fontScale;
   return (
     <View
       onLayout={onLayout}
       style={[
         styles.line,
         styles.controls,
-        { flexBasis: bars * EDITOR_TOUCH_TARGET },
+        { flexBasis: controlWidth + LABELS_WIDTH * fontScale },
       ]}
     >
       {freeLabelWidth >= BAR_LABEL_WIDTH && (
@@ -93,9 +94,7 @@ export function BarControls(props: { playheadTick: SharedValue<number> }) {
         </Text>
       )}
       <BarTabs {...props} />
-      <LengthStepper
-        isStacked={freeLabelWidth < BAR_LABEL_WIDTH + LENGTH_LABEL_WIDTH}
-      />
+      <LengthStepper isStacked={freeLabelWidth < LABELS_WIDTH} />
     </View>
   );
 }

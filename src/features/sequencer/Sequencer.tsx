@@ -5,13 +5,14 @@ import type { SharedValue } from 'react-native-reanimated';
 import { Hint } from '../../components/Hint';
 import { useApplication } from '../../context/ApplicationContext';
 import { useTabVisibility } from '../../context/TabVisibility';
+import { useBeat } from '../../context/useBeat';
 import { usePlayhead } from '../../context/usePlayhead';
 import { useSection } from '../../context/useSection';
 import { countNotes } from '../../core/beat';
 import type { RowId } from '../../core/rows';
 import { isDrumVoiceId } from '../../core/soundIds';
 import { FOLDED_DRUMS } from '../../editor/sequencerStore';
-import { EDITOR_MARGIN, SPACING } from '../../theme';
+import { EDITOR_MARGIN, EDITOR_TOUCH_TARGET, SPACING } from '../../theme';
 import { useHint } from '../editor/useHint';
 import { GroovesButton } from '../grooves/GroovesButton';
 import { SectionStrip } from '../sections/SectionStrip';
@@ -93,6 +94,13 @@ function GridView({
   );
 }
 
+/** It shares a row with the bar tabs, each in proportion to its number of buttons. */
+function CompactStrip() {
+  const buttonCount = useBeat(beat => beat.sections.length + 1);
+  const flexBasis = buttonCount * EDITOR_TOUCH_TARGET;
+  return <SectionStrip style={[styles.compactStrip, { flexBasis }]} />;
+}
+
 export function Sequencer() {
   const { sequencerStore } = useApplication();
   const screenLayout = useSequencerLayout();
@@ -115,10 +123,10 @@ export function Sequencer() {
   return (
     <View style={styles.screen}>
       {!isCompact && <SectionStrip style={styles.strip} />}
-      <Toolbar>
-        {isCompact && <SectionStrip style={styles.compactStrip} />}
+      <View style={styles.barRow}>
+        {isCompact && <CompactStrip />}
         <BarControls playheadTick={props.playheadTick} />
-      </Toolbar>
+      </View>
       {isPianoRollOpen && !isDrumVoiceId(rowId) ? (
         <PianoRollView instrumentId={rowId} {...props} />
       ) : (
@@ -131,8 +139,9 @@ export function Sequencer() {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   strip: { marginTop: SPACING.xs, marginHorizontal: EDITOR_MARGIN },
-  compactStrip: { flex: 1, marginRight: SPACING.md },
+  barRow: { flexDirection: 'row', paddingHorizontal: EDITOR_MARGIN },
+  compactStrip: { flexGrow: 1, flexShrink: 1, marginRight: SPACING.md },
   inlineTiming: { marginHorizontal: SPACING.md },
   addRow: { flexDirection: 'row' },
-  hint: { marginHorizontal: EDITOR_MARGIN, marginBottom: SPACING.xs },
+  hint: { marginHorizontal: EDITOR_MARGIN, marginVertical: SPACING.xs },
 });

@@ -16,14 +16,22 @@ import { formatPercent } from './cellValues';
  */
 const MIN_WIDTH = 270;
 
+interface TimingControlsProps {
+  /** Puts Humanize below the slider, in a narrow panel. */
+  isStacked?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Swing and humanize. They take the free width of their line. */
-export function TimingControls({ style }: { style?: StyleProp<ViewStyle> }) {
+export function TimingControls({ isStacked, style }: TimingControlsProps) {
   const { editor } = useApplication();
   const swing = useBeat(beat => beat.swing);
   const humanize = useBeat(beat => beat.humanize);
   const flexBasis = MIN_WIDTH * useFontScale();
   return (
-    <View style={[styles.controls, { flexBasis }, style]}>
+    <View
+      style={[styles.controls, isStacked && styles.stack, { flexBasis }, style]}
+    >
       <Text variant="label" color="textSecondary" aria-hidden>
         Swing
       </Text>
@@ -36,7 +44,7 @@ export function TimingControls({ style }: { style?: StyleProp<ViewStyle> }) {
           editor.apply(beat => setSwing(beat, value), group)
         }
         size={EDITOR_TOUCH_TARGET}
-        style={styles.slider}
+        style={isStacked ? styles.stackedSlider : styles.slider}
       />
       <Checkbox
         label="Humanize"
@@ -54,7 +62,9 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
   },
+  stack: { flexWrap: 'wrap' },
+  stackedSlider: { flexGrow: 1, flexBasis: '60%' },
   slider: { flex: 1, marginRight: SPACING.sm },
 });

@@ -1,6 +1,7 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Page } from '../../components/Page';
+import { ScrollArea } from '../../components/ScrollArea';
 import { Text } from '../../components/Text';
 import type { RootRoutes } from '../../navigation/routes';
 import { HAIRLINE, PAGE_MARGIN, SPACING, useColors } from '../../theme';
@@ -14,7 +15,7 @@ export function LegalPage({ document }: RootRoutes['Legal']) {
   return (
     <Page>
       <ModalHeader label="Legal" />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollArea contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
           <Text variant="title" role="heading">
             {title}
@@ -41,7 +42,7 @@ export function LegalPage({ document }: RootRoutes['Legal']) {
             ))}
           </View>
         ))}
-      </ScrollView>
+      </ScrollArea>
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ActionRow } from '../../components/ActionRow';
@@ -7,6 +7,7 @@ import { Checkbox } from '../../components/Checkbox';
 import { ClosingRule, LabeledRow, RowGroup } from '../../components/LabeledRow';
 import { type Option, OptionSelector } from '../../components/OptionSelector';
 import { Page } from '../../components/Page';
+import { ScrollArea } from '../../components/ScrollArea';
 import { SheetHeader } from '../../components/SheetHeader';
 import { Text } from '../../components/Text';
 import { useApplication } from '../../context/ApplicationContext';
@@ -33,7 +34,7 @@ export function SettingsPage() {
 
   return (
     <Page>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollArea contentContainerStyle={styles.content}>
         <RowGroup>
           <SheetHeader label="Tactus" title="Settings" />
           <LabeledRow height={SPACING.md} />
@@ -81,7 +82,7 @@ export function SettingsPage() {
             No account. No tracking.
           </Text>
         </LabeledRow>
-      </ScrollView>
+      </ScrollArea>
     </Page>
   );
 }

@@ -31,10 +31,16 @@ const ILLUSTRATION_PARTS = [
   { letter: 'A', length: 1, tracks: [false, false, true] },
 ];
 
+const ILLUSTRATION_SIZE = { width: 288, trackHeight: 17 };
+const LARGE_ILLUSTRATION_SIZE = { width: MAX_CONTENT_WIDTH, trackHeight: 36 };
+
 function SongIllustration() {
   const colors = useColors();
+  const { width, trackHeight } = useWindowLayout().isTall
+    ? LARGE_ILLUSTRATION_SIZE
+    : ILLUSTRATION_SIZE;
   return (
-    <View aria-hidden style={styles.illustration}>
+    <View aria-hidden style={[styles.illustration, { width }]}>
       {ILLUSTRATION_PARTS.map(({ letter, length, tracks }, partIndex) => (
         <View key={partIndex} style={[styles.part, { flex: length }]}>
           <View style={[styles.letter, { borderColor: colors.border }]}>
@@ -49,10 +55,10 @@ function SongIllustration() {
           {tracks.map((isOn, trackIndex) => (
             <View
               key={trackIndex}
-              style={[
-                styles.track,
-                { backgroundColor: isOn ? colors.foreground : colors.surface },
-              ]}
+              style={{
+                height: trackHeight,
+                backgroundColor: isOn ? colors.foreground : colors.surface,
+              }}
             />
           ))}
         </View>
@@ -131,7 +137,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   compactActions: { width: 260 },
-  illustration: { width: 288, flexDirection: 'row', gap: 2 },
+  illustration: { flexDirection: 'row', gap: 2 },
   part: { gap: 3 },
   letter: {
     width: 22,
@@ -142,5 +148,4 @@ const styles = StyleSheet.create({
     borderWidth: HAIRLINE,
   },
   letterText: { fontSize: 14, lineHeight: 18 },
-  track: { height: 17 },
 });

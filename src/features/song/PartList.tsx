@@ -4,7 +4,10 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
 
+import { OverflowIndicator } from '../../components/OverflowIndicator';
 import { Text } from '../../components/Text';
+import { useElementSize } from '../../components/useElementSize';
+import { useScrollOverflow } from '../../components/useScrollOverflow';
 import { useBeat } from '../../context/useBeat';
 import { hasNotes } from '../../core/beat';
 import { formatCount } from '../../core/text/formatCount';
@@ -13,11 +16,14 @@ import { TRACK_KINDS, type TrackKind } from '../../core/soundIds';
 import {
   EDITOR_MARGIN,
   EDITOR_TOUCH_TARGET,
+  getFittingLabelSize,
   HAIRLINE,
   SPACING,
   useColors,
+  useFontScale,
 } from '../../theme';
 import { HANDLE_WIDTH, PartRow } from './PartRow';
+import { COLUMN_PADDING } from './TrackSwitch';
 import type { PartDrag } from './usePartDrag';
 import { usePartScroll } from './usePartScroll';
 
@@ -28,6 +34,10 @@ const TRACK_HEADINGS: Record<TrackKind, string> = {
   epiano: 'Piano',
 };
 
+const MAX_HEADING_LENGTH = 5;
+/** The share of the list's width that one track takes, so that a tablet's columns are wider. */
+const COLUMN_WIDTH_RATIO = 0.12;
+
 /** The song's parts, with a column of switches for each track that has notes. */
 export function PartList() {
   const colors = useColors();
@@ -36,7 +46,7 @@ export function PartList() {
     useShallow(beat => TRACK_KINDS.filter(kind => hasNotes(beat, kind))),
   );
   const drag = useSharedValue<PartDrag | undefined>(undefined);
-  const scrollProps = usePartScroll(drag, parts.length);
+  const partScrollProps = usePartScroll(drag, parts.length);
   // An undo can remove the dragged row, whose gesture then never ends.
   useEffect(() => drag.set(undefined), [drag, parts.length]);
   const shownPartsRef = useRef(parts);
@@ -48,12 +58,27 @@ export function PartList() {
       parts.length > previousParts.length &&
       parts.at(-2) === previousParts.at(-1)
     ) {
-      scrollProps.ref.current?.scrollToEnd();
+      partScrollProps.ref.current?.scrollToEnd();
     }
   }
+  const { scrollProps, hasMoreBelow } = useScrollOverflow({
+    ...partScrollProps,
+    onContentSizeChange: showAppendedPart,
+  });
+
+  const [{ width }, onLayout] = useElementSize();
+  const columnWidth = Math.max(
+    EDITOR_TOUCH_TARGET,
+    Math.floor(width * COLUMN_WIDTH_RATIO),
+  );
+  const fontSize = getFittingLabelSize(
+    columnWidth - 2 * COLUMN_PADDING,
+    MAX_HEADING_LENGTH,
+    useFontScale(),
+  );
 
   return (
-    <View style={styles.list}>
+    <View onLayout={onLayout} style={styles.list}>
       <View
         aria-hidden
         style={[styles.headings, { borderColor: colors.divider }]}
@@ -71,16 +96,16 @@ export function PartList() {
             key={kind}
             variant="smallLabel"
             color="textSecondary"
-            style={styles.heading}
+            style={[styles.heading, { width: columnWidth, fontSize }]}
           >
             {TRACK_HEADINGS[kind]}
           </Text>
         ))}
       </View>
       <ScrollView
+        {...partScrollProps}
         {...scrollProps}
         alwaysBounceVertical={false}
-        onContentSizeChange={showAppendedPart}
       >
         {parts.map((part, index) => (
           <PartRow
@@ -89,10 +114,12 @@ export function PartList() {
             index={index}
             rowCount={parts.length}
             trackKinds={trackKinds}
+            columnWidth={columnWidth}
             drag={drag}
           />
         ))}
       </ScrollView>
+      {hasMoreBelow && <OverflowIndicator />}
     </View>
   );
 }
@@ -109,7 +136,6 @@ const styles = StyleSheet.create({
   },
   partCount: { flex: 1 },
   heading: {
-    width: EDITOR_TOUCH_TARGET,
     textAlign: 'center',
   },
 });

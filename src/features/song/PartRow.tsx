@@ -41,6 +41,7 @@ interface PartRowProps {
   index: number;
   rowCount: number;
   trackKinds: readonly TrackKind[];
+  columnWidth: number;
   drag: SharedValue<PartDrag | undefined>;
 }
 
@@ -49,6 +50,7 @@ export const PartRow = memo(function PartRowView({
   index,
   rowCount,
   trackKinds,
+  columnWidth,
   drag,
 }: PartRowProps) {
   const { editor, engine } = useApplication();
@@ -107,6 +109,7 @@ export const PartRow = memo(function PartRowView({
           label={`${getTrackName(kind)} in part ${index + 1}`}
           isOn={!isMutedInPart(part, kind)}
           hasNotes={notes?.[kind] !== undefined}
+          columnWidth={columnWidth}
           onToggle={() =>
             editor.apply(beat => togglePartTrack(beat, index, kind))
           }

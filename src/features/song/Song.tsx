@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import { ScrollingRow } from '../../components/ScrollingRow';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { useApplication } from '../../context/ApplicationContext';
@@ -13,9 +14,7 @@ import { hasSong } from '../../core/song';
 import {
   EDITOR_MARGIN,
   EDITOR_TOUCH_TARGET,
-  HAIRLINE,
   SPACING,
-  useColors,
   useWindowLayout,
 } from '../../theme';
 import { SectionButton } from '../sections/SectionLetter';
@@ -30,29 +29,29 @@ function AddPartRow({ isWrapping }: { isWrapping: boolean }) {
   const sectionIds = useBeat(
     useShallow(beat => beat.sections.map(({ id }) => id)),
   );
-  const buttons = sectionIds.map(id => (
-    <SectionButton
-      key={id}
-      sectionId={id}
-      aria-label={`Add section ${id} to the song`}
-      onPress={() => editor.apply(beat => addPart(beat, id))}
-    />
-  ));
+  const renderButtons = (width?: number) =>
+    sectionIds.map(id => (
+      <SectionButton
+        key={id}
+        sectionId={id}
+        width={width}
+        aria-label={`Add section ${id} to the song`}
+        onPress={() => editor.apply(beat => addPart(beat, id))}
+      />
+    ));
   return (
     <View style={styles.addRow}>
       <Text variant="smallLabel" color="textSecondary">
         Add
       </Text>
       {isWrapping ? (
-        <View style={styles.wrappingButtons}>{buttons}</View>
+        <View style={styles.wrappingButtons}>{renderButtons()}</View>
       ) : (
-        <ScrollView
-          horizontal
-          alwaysBounceHorizontal={false}
-          showsHorizontalScrollIndicator={false}
-        >
-          {buttons}
-        </ScrollView>
+        <ScrollingRow
+          itemCount={sectionIds.length}
+          renderItems={renderButtons}
+          style={styles.scrollingButtons}
+        />
       )}
       <TextButton
         label="Clear"
@@ -81,7 +80,6 @@ function useLeaveOnRecord(): void {
 }
 
 export function Song() {
-  const colors = useColors();
   const { isCompact } = useWindowLayout();
   const isArranged = useBeat(hasSong);
   useLeaveOnRecord();
@@ -102,7 +100,7 @@ export function Song() {
         <SongOverview />
       </View>
       <PartList />
-      <View style={[styles.footer, { borderColor: colors.divider }]}>
+      <View style={styles.margins}>
         <AddPartRow isWrapping={false} />
       </View>
     </View>
@@ -113,7 +111,6 @@ const styles = StyleSheet.create({
   page: { flex: 1, paddingTop: SPACING.xs },
   compactPage: { flex: 1, flexDirection: 'row' },
   margins: { paddingHorizontal: EDITOR_MARGIN },
-  footer: { marginHorizontal: EDITOR_MARGIN, borderTopWidth: HAIRLINE },
   sidePanel: {
     width: SIDE_PANEL_WIDTH,
     justifyContent: 'space-between',
@@ -125,5 +122,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
+  scrollingButtons: { flex: 1 },
   wrappingButtons: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -1,13 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '../../components/Touchable';
-import { EDITOR_TOUCH_TARGET, HAIRLINE, useColors } from '../../theme';
+import { HAIRLINE, SPACING, useColors } from '../../theme';
+
+/** Half the gap between two columns of switches. */
+export const COLUMN_PADDING = SPACING.xs;
 
 interface TrackSwitchProps {
   label: string;
   isOn: boolean;
   /** Whether the part's section has notes on the track. */
   hasNotes: boolean;
+  columnWidth: number;
   onToggle(): void;
 }
 
@@ -16,6 +20,7 @@ export function TrackSwitch({
   label,
   isOn,
   hasNotes,
+  columnWidth,
   onToggle,
 }: TrackSwitchProps) {
   const colors = useColors();
@@ -31,7 +36,7 @@ export function TrackSwitch({
       aria-checked={isShownOn}
       disabled={!hasNotes}
       onPress={onToggle}
-      style={styles.target}
+      style={[styles.target, { width: columnWidth }]}
     >
       <View
         style={
@@ -46,11 +51,11 @@ export function TrackSwitch({
 
 const styles = StyleSheet.create({
   target: {
-    width: EDITOR_TOUCH_TARGET,
     alignSelf: 'stretch',
+    paddingHorizontal: COLUMN_PADDING,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  box: { width: 36, height: 24, borderWidth: HAIRLINE },
+  box: { alignSelf: 'stretch', height: 24, borderWidth: HAIRLINE },
   dash: { width: 12, height: HAIRLINE },
 });

@@ -31,7 +31,6 @@ import { useRowScroll } from './useRowScroll';
 
 const MELODIC_GAP = 6;
 const NARROW_ROW_HEIGHT = 36;
-const TABLET_ROW_HEIGHT = 60;
 /** Nine characters, the longest row name, at 100 % text size. */
 const LABEL_TEXT_WIDTH = 60;
 const LABEL_PADDING = 14;
@@ -41,7 +40,9 @@ export function useLabelWidth(): number {
   return Math.ceil(LABEL_TEXT_WIDTH * useFontScale()) + LABEL_PADDING;
 }
 
+/** A tall window has room for every drum, so it folds none. */
 function useShownVoices(): readonly DrumVoiceId[] {
+  const { isTall } = useWindowLayout();
   const foldState = useSequencerState(
     useShallow(({ rowId, pinnedVoices, areDrumsUnfolded }) => ({
       rowId,
@@ -49,19 +50,27 @@ function useShownVoices(): readonly DrumVoiceId[] {
       areDrumsUnfolded,
     })),
   );
-  return useSection(useShallow(section => listShownVoices(section, foldState)));
+  return useSection(
+    useShallow(section =>
+      isTall ? DRUM_ROW_IDS : listShownVoices(section, foldState),
+    ),
+  );
 }
 
 /** Once pressed it is a plain heading, so a second tap finds no cell under it. */
 function MoreDrumsButton({
   shownVoices,
+  rowHeight,
 }: {
   shownVoices: readonly DrumVoiceId[];
+  rowHeight: number;
 }) {
   const { sequencerStore } = useApplication();
   const isUnfolded = useSequencerState(state => state.areDrumsUnfolded);
   const marginLeft = useLabelWidth();
   const count = DRUM_ROW_IDS.length - shownVoices.length;
+  // Its text is centered like a row's label, so the list's edge does not cut it.
+  const paddingBottom = Math.max(0, EDITOR_TOUCH_TARGET - rowHeight);
   return (
     <Touchable
       aria-expanded={isUnfolded}
@@ -72,7 +81,7 @@ function MoreDrumsButton({
           areDrumsUnfolded: true,
         })
       }
-      style={[styles.moreDrums, { marginLeft }]}
+      style={[styles.moreDrums, { marginLeft, paddingBottom }]}
     >
       <Text variant="label" color={isUnfolded ? 'textSecondary' : 'foreground'}>
         {count === 1 ? '1 more drum' : `${count} more drums`}
@@ -94,7 +103,7 @@ interface StepGridProps {
 export function StepGrid({ playheadTick, footer, ...props }: StepGridProps) {
   const colors = useColors();
   const [size, onLayout] = useElementSize();
-  const { isWide, isShort } = useWindowLayout();
+  const { isWide, isTall } = useWindowLayout();
   const labelWidth = useLabelWidth();
   const selectedRowId = useSequencerState(state => state.rowId);
   const isUnfolded = useSequencerState(state => state.areDrumsUnfolded);
@@ -105,7 +114,6 @@ export function StepGrid({ playheadTick, footer, ...props }: StepGridProps) {
     [shownVoices],
   );
 
-  const wideRowHeight = isShort ? EDITOR_TOUCH_TARGET : TABLET_ROW_HEIGHT;
   const width = size.width - labelWidth - EDITOR_MARGIN;
   const { rowHeight, areMelodicRowsPinned } = layoutRows(
     size.height -
@@ -113,7 +121,7 @@ export function StepGrid({ playheadTick, footer, ...props }: StepGridProps) {
       (melodicRowIds.length > 0 ? MELODIC_GAP : 0) -
       (footer ? EDITOR_TOUCH_TARGET : 0),
     melodicRowIds.length,
-    isWide ? wideRowHeight : NARROW_ROW_HEIGHT,
+    isWide && !isTall ? EDITOR_TOUCH_TARGET : NARROW_ROW_HEIGHT,
   );
   const geometry = useMemo(
     () => ({ labelWidth, width, rowHeight }),
@@ -144,9 +152,12 @@ export function StepGrid({ playheadTick, footer, ...props }: StepGridProps) {
           <ScrollView {...scrollProps} persistentScrollbar style={styles.drums}>
             <GridRows {...rowProps} rowIds={shownVoices} testID="drum-grid" />
             {otherVoices.length > 0 && (
-              <MoreDrumsButton shownVoices={shownVoices} />
+              <MoreDrumsButton
+                shownVoices={shownVoices}
+                rowHeight={rowHeight}
+              />
             )}
-            {isUnfolded && (
+            {isUnfolded && otherVoices.length > 0 && (
               <GridRows
                 {...rowProps}
                 rowIds={otherVoices}

@@ -110,11 +110,14 @@ export function NoteButtons({ rollEditor }: NoteControlsProps) {
   );
 }
 
+interface NoteValuesProps extends NoteControlsProps {
+  note: PitchedNote;
+  /** Puts Glide below the slider, in a narrow panel. */
+  isStacked: boolean;
+}
+
 /** The velocity and the glide of `note`. They take the free width of their line. */
-export function NoteValues({
-  rollEditor,
-  note,
-}: NoteControlsProps & { note: PitchedNote }) {
+export function NoteValues({ rollEditor, note, isStacked }: NoteValuesProps) {
   const { editor } = useApplication();
   const { roll, changeNote, playNote } = rollEditor;
 
@@ -130,7 +133,7 @@ export function NoteValues({
   }
 
   return (
-    <View style={styles.values}>
+    <View style={[styles.values, isStacked && styles.stack]}>
       <Text variant="label" color="textSecondary" aria-hidden>
         Velocity
       </Text>
@@ -144,7 +147,7 @@ export function NoteValues({
         onChangeEnd={velocity => playNote({ ...note, velocity })}
         size={EDITOR_TOUCH_TARGET}
         valueWidth={32}
-        style={styles.slider}
+        style={isStacked ? styles.stackedSlider : styles.slider}
       />
       {TRACK_PROPERTIES[roll.instrumentId].canGlide && (
         <Checkbox
@@ -152,7 +155,7 @@ export function NoteValues({
           isChecked={note.glide ?? false}
           onChange={changeGlide}
           size={EDITOR_TOUCH_TARGET}
-          style={styles.glide}
+          style={!isStacked && styles.glide}
         />
       )}
     </View>
@@ -202,8 +205,10 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
   },
+  stack: { flexWrap: 'wrap' },
+  stackedSlider: { flexGrow: 1, flexBasis: '60%' },
   slider: { flex: 1 },
   glide: { marginLeft: SPACING.sm },
   picker: { justifyContent: 'center' },

@@ -106,9 +106,13 @@ export function PianoRollView({
         </Toolbar>
         <Toolbar>
           {selectedNote ? (
-            <NoteValues rollEditor={rollEditor} note={selectedNote} />
+            <NoteValues
+              rollEditor={rollEditor}
+              note={selectedNote}
+              isStacked={isCompact}
+            />
           ) : (
-            <TimingControls />
+            <TimingControls isStacked={isCompact} />
           )}
         </Toolbar>
       </View>

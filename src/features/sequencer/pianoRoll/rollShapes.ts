@@ -230,6 +230,7 @@ export function createRollShapes(scene: RollScene): RollShapes {
   const selectedRects: NoteRect[] = [];
   addRows(shapes, scene);
   addGridLines(shapes, scene);
+  const barNumbers = [...shapes.texts];
   listNoteRects(layout, viewport).forEach((rect, index, rects) => {
     if (rect.note.glide) {
       addGlide(shapes, rect, rects[index - 1]);
@@ -240,6 +241,16 @@ export function createRollShapes(scene: RollScene): RollShapes {
       addNote(shapes, scene, rect);
     }
   });
+  // A bar's number stays legible over a note.
+  barNumbers.forEach(({ x, y }) =>
+    shapes.rects.push({
+      x: x - 2,
+      y: 1,
+      width: scene.characterWidth + 4,
+      height: 2 * (y - 1),
+      color: 'background',
+    }),
+  );
   selectedRects.forEach(rect => addSelectedNote(shapes, scene, rect));
   if (layout.notes.length === 0) {
     addInstruction(shapes, scene);

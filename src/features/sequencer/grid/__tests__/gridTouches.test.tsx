@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { fillRow, listTestSteps } from '../../../../../dev/testing/testBeats';
 import { pressControl } from '../../../../app/__tests__/renderApp';
@@ -15,12 +16,16 @@ import {
 } from '../../__tests__/sequencerDriver';
 
 jest.useFakeTimers();
+// Jest's default window is as high as a tablet, which folds no drums.
+Dimensions.set({
+  window: { width: 750, height: 900, scale: 2, fontScale: 2 },
+});
 
 const GRID = 'drum-grid';
 const BUTTONS = 'step-button-surface';
 /** In an empty section. */
 const KICK_STEP_1: Point = [10, 20];
-const SNARE_STEP_5: Point = [90, 140];
+const SNARE_STEP_5: Point = [90, 110];
 
 function listRowIds(): string[] {
   return screen
@@ -106,7 +111,7 @@ describe('a touch on the grid', () => {
 describe('painting', () => {
   it('turns on every cell that a fast drag passes, in its first row only', async () => {
     const app = await openSequencer();
-    touchSurface(GRID, SNARE_STEP_5, [130, 140], [190, 20]);
+    touchSurface(GRID, SNARE_STEP_5, [130, 110], [190, 20]);
     expect(listHitIndexes(app, 'snare')).toEqual([4, 5, 6, 7, 8, 9]);
     expect(listHitIndexes(app, 'kick')).toEqual([]);
   });
