@@ -130,3 +130,20 @@ for (const [viewport, fontScale] of [
     }
   });
 }
+
+test('an option that replaces a finished export moves no row on a small phone', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openApp(page, 'pro,sample-library');
+  await tapButton(page, /^Stairwell,/);
+  await tapButton(page, 'Export');
+  await receiveFile(page);
+  const option = page.getByRole('radio', { name: 'MIDI' });
+  const point = await getPoint(option);
+
+  await option.tap();
+
+  await expect(option).toBeChecked();
+  expect(await getPoint(option)).toEqual(point);
+});

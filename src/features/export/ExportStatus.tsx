@@ -52,7 +52,8 @@ interface ExportStatusProps {
 export function ExportStatus({ plan, blocker }: ExportStatusProps) {
   const job = useStore(useApplication().exporter.store, state => state.job);
   const isPro = useIsPro();
-  const { isShort } = useWindowLayout();
+  const { isCompact, isShort } = useWindowLayout();
+  const fontScale = useFontScale();
 
   switch (job.state) {
     case 'rendering':
@@ -77,7 +78,12 @@ export function ExportStatus({ plan, blocker }: ExportStatusProps) {
   }
   // On a short screen the options scroll, and the file's size matters more than its description.
   if (isShort) {
-    return <FileRow plan={plan} />;
+    return (
+      <FileRow
+        plan={plan}
+        minHeight={isCompact ? undefined : MIN_HEIGHT * fontScale}
+      />
+    );
   }
   return (
     <StatusContent label="Contains">

@@ -7,11 +7,17 @@ import type { ExportPlan } from '../../export/exportPlan';
 import { describeFiles } from './exportText';
 
 /** Its text never wraps, so that a change of format moves no row. */
-export function FileRow({ plan }: { plan: ExportPlan }) {
+export function FileRow({
+  plan,
+  minHeight,
+}: {
+  plan: ExportPlan;
+  minHeight?: number;
+}) {
   const { title, detail } = useMemo(() => describeFiles(plan), [plan]);
   return (
     <LabeledRow label={plan.format === 'stems' ? 'Files' : 'File'}>
-      <View style={styles.text}>
+      <View style={[styles.text, { minHeight }]}>
         <Text numberOfLines={1} ellipsizeMode="middle">
           {title}
         </Text>
