@@ -13,8 +13,8 @@ export default defineConfig({
   globalSetup: require.resolve('./e2e/support/globalSetup'),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  // Skia draws through software WebGL here, so a worker occupies two cores.
-  workers: '50%',
+  // A test spends much of its time waiting, so a worker occupies about one core.
+  workers: '100%',
   fullyParallel: true,
   timeout: 180_000,
   expect: { timeout: 30_000 },
@@ -28,10 +28,14 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: findChromium(),
+      // The shell has no interface of its own to start and draw for each test.
+      executablePath: findChromium(['chromium-headless-shell']),
       args: [
         '--enable-unsafe-swiftshader',
+        // The shell would round each letter's width to a pixel.
+        '--font-render-hinting=none',
         '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
       ],
     },
   },

@@ -3,13 +3,13 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-/** Returns `CHROMIUM_PATH`, or else the first Chromium on `PATH`. */
-export function findChromium(): string {
+/** Returns `CHROMIUM_PATH`, or else a Chromium on `PATH`: one of `preferredNames` if it is there. */
+export function findChromium(preferredNames: string[] = []): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const candidatePaths = CHROMIUM_PATH
     ? [CHROMIUM_PATH]
-    : PATH.split(path.delimiter).flatMap(directory =>
-        EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+    : [...preferredNames, ...EXECUTABLE_NAMES].flatMap(name =>
+        PATH.split(path.delimiter).map(directory => path.join(directory, name)),
       );
   const executablePath = candidatePaths.find(existsSync);
   if (executablePath === undefined) {
