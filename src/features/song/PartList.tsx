@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -37,6 +37,8 @@ const TRACK_HEADINGS: Record<TrackKind, string> = {
 const MAX_HEADING_LENGTH = 5;
 /** The share of the list's width that one track takes, so that a tablet's columns are wider. */
 const COLUMN_WIDTH_RATIO = 0.12;
+/** Fills a phone's screen. A longer song's other rows follow in a background render. */
+const FIRST_RENDER_ROW_COUNT = 10;
 
 /** The song's parts, with a column of switches for each track that has notes. */
 export function PartList() {
@@ -50,6 +52,7 @@ export function PartList() {
   // An undo can remove the dragged row, whose gesture then never ends.
   useEffect(() => drag.set(undefined), [drag, parts.length]);
   const shownPartsRef = useRef(parts);
+  const maxRowCount = useDeferredValue(Infinity, FIRST_RENDER_ROW_COUNT);
 
   function showAppendedPart() {
     const previousParts = shownPartsRef.current;
@@ -107,7 +110,7 @@ export function PartList() {
         {...scrollProps}
         alwaysBounceVertical={false}
       >
-        {parts.map((part, index) => (
+        {parts.slice(0, maxRowCount).map((part, index) => (
           <PartRow
             key={index}
             part={part}

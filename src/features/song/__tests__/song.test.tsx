@@ -117,6 +117,11 @@ describe('with the song A B A', () => {
     expect(screen.getByTestId('editor-status')).toHaveTextContent('Song · B');
   });
 
+  it('lists the parts that follow the first screen', async () => {
+    await openSongTab(addTestSong(BEAT, 'A'.repeat(12)));
+    expect(screen.getByLabelText('Drums in part 12')).toBeOnTheScreen();
+  });
+
   it('names the limit when a part would exceed it', async () => {
     await openSongTab(addTestSong(BEAT, 'A'.repeat(64)));
     fireEvent.press(screen.getByLabelText('Add section B to the song'));
