@@ -1,6 +1,7 @@
 // Users have stores in this format. Never edit the fixture: when the format
 // changes, migrate it in the app and add a fixture for the new format.
 import fixture from './fixtures/format2.json';
+import additions from './fixtures/format2Additions.json';
 import { launchOnFixture } from './launchOnFixture';
 
 const FULL_BEAT_ID = '9a1c7e52-0b3d-4f68-a2e4-5d8b6c1f7e30';
@@ -41,6 +42,23 @@ describe('a store in format 2', () => {
     const { library } = await launchOnFixture(fixture);
 
     expect(library.getDraft()).toEqual(fixture.draft);
+  });
+});
+
+describe('the additions to format 2', () => {
+  const key = `beat/${MINIMAL_BEAT_ID}`;
+
+  it('open a beat with every kind of variation', async () => {
+    const { library } = await launchOnFixture({ [key]: additions.beat });
+
+    expect(await library.readBeat(MINIMAL_BEAT_ID)).toEqual(additions.beat);
+  });
+
+  it('open a compressed beat', async () => {
+    const { library, storage } = await launchOnFixture(fixture);
+    await storage.setItem(key, additions.compressedBeat);
+
+    expect(await library.readBeat(MINIMAL_BEAT_ID)).toEqual(additions.beat);
   });
 });
 
