@@ -160,18 +160,24 @@ function checkNotes(
   const tickCount = getTickCount(section);
   for (const kind of TRACK_KINDS) {
     const path = ['sections', sectionIndex, 'notes', kind];
-    const keys = getNotes(section, kind).map((note, index) => {
+    const ticksByLane: Record<string, Set<number>> = {};
+    getNotes(section, kind).forEach((note, index) => {
       if (note.tick >= tickCount) {
         addIssue(
           [...path, index, 'tick'],
           `Tick ${note.tick} must be below ${tickCount} when bars is ${section.bars}`,
         );
       }
-      return `tick ${note.tick} of ${getLaneKey(getNoteSound(kind, note))}`;
+      const laneKey = getLaneKey(getNoteSound(kind, note));
+      const laneTicks = (ticksByLane[laneKey] ??= new Set());
+      if (laneTicks.has(note.tick)) {
+        addIssue(
+          [...path, index],
+          `Duplicate note at tick ${note.tick} of ${laneKey}`,
+        );
+      }
+      laneTicks.add(note.tick);
     });
-    reportDuplicates(keys, (key, index) =>
-      addIssue([...path, index], `Duplicate note at ${key}`),
-    );
   }
 }
 
