@@ -60,9 +60,10 @@ export function BottomSheet({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const window = useWindowLayout();
+  const sideInsets = window.isLandscape ? insets.left + insets.right : 0;
   const width = Math.min(
     MAX_CONTENT_WIDTH * useFontScale(),
-    window.width - insets.left - insets.right,
+    window.width - sideInsets,
   );
   const dragOffset = useSharedValue(0);
   const { openFraction, isClosing } = useSheetTransition(
@@ -159,6 +160,11 @@ export function BottomSheet({
               {!isFooterFixed && footerView}
             </ScrollView>
             {hasMoreBelow && <OverflowIndicator />}
+            {pinnedContent && isScrollable && !hasMoreBelow && (
+              <View
+                style={[styles.scrollEdge, { backgroundColor: colors.border }]}
+              />
+            )}
             {isFooterFixed && footerView}
             {isScrollable && (
               <GestureDetector gesture={handleDrag}>
@@ -192,6 +198,7 @@ const styles = StyleSheet.create({
     borderTopWidth: HAIRLINE,
   },
   insetSheet: { borderLeftWidth: HAIRLINE, borderRightWidth: HAIRLINE },
+  scrollEdge: { height: HAIRLINE, marginTop: -HAIRLINE },
   closingSheet: { pointerEvents: 'none' },
   // The margin keeps scrolled content from passing under the handle.
   viewport: { flexGrow: 0, marginTop: SPACING.sm },

@@ -26,8 +26,9 @@ export function MessageBlock({
   style,
 }: MessageBlockProps) {
   const colors = useColors();
-  const { isNarrow } = useWindowLayout();
-  const titleVariant = isNarrow ? 'heading' : 'title';
+  const { isNarrow, isCompact } = useWindowLayout();
+  const isDense = isNarrow || isCompact;
+  const titleVariant = isDense ? 'heading' : 'title';
   const isError = variant === 'error';
   useAnnouncement(isError ? title : undefined);
   return (
@@ -36,7 +37,7 @@ export function MessageBlock({
       style={[
         styles.block,
         isError && { backgroundColor: colors.surface },
-        isNarrow && styles.narrowBlock,
+        isDense && styles.denseBlock,
         style,
       ]}
     >
@@ -69,7 +70,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.lg,
   },
-  narrowBlock: { padding: SPACING.md },
+  denseBlock: { padding: SPACING.md },
   illustration: { marginBottom: SPACING.lg },
   text: { textAlign: 'center' },
 });

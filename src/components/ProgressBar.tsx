@@ -45,7 +45,7 @@ export function ProgressBar({ label, progress }: ProgressBarProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   track: { flex: 1, height: 3 },
   fill: { flex: 1, transformOrigin: 'left' },
   value: { minWidth: SPACING.xxl, textAlign: 'right' },

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import {
@@ -9,6 +9,8 @@ import {
   TOUCH_TARGET,
   TYPOGRAPHY,
   useColors,
+  useFontScale,
+  useWindowLayout,
 } from '../theme';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -30,18 +32,25 @@ export function TextField({
   ...props
 }: TextFieldProps) {
   const colors = useColors();
+  const fontScale = useFontScale();
+  // The text is large already. In a narrow field, scaling it would hide most of a name.
+  const fontSize =
+    TYPOGRAPHY.heading.fontSize /
+    (useWindowLayout().isNarrow ? Math.max(1, fontScale) : 1);
   useAnnouncement(error);
 
   // iOS applies `selectTextOnFocus` on a `focus()` call, but not on the native
   // `autoFocus`. The delay lets the sheet open before the keyboard does.
   const inputRef = useRef<TextInput>(null);
+  // As with the native prop, only the first value counts, so a rotation opens no keyboard.
+  const [isFocusedOnMount] = useState(autoFocus);
   useEffect(() => {
-    if (autoFocus) {
+    if (isFocusedOnMount) {
       const focusInput = () => inputRef.current?.focus();
       const timer = setTimeout(focusInput, MOTION.slow.duration);
       return () => clearTimeout(timer);
     }
-  }, [autoFocus]);
+  }, [isFocusedOnMount]);
 
   return (
     <View>
@@ -57,7 +66,7 @@ export function TextField({
           underlineColorAndroid="transparent"
           disableFullscreenUI
           {...props}
-          style={[styles.input, { color: colors.foreground }]}
+          style={[styles.input, { color: colors.foreground, fontSize }]}
         />
         {suffix !== undefined && (
           <Text variant="smallLabel" color="textSecondary">
@@ -88,7 +97,6 @@ const styles = StyleSheet.create({
     height: TOUCH_TARGET,
     padding: 0,
     fontFamily: TYPOGRAPHY.heading.fontFamily,
-    fontSize: TYPOGRAPHY.heading.fontSize,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

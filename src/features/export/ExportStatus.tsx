@@ -27,9 +27,12 @@ function StatusContent({
   label,
   children,
 }: PropsWithChildren<{ label: string }>) {
+  const fontScale = useFontScale();
+  // A compact sheet widens with the text, so its detail takes fewer lines.
+  const minHeight = MIN_HEIGHT * (useWindowLayout().isCompact ? 1 : fontScale);
   return (
     <LabeledRow label={label}>
-      <View style={{ minHeight: MIN_HEIGHT * useFontScale() }}>{children}</View>
+      <View style={{ minHeight }}>{children}</View>
     </LabeledRow>
   );
 }

@@ -94,6 +94,8 @@ const styles = StyleSheet.create({
   buttons: {
     gap: 12,
     marginHorizontal: PAGE_MARGIN,
-    marginVertical: SPACING.md,
+    // The list's overflow indicator supplies the rest of the gap.
+    marginTop: SPACING.xs,
+    marginBottom: SPACING.md,
   },
 });

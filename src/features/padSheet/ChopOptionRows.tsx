@@ -4,7 +4,13 @@ import { LabeledRow } from '../../components/LabeledRow';
 import { OptionSelector } from '../../components/OptionSelector';
 import { Text } from '../../components/Text';
 import { SLICE_COUNTS, type SliceCount } from '../../samples/chop';
-import { SPACING, useWindowLayout } from '../../theme';
+import {
+  EDITOR_TOUCH_TARGET,
+  HAIRLINE,
+  SPACING,
+  useColors,
+  useWindowLayout,
+} from '../../theme';
 
 const METHODS = [
   { value: 'hits', label: 'At hits' },
@@ -29,6 +35,7 @@ interface ChopOptionRowsProps {
 /** How to cut and into how many slices: two rows, or one in a compact window. */
 export function ChopOptionRows({ options, onChange }: ChopOptionRowsProps) {
   const { isCompact } = useWindowLayout();
+  const borderColor = useColors().border;
   const methodSelector = (
     <OptionSelector
       label="Cut"
@@ -41,6 +48,7 @@ export function ChopOptionRows({ options, onChange }: ChopOptionRowsProps) {
     <OptionSelector
       label="Slices"
       options={SLICE_OPTIONS}
+      size={isCompact ? EDITOR_TOUCH_TARGET : undefined}
       value={options.sliceCount}
       onChange={sliceCount => onChange({ ...options, sliceCount })}
     />
@@ -49,7 +57,7 @@ export function ChopOptionRows({ options, onChange }: ChopOptionRowsProps) {
     <LabeledRow label="Cut">
       <View style={styles.row}>
         {methodSelector}
-        <View style={styles.count}>
+        <View style={[styles.count, { borderColor }]}>
           <Text variant="smallLabel" color="textSecondary">
             Slices
           </Text>
@@ -76,6 +84,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    marginRight: -12,
+    marginRight: -SPACING.sm,
+    paddingLeft: SPACING.sm,
+    borderLeftWidth: HAIRLINE,
   },
 });
