@@ -23,7 +23,7 @@ import type { FakeStream } from '../audio/stream.fake';
 import { loadLibrary } from './library';
 import { createStreamRecorder } from './streamRecorder';
 
-/** A context holds six threads until it is garbage-collected. */
+/** A live context holds six threads until it is garbage-collected. */
 const CONTEXTS_PER_COLLECTION = 16;
 
 let contextCount = 0;
@@ -48,7 +48,6 @@ export async function keepProcessAlive<Result>(call: Promise<Result>) {
 
 function createOfflineContext(frameCount: number) {
   const { DelayNode, GainNode, OfflineAudioContext } = loadLibrary();
-  collectOldContexts();
   const context = new OfflineAudioContext(2, frameCount, SAMPLE_RATE);
   const startRendering = context.startRendering.bind(context);
   context.startRendering = () => keepProcessAlive(startRendering());

@@ -22,8 +22,8 @@ export const HEADROOM = 128;
 /** Each context renders on a thread of its own, and holds about 9 MB. */
 export const MAX_CONCURRENT_RENDERS = 3;
 
-/** 21 MB of rendered batches, which holds the longest section at a usual tempo. */
-const CACHE_FRAME_COUNT = 60 * SAMPLE_RATE;
+/** 16 MB of rendered batches, which holds a section of about 350 voices with its tails. */
+const CACHE_FRAME_COUNT = 45 * SAMPLE_RATE;
 
 /** The phone's render thread does not retain its context. */
 const renderingContexts = new Set<OfflineAudioContext>();

@@ -57,8 +57,7 @@ export function listExcerpts(request: ExportRequest, task: Task): Excerpt[] {
       playCount: repeatCount + (excerpts.get(key)?.playCount ?? 0),
     });
   }
-  // The song's first parts come last, so that their renders are still cached when it starts.
-  return [...excerpts.values()].reverse();
+  return [...excerpts.values()];
 }
 
 /** An excerpt is often one batch, so several are measured at a time. */
