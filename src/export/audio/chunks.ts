@@ -13,12 +13,22 @@ export interface Chunk {
   channels: [left: Float32Array, right: Float32Array];
 }
 
-export function createChunk(startFrame: number, endFrame: number): Chunk {
+/** A silent chunk. It takes over the memory of `unusedChunk`, which spares the garbage collector 21 MB a minute. */
+export function createChunk(
+  startFrame: number,
+  endFrame: number,
+  unusedChunk?: Chunk,
+): Chunk {
   const frameCount = endFrame - startFrame;
+  const createChannel = (side: number) => {
+    const { buffer } =
+      unusedChunk?.channels[side] ?? new Float32Array(MAX_CHUNK_FRAME_COUNT);
+    return new Float32Array(buffer, 0, frameCount).fill(0);
+  };
   return {
     startFrame,
     frameCount,
-    channels: [new Float32Array(frameCount), new Float32Array(frameCount)],
+    channels: [createChannel(0), createChannel(1)],
   };
 }
 

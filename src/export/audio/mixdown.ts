@@ -35,6 +35,7 @@ export interface Mixdown {
   ): Promise<void>;
 }
 
+/** A chunk's samples are overwritten once the call for the next chunk has ended. */
 type OnChunk = (chunk: Chunk) => Promise<void> | void;
 
 interface PlacedRender {
@@ -54,19 +55,21 @@ function addSamples(target: Float32Array, source: Float32Array): void {
 function createChunkSummer(boundaries: number[], task: Task, onChunk: OnChunk) {
   const chunkCount = boundaries.length - 1;
   const openChunks: Chunk[] = [];
+  const closedChunks: Chunk[] = [];
   let closedCount = 0;
 
   function getChunk(index: number): Chunk {
     return (openChunks[index - closedCount] ??= createChunk(
       boundaries[index]!,
       boundaries[index + 1]!,
+      closedChunks.length > 1 ? closedChunks.shift() : undefined,
     ));
   }
 
   async function closeChunksBefore(frame: number): Promise<void> {
     while (closedCount < chunkCount && boundaries[closedCount + 1]! <= frame) {
       await onChunk(getChunk(closedCount));
-      openChunks.shift();
+      closedChunks.push(openChunks.shift()!);
       closedCount += 1;
     }
   }
