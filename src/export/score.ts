@@ -26,6 +26,8 @@ export interface Pass {
   endTick: number;
   startFrame: number;
   endFrame: number;
+  /** Humanize or chance makes this pass of a song differ from every other. */
+  isUnique: boolean;
 }
 
 /** The audible notes of one export. */
@@ -53,11 +55,10 @@ function listPasses(
   const passes: Pass[] = [];
   let startTick = 0;
   for (const { section, repeatCount } of listExportParts(request)) {
-    const isRandom = request.beat.humanize || hasChance(section);
-    const passTicks =
-      isRandom && request.source === 'song'
-        ? MAX_PASS_TICKS
-        : getTickCount(section);
+    const isUnique =
+      request.source === 'song' &&
+      (request.beat.humanize || hasChance(section));
+    const passTicks = isUnique ? MAX_PASS_TICKS : getTickCount(section);
     const partEndTick = startTick + repeatCount * getTickCount(section);
     while (startTick < partEndTick) {
       const endTick = Math.min(startTick + passTicks, partEndTick);
@@ -66,6 +67,7 @@ function listPasses(
         endTick,
         startFrame: getFrame(startTick),
         endFrame: getFrame(endTick),
+        isUnique,
       });
       startTick = endTick;
     }

@@ -97,13 +97,20 @@ export function createBatchRenderer(
     }
   }
 
-  return batch => {
-    const render = renders.get(batch.key) ?? {
-      frameCount: batch.frameCount,
-      result: threads.runExclusive(() => renderBatch(batch)),
-    };
+  function queueRender(batch: Batch): Render {
+    const result = threads.runExclusive(() => renderBatch(batch));
     // After a cancel or an earlier failure, nothing awaits the result.
-    render.result.catch(() => {});
+    result.catch(() => {});
+    return { frameCount: batch.frameCount, result };
+  }
+
+  return batch => {
+    if (batch.key === undefined) {
+      // Such batches come in long runs, which need the cache's memory.
+      renders.clear();
+      return queueRender(batch);
+    }
+    const render = renders.get(batch.key) ?? queueRender(batch);
     renders.delete(batch.key);
     renders.set(batch.key, render);
     evictOldRenders();

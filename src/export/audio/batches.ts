@@ -28,8 +28,8 @@ const MAX_ONSET_SPAN_SECONDS = 10;
 
 /** What one offline context renders through the mixer. Times count from its start. */
 export interface Batch {
-  /** Equal for batches that sound the same. */
-  key: string;
+  /** Equal for batches that sound the same. Undefined for one that cannot recur. */
+  key?: string;
   /** Relative to its pass. */
   startFrame: number;
   /** Includes the tails of the effects. */
@@ -61,6 +61,19 @@ function moveNote(note: NoteEvent, startFrame: number): NoteEvent {
       timeSeconds: moveTimeSeconds(glide.timeSeconds, 0.5),
     })),
   };
+}
+
+function getKey(voices: Batch['voices'], kickTimesSeconds: number[]): string {
+  return JSON.stringify([
+    kickTimesSeconds,
+    voices.map(({ note }) => [
+      getSoundKey(note),
+      note.velocity,
+      note.timeSeconds,
+      note.endTimeSeconds,
+      note.glides,
+    ]),
+  ]);
 }
 
 /** Into as few groups as the limits allow, of about equal size. */
@@ -172,16 +185,7 @@ export function createBatchLister(
       duckEndSeconds > 0
         ? await listKickTimesSeconds(scoreFrame, duckEndFrame)
         : [];
-    const key = JSON.stringify([
-      kickTimesSeconds,
-      voices.map(({ note }) => [
-        getSoundKey(note),
-        note.velocity,
-        note.timeSeconds,
-        note.endTimeSeconds,
-        note.glides,
-      ]),
-    ]);
+    const key = pass.isUnique ? undefined : getKey(voices, kickTimesSeconds);
     const frameCount = Math.ceil(endSeconds * SAMPLE_RATE) + 1;
     return { key, startFrame, frameCount, voices, kickTimesSeconds };
   }
