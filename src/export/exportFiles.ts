@@ -1,7 +1,7 @@
 import { getTailSeconds } from '../audio/mixer/offlineMixer';
 import { SAMPLE_RATE } from '../audio/webAudio';
-import { M4A_BITS_PER_SECOND } from '../core/services/audioCodec';
 import type { Beat } from '../core/beat';
+import { M4A_BITS_PER_SECOND } from '../core/services/audioCodec';
 import type { Sound } from '../core/sound';
 import {
   DRUM_VOICE_IDS,
@@ -12,6 +12,7 @@ import {
 } from '../core/soundIds';
 import { getTrackName } from '../sounds/catalog';
 import { getPadLabel } from '../sounds/padLabel';
+import { PCM_BYTES_PER_FRAME } from './audio/pcm';
 import {
   type ExportFormat,
   type ExportPlan,
@@ -19,7 +20,6 @@ import {
   listAudibleSounds,
 } from './exportPlan';
 import { sanitizeBeatName } from './fileNames';
-import { PCM_BYTES_PER_FRAME } from './audio/pcm';
 
 /** In code points. With the beat's name, a file name then stays within 255 bytes. */
 const MAX_STEM_NAME_LENGTH = 20;

@@ -1,12 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { KeepAwake } from '../audio/audioPlatform';
-import type { AppLifecycle } from '../core/services/appLifecycle';
 import type { Beat } from '../core/beat';
+import type { ReadonlyStore } from '../core/readonlyStore';
+import type { AppLifecycle } from '../core/services/appLifecycle';
 import type { Clock } from '../core/services/clock';
 import type { ReportError } from '../core/services/errorReporter';
 import { hasFreeSpace } from '../core/services/fileSystem';
-import type { ReadonlyStore } from '../core/readonlyStore';
+import type { ShareSheet } from '../core/services/shareSheet';
 import { createTask } from '../core/task';
 import { isDiskFull } from '../storage/storageFailure';
 import type { AudioExportServices } from './audio/audioExport';
@@ -23,7 +24,6 @@ import {
   type ExportSource,
   SilentExportError,
 } from './exportPlan';
-import type { ShareSheet } from '../core/services/shareSheet';
 import { writeExportFiles } from './writeExportFiles';
 
 /** `interrupted`: the app went to the background, where the system may freeze or end it. */

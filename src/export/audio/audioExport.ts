@@ -1,11 +1,18 @@
 import type { AudioBackend } from '../../audio/audioPlatform';
 import { createSampleCache, type SampleReader } from '../../audio/sampleCache';
 import { loadBankForNotes } from '../../audio/soundBank';
+import { convertDecibelsToGain } from '../../core/gain';
 import type { AudioCodec } from '../../core/services/audioCodec';
 import type { FileSystem } from '../../core/services/fileSystem';
-import { convertDecibelsToGain } from '../../core/gain';
 import type { Task } from '../../core/task';
 import { encodeWavHeader } from '../../core/wavHeader';
+import type { ExportFile, StemId } from '../exportFiles';
+import {
+  convertSecondsToFrames,
+  type ExportRequest,
+  SilentExportError,
+} from '../exportPlan';
+import { listDistinctNotes, type Score } from '../score';
 import { createBatchLister } from './batches';
 import { createBatchRenderer } from './batchRenderer';
 import {
@@ -15,17 +22,10 @@ import {
   MAX_CHUNK_FRAME_COUNT,
   measureBlockPeaks,
 } from './chunks';
-import type { ExportFile, StemId } from '../exportFiles';
-import {
-  convertSecondsToFrames,
-  type ExportRequest,
-  SilentExportError,
-} from '../exportPlan';
 import { findLevel, type Level, listExcerpts } from './levels';
 import { createLimiter, RELEASE_CHUNK_COUNT } from './limiter';
 import { createMixdown, type Mixdown } from './mixdown';
 import { encodePcm, PCM_FORMAT } from './pcm';
-import { listDistinctNotes, type Score } from '../score';
 import { createTruePeakMeter } from './truePeak';
 
 const SILENCE_GAIN = convertDecibelsToGain(-60);

@@ -3,14 +3,14 @@ import { Semaphore } from 'async-mutex';
 import { updateTrack } from '../../core/edits/trackEdits';
 import { convertDecibelsToGain } from '../../core/gain';
 import type { Task } from '../../core/task';
-import { MAX_CONCURRENT_RENDERS } from './batchRenderer';
-import { type Chunk, listChunkBoundaries, measureBlockPeaks } from './chunks';
 import type { StemId } from '../exportFiles';
 import { type ExportRequest, listExportParts } from '../exportPlan';
+import { createScore, type Score } from '../score';
+import { MAX_CONCURRENT_RENDERS } from './batchRenderer';
+import { type Chunk, listChunkBoundaries, measureBlockPeaks } from './chunks';
 import { type LimiterSettings, SAMPLE_PEAK_CEILING } from './limiter';
 import { createLevelMeter, findLoudGain } from './loudness';
 import type { Mixdown } from './mixdown';
-import { createScore, type Score } from '../score';
 
 /** Below −1 dBTP by the error of the true-peak meter, and for M4A by the codec's overshoot. */
 const TRUE_PEAK_CEILING_DB = { wav: -1.4, m4a: -2 };

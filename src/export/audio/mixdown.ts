@@ -1,4 +1,10 @@
 import type { Task } from '../../core/task';
+import type { StemId } from '../exportFiles';
+import {
+  listPassesInRange,
+  MAX_DISPLACEMENT_FRAME_COUNT,
+  type Score,
+} from '../score';
 import type { ListBatches } from './batches';
 import {
   HEADROOM,
@@ -7,12 +13,6 @@ import {
   type RequestRender,
 } from './batchRenderer';
 import { type Chunk, createChunk } from './chunks';
-import type { StemId } from '../exportFiles';
-import {
-  listPassesInRange,
-  MAX_DISPLACEMENT_FRAME_COUNT,
-  type Score,
-} from '../score';
 
 /** One more than the threads, so that none idles while a finished render is summed. */
 const MAX_QUEUED_RENDERS = MAX_CONCURRENT_RENDERS + 1;

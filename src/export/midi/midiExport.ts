@@ -19,9 +19,9 @@ import {
   listExportParts,
   SilentExportError,
 } from '../exportPlan';
+import type { Score } from '../score';
 import { MIDI_CHANNELS, MIDI_PROGRAMS } from './generalMidi';
 import { createNoteMessages } from './midiNotes';
-import type { Score } from '../score';
 
 /** Hermes has it, but React Native's types omit it. */
 declare const TextEncoder: new () => { encode(text: string): Uint8Array };

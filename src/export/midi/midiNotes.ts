@@ -2,15 +2,15 @@ import type { MidiEvent } from 'midi-file';
 
 import { getBusLevels } from '../../audio/mixLevels';
 import { type Beat, getPadSound } from '../../core/beat';
-import { clamp } from '../../core/math';
 import type { NoteEvent } from '../../core/events/noteEvents';
+import { createTimeline, getTickPosition } from '../../core/events/timeline';
+import { clamp } from '../../core/math';
 import { VELOCITY_RANGE } from '../../core/notes';
 import type { TrackKind } from '../../core/soundIds';
 import type { Task } from '../../core/task';
 import { TICKS_PER_STEP } from '../../core/ticks';
-import { createTimeline, getTickPosition } from '../../core/events/timeline';
-import { MIDI_CHANNELS, MIDI_DRUM_NOTES } from './generalMidi';
 import type { Pass, Score } from '../score';
+import { MIDI_CHANNELS, MIDI_DRUM_NOTES } from './generalMidi';
 
 interface MidiNote {
   noteNumber: number;
