@@ -112,6 +112,13 @@ module.exports = [
       'no-void': 'off',
     },
   },
+  {
+    files: ['src/**/*.tsx'],
+    // A phone rejects text outside `Text`, while the preview and Jest accept it.
+    rules: {
+      'react-native/no-raw-text': ['error', { skip: ['SheetCaption'] }],
+    },
+  },
   hermesConfig,
   ...LAYERS.flatMap((directories, layerIndex) =>
     directories.map(directory => createImportConfig(directory, layerIndex)),

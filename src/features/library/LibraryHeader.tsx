@@ -39,7 +39,7 @@ export function LibraryHeader({ beatCount, children }: LibraryHeaderProps) {
               {formatCount(beatCount, 'beat')}
             </Text>
           )}
-        </ToastSlot>{' '}
+        </ToastSlot>
       </View>
       {children}
     </View>
