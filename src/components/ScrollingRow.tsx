@@ -7,11 +7,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { EDITOR_TOUCH_TARGET, HAIRLINE, useColors } from '../theme';
+import {
+  EDITOR_TOUCH_TARGET,
+  HAIRLINE,
+  SCROLL_EVENT_INTERVAL_MS,
+  useColors,
+} from '../theme';
 import { useElementSize } from './useElementSize';
 import { useStableCallback } from './useStableCallback';
-
-const FRAME_MS = 16;
 
 /** When the items overflow, the last visible one is cut in half, which shows that they scroll. */
 function getItemWidth(viewportWidth: number, itemCount: number): number {
@@ -62,7 +65,7 @@ export function ScrollingRow({
         ref={scrollRef}
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={FRAME_MS}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         onLayout={onLayout}
         onContentSizeChange={showSelectedItem}
         onScroll={event =>

@@ -1,9 +1,10 @@
 import { useRef, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
+import { SCROLL_EVENT_INTERVAL_MS } from '../theme';
+
 /** Less hidden content than this is only padding or a closing rule. */
 const MIN_HIDDEN_HEIGHT = 22;
-const FRAME_MS = 16;
 
 type ScrollHandlers = Pick<
   ScrollViewProps,
@@ -37,7 +38,7 @@ export function useScrollOverflow(handlers: ScrollHandlers = {}) {
       handlers.onScroll?.(event);
       updateMetrics({ offset: event.nativeEvent.contentOffset.y });
     },
-    scrollEventThrottle: FRAME_MS,
+    scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
   } satisfies ScrollViewProps;
   return { scrollProps, isScrollable, hasMoreBelow };
 }

@@ -11,4 +11,7 @@ export const MOTION = {
 /** The fade of a pad or key highlight after its release. */
 export const HIGHLIGHT_FADE_MS = 120;
 
+/** For `scrollEventThrottle`: one event a frame. */
+export const SCROLL_EVENT_INTERVAL_MS = 16;
+
 export const PRESSED_OPACITY = 0.55;

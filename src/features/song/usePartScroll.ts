@@ -18,7 +18,6 @@ import { clamp } from '../../core/math';
 import { ROW_HEIGHT } from './PartRow';
 import type { PartDrag } from './usePartDrag';
 
-const FRAME_MS = 16;
 const MAX_SCROLL_DP_PER_MS = 0.6;
 /** A dragged row this close to an edge starts the scroll. */
 const EDGE_DISTANCE = ROW_HEIGHT / 2;
@@ -122,6 +121,5 @@ export function usePartScroll(
     onLayout,
     onScroll,
     onTouchStart: recordInteraction,
-    scrollEventThrottle: FRAME_MS,
   };
 }

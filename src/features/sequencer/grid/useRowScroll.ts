@@ -4,8 +4,8 @@ import type { ScrollView, ScrollViewProps } from 'react-native';
 import { useElementSize } from '../../../components/useElementSize';
 import { useStableCallback } from '../../../components/useStableCallback';
 import { useApplication } from '../../../context/ApplicationContext';
+import { SCROLL_EVENT_INTERVAL_MS } from '../../../theme';
 
-const FRAME_MS = 16;
 /** A scroll view that moves reports its offset more often than this. */
 const SCROLL_TIMEOUT_MS = 80;
 
@@ -52,7 +52,12 @@ export function useRowScroll(rowTop: number | undefined, rowHeight: number) {
   );
 
   return {
-    scrollProps: { ref, onLayout, onScroll, scrollEventThrottle: FRAME_MS },
+    scrollProps: {
+      ref,
+      onLayout,
+      onScroll,
+      scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
+    },
     isScrolling,
   };
 }
