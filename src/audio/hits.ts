@@ -1,4 +1,8 @@
-import { createNoteEvents, type NoteEvent } from '../core/events/noteEvents';
+import {
+  createNoteEvents,
+  type NoteEvent,
+  type NoteEventOptions,
+} from '../core/events/noteEvents';
 import { getEndTick } from '../core/events/playOrder';
 import type { Sequence } from '../core/events/sequence';
 import {
@@ -32,7 +36,10 @@ export interface PlaybackSource {
 }
 
 /** The count-in, which has negative ticks, clicks even with the metronome off. */
-function createClickHits(source: PlaybackSource, absoluteStep: number): Hit[] {
+export function createClickHits(
+  source: PlaybackSource,
+  absoluteStep: number,
+): Hit[] {
   const { sequence, isMetronomeOn, startTick } = source;
   const tick = absoluteStep * TICKS_PER_STEP;
   const hasClick =
@@ -51,13 +58,12 @@ function createClickHits(source: PlaybackSource, absoluteStep: number): Hit[] {
 }
 
 /** The hits of one step. Notes whose instrument is still decoding are left out. */
-function createHits(
-  source: PlaybackSource,
+export function createNoteHits(
+  { sequence, bank }: Pick<PlaybackSource, 'sequence' | 'bank'>,
   absoluteStep: number,
-  options?: { includesMuted: boolean },
+  options: NoteEventOptions,
 ): Hit[] {
-  const hits = createClickHits(source, absoluteStep);
-  const { sequence, bank } = source;
+  const hits: Hit[] = [];
   const tick = absoluteStep * TICKS_PER_STEP;
   for (const note of createNoteEvents(
     sequence,
@@ -71,32 +77,4 @@ function createHits(
     }
   }
   return hits;
-}
-
-/** The hits of one source. Each step's are created once, when they are first needed. */
-export interface HitIndex {
-  listHits(absoluteStep: number): Iterable<Hit>;
-  /** What `previous`, a hit of an earlier source, has become. */
-  findHit(previous: Hit): Hit | undefined;
-}
-
-export function createHitIndex(
-  source: PlaybackSource,
-  options?: { includesMuted: boolean },
-): HitIndex {
-  const hitsByStep = new Map<number, Map<string, Hit>>();
-  function getStepHits(absoluteStep: number): Map<string, Hit> {
-    let hits = hitsByStep.get(absoluteStep);
-    if (hits === undefined) {
-      hits = new Map(
-        createHits(source, absoluteStep, options).map(hit => [hit.key, hit]),
-      );
-      hitsByStep.set(absoluteStep, hits);
-    }
-    return hits;
-  }
-  return {
-    listHits: absoluteStep => getStepHits(absoluteStep).values(),
-    findHit: ({ absoluteStep, key }) => getStepHits(absoluteStep).get(key),
-  };
 }

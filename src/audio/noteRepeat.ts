@@ -72,6 +72,8 @@ export function createNoteRepeat({
   getBeat,
 }: NoteRepeatDependencies): NoteRepeat {
   let repeat = { pads: [] as readonly RepeatingPad[], intervalTicks: Infinity };
+  /** For the current `repeat`, so that a recorded hit fills only its own section again. */
+  let filledSections = new WeakMap<Section, Section>();
   let ownLoop: Playback | undefined;
   let cancelTick: CancelTimer | undefined;
 
@@ -80,8 +82,13 @@ export function createNoteRepeat({
     if (pads.length === 0) {
       return { beat };
     }
-    const addRepeats = (section: Section) =>
-      fillSection(section, pads, intervalTicks);
+    function addRepeats(section: Section): Section {
+      const filled =
+        filledSections.get(section) ??
+        fillSection(section, pads, intervalTicks);
+      filledSections.set(section, filled);
+      return filled;
+    }
     return {
       beat: {
         ...beat,
@@ -164,6 +171,7 @@ export function createNoteRepeat({
     getInputs,
     setPads(pads, intervalTicks, press) {
       repeat = { pads, intervalTicks };
+      filledSections = new WeakMap();
       const playback = transport.getPlayback();
       if (playback !== undefined) {
         transport.refreshInputs();

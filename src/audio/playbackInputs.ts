@@ -11,8 +11,8 @@ export interface PlaybackInputs extends OrderInputs {
   repeatSection?: Section;
 }
 
-/** Volumes and effects act on the mixer's nodes, so they change no hit. */
-function omitMix(beat: Beat) {
+/** Leaves out the notes and the song, and the volumes and effects, which act on the mixer's nodes. */
+function getHitSettings(beat: Beat) {
   const tracks = beat.tracks.map(track => ({
     ...track,
     volume: 0,
@@ -24,12 +24,19 @@ function omitMix(beat: Beat) {
   }));
   return {
     ...beat,
+    sections: 0,
+    arrangement: 0,
     masterVolume: 0,
     reverbSize: 0,
     echoTicks: 0,
     vinyl: 0,
     tracks,
   };
+}
+
+/** Whether a note at a given position becomes the same hit in both beats. */
+export function hasSameHitSettings(a: Beat, b: Beat): boolean {
+  return isEqual(getHitSettings(a), getHitSettings(b));
 }
 
 export function hasSameHits(a: PlaybackInputs, b: PlaybackInputs): boolean {
@@ -40,6 +47,7 @@ export function hasSameHits(a: PlaybackInputs, b: PlaybackInputs): boolean {
     a.sectionId === b.sectionId &&
     a.isSongLooping === b.isSongLooping &&
     a.beat.arrangement === b.beat.arrangement &&
-    isEqual(omitMix(a.beat), omitMix(b.beat))
+    hasSameHitSettings(a.beat, b.beat) &&
+    isEqual(a.beat.sections, b.beat.sections)
   );
 }

@@ -8,12 +8,8 @@ import {
 import { getLaneKey, type Sound } from '../core/sound';
 import { TICKS_PER_STEP } from '../core/ticks';
 import { getTickPosition } from '../core/events/timeline';
-import {
-  createHitIndex,
-  type Hit,
-  type HitIndex,
-  type PlaybackSource,
-} from './hits';
+import { createHitIndex, type HitIndex } from './hitIndex';
+import type { Hit, PlaybackSource } from './hits';
 import { RENDER_MARGIN_SECONDS, type Voice } from './voice';
 import type { VoicePool } from './voicePool';
 
@@ -76,6 +72,26 @@ function isSameHit(
   );
 }
 
+/** Gives a voice that has begun the end and the glides of `expected`, its hit in `source`. */
+function updateSoundingVoice(
+  { hit: { note }, voice }: StartedHit,
+  expected: Hit | undefined,
+  source: PlaybackSource,
+  nowSeconds: number,
+): void {
+  if (expected !== undefined) {
+    voice.setEndTime(expected.spec.endTimeSeconds);
+    voice.setGlides(expected.spec.glides ?? []);
+  } else if (note?.trackKind === 'drums') {
+    // A drum rings on without its note, until a hit that remains chokes it.
+    voice.setEndTime(
+      getChokeTimeSeconds(source.sequence, note, note.absoluteTick),
+    );
+  } else if (note !== undefined) {
+    voice.setEndTime(nowSeconds);
+  }
+}
+
 export function createScheduler(pool: VoicePool): Scheduler {
   const startedHits = new Map<string, StartedHit>();
   /** Absolute tick by key. */
@@ -84,6 +100,7 @@ export function createScheduler(pool: VoicePool): Scheduler {
   let queue: Hit[] = [];
   let nextStep = -Infinity;
   let currentSource: PlaybackSource | undefined;
+  let hitIndex: HitIndex | undefined;
   let hasBacklog = false;
 
   function removeExpiredHits(nowSeconds: number, firstStep: number): void {
@@ -102,50 +119,49 @@ export function createScheduler(pool: VoicePool): Scheduler {
     });
   }
 
+  /** Cancels a voice that has not begun, unless its hit is still `expected`. */
+  function updatePendingVoice(
+    { hit, voice }: StartedHit,
+    expected: Hit | undefined,
+    nowSeconds: number,
+  ): void {
+    if (expected === undefined || !isSameHit(hit, expected)) {
+      voice.cancel();
+      startedHits.delete(hit.key);
+      // Less swing can move a pending hit into the past; it must still sound.
+      if (expected && expected.spec.timeSeconds < nowSeconds) {
+        const spec = { ...expected.spec, timeSeconds: nowSeconds };
+        queue.push({ ...expected, spec });
+      }
+    }
+  }
+
   /** Cancels the pending voices that `source` changed, and moves the ends of sounding ones. */
   function reconcile(
     source: PlaybackSource,
     hits: HitIndex,
     nowSeconds: number,
   ): void {
-    const active = [...startedHits.values()].filter(
-      ({ voice }) => voice.sustainEndTimeSeconds > nowSeconds,
-    );
-    const isSounding = ({ hit }: StartedHit) =>
-      hit.spec.timeSeconds <= nowSeconds + RENDER_MARGIN_SECONDS;
-
     // A mute or a part's switch stops notes from starting, and cuts none.
     const mutedHits = createHitIndex(source, { includesMuted: true });
-    const sounding = active.filter(isSounding);
-    for (const { hit, voice } of sounding) {
-      const expected = hits.findHit(hit) ?? mutedHits.findHit(hit);
-      if (expected !== undefined) {
-        voice.setEndTime(expected.spec.endTimeSeconds);
-        voice.setGlides(expected.spec.glides ?? []);
-      } else if (hit.note?.trackKind === 'drums') {
-        // A drum rings on without its note, until a hit that remains chokes it.
-        voice.setEndTime(
-          getChokeTimeSeconds(source.sequence, hit.note, hit.note.absoluteTick),
-        );
-      } else if (hit.note !== undefined) {
-        voice.setEndTime(nowSeconds);
-      }
-    }
-
     queue = [];
-    const pending = active.filter(started => !isSounding(started));
-    for (const { hit, voice } of pending) {
-      const expected = hits.findHit(hit);
-      if (!expected || !isSameHit(hit, expected)) {
-        voice.cancel();
-        startedHits.delete(hit.key);
-        // Less swing can move a pending hit into the past; it must still sound.
-        if (expected && expected.spec.timeSeconds < nowSeconds) {
-          const spec = { ...expected.spec, timeSeconds: nowSeconds };
-          queue.push({ ...expected, spec });
-        }
+    startedHits.forEach(started => {
+      const { hit, voice } = started;
+      if (voice.sustainEndTimeSeconds <= nowSeconds) {
+        return;
       }
-    }
+      const expected = hits.findHit(hit);
+      if (hit.spec.timeSeconds <= nowSeconds + RENDER_MARGIN_SECONDS) {
+        updateSoundingVoice(
+          started,
+          expected ?? mutedHits.findHit(hit),
+          source,
+          nowSeconds,
+        );
+      } else if (expected !== hit) {
+        updatePendingVoice(started, expected, nowSeconds);
+      }
+    });
   }
 
   function startQueuedHits(nowSeconds: number): void {
@@ -190,17 +206,21 @@ export function createScheduler(pool: VoicePool): Scheduler {
     const lastStep =
       getStep(nowSeconds + LOOKAHEAD_SECONDS) + MAX_EARLY_STEP_COUNT;
 
-    const hits = createHitIndex(source);
+    const hits = (hitIndex ??= createHitIndex(source));
     if (source !== currentSource) {
       currentSource = source;
+      hits.setSource(source);
       reconcile(source, hits, nowSeconds);
       nextStep = firstStep;
     }
     nextStep = Math.max(nextStep, firstStep);
     if (nextStep <= lastStep) {
       removeExpiredHits(nowSeconds, firstStep);
+      hits.evictStepsBefore(firstStep);
       for (; nextStep <= lastStep; nextStep += 1) {
-        queue.push(...hits.listHits(nextStep));
+        queue.push(
+          ...hits.listHits(nextStep).filter(({ key }) => !startedHits.has(key)),
+        );
       }
       queue.sort((a, b) => a.spec.timeSeconds - b.spec.timeSeconds);
     }

@@ -1,3 +1,14 @@
+/** On Hermes, `delete` gives an object a hidden class of its own, which slows every later read. */
+function omitField<Value extends object>(value: Value, omittedKey: string) {
+  const result = {} as Value;
+  for (const key in value) {
+    if (key !== omittedKey) {
+      result[key] = value[key];
+    }
+  }
+  return result;
+}
+
 /**
  * `value` without the fields that are undefined or equal to their entry in
  * `defaults`. Returns `value` itself when it has none.
@@ -8,9 +19,9 @@ export function omitDefaults<Value extends object>(
 ): Value {
   let result = value;
   for (const key in value) {
-    if (value[key] === undefined || value[key] === (defaults as Value)[key]) {
-      result = { ...result };
-      delete result[key];
+    const field = value[key];
+    if (field === undefined || field === (defaults as Value)[key]) {
+      result = omitField(result, key);
     }
   }
   return result;

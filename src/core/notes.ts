@@ -71,6 +71,11 @@ export function getDurationTicks(note: NoteBase): number {
   return note.durationTicks ?? NOTE_DEFAULTS.durationTicks;
 }
 
+/** Identifies a note's sound within its track, without allocating. */
+export function getVoiceOrPitch(note: Note): DrumVoiceId | number {
+  return isDrumNote(note) ? note.voice : note.midiNote;
+}
+
 export function getNoteSound(trackKind: TrackKind, note: Note): Sound {
   return isDrumNote(note)
     ? { trackKind: 'drums', voice: note.voice }

@@ -50,9 +50,10 @@ function assignRoles(beat: Beat) {
   );
   const others = rest.filter(({ notes }) => !isEqual(notes, verse.notes));
   // A section that ends with a fill leads to a hook instead of being one.
-  const [hook = verse] = others
-    .filter(section => !isEqual(addFill(section, beat), section))
-    .sort((a, b) => getDensity(b) - getDensity(a));
+  const hook =
+    [...others]
+      .sort((a, b) => getDensity(b) - getDensity(a))
+      .find(section => !isEqual(addFill(section, beat), section)) ?? verse;
   return { verse, hook, others: others.filter(section => section !== hook) };
 }
 

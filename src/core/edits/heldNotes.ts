@@ -21,7 +21,7 @@ export function listNoteSegments(
 ): NoteSegment[] {
   const segments: NoteSegment[] = [];
   const spanEndTick = span.tick + span.tickCount;
-  notes.forEach(note => {
+  for (const note of notes) {
     const { tick } = note;
     const endTick = tick + getDurationTicks(note);
     if (endTick - sectionTickCount > span.tick) {
@@ -34,7 +34,7 @@ export function listNoteSegments(
     if (endTick > span.tick && tick < spanEndTick) {
       segments.push({ note, startTick: tick, endTick });
     }
-  });
+  }
   return segments;
 }
 
@@ -47,9 +47,14 @@ export function findHeldNotes(
   const tickCount = getTickCount(section);
   const getElapsedTicks = (note: PitchedNote) =>
     wrap(tick - note.tick, tickCount);
+  const notes = getNotes(section, trackKind);
+  // In most empty cells no note sounds, which a cheaper pass shows.
+  if (listNoteSegments(notes, { tick, tickCount: 1 }, tickCount).length === 0) {
+    return [];
+  }
   // A note ends the previous one of its lane, also if it is the shorter of the two.
   const latestNotes = new Map<string, PitchedNote>();
-  getNotes(section, trackKind).forEach(note => {
+  notes.forEach(note => {
     const laneKey = getLaneKey({ trackKind, midiNote: note.midiNote });
     const latestNote = latestNotes.get(laneKey) ?? note;
     if (getElapsedTicks(note) <= getElapsedTicks(latestNote)) {

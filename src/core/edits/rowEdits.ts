@@ -124,10 +124,13 @@ export function shiftRow(
 export function getPitchRange(
   notes: readonly PitchedNote[],
 ): Range | undefined {
-  const midiNotes = notes.map(note => note.midiNote);
-  return midiNotes.length > 0
-    ? { min: Math.min(...midiNotes), max: Math.max(...midiNotes) }
-    : undefined;
+  let min = Infinity;
+  let max = -Infinity;
+  for (const { midiNote } of notes) {
+    min = midiNote < min ? midiNote : min;
+    max = midiNote > max ? midiNote : max;
+  }
+  return notes.length > 0 ? { min, max } : undefined;
 }
 
 /** The transpositions, in semitones, that keep `notes` within `MIDI_NOTE_RANGE`. */

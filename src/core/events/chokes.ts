@@ -37,15 +37,25 @@ function getChokeGroups(sound: Sound, beat: BeatSounds): ChokeGroups {
     : (HAT_CHOKE_GROUPS[pad.voice] ?? {});
 }
 
-/** Whether starting `later` ends `earlier` if it is still sounding. */
+/** Those of `candidates` whose start ends `earlier` if it is still sounding. */
+export function listChokers(
+  earlier: Sound,
+  candidates: readonly Sound[],
+  beat: BeatSounds,
+): Sound[] {
+  const { endedBy } = getChokeGroups(earlier, beat);
+  return endedBy === undefined
+    ? []
+    : candidates.filter(later => getChokeGroups(later, beat).ends === endedBy);
+}
+
 export function isChokedBy(
   earlier: Sound,
   later: Sound,
   beat: BeatSounds,
 ): boolean {
-  if (earlier.trackKind !== later.trackKind) {
-    return false;
-  }
-  const { endedBy } = getChokeGroups(earlier, beat);
-  return endedBy !== undefined && endedBy === getChokeGroups(later, beat).ends;
+  return (
+    earlier.trackKind === later.trackKind &&
+    listChokers(earlier, [later], beat).length > 0
+  );
 }

@@ -2,12 +2,36 @@ import { isPlayed } from './hitTiming';
 import { DURATION_TICKS_RANGE, getDurationTicks } from '../notes';
 import { getAbsoluteBar } from './playOrder';
 import {
-  findTrackBar,
   getAbsoluteTick,
   type HitOccurrence,
   type Sequence,
+  type TrackBar,
 } from './sequence';
 import { getLaneKey, type Sound } from '../sound';
+
+/** The first hit of `laneKeys` in `bar` that plays after the absolute `tick`. */
+function findFirstHit(
+  sequence: Sequence,
+  bar: TrackBar,
+  laneKeys: readonly string[],
+  tick: number,
+): HitOccurrence | undefined {
+  let first: HitOccurrence | undefined;
+  for (const laneKey of laneKeys) {
+    for (const hit of bar.hits.byLane.get(laneKey) ?? []) {
+      if (first !== undefined && hit.position >= first.hit.position) {
+        break;
+      }
+      if (
+        bar.sectionStartTick + hit.position > tick &&
+        isPlayed(sequence, { hit, bar })
+      ) {
+        first = { hit, bar };
+      }
+    }
+  }
+  return first;
+}
 
 /**
  * The first audible hit up to `lastTick` that ends `sound` played on `tick`.
@@ -30,23 +54,11 @@ export function findChoker(
     absoluteBar <= lastBar;
     absoluteBar += 1
   ) {
-    const bar = findTrackBar(sequence, sound.trackKind, absoluteBar);
+    const bar = sequence.findTrackBar(sound.trackKind, absoluteBar);
     if (bar === undefined || (bar.isMuted && !includesMuted)) {
       continue;
     }
-    let first: HitOccurrence | undefined;
-    for (const laneKey of laneKeys) {
-      const hit = bar.hits.byLane
-        .get(laneKey)
-        ?.find(
-          candidate =>
-            bar.sectionStartTick + candidate.position > tick &&
-            isPlayed(sequence, { hit: candidate, bar }),
-        );
-      if (hit && hit.position < (first?.hit.position ?? Infinity)) {
-        first = { hit, bar };
-      }
-    }
+    const first = findFirstHit(sequence, bar, laneKeys, tick);
     if (first !== undefined) {
       return getAbsoluteTick(first) <= lastTick ? first : undefined;
     }
@@ -72,7 +84,7 @@ function findPreviousHit(
     absoluteBar >= firstBar;
     absoluteBar -= 1
   ) {
-    const bar = findTrackBar(sequence, sound.trackKind, absoluteBar);
+    const bar = sequence.findTrackBar(sound.trackKind, absoluteBar);
     const hit = bar?.hits.byLane
       .get(getLaneKey(sound))
       ?.filter(({ position }) => bar.sectionStartTick + position < tick)

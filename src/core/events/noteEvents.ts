@@ -14,7 +14,6 @@ import {
 import type { PitchedNote } from '../notes';
 import { getAbsoluteBar } from './playOrder';
 import {
-  findTrackBar,
   getAbsoluteTick,
   type HitOccurrence,
   isSoundMuted,
@@ -53,6 +52,12 @@ export type NoteEvent = Sound & {
   /** In time order. The notes that glide have no events of their own. */
   glides?: Glide[];
 };
+
+export interface NoteEventOptions {
+  includesMuted?: boolean;
+  /** By default, every track. No track's events depend on another's notes. */
+  trackKinds?: readonly TrackKind[];
+}
 
 type VoiceEnding = Pick<NoteEvent, 'endTimeSeconds' | 'glides'>;
 
@@ -145,7 +150,7 @@ function listAttacks(
     absoluteBar * TICKS_PER_BAR < toTick;
     absoluteBar += 1
   ) {
-    const bar = findTrackBar(sequence, kind, absoluteBar);
+    const bar = sequence.findTrackBar(kind, absoluteBar);
     if (bar === undefined) {
       continue;
     }
@@ -187,11 +192,10 @@ export function createNoteEvents(
   sequence: Sequence,
   fromTick: number,
   toTick: number,
-  { includesMuted = false } = {},
+  { includesMuted = false, trackKinds = TRACK_KINDS }: NoteEventOptions = {},
 ): NoteEvent[] {
-  return TRACK_KINDS.flatMap(kind =>
-    listAttacks(sequence, kind, fromTick, toTick),
-  )
+  return trackKinds
+    .flatMap(kind => listAttacks(sequence, kind, fromTick, toTick))
     .filter(occurrence => includesMuted || !isMuted(sequence, occurrence))
     .map(occurrence => createNoteEvent(sequence, occurrence))
     .sort((a, b) => a.timeSeconds - b.timeSeconds);

@@ -2,6 +2,7 @@ import type { Section } from '../beat';
 import {
   getDurationTicks,
   getNoteSound,
+  getVoiceOrPitch,
   isDrumNote,
   type Note,
 } from '../notes';
@@ -91,14 +92,16 @@ function listHits(
     ReturnType<typeof identifySound>
   >();
   const hits: SectionHit[] = [];
-  // A roll can reach into the bar from an earlier one.
-  const candidates = notes.filter(
-    note =>
-      note.tick < endTick && (note.tick >= startTick || 'ratchetCount' in note),
-  );
-  for (const note of candidates) {
+  for (const note of notes) {
+    // A roll can reach into the bar from an earlier one.
+    if (
+      note.tick >= endTick ||
+      (note.tick < startTick && !('ratchetCount' in note))
+    ) {
+      continue;
+    }
     const isDrum = isDrumNote(note);
-    const voiceOrPitch = isDrum ? note.voice : note.midiNote;
+    const voiceOrPitch = getVoiceOrPitch(note);
     const identity =
       identities.get(voiceOrPitch) ?? identifySound(getNoteSound(kind, note));
     identities.set(voiceOrPitch, identity);

@@ -1,5 +1,5 @@
 import { type Beat, findSection, findTrack, type Section } from '../beat';
-import { isChokedBy } from './chokes';
+import { listChokers } from './chokes';
 import { wrap } from '../math';
 import { getPlayedBar, type PlayOrder } from './playOrder';
 import { type BarHits, getBarHits, type SectionHit } from './sectionHits';
@@ -29,6 +29,11 @@ export interface Sequence extends SequenceOptions {
   timeline: Timeline;
   /** The lanes whose hits end a hit of `sound`. A muted drum ends none. */
   getChokingLaneKeys(sound: Sound): readonly string[];
+  /**
+   * Undefined when nothing plays in that bar, or the track has no notes in its
+   * section. Events read the sections and the order only through this.
+   */
+  findTrackBar(kind: TrackKind, absoluteBar: number): TrackBar | undefined;
 }
 
 /** One track in one absolute bar. */
@@ -58,27 +63,9 @@ export function isSoundMuted(beat: Beat, sound: Sound): boolean {
   );
 }
 
-export function createSequence(beat: Beat, options: SequenceOptions): Sequence {
-  const audibleDrums = DRUM_VOICE_IDS.filter(
-    voice => !isDrumMuted(beat, voice),
-  ).map((voice): DrumSound => ({ trackKind: 'drums', voice }));
-  const laneKeysByVoice: Partial<Record<DrumVoiceId, string[]>> = {};
-  return {
-    ...options,
-    beat,
-    timeline: options.timeline ?? createTimeline(beat),
-    getChokingLaneKeys: sound =>
-      sound.trackKind === 'drums'
-        ? (laneKeysByVoice[sound.voice] ??= audibleDrums
-            .filter(later => isChokedBy(sound, later, beat))
-            .map(getLaneKey))
-        : [getLaneKey(sound)],
-  };
-}
-
-/** Undefined when nothing plays in that bar, or the track has no notes in its section. */
-export function findTrackBar(
-  { beat, order, periodTicks, repeatSection }: Sequence,
+function findTrackBar(
+  beat: Beat,
+  { order, periodTicks, repeatSection }: SequenceOptions,
   kind: TrackKind,
   absoluteBar: number,
 ): TrackBar | undefined {
@@ -103,6 +90,28 @@ export function findTrackBar(
       ),
     }
   );
+}
+
+export function createSequence(beat: Beat, options: SequenceOptions): Sequence {
+  const audibleDrums = DRUM_VOICE_IDS.filter(
+    voice => !isDrumMuted(beat, voice),
+  ).map((voice): DrumSound => ({ trackKind: 'drums', voice }));
+  const laneKeysByVoice: Partial<Record<DrumVoiceId, string[]>> = {};
+  return {
+    ...options,
+    beat,
+    timeline: options.timeline ?? createTimeline(beat),
+    getChokingLaneKeys: sound =>
+      sound.trackKind === 'drums'
+        ? (laneKeysByVoice[sound.voice] ??= listChokers(
+            sound,
+            audibleDrums,
+            beat,
+          ).map(getLaneKey))
+        : [getLaneKey(sound)],
+    findTrackBar: (kind, absoluteBar) =>
+      findTrackBar(beat, options, kind, absoluteBar),
+  };
 }
 
 /** The hit's absolute tick, without swing. */

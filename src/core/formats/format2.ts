@@ -29,7 +29,9 @@ import { replaceNotes } from '../edits/noteEdits';
 import {
   DURATION_TICKS_RANGE,
   getNoteSound,
+  getVoiceOrPitch,
   MIDI_NOTE_RANGE,
+  type Note,
   OFFSET_TICKS_RANGE,
   PROBABILITY_RANGE,
   RATCHET_COUNT_RANGE,
@@ -160,23 +162,29 @@ function checkNotes(
   const tickCount = getTickCount(section);
   for (const kind of TRACK_KINDS) {
     const path = ['sections', sectionIndex, 'notes', kind];
+    const getNoteLaneKey = (note: Note) => getLaneKey(getNoteSound(kind, note));
     const ticksByLane: Record<string, Set<number>> = {};
+    // The same sets, so that a lane key is built once for each sound.
+    const ticksBySound: Record<string, Set<number>> = {};
     getNotes(section, kind).forEach((note, index) => {
-      if (note.tick >= tickCount) {
+      const { tick } = note;
+      if (tick >= tickCount) {
         addIssue(
           [...path, index, 'tick'],
-          `Tick ${note.tick} must be below ${tickCount} when bars is ${section.bars}`,
+          `Tick ${tick} must be below ${tickCount} when bars is ${section.bars}`,
         );
       }
-      const laneKey = getLaneKey(getNoteSound(kind, note));
-      const laneTicks = (ticksByLane[laneKey] ??= new Set());
-      if (laneTicks.has(note.tick)) {
+      const laneTicks =
+        (ticksBySound[getVoiceOrPitch(note)] ??=
+        ticksByLane[getNoteLaneKey(note)] ??=
+          new Set());
+      if (laneTicks.has(tick)) {
         addIssue(
           [...path, index],
-          `Duplicate note at tick ${note.tick} of ${laneKey}`,
+          `Duplicate note at tick ${tick} of ${getNoteLaneKey(note)}`,
         );
       }
-      laneTicks.add(note.tick);
+      laneTicks.add(tick);
     });
   }
 }
@@ -214,9 +222,9 @@ function checkBeat(beat: Beat, context: z.RefinementCtx): void {
 /** Removes the defaults and empty lists that a file may spell out. */
 function normalizeBeat(beat: Beat): Beat {
   const sections = beat.sections.map(section =>
-    TRACK_KINDS.reduce(
+    TRACK_KINDS.reduce<Section>(
       (result, kind) => replaceNotes(result, kind, getNotes(section, kind)),
-      section,
+      { ...section, notes: {} },
     ),
   );
   const parts = getParts(beat).map(part =>

@@ -39,7 +39,7 @@ function parseRow(row: string, barCount: number) {
   ) {
     throw new Error(`Row "${row}" does not divide ${barCount} bars`);
   }
-  const steps = [...symbols.repeat(stepCount / symbols.length)];
+  const steps = symbols.repeat(stepCount / symbols.length).split('');
   return steps.flatMap((symbol, index) => {
     if (symbol === REST || symbol === TIE) {
       return [];

@@ -3,6 +3,7 @@ import { note as parseNote } from '@tonaljs/pitch-note';
 import { MIDI_NOTE_RANGE } from '../notes';
 import { clamp } from '../math';
 import {
+  formatScaleName,
   getPitchClass,
   getKeyNoteNames,
   isNoteInScale,
@@ -26,13 +27,9 @@ export function getMidiNote(octave: number, pitchClass: number): number {
   return (octave + 1) * SEMITONES_PER_OCTAVE + pitchClass;
 }
 
-/** The note's name without an octave. Outside the scale's key, it takes that key's kind of accidental. */
-export function formatPitchClassName(
-  midiNote: number,
-  scaleLock?: ScaleLock,
-): string {
-  const pitchClass = getPitchClass(midiNote);
-  const keyNames = scaleLock ? getKeyNoteNames(scaleLock) : [];
+/** Outside the scale's key, a pitch class takes that key's kind of accidental. */
+function spellPitchClasses(scaleLock: ScaleLock): string[] {
+  const keyNames = getKeyNoteNames(scaleLock);
   const alteration = keyNames.map(name => parseNote(name).alt).find(Boolean);
   const chromaticNames =
     alteration === undefined
@@ -40,10 +37,26 @@ export function formatPitchClassName(
       : alteration > 0
         ? SHARP_NAMES
         : FLAT_NAMES;
-  return (
-    keyNames.find(name => parsePitchClass(name) === pitchClass) ??
-    chromaticNames[pitchClass]!
+  return chromaticNames.map(
+    (chromaticName, pitchClass) =>
+      keyNames.find(name => parsePitchClass(name) === pitchClass) ??
+      chromaticName,
   );
+}
+
+/** A cache, since one bar of chords names hundreds of notes. */
+const spellingsByScale: Record<string, string[]> = {};
+
+/** The note's name without an octave. */
+export function formatPitchClassName(
+  midiNote: number,
+  scaleLock?: ScaleLock,
+): string {
+  const names = scaleLock
+    ? (spellingsByScale[formatScaleName(scaleLock)] ??=
+        spellPitchClasses(scaleLock))
+    : PITCH_CLASS_NAMES;
+  return names[getPitchClass(midiNote)]!;
 }
 
 /** The octave follows the letter, so MIDI note 59 is `B3`, and `Cb4` in E flat minor. */

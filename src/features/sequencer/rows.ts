@@ -52,7 +52,9 @@ export function listShownVoices(
     return DRUM_ROW_IDS;
   }
   const rowIds = new Set([...(pinnedVoices ?? BASIC_VOICES), rowId]);
-  getNotes(section, 'drums').forEach(note => rowIds.add(note.voice));
+  for (const note of getNotes(section, 'drums')) {
+    rowIds.add(note.voice);
+  }
   const voices = DRUM_ROW_IDS.filter(voice => rowIds.has(voice));
   // An unchanged list keeps its identity, so that a step tap does not render the grid.
   return voices.length === pinnedVoices?.length ? pinnedVoices : voices;

@@ -5,9 +5,8 @@ import {
   Picture,
 } from '@shopify/react-native-skia';
 import isEqual from 'fast-deep-equal';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { shallow } from 'zustand/shallow';
 
 import { useSection } from '../../../context/useSection';
 import { getNotes, getTickCount } from '../../../core/beat';
@@ -30,7 +29,7 @@ import {
   type GridShape,
 } from './gridShapes';
 
-// Each row is a memoized picture, so that an edit records only the row that it changes.
+// A row's cells and its notes are memoized pictures, so that an edit records only the notes of its row.
 // The pictures render inside a Skia canvas, where React contexts are not available.
 
 interface RowProps {
@@ -40,6 +39,21 @@ interface RowProps {
   gridTicks: number;
 }
 
+const ShapePicture = memo(function ShapePictureView({
+  shapes,
+  paints,
+}: {
+  shapes: readonly GridShape[];
+  paints: Paints;
+}) {
+  const picture = createPicture(canvas => {
+    for (const shape of shapes) {
+      canvas.drawRect(shape, paints[shape.color]);
+    }
+  });
+  return <Picture picture={picture} />;
+});
+
 function RowPicture({
   geometry,
   paints,
@@ -47,14 +61,14 @@ function RowPicture({
   gridTicks,
   noteShapes,
 }: RowProps & { noteShapes: GridShape[] }) {
-  const picture = createPicture(canvas =>
-    [...createCellShapes(geometry, gridTicks), ...noteShapes].forEach(shape =>
-      canvas.drawRect(shape, paints[shape.color]),
-    ),
+  const cellShapes = useMemo(
+    () => createCellShapes(geometry, gridTicks),
+    [geometry, gridTicks],
   );
   return (
     <Group transform={[{ translateY: rowIndex * geometry.rowHeight }]}>
-      <Picture picture={picture} />
+      <ShapePicture shapes={cellShapes} paints={paints} />
+      <ShapePicture shapes={noteShapes} paints={paints} />
     </Group>
   );
 }
@@ -70,8 +84,11 @@ const DrumRowPicture = memo(
     return <RowPicture {...props} noteShapes={shapes} />;
   },
   (previous, next) =>
-    isEqual(previous.hits, next.hits) &&
-    shallow({ ...previous, hits: null }, { ...next, hits: null }),
+    previous.geometry === next.geometry &&
+    previous.paints === next.paints &&
+    previous.rowIndex === next.rowIndex &&
+    previous.gridTicks === next.gridTicks &&
+    isEqual(previous.hits, next.hits),
 );
 
 interface ContourProps extends RowProps {

@@ -50,16 +50,18 @@ export function layoutRows(
   };
 }
 
+function getTickX(width: number, tick: number): number {
+  return Math.round((tick / TICKS_PER_BAR) * (width + COLUMN_GAP));
+}
+
 /** The drawn area of a row between two ticks of its bar, on whole pixels. */
 export function getSpanRect(
   { width, rowHeight }: GridGeometry,
   startTick: number,
   endTick: number,
 ): Rect {
-  const getX = (tick: number) =>
-    Math.round((tick / TICKS_PER_BAR) * (width + COLUMN_GAP));
-  const x = getX(Math.max(0, startTick));
-  const right = getX(Math.min(TICKS_PER_BAR, endTick)) - COLUMN_GAP;
+  const x = getTickX(width, Math.max(0, startTick));
+  const right = getTickX(width, Math.min(TICKS_PER_BAR, endTick)) - COLUMN_GAP;
   return {
     x,
     y: Math.floor(ROW_GAP / 2),

@@ -49,6 +49,14 @@ export interface GridShape extends Rect {
   color: ColorName;
 }
 
+/** Names each field, because a spread takes three times as long on Hermes and a bar has up to 1,000 shapes. */
+function createShape(
+  { x, y, width, height }: Rect,
+  color: ColorName,
+): GridShape {
+  return { x, y, width, height, color };
+}
+
 /** Empty cells, with a line on each quarter note. */
 export function createCellShapes(
   geometry: GridGeometry,
@@ -57,7 +65,7 @@ export function createCellShapes(
   const shapes: GridShape[] = [];
   for (let tick = 0; tick < TICKS_PER_BAR; tick += gridTicks) {
     const rect = getSpanRect(geometry, tick, tick + gridTicks);
-    shapes.push({ ...rect, color: 'surface' });
+    shapes.push(createShape(rect, 'surface'));
     if (tick % TICKS_PER_QUARTER_NOTE === 0) {
       shapes.push({ ...rect, width: 1, color: 'disabled' });
     }
@@ -70,7 +78,8 @@ function getVelocityRect(rect: Rect, velocity: number): Rect {
   const height = Math.round(
     MIN_HIT_HEIGHT + fraction * (rect.height - MIN_HIT_HEIGHT),
   );
-  return { ...rect, y: rect.y + rect.height - height, height };
+  const { x, width } = rect;
+  return { x, y: rect.y + rect.height - height, width, height };
 }
 
 function getRatchetGaps(rect: Rect, ratchetCount: number): Rect[] {
@@ -115,10 +124,7 @@ export function createHitShapes(
       getSpanRect(geometry, tick, tick + tickCount),
       hit.velocity,
     );
-    const shape: GridShape = {
-      ...rect,
-      color: hit.ghost ? 'disabled' : 'foreground',
-    };
+    const shape = createShape(rect, hit.ghost ? 'disabled' : 'foreground');
     if (ratchetCount === 1 && probability === PROBABILITY_RANGE.max) {
       return [shape];
     }
@@ -126,10 +132,7 @@ export function createHitShapes(
       ...getRatchetGaps(rect, ratchetCount),
       ...getProbabilityGaps(rect, probability),
     ];
-    return [
-      shape,
-      ...gaps.map((gap): GridShape => ({ ...gap, color: 'background' })),
-    ];
+    return [shape, ...gaps.map(gap => createShape(gap, 'background'))];
   });
 }
 
@@ -150,8 +153,9 @@ export function createContourShapes(
     const fraction = 0.5 - (note.midiNote - (min + max) / 2) / semitoneCount;
     const travel = rect.height - height - 2 * CONTOUR_INSET;
     return {
-      ...rect,
+      x: rect.x,
       y: Math.round(rect.y + CONTOUR_INSET + fraction * travel),
+      width: rect.width,
       height,
       color: note.ghost ? 'disabled' : 'foreground',
     };
