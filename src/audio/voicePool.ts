@@ -22,6 +22,7 @@ interface PoolEntry {
   /** Undefined for a metronome click. */
   sound: Sound | undefined;
   isDrum: boolean;
+  startTimeSeconds: number;
 }
 
 export type VoiceOrigin = 'live' | 'sequenced';
@@ -56,7 +57,7 @@ function isSounding(voice: Voice, timeSeconds: number): boolean {
 /** Drum tails are cut before notes, and older voices before newer ones. */
 function isCutBefore(a: PoolEntry, b: PoolEntry): boolean {
   return a.isDrum === b.isDrum
-    ? a.voice.spec.timeSeconds < b.voice.spec.timeSeconds
+    ? a.startTimeSeconds < b.startTimeSeconds
     : a.isDrum;
 }
 
@@ -102,18 +103,15 @@ export function createVoicePool(
 
   /** Runs for every voice that starts, so it allocates nothing and inlines `isSounding`. */
   function limitPolyphony(timeSeconds: number): void {
-    const { length } = entries;
-    if (length < MAX_POLYPHONY) {
+    if (entries.length < MAX_POLYPHONY) {
       return;
     }
     let soundingCount = 0;
     let firstToCut: PoolEntry | undefined;
-    for (let index = 0; index < length; index += 1) {
-      const entry = entries[index]!;
-      const { voice } = entry;
+    for (const entry of entries) {
       if (
-        voice.sustainEndTimeSeconds > timeSeconds &&
-        voice.spec.timeSeconds <= timeSeconds
+        entry.startTimeSeconds <= timeSeconds &&
+        entry.voice.sustainEndTimeSeconds > timeSeconds
       ) {
         soundingCount += 1;
         if (firstToCut === undefined || isCutBefore(entry, firstToCut)) {
@@ -184,7 +182,12 @@ export function createVoicePool(
         }),
       );
       limitPolyphony(spec.timeSeconds);
-      const entry = { voice, sound, isDrum: sound?.trackKind === 'drums' };
+      const entry = {
+        voice,
+        sound,
+        isDrum: sound?.trackKind === 'drums',
+        startTimeSeconds: spec.timeSeconds,
+      };
       entries.push(entry);
       if (origin === 'live') {
         liveEntries.push(entry);
