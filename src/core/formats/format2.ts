@@ -224,6 +224,7 @@ function normalizeBeat(beat: Beat): Beat {
   const sections = beat.sections.map(section =>
     TRACK_KINDS.reduce<Section>(
       (result, kind) => replaceNotes(result, kind, getNotes(section, kind)),
+      // replaceNotes skips the notes that its section has already.
       { ...section, notes: {} },
     ),
   );
