@@ -28,11 +28,15 @@ const CONTEXTS_PER_COLLECTION = 16;
 
 let contextCount = 0;
 
+export function collectGarbage(): void {
+  setFlagsFromString('--expose-gc');
+  runInNewContext('gc')();
+}
+
 function collectOldContexts(): void {
   contextCount += 1;
   if (contextCount % CONTEXTS_PER_COLLECTION === 0) {
-    setFlagsFromString('--expose-gc');
-    runInNewContext('gc')();
+    collectGarbage();
   }
 }
 

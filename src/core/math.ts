@@ -32,3 +32,19 @@ export function findPeak(
   }
   return Math.max(maximum, -minimum);
 }
+
+/**
+ * Adds `source` to the start of `target`, which is zero from `silenceIndex` on.
+ * That part is copied, which is far faster on Hermes.
+ */
+export function addSamples(
+  target: Float32Array,
+  source: Float32Array,
+  silenceIndex: number,
+): void {
+  const overlapCount = clamp(silenceIndex, { min: 0, max: source.length });
+  for (let index = 0; index < overlapCount; index += 1) {
+    target[index]! += source[index]!;
+  }
+  target.set(source.subarray(overlapCount), overlapCount);
+}

@@ -57,6 +57,8 @@ export interface GraphBuilder {
   ): BiquadFilterNode;
   /** Feeds silence to `gain`, which keeps it and every node after it running, until the result is called. */
   keepRunning(gain: GainNode): () => void;
+  /** The same until `timeSeconds`, after which each delay still plays what it holds. */
+  keepRunningUntil(gain: AudioNode, timeSeconds: number): void;
   /** A source that has not started. `channels` is copied once, and must not change. */
   createSource(
     channels: readonly Float32Array[],
@@ -82,6 +84,14 @@ export function convertDelayToSeconds(frameCount: number): number {
   return (frameCount / SAMPLE_RATE) * (1 + 2 ** -22);
 }
 
+function startSilence(context: BaseAudioContext): AudioBufferSourceNode {
+  const source = context.createBufferSource();
+  source.buffer = context.createBuffer(MONO, BLOCK_FRAME_COUNT, SAMPLE_RATE);
+  source.loop = true;
+  source.start();
+  return source;
+}
+
 export function createGraphBuilder(
   context: BaseAudioContext,
   isLive: boolean,
@@ -90,10 +100,7 @@ export function createGraphBuilder(
   const buffers = new WeakMap<Float32Array, AudioBuffer>();
   const removers: (() => void)[] = [];
   let recent = { callbackTimeSeconds: 0, nodeCount: 0 };
-  const silence = context.createBufferSource();
-  silence.buffer = context.createBuffer(MONO, BLOCK_FRAME_COUNT, SAMPLE_RATE);
-  silence.loop = true;
-  silence.start();
+  const endlessSilence = startSilence(context);
 
   /** Returns the total since the audio clock last moved. */
   function countNodes(nodeCount: number): number {
@@ -147,8 +154,13 @@ export function createGraphBuilder(
       return node;
     },
     keepRunning(gain) {
+      endlessSilence.connect(gain);
+      return () => endlessSilence.disconnect(gain);
+    },
+    keepRunningUntil(gain, timeSeconds) {
+      const silence = startSilence(context);
       silence.connect(gain);
-      return () => silence.disconnect(gain);
+      silence.stop(timeSeconds);
     },
     createSource(channels, destination) {
       countNodes(NODES_PER_VOICE);

@@ -39,7 +39,7 @@ interface MixerPart {
   update(transition: Transition): void;
 }
 
-function getChannelId(beat: Beat, sound: Sound): ChannelId {
+export function getChannelId(beat: Beat, sound: Sound): ChannelId {
   return isKick(beat, sound) ? 'kicks' : sound.trackKind;
 }
 
@@ -73,7 +73,9 @@ export function createMixer(
     const canFilter =
       builder.isLive || getTrackEffect(mix.beat, kind, 'tone') !== 0;
     const input = canFilter ? builder.createGain(STEREO, 1, fader) : fader;
-    builder.keepRunning(input);
+    if (builder.isLive) {
+      builder.keepRunning(input);
+    }
     const setTone = createTone(builder, input, fader);
     const setDuckDepth = ducker.addFader(fader);
     return {

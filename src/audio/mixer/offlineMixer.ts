@@ -1,9 +1,11 @@
 import type { Beat } from '../../core/beat';
 import { getMasterEffects, getTrackEffect } from '../../core/edits/effects';
+import { addSamples } from '../../core/math';
 import type { Sound } from '../../core/sound';
 import { TRACK_KINDS, type TrackKind } from '../../core/soundIds';
 import type { Task } from '../../core/task';
 import { getVinylGain } from '../mixLevels';
+import { getSilenceTimeSeconds, startVoice, type VoiceSpec } from '../voice';
 import {
   type AudioBuffer,
   type AudioBufferSourceNode,
@@ -14,7 +16,7 @@ import {
 import { getDip } from './duck';
 import { ECHO_REPEAT_COUNT, getEchoFrameCount } from './echo';
 import { createGraphBuilder, MONO, STEREO } from './graphBuilder';
-import { createMixer } from './mixer';
+import { createMixer, getChannelId } from './mixer';
 import { getReverbTailSeconds } from './reverb';
 import { TONE_TAIL_SECONDS } from './tone';
 import {
@@ -32,7 +34,13 @@ const SEND_FILTER_TAIL_SECONDS = 0.02;
  * inputs need. It is linear, so separately rendered voices sum to the whole.
  */
 export interface OfflineMixer {
+  /** On the phone, only `playVoices` lets the filters ring out. */
   getInput(sound: Sound): AudioNode;
+  /** Call once. A channel stops after its last voice, and an effect once it has rung out. */
+  playVoices(
+    voices: readonly { note: Sound; spec: VoiceSpec }[],
+    task?: Task,
+  ): Promise<void>;
   /** Plays the vinyl bed's frames from `startFrame` at time 0. If `isEnding`, a fade follows them. */
   playVinyl(startFrame: number, frameCount: number, isEnding: boolean): void;
 }
@@ -80,15 +88,13 @@ export async function createDuckEnvelope(
   const envelope = buffer.getChannelData(0);
   let filledFrameCount = 0;
   for (const startFrame of startFrames) {
-    // Only an overlap needs adding. The rest is copied, which is far faster on Hermes.
-    const endFrame = startFrame + dipFrameCount;
-    const overlapEnd = Math.min(endFrame, filledFrameCount);
-    let frame = Math.max(0, startFrame);
-    for (; frame < overlapEnd; frame += 1) {
-      envelope[frame]! += dip[frame - startFrame]!;
-    }
-    envelope.set(dip.subarray(frame - startFrame), frame);
-    filledFrameCount = Math.max(filledFrameCount, endFrame);
+    const from = Math.max(0, startFrame);
+    addSamples(
+      envelope.subarray(from),
+      dip.subarray(from - startFrame),
+      filledFrameCount - from,
+    );
+    filledFrameCount = Math.max(filledFrameCount, startFrame + dipFrameCount);
     await task?.advance();
   }
   return buffer;
@@ -104,17 +110,40 @@ export function createOfflineMixer(
   const mixer = createMixer(builder, { beat, soloedTracks: [] }, destination);
   let envelopeSource: AudioBufferSourceNode | undefined;
 
+  function getInput(sound: Sound): AudioNode {
+    const input = mixer.getInput(sound);
+    const duckInput = mixer.ducker.getInput();
+    if (duckInput !== undefined && envelopeSource === undefined) {
+      envelopeSource = context.createBufferSource();
+      envelopeSource.buffer = duckEnvelope;
+      envelopeSource.connect(duckInput);
+      envelopeSource.start(0);
+    }
+    return input;
+  }
+
   return {
-    getInput(sound) {
-      const input = mixer.getInput(sound);
-      const duckInput = mixer.ducker.getInput();
-      if (duckInput !== undefined && envelopeSource === undefined) {
-        envelopeSource = context.createBufferSource();
-        envelopeSource.buffer = duckEnvelope;
-        envelopeSource.connect(duckInput);
-        envelopeSource.start(0);
+    getInput,
+    async playVoices(voices, task) {
+      const endTimesSeconds = new Map<AudioNode, number>();
+      for (const { note, spec } of voices) {
+        startVoice(context, getInput(note), spec);
+        const channel = mixer.getChannelInput(getChannelId(beat, note));
+        endTimesSeconds.set(
+          channel,
+          Math.max(
+            endTimesSeconds.get(channel) ?? 0,
+            getSilenceTimeSeconds(spec),
+          ),
+        );
+        await task?.advance();
       }
-      return input;
+      endTimesSeconds.forEach((timeSeconds, channel) =>
+        builder.keepRunningUntil(
+          channel,
+          timeSeconds + TONE_TAIL_SECONDS + SEND_FILTER_TAIL_SECONDS,
+        ),
+      );
     },
     playVinyl(startFrame, frameCount, isEnding) {
       const fadeFrameCount = isEnding ? VINYL_FADE_SECONDS * SAMPLE_RATE : 0;

@@ -6,7 +6,7 @@ import {
   fillRow,
 } from '../../../dev/testing/testBeats';
 import { createTestServices } from '../../../dev/testing/testServices';
-import type { Beat } from '../../core/beat';
+import { type Beat, SECTION_IDS } from '../../core/beat';
 import {
   changeTrack,
   countContexts,
@@ -176,6 +176,19 @@ describe('a song', () => {
       source,
     });
     expect(counted.getCount()).toBe(2);
+  });
+
+  it('keeps a minute of rendered sections for their next part', async () => {
+    const counted = countContexts(createPulseAudio(10 * 44100));
+    const sections = SECTION_IDS.slice(0, 6).map((id, index) => ({
+      ...createTestBeat([{ voice: 'snare', velocity: 50 + index }]).sections[0],
+      id,
+    }));
+    await exportWav(addTestSong({ ...BEAT, sections }, 'ABCDEFABCDEF'), {
+      audio: counted.audio,
+      source,
+    });
+    expect(counted.getCount()).toBe(6);
   });
 
   it('shows no seam between its batches and chunks', async () => {

@@ -6,7 +6,6 @@ import {
   createDuckEnvelope,
   createOfflineMixer,
 } from '../../audio/mixer/offlineMixer';
-import { startVoice } from '../../audio/voice';
 import {
   type AudioBuffer,
   type OfflineAudioContext,
@@ -16,14 +15,17 @@ import type { Beat } from '../../core/beat';
 import type { Task } from '../../core/task';
 import type { Batch } from './batches';
 
-/** The phone distorts output above full scale. A power of two divides out exactly. */
+/**
+ * The phone distorts output above full scale, so audio is divided by this until
+ * the limiter's gain restores it. A power of two divides out exactly.
+ */
 export const HEADROOM = 128;
 
 /** Each context renders on a thread of its own, and holds about 9 MB. */
-export const MAX_CONCURRENT_RENDERS = 3;
+export const MAX_CONCURRENT_RENDERS = 4;
 
-/** 16 MB of rendered batches, which holds a section of about 350 voices with its tails. */
-const CACHE_FRAME_COUNT = 45 * SAMPLE_RATE;
+/** 25 MB of rendered batches: about 500 voices with their tails, such as a verse and a hook. */
+const CACHE_FRAME_COUNT = 70 * SAMPLE_RATE;
 
 /** The phone's render thread does not retain its context. */
 const renderingContexts = new Set<OfflineAudioContext>();
@@ -62,10 +64,7 @@ export function createBatchRenderer(
     if (vinyl !== undefined) {
       mixer.playVinyl(...vinyl);
     }
-    for (const { note, spec } of batch.voices) {
-      startVoice(context, mixer.getInput(note), spec);
-      await task.advance();
-    }
+    await mixer.playVoices(batch.voices, task);
     return context;
   }
 

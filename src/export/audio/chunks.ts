@@ -6,7 +6,7 @@ export const MAX_CHUNK_FRAME_COUNT = 16384;
 /** Levels are measured, and gains change, once a block: about every 5.8 ms. */
 export const BLOCKS_PER_CHUNK = 64;
 
-/** A piece of the mix. 1 is full scale, and samples may exceed it. */
+/** A piece of the mix, before the limiter's gain. */
 export interface Chunk {
   startFrame: number;
   frameCount: number;

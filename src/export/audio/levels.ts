@@ -6,7 +6,7 @@ import type { Task } from '../../core/task';
 import type { StemId } from '../exportFiles';
 import { type ExportRequest, listExportParts } from '../exportPlan';
 import { createScore, type Score } from '../score';
-import { MAX_CONCURRENT_RENDERS } from './batchRenderer';
+import { HEADROOM, MAX_CONCURRENT_RENDERS } from './batchRenderer';
 import { type Chunk, listChunkBoundaries, measureBlockPeaks } from './chunks';
 import { type LimiterSettings, SAMPLE_PEAK_CEILING } from './limiter';
 import { createLevelMeter, findLoudGain } from './loudness';
@@ -15,13 +15,14 @@ import type { Mixdown } from './mixdown';
 /** Below −1 dBTP by the error of the true-peak meter, and for M4A by the codec's overshoot. */
 const TRUE_PEAK_CEILING_DB = { wav: -1.4, m4a: -2 };
 
+/** `gain` applies to a mixdown, so it includes `HEADROOM`. */
 export interface Level extends LimiterSettings {
   /** Whether `ceiling` also bounds the signal between the samples. */
   limitsTruePeak: boolean;
 }
 
 const AS_MIXED: Level = {
-  gain: 1,
+  gain: HEADROOM,
   ceiling: SAMPLE_PEAK_CEILING,
   limitsTruePeak: false,
 };
@@ -83,7 +84,7 @@ function measureExcerpts<Measurement>(
 
 /** One gain for all stems, at which neither a stem nor their sum needs the limiter. */
 async function findStemLevel(excerpts: MixedExcerpt[], stemIds: StemId[]) {
-  let peak = SAMPLE_PEAK_CEILING;
+  let peak = SAMPLE_PEAK_CEILING / HEADROOM;
   for (const stemId of [undefined, ...stemIds]) {
     await measureExcerpts(excerpts, stemId, () => chunk => {
       peak = Math.max(peak, ...measureBlockPeaks(chunk));

@@ -1,5 +1,6 @@
 import { convertDecibelsToGain } from '../../core/gain';
 import type { Task } from '../../core/task';
+import { HEADROOM } from './batchRenderer';
 import {
   BLOCKS_PER_CHUNK,
   type Chunk,
@@ -125,7 +126,7 @@ async function predictLufs(
   return LOUDNESS_OFFSET_DB + 10 * Math.log10(power);
 }
 
-/** The gain, at most 12 dB, that brings `loops` to −14 LUFS under a limiter at `ceiling`. */
+/** The gain, at most 12 dB above `HEADROOM`, that brings `loops` to −14 LUFS under a limiter at `ceiling`. */
 export async function findLoudGain(
   loops: MeasuredLoop[],
   ceiling: number,
@@ -133,7 +134,7 @@ export async function findLoudGain(
 ): Promise<number> {
   let gainDb = 0;
   for (let step = 0; step < SEARCH_STEP_COUNT; step += 1) {
-    const gain = convertDecibelsToGain(gainDb);
+    const gain = HEADROOM * convertDecibelsToGain(gainDb);
     const errorLu =
       TARGET_LUFS - (await predictLufs(loops, { gain, ceiling }, task));
     gainDb = Math.min(MAX_GAIN_DB, gainDb + errorLu);
@@ -141,5 +142,5 @@ export async function findLoudGain(
       break;
     }
   }
-  return convertDecibelsToGain(gainDb);
+  return HEADROOM * convertDecibelsToGain(gainDb);
 }

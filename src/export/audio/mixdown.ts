@@ -1,3 +1,4 @@
+import { addSamples } from '../../core/math';
 import type { Task } from '../../core/task';
 import type { StemId } from '../exportFiles';
 import {
@@ -7,7 +8,6 @@ import {
 } from '../score';
 import type { ListBatches } from './batches';
 import {
-  HEADROOM,
   MAX_CONCURRENT_RENDERS,
   type Render,
   type RequestRender,
@@ -17,7 +17,7 @@ import { type Chunk, createChunk } from './chunks';
 /** One more than the threads, so that none idles while a finished render is summed. */
 const MAX_QUEUED_RENDERS = MAX_CONCURRENT_RENDERS + 1;
 
-/** The audio of a score, before the limiter. */
+/** The audio of a score before the limiter, divided by `HEADROOM`. */
 export interface Mixdown {
   score: Score;
   /** False if the sample of every note is missing. */
@@ -43,20 +43,13 @@ interface PlacedRender {
   startFrame: number;
 }
 
-function addSamples(target: Float32Array, source: Float32Array): void {
-  const { length } = source;
-  const gain = HEADROOM;
-  for (let index = 0; index < length; index += 1) {
-    target[index]! += source[index]! * gain;
-  }
-}
-
 /** Sums renders, which arrive in about the order of their starts, and holds only the chunks that they reach. */
 function createChunkSummer(boundaries: number[], task: Task, onChunk: OnChunk) {
   const chunkCount = boundaries.length - 1;
   const openChunks: Chunk[] = [];
   const closedChunks: Chunk[] = [];
   let closedCount = 0;
+  let silenceStartFrame = -Infinity;
 
   function getChunk(index: number): Chunk {
     return (openChunks[index - closedCount] ??= createChunk(
@@ -79,22 +72,25 @@ function createChunkSummer(boundaries: number[], task: Task, onChunk: OnChunk) {
     await closeChunksBefore(startFrame - 2 * MAX_DISPLACEMENT_FRAME_COUNT);
     const buffer = await render.result;
     const sources = [buffer.getChannelData(0), buffer.getChannelData(1)];
+    const endFrame = startFrame + render.frameCount;
     for (
       let index = closedCount;
-      index < chunkCount && boundaries[index]! < startFrame + render.frameCount;
+      index < chunkCount && boundaries[index]! < endFrame;
       index += 1
     ) {
       const chunk = getChunk(index);
-      const offset = chunk.startFrame - startFrame;
-      const end = Math.max(0, offset + chunk.frameCount);
+      const from = Math.max(startFrame, chunk.startFrame);
+      const to = Math.max(from, chunk.startFrame + chunk.frameCount);
       await task.advance();
       chunk.channels.forEach((channel, side) =>
         addSamples(
-          channel.subarray(Math.max(0, -offset)),
-          sources[side]!.subarray(Math.max(0, offset), end),
+          channel.subarray(from - chunk.startFrame),
+          sources[side]!.subarray(from - startFrame, to - startFrame),
+          silenceStartFrame - from,
         ),
       );
     }
+    silenceStartFrame = Math.max(silenceStartFrame, endFrame);
   }
 
   return { addRender, closeChunks: () => closeChunksBefore(Infinity) };

@@ -7,6 +7,7 @@ import {
   createSine,
   FULL_MIX,
   FULL_MIX_HITS,
+  openLiveMixer,
   renderOffline,
   SYNTH,
 } from './testMixer';
@@ -82,6 +83,30 @@ describe('the tail', () => {
     expect(tailSeconds).toBeCloseTo(expectedSeconds, 1);
     expect(measurePeak(left, tailSeconds + 0.1)).toBeLessThan(1e-5);
   });
+
+  it.each([
+    ['a low-pass', { tone: -100 }],
+    ['the reverb', { reverb: 100 }],
+    ['the echo', { echo: 100 }],
+  ])(
+    'of %s is that of playback, after a voice that ends abruptly',
+    async (_, synth) => {
+      const beat = createMix({ synth });
+      const hit = {
+        sound: SYNTH,
+        samples: createConstant(0.1),
+        timeSeconds: 0.1,
+      };
+      const live = await openLiveMixer(beat);
+      live.play(hit);
+      live.advanceTo(3);
+      const expected = (await live.render()).left;
+      const { left } = await renderOffline(beat, [hit], 3);
+      expect(
+        measureErrorDb(left.subarray(8820), expected.subarray(8820)),
+      ).toBeLessThan(-80);
+    },
+  );
 });
 
 describe('vinyl', () => {

@@ -1,4 +1,5 @@
 import { webImplementation } from '../../../../dev/audio/nodeAudio';
+import { collectGarbage } from '../../../../dev/engine/nativeAudio';
 import { measureErrorDb } from '../../../../dev/testing/signal';
 import type { Beat } from '../../../core/beat';
 import {
@@ -71,4 +72,13 @@ describe.each<[string, Beat]>([
       await renderOffline(beat, FULL_MIX_HITS, SECONDS, options),
     );
   });
+});
+
+it('lets the effects ring out although their finished sources are collected', async () => {
+  const renderLeft = async () =>
+    (await renderOffline(FULL_MIX, FULL_MIX_HITS, 4)).left;
+  const expected = await renderLeft();
+  const timer = setInterval(collectGarbage, 1);
+  const actual = await renderLeft().finally(() => clearInterval(timer));
+  expect(measureErrorDb(actual, expected)).toBeLessThan(-100);
 });

@@ -90,16 +90,20 @@ export const FULL_MIX_HITS: TestHit[] = [
   { sound: SYNTH, samples: NOISE, timeSeconds: 0.65 },
 ];
 
+function createBuffer(context: BaseAudioContext, samples: Float32Array) {
+  const buffer = context.createBuffer(1, samples.length, SAMPLE_RATE);
+  buffer.getChannelData(0).set(samples);
+  return buffer;
+}
+
 function startHit(
   context: BaseAudioContext,
   input: AudioNode,
   samples: Float32Array,
   timeSeconds: number,
 ): void {
-  const buffer = context.createBuffer(1, samples.length, SAMPLE_RATE);
-  buffer.getChannelData(0).set(samples);
   const source = context.createBufferSource();
-  source.buffer = buffer;
+  source.buffer = createBuffer(context, samples);
   source.connect(input);
   source.start(alignToFrame(timeSeconds));
 }
@@ -132,9 +136,19 @@ export async function renderOffline(
     beat,
     await createDuckEnvelope(context, beat.bpm, kickTimesSeconds),
   );
-  for (const { sound, samples, timeSeconds = 0 } of hits) {
-    startHit(context, mixer.getInput(sound), samples, timeSeconds);
-  }
+  await mixer.playVoices(
+    hits.map(({ sound, samples, timeSeconds = 0 }) => ({
+      note: sound,
+      spec: {
+        buffer: createBuffer(context, samples),
+        gain: 1,
+        detuneCents: 0,
+        timeSeconds,
+        endTimeSeconds: Infinity,
+        releaseSeconds: 0,
+      },
+    })),
+  );
   if (vinyl !== undefined) {
     mixer.playVinyl(...vinyl);
   }
