@@ -24,6 +24,9 @@ export const HEADROOM = 128;
 /** Each context renders on a thread of its own, and holds about 9 MB. */
 export const MAX_CONCURRENT_RENDERS = 4;
 
+/** One fewer while the cache holds memory too. */
+export const MAX_CONCURRENT_CACHED_RENDERS = 3;
+
 /** 25 MB of rendered batches: about 500 voices with their tails, such as a verse and a hook. */
 const CACHE_FRAME_COUNT = 70 * SAMPLE_RATE;
 
@@ -44,7 +47,8 @@ export function createBatchRenderer(
   beat: Beat,
   task: Task,
 ): RequestRender {
-  const threads = new Semaphore(MAX_CONCURRENT_RENDERS);
+  const uncachedThreads = new Semaphore(MAX_CONCURRENT_RENDERS);
+  const cachedThreads = new Semaphore(MAX_CONCURRENT_CACHED_RENDERS);
   const graphBuilding = new Mutex();
   /** By batch key, the least recently used first. */
   const renders = new Map<string, Render>();
@@ -88,7 +92,7 @@ export function createBatchRenderer(
     for (const [key, render] of renders) {
       if (
         frameCount > CACHE_FRAME_COUNT &&
-        renders.size > MAX_CONCURRENT_RENDERS
+        renders.size > MAX_CONCURRENT_CACHED_RENDERS
       ) {
         renders.delete(key);
         frameCount -= render.frameCount;
@@ -96,7 +100,7 @@ export function createBatchRenderer(
     }
   }
 
-  function queueRender(batch: Batch): Render {
+  function queueRender(batch: Batch, threads: Semaphore): Render {
     const result = threads.runExclusive(() => renderBatch(batch));
     // After a cancel or an earlier failure, nothing awaits the result.
     result.catch(() => {});
@@ -107,9 +111,9 @@ export function createBatchRenderer(
     if (batch.key === undefined) {
       // Such batches come in long runs, which need the cache's memory.
       renders.clear();
-      return queueRender(batch);
+      return queueRender(batch, uncachedThreads);
     }
-    const render = renders.get(batch.key) ?? queueRender(batch);
+    const render = renders.get(batch.key) ?? queueRender(batch, cachedThreads);
     renders.delete(batch.key);
     renders.set(batch.key, render);
     evictOldRenders();

@@ -6,7 +6,7 @@ import type { Task } from '../../core/task';
 import type { StemId } from '../exportFiles';
 import { type ExportRequest, listExportParts } from '../exportPlan';
 import { createScore, type Score } from '../score';
-import { HEADROOM, MAX_CONCURRENT_RENDERS } from './batchRenderer';
+import { HEADROOM, MAX_CONCURRENT_CACHED_RENDERS } from './batchRenderer';
 import { type Chunk, listChunkBoundaries, measureBlockPeaks } from './chunks';
 import { type LimiterSettings, SAMPLE_PEAK_CEILING } from './limiter';
 import { createLevelMeter, findLoudGain } from './loudness';
@@ -67,7 +67,7 @@ function measureExcerpts<Measurement>(
   stemId: StemId | undefined,
   createMeter: () => (chunk: Chunk) => Promise<Measurement> | Measurement,
 ) {
-  const threads = new Semaphore(MAX_CONCURRENT_RENDERS);
+  const threads = new Semaphore(MAX_CONCURRENT_CACHED_RENDERS);
   async function measureExcerpt({ score, mixdown, playCount }: MixedExcerpt) {
     const measureChunk = createMeter();
     const chunks: Measurement[] = [];
