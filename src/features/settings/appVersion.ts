@@ -1,2 +1,2 @@
 /** Equals `version` in package.json, which the app does not bundle. */
-export const APP_VERSION = '1.1.1';
+export const APP_VERSION = '1.1.2';
