@@ -7,6 +7,7 @@ import {
 import isEqual from 'fast-deep-equal';
 import { memo, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { shallow } from 'zustand/shallow';
 
 import { useSection } from '../../../context/useSection';
 import { getNotes, getTickCount } from '../../../core/beat';
@@ -84,11 +85,8 @@ const DrumRowPicture = memo(
     return <RowPicture {...props} noteShapes={shapes} />;
   },
   (previous, next) =>
-    previous.geometry === next.geometry &&
-    previous.paints === next.paints &&
-    previous.rowIndex === next.rowIndex &&
-    previous.gridTicks === next.gridTicks &&
-    isEqual(previous.hits, next.hits),
+    isEqual(previous.hits, next.hits) &&
+    shallow({ ...previous, hits: null }, { ...next, hits: null }),
 );
 
 interface ContourProps extends RowProps {

@@ -8,7 +8,7 @@ import { getRow, type RowId } from '../../../core/rows';
 import { isDrumVoiceId } from '../../../core/soundIds';
 import { useColors } from '../../../theme';
 import { MixMarker } from '../../mixer/MixMarker';
-import { SILENCE_DESCRIPTIONS, useIsSoloed } from '../../mixer/useSilenceCause';
+import { SILENCE_DESCRIPTIONS } from '../../mixer/useSilenceCause';
 import {
   useIsRowLocked,
   useRowName,
@@ -88,8 +88,6 @@ export const RowLabel = memo(function RowLabelView({
   const isLocked = useIsRowLocked(rowId);
   const silenceCause = useRowSilenceCause(rowId);
   const isSelected = useSequencerState(state => state.rowId === rowId);
-  const isSoloed = useIsSoloed(getRow(rowId).trackKind);
-  const hasStatus = isLocked || isSoloed || silenceCause === 'muted';
   const isDrum = isDrumVoiceId(rowId);
   return (
     <Touchable
@@ -113,7 +111,7 @@ export const RowLabel = memo(function RowLabelView({
         name={name}
         isSelected={isSelected}
         isSilent={silenceCause !== undefined}
-        status={hasStatus && <RowStatus rowId={rowId} />}
+        status={<RowStatus rowId={rowId} />}
         hasChevron={!isDrum}
       />
     </Touchable>
