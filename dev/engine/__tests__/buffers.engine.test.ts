@@ -18,7 +18,7 @@ it('frees the result of an offline context that is still referenced', async () =
   const result = await context
     .startRendering()
     .then(({ buffer }) => new WeakRef(buffer));
-  // The render thread lets go of its promise shortly after resolving it.
+  // The render thread releases its promise shortly after resolving it.
   for (let attempt = 0; attempt < 20 && result.deref(); attempt += 1) {
     await setImmediate();
     collectGarbage();

@@ -88,11 +88,11 @@ export async function createDuckEnvelope(
   const envelope = buffer.getChannelData(0);
   let filledFrameCount = 0;
   for (const startFrame of startFrames) {
-    const from = Math.max(0, startFrame);
+    const fromFrame = Math.max(0, startFrame);
     addSamples(
-      envelope.subarray(from),
-      dip.subarray(from - startFrame),
-      filledFrameCount - from,
+      envelope.subarray(fromFrame),
+      dip.subarray(fromFrame - startFrame),
+      filledFrameCount - fromFrame,
     );
     filledFrameCount = Math.max(filledFrameCount, startFrame + dipFrameCount);
     await task?.advance();

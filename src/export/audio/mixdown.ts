@@ -79,14 +79,14 @@ function createChunkSummer(boundaries: number[], task: Task, onChunk: OnChunk) {
       index += 1
     ) {
       const chunk = getChunk(index);
-      const from = Math.max(startFrame, chunk.startFrame);
-      const to = Math.max(from, chunk.startFrame + chunk.frameCount);
+      const fromFrame = Math.max(startFrame, chunk.startFrame);
+      const toFrame = Math.max(fromFrame, chunk.startFrame + chunk.frameCount);
       await task.advance();
       chunk.channels.forEach((channel, side) =>
         addSamples(
-          channel.subarray(from - chunk.startFrame),
-          sources[side]!.subarray(from - startFrame, to - startFrame),
-          silenceStartFrame - from,
+          channel.subarray(fromFrame - chunk.startFrame),
+          sources[side]!.subarray(fromFrame - startFrame, toFrame - startFrame),
+          silenceStartFrame - fromFrame,
         ),
       );
     }
