@@ -1,13 +1,15 @@
 // The subset of jsi::Runtime that react-native-audio-api calls, implemented on Node-API.
 #pragma once
 
+#include "JsThreadQueue.h"
 #include "PartialRuntime.h"
 
 #include <node_api.h>
 
 class NodeApiRuntime : public PartialRuntime {
  public:
-  explicit NodeApiRuntime(napi_env env) : env_(env), threadId_(std::this_thread::get_id()) {
+  explicit NodeApiRuntime(napi_env env)
+      : env_(env), threadId_(std::this_thread::get_id()), queue_(env) {
     napi_value handler, proxyConstructor, getTrap, setTrap, hasTrap;
     napi_create_object(env_, &handler);
     napi_create_function(env_, "get", NAPI_AUTO_LENGTH, handleGetTrap, this, &getTrap);
@@ -21,12 +23,8 @@ class NodeApiRuntime : public PartialRuntime {
     napi_create_reference(env_, proxyConstructor, 1, &proxyConstructor_);
   }
 
-  /// Deletes the references that other threads released. Call it on the JS thread only.
-  void deleteReleasedReferences() {
-    std::scoped_lock lock(mutex_);
-    for (auto reference : releasedReferences_) napi_delete_reference(env_, reference);
-    releasedReferences_.clear();
-  }
+  /// Runs task on the JS thread. Any thread may call it.
+  void enqueueTask(JsThreadQueue::Task task) { queue_.enqueueTask(std::move(task)); }
 
   /// Runs body and converts a C++ exception to a pending JS exception.
   template <class Body>
@@ -228,8 +226,7 @@ class NodeApiRuntime : public PartialRuntime {
       if (std::this_thread::get_id() == runtime.threadId_) {
         napi_delete_reference(runtime.env_, reference);
       } else {
-        std::scoped_lock lock(runtime.mutex_);
-        runtime.releasedReferences_.push_back(reference);
+        runtime.enqueueTask(std::bind_front(napi_delete_reference, runtime.env_, reference));
       }
       delete this;
     }
@@ -366,7 +363,6 @@ class NodeApiRuntime : public PartialRuntime {
 
   napi_env env_;
   std::thread::id threadId_;
+  JsThreadQueue queue_;
   napi_ref proxyHandler_, proxyConstructor_;
-  std::mutex mutex_;
-  std::vector<napi_ref> releasedReferences_;
 };
