@@ -30,13 +30,8 @@ export function replaceNotes<Kind extends TrackKind>(
   kind: Kind,
   notes: readonly TrackNote<Kind>[],
 ): Section {
-  // A stored note has no defaults, and an edit of one note moves the others by at most one index.
-  const previousNotes = getNotes(section, kind);
-  const normalizeNote = (note: TrackNote<Kind>, index: number) =>
-    note === previousNotes[index] || note === previousNotes[index + 1]
-      ? note
-      : omitNoteDefaults(note);
-  const storedNotes = notes.length > 0 ? notes.map(normalizeNote) : undefined;
+  const storedNotes =
+    notes.length > 0 ? notes.map(omitNoteDefaults) : undefined;
   return {
     ...section,
     notes: omitDefaults({ ...section.notes, [kind]: storedNotes }),

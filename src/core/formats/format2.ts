@@ -222,10 +222,9 @@ function checkBeat(beat: Beat, context: z.RefinementCtx): void {
 /** Removes the defaults and empty lists that a file may spell out. */
 function normalizeBeat(beat: Beat): Beat {
   const sections = beat.sections.map(section =>
-    TRACK_KINDS.reduce<Section>(
+    TRACK_KINDS.reduce(
       (result, kind) => replaceNotes(result, kind, getNotes(section, kind)),
-      // replaceNotes skips the notes that its section has already.
-      { ...section, notes: {} },
+      section,
     ),
   );
   const parts = getParts(beat).map(part =>
